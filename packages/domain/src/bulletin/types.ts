@@ -1,0 +1,105 @@
+import type { MultiPolygon } from "../geo";
+import type { Language } from "../settings";
+import type { TextBlock } from "../text";
+import type { IsoTime } from "../time";
+
+export const DANGER_LEVELS = [1, 2, 3, 4, 5] as const;
+export type DangerLevel = (typeof DANGER_LEVELS)[number];
+
+export const SUBDIVISIONS = ["minus", "neutral", "plus"] as const;
+export type Subdivision = (typeof SUBDIVISIONS)[number];
+
+/** Clockwise from north. These English keys are translated only for display. */
+export const ASPECTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
+export type Aspect = (typeof ASPECTS)[number];
+
+export const PERIODS = ["allDay", "earlier", "later"] as const;
+export type Period = (typeof PERIODS)[number];
+
+export const PROBLEM_TYPES = [
+  "new_snow",
+  "wind_slab",
+  "persistent_weak_layers",
+  "wet_snow",
+  "gliding_snow",
+  "cornices",
+  "no_distinct_avalanche_problem",
+  "favourable_situation",
+  "other",
+] as const;
+export type ProblemType = (typeof PROBLEM_TYPES)[number];
+
+export const UNRATED_REASONS = ["noRating", "noSnow", "unreadable"] as const;
+export type UnratedReason = (typeof UNRATED_REASONS)[number];
+
+export type Rating = { level: DangerLevel; subdivision: Subdivision | null };
+export type PeriodRating = Rating & { period: Period };
+
+/** Metres above sea level, or the treeline. */
+export type ElevationBound = number | "treeline";
+
+/** With neither bound, all elevations count. */
+export type ElevationBand = {
+  above: ElevationBound | null;
+  below: ElevationBound | null;
+};
+
+export type AvalancheProblem<Text = TextBlock[]> = {
+  type: ProblemType;
+  rating: Rating | null;
+  period: Period;
+  /** Empty when the bulletin names none, in which case all aspects count. */
+  aspects: Aspect[];
+  /** Null when the bulletin names none, in which case all elevations count. */
+  band: ElevationBand | null;
+  text: Text;
+};
+
+export type TrendDay = { day: string; rating: Rating | null };
+
+/** What an issue says of one region. The first fields are the day's headline. */
+export type Forecast<Text = TextBlock[]> = {
+  id: string;
+  name: string;
+  dangerLevel: DangerLevel;
+  subdivision: Subdivision | null;
+  problems: ProblemType[];
+  aspects: Aspect[];
+  elevationMin: number | null;
+  issuedAt: IsoTime;
+  validUntil: IsoTime;
+  ratings: PeriodRating[];
+  problemDetails: AvalancheProblem<Text>[];
+  summary: Text;
+  snowpack: Text;
+  weather: Text;
+  outlook: Text;
+  trend: TrendDay[];
+};
+
+export type BulletinRegion = Forecast & {
+  polygon: MultiPolygon | null;
+  text: string;
+};
+
+export type Validity = {
+  issuedAt: IsoTime;
+  validFrom: IsoTime;
+  validUntil: IsoTime;
+  nextUpdate: IsoTime | null;
+};
+
+export type UnratedRegion = { id: string; name: string; reason: UnratedReason };
+
+/** One publication of the bulletin, for the whole country. */
+export type Issue<Text = TextBlock[]> = {
+  lang: Language;
+  /** Null when the bulletin names none, as SLF's own don't. */
+  source: { name: string; website: string | null } | null;
+  /** Null when no bulletin is being issued. */
+  validity: Validity | null;
+  regions: Forecast<Text>[];
+  unrated: UnratedRegion[];
+};
+
+export type RegionShape = { id: string; name: string; polygon: MultiPolygon };

@@ -1,0 +1,90 @@
+import polylabel from "polylabel";
+
+export type LatLon = { lat: number; lon: number };
+export type BBox = [west: number, south: number, east: number, north: number];
+export type Position = [lon: number, lat: number];
+
+/** GeoJSON: each polygon is an outer ring followed by its holes. */
+export type MultiPolygon = {
+  type: "MultiPolygon";
+  coordinates: Position[][][];
+};
+
+export const METRES_PER_DEGREE_LAT = 111_200;
+const INNER_POINT_PRECISION_M = 250;
+
+/** How much shorter a degree of longitude is than one of latitude. */
+export function lonShrink(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
+export function bboxOfPositions(positions: Position[]): BBox {
+  const box: BBox = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon, lat] of positions) {
+    if (lon < box[0]) box[0] = lon;
+    if (lat < box[1]) box[1] = lat;
+    if (lon > box[2]) box[2] = lon;
+    if (lat > box[3]) box[3] = lat;
+  }
+  return box;
+}
+
+export function bboxOfShape(shape: MultiPolygon): BBox {
+  return bboxOfPositions(shape.coordinates.flat(2));
+}
+
+export function bboxContains(box: BBox, { lat, lon }: LatLon): boolean {
+  return lon >= box[0] && lat >= box[1] && lon <= box[2] && lat <= box[3];
+}
+
+function ringContains(ring: Position[], lon: number, lat: number): boolean {
+  let previous = ring[ring.length - 1];
+  if (!previous) return false;
+  let isInside = false;
+  for (const next of ring) {
+    if (next[1] > lat !== previous[1] > lat) {
+      const along = (lat - next[1]) / (previous[1] - next[1]);
+      if (lon < next[0] + along * (previous[0] - next[0])) isInside = !isInside;
+    }
+    previous = next;
+  }
+  return isInside;
+}
+
+export function shapeContains(
+  shape: MultiPolygon,
+  { lat, lon }: LatLon,
+): boolean {
+  for (const rings of shape.coordinates) {
+    let isInside = false;
+    for (const ring of rings) {
+      if (ringContains(ring, lon, lat)) isInside = !isInside;
+    }
+    if (isInside) return true;
+  }
+  return false;
+}
+
+export type InnerPoint = LatLon & { clearanceM: number };
+
+/** The point furthest from the shape's edge. A centroid can lie outside a bent valley. */
+export function innerPoint(shape: MultiPolygon): InnerPoint {
+  const metresPerLon = lonShrink(bboxOfShape(shape)[1]) * METRES_PER_DEGREE_LAT;
+  const toMetres = ([lon, lat]: Position): number[] => [
+    lon * metresPerLon,
+    lat * METRES_PER_DEGREE_LAT,
+  ];
+  const pole = shape.coordinates
+    .map((rings) =>
+      polylabel(
+        rings.map((ring) => ring.map(toMetres)),
+        INNER_POINT_PRECISION_M,
+      ),
+    )
+    .reduce((best, next) => (next.distance > best.distance ? next : best));
+  return {
+    lat: pole[1] / METRES_PER_DEGREE_LAT,
+    lon: pole[0] / metresPerLon,
+    clearanceM: pole.distance,
+  };
+}

@@ -1,0 +1,142 @@
+import fc from "fast-check";
+import {
+  aspectArcs,
+  ASPECTS,
+  changeSince,
+  findByName,
+  freshnessOf,
+  leadingProblems,
+} from "../src";
+
+describe.each([
+  [
+    "in winter",
+    "2027-01-07T08:00+01:00",
+    "2027-01-07T17:00+01:00",
+    "2027-01-06T17:00+01:00",
+  ],
+  [
+    "when summer time starts",
+    "2027-03-28T08:00+02:00",
+    "2027-03-28T17:00+02:00",
+    "2027-03-27T17:00+01:00",
+  ],
+  [
+    "when summer time ends",
+    "2026-10-25T08:00+01:00",
+    "2026-10-25T17:00+01:00",
+    "2026-10-24T17:00+02:00",
+  ],
+])("freshness %s", (_, ...times) => {
+  const [updateMs, endMs, issuedMs] = times.map((time) => Date.parse(time));
+  const validity = {
+    nextUpdate: new Date(updateMs).toISOString(),
+    validUntil: new Date(endMs).toISOString(),
+  };
+
+  it("is due from the next update until a check succeeds", () => {
+    expect(freshnessOf(validity, issuedMs, updateMs - 1)).toBe("current");
+    expect(freshnessOf(validity, updateMs - 1, updateMs)).toBe("updateDue");
+    expect(freshnessOf(validity, updateMs, endMs - 1)).toBe("current");
+  });
+
+  it("is outdated from its end, however recently checked", () => {
+    expect(freshnessOf(validity, endMs, endMs)).toBe("outdated");
+  });
+});
+
+describe("aspect arcs", () => {
+  it("run through north", () => {
+    expect(aspectArcs(["N", "NE", "E", "W", "NW"])).toEqual([
+      ["W", "NW", "N", "NE", "E"],
+    ]);
+  });
+
+  it("hold every stated aspect once, in any order", () => {
+    fc.assert(
+      fc.property(fc.shuffledSubarray([...ASPECTS]), (aspects) => {
+        expect(aspectArcs(aspects).flat().sort()).toEqual([...aspects].sort());
+      }),
+      { seed: 2 },
+    );
+  });
+});
+
+describe("leading problems", () => {
+  const problem = (type, level, aspects, above = null) => ({
+    type,
+    rating: { level },
+    period: "allDay",
+    aspects,
+    band: above && { above, below: null },
+  });
+
+  it("keep the dry problem beside a higher wet one", () => {
+    const leading = leadingProblems([
+      problem("wet_snow", 3, ["S"]),
+      problem("wind_slab", 2, ["N"]),
+    ]);
+    expect(leading.map(({ type }) => type)).toEqual(["wind_slab", "wet_snow"]);
+  });
+
+  it("cover the slopes of every problem at the same level", () => {
+    const slab = problem("wind_slab", 3, ["E"], 2400);
+    expect(
+      leadingProblems([slab, problem("new_snow", 3, ["N"], 2000)]),
+    ).toMatchObject([{ aspects: ["N", "E"], band: { above: 2000 } }]);
+    expect(leadingProblems([slab, problem("new_snow", 3, [])])).toMatchObject([
+      { aspects: [], band: null },
+    ]);
+  });
+});
+
+describe("changes", () => {
+  const baseline = {
+    issuedAt: "then",
+    regions: { a: { level: 3, subdivision: "minus", problems: ["wind_slab"] } },
+  };
+  const change = (dangerLevel, subdivision, problems = ["wind_slab"]) =>
+    changeSince(baseline, "a", { dangerLevel, subdivision, problems });
+
+  it("tell a level, a subdivision and a new problem apart", () => {
+    expect(change(3, "minus")).toBeNull();
+    expect(change(2, "plus")).toMatchObject({
+      moved: "level",
+      direction: "down",
+    });
+    expect(change(3, "plus")).toMatchObject({
+      moved: "subdivision",
+      direction: "up",
+    });
+    expect(change(3, null, ["wet_snow"])).toMatchObject({
+      moved: null,
+      newProblems: ["wet_snow"],
+    });
+  });
+
+  it("never call a lost rating a fall", () => {
+    expect(changeSince(baseline, "a", null)).toMatchObject({
+      moved: "level",
+      direction: null,
+    });
+  });
+});
+
+it.each([
+  ["munster", ["Münstertal"]],
+  ["Muenster", ["Münstertal"]],
+  ["st moritz", ["St. Moritz"]],
+  ["Sankt Moritz", ["St. Moritz"]],
+  ["pays d'enhaut", ["Pays-d’Enhaut"]],
+  ["st bernard", ["Grand-Saint-Bernard"]],
+  ["sai", ["Grand-Saint-Bernard"]],
+  ["?", []],
+])("finds %s by name", (query, names) => {
+  const regions = [
+    "Münstertal",
+    "St. Moritz",
+    "Pays-d’Enhaut",
+    "Grand-Saint-Bernard",
+  ].map((name) => ({ name }));
+  expect(findByName(regions, query).map(({ name }) => name)).toEqual(names);
+});

@@ -1,0 +1,3 @@
+export * from "./bulletin";
+export * from "./client";
+export type { CallOptions, Tagged } from "./http";

@@ -1,0 +1,46 @@
+import { startInstitute } from "../../../dev/institute";
+import { createInstituteClient } from "../src";
+
+let institute, client;
+beforeEach(async () => {
+  institute = await startInstitute();
+  client = createInstituteClient({ baseUrl: institute.url });
+});
+afterEach(() => {
+  jest.useRealTimers();
+  institute.close();
+});
+
+it("answers an unchanged bulletin with the held one, but not in another language", async () => {
+  const held = await client.getIssue("en");
+  expect(await client.getIssue("en", { held })).toBe(held);
+  expect((await client.getIssue("fr", { held })).lang).toBe("fr");
+});
+
+it.each([
+  ["reset", "unreachable"],
+  ["notFound", "notFound"],
+  ["busy", "busy"],
+  ["error", "serverError"],
+  ["loginPage", "badReply"],
+  ["truncated", "badReply"],
+  ["wrongShape", "badReply"],
+  ["huge", "badReply"],
+])("names the fault %s as %s", async (fault, reason) => {
+  institute.switches.fault = fault;
+  await expect(client.getIssue("en")).rejects.toMatchObject({ reason });
+});
+
+it("gives up after 60 s, even on a fetch that ignores its signal", async () => {
+  jest.useFakeTimers();
+  const stuck = createInstituteClient({
+    baseUrl: institute.url,
+    fetch: () => new Promise(() => {}),
+  });
+  const failed = jest.fn();
+  stuck.getIssue("en").catch(failed);
+  await jest.advanceTimersByTimeAsync(59_999);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(failed.mock.calls[0][0].reason).toBe("timeout");
+});

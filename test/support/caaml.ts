@@ -1,0 +1,62 @@
+// Small bulletins of our own, in SLF's wire format.
+const WORDS = ["low", "moderate", "considerable", "high", "very_high"];
+
+export function rating(
+  level,
+  validTimePeriod = "all_day",
+  subdivision = undefined,
+) {
+  return {
+    mainValue: WORDS[level - 1] ?? level,
+    validTimePeriod,
+    customData: subdivision && { CH: { subdivision } },
+  };
+}
+
+export function problem(problemType, level, fields = {}) {
+  return {
+    problemType,
+    dangerRatingValue: WORDS[level - 1],
+    validTimePeriod: "all_day",
+    comment: `About ${problemType}.`,
+    ...fields,
+  };
+}
+
+/** By default the evening issue of 6 January 2027, for one region at level 3. */
+export function bulletin(fields = {}) {
+  return {
+    bulletinID: "52838-A",
+    lang: "en",
+    publicationTime: "2027-01-06T16:00:00Z",
+    validTime: {
+      startTime: "2027-01-06T16:00:00Z",
+      endTime: "2027-01-07T16:00:00Z",
+    },
+    nextUpdate: "2027-01-07T07:00:00Z",
+    regions: [{ regionID: "CH-1111", name: "Hochtal" }],
+    dangerRatings: [rating(3)],
+    ...fields,
+  };
+}
+
+export function square(west, south, size) {
+  return [
+    [west, south],
+    [west + size, south],
+    [west + size, south + size],
+    [west, south + size],
+    [west, south],
+  ];
+}
+
+export function feature(properties, ...rings) {
+  return {
+    type: "Feature",
+    properties,
+    geometry: {
+      type: "Polygon",
+      coordinates: rings.length ? rings : [square(8, 46, 1)],
+    },
+  };
+}
