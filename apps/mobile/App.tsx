@@ -1,0 +1,36 @@
+import { useEffect, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ToastHost } from "./src/components";
+import { useLaunch } from "./src/hooks";
+import { Navigation } from "./src/navigation";
+import { ServicesProvider, type Services } from "./src/providers";
+import { PreferencesProvider } from "./src/settings";
+import { startStores, StoresProvider, storesFor } from "./src/stores";
+
+type AppProps = { services: Services };
+
+export function App({ services }: AppProps): ReactNode {
+  const stores = storesFor(services);
+  const isReady = useLaunch(stores.restored);
+  useEffect(
+    () => (isReady ? startStores(stores) : undefined),
+    [stores, isReady],
+  );
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesProvider value={services}>
+          <StoresProvider stores={stores}>
+            <PreferencesProvider>
+              <Navigation />
+              <ToastHost />
+            </PreferencesProvider>
+          </StoresProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

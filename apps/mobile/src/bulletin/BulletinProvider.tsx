@@ -1,0 +1,83 @@
+import {
+  baselineFor,
+  freshnessOf,
+  type Freshness,
+  type Issue,
+  type IssueDigest,
+  type Region,
+} from "@lavina/domain";
+import { useMemo, type ReactNode } from "react";
+import { useStore } from "zustand";
+import { useNow } from "../hooks";
+import { requiredContext } from "../providers";
+import type { PinnedRegion } from "./rows";
+import type { BulletinStore, RegionIndex } from "./store";
+
+/** The bulletin as it stands this minute. */
+type Bulletin = RegionIndex & {
+  issue: Issue | null;
+  /** Null without a bulletin. */
+  freshness: Freshness | null;
+  /** The last issue that the user saw before this one. */
+  baseline: IssueDigest | null;
+};
+
+const [StoreProvider, useBulletinStore] =
+  requiredContext<BulletinStore>("Bulletin store");
+const [Provider, useBulletin] = requiredContext<Bulletin>("Bulletin");
+export { useBulletin, useBulletinStore };
+
+type BulletinProviderProps = { store: BulletinStore; children: ReactNode };
+
+export function BulletinProvider({
+  store,
+  children,
+}: BulletinProviderProps): ReactNode {
+  const nowMs = useNow();
+  const index = useStore(store.index);
+  const held = useStore(store.issue, (state) => state.held);
+  const issue = held?.value ?? null;
+  const baseline = useStore(
+    store.seen,
+    (seen) => issue && baselineFor(seen, issue),
+  );
+  const freshness = held?.value.validity
+    ? freshnessOf(held.value.validity, held.fetchedAtMs, nowMs)
+    : null;
+  const bulletin = useMemo(
+    () => ({ ...index, issue, freshness, baseline }),
+    [index, issue, freshness, baseline],
+  );
+  return (
+    <StoreProvider value={store}>
+      <Provider value={bulletin}>{children}</Provider>
+    </StoreProvider>
+  );
+}
+
+/** A region keeps its pinned name even when today's data knows nothing of it. */
+export function resolveRegion(
+  id: string,
+  regionById: RegionIndex["regionById"],
+  pinned: PinnedRegion[],
+): Region {
+  const known = regionById.get(id);
+  if (known?.name) return known;
+  const name = pinned.find((pin) => pin.id === id)?.name ?? "";
+  return {
+    id,
+    polygon: null,
+    forecast: null,
+    unratedReason: "noRating",
+    ...known,
+    name,
+  };
+}
+
+export function useRegion(id: string): Region {
+  return resolveRegion(
+    id,
+    useBulletin().regionById,
+    useStore(useBulletinStore().pinned),
+  );
+}

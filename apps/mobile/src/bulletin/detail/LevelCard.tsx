@@ -1,0 +1,104 @@
+import {
+  DANGER_LEVELS,
+  dayCourse,
+  headlineRating,
+  type DangerLevel,
+  type DayCourse,
+  type Forecast,
+} from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Card, Icon, Text, Touchable } from "../../components";
+import { DangerColors } from "../../constants";
+import { useNow } from "../../hooks";
+import { useLocale } from "../../providers";
+import { useBulletin } from "../BulletinProvider";
+import { ForecastBadge } from "../symbols/LevelBadge";
+import { courseText, spokenRating } from "../wording";
+import type { Topic } from "./Explanation";
+
+type ScaleProps = { level: DangerLevel };
+
+function Scale({ level }: ScaleProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1">
+      {DANGER_LEVELS.map((step) => (
+        <View
+          key={step}
+          className="flex-1 rounded-full border border-black/20"
+          style={{
+            height: step === level ? 13 : 6,
+            backgroundColor: DangerColors[step],
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Course(course: DayCourse): ReactNode {
+  const locale = useLocale();
+  return (
+    <View className="gap-1.5 border-t border-line pt-3">
+      <View className="flex-row items-center gap-2">
+        <ForecastBadge size={36} rating={course.earlier} />
+        <Icon name="arrow-forward" size={18} tone="muted" />
+        <ForecastBadge size={36} rating={course.later} />
+        <Text variant="heading" className="flex-1 pl-1">
+          {courseText(course, locale)}
+        </Text>
+      </View>
+      <Text tone="muted">{locale.t("bulletin.periodHint.later")}</Text>
+    </View>
+  );
+}
+
+type LevelCardProps = { forecast: Forecast; onExplain: (topic: Topic) => void };
+
+export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const nowMs = useNow();
+  const isOutdated = useBulletin().freshness === "outdated";
+  const rating = headlineRating(forecast);
+  const { level, subdivision } = rating;
+  const course = dayCourse(forecast);
+  const spokenLevel = `${isOutdated ? `${t("bulletin.outdated.short")}, ` : ""}${spokenRating(rating, locale)}`;
+
+  return (
+    <Card className="gap-3 p-4">
+      <View className="flex-row flex-wrap items-center gap-3.5">
+        <Touchable
+          aria-label={spokenLevel}
+          onPress={() => onExplain({ kind: "level", level })}
+        >
+          <ForecastBadge size={76} rating={rating} />
+        </Touchable>
+        <Touchable
+          onPress={() =>
+            onExplain({ kind: subdivision ? "subdivision" : "level", level })
+          }
+          className="max-w-full grow basis-40"
+        >
+          <Text variant="display">{t(`bulletin.level.${level}`)}</Text>
+          <Text>
+            {t(`bulletin.subdivision.${subdivision ?? "none"}`, { level })}
+            {"\u00A0"}
+            <Icon name="information-circle-outline" size={16} tone="accent" />
+          </Text>
+          <Text variant="caption" tone="muted">
+            {format.zoned(
+              t(isOutdated ? "bulletin.expired" : "bulletin.validUntil", {
+                time: format.dateTime(forecast.validUntil, nowMs),
+              }),
+              nowMs,
+            )}
+          </Text>
+        </Touchable>
+      </View>
+      <Scale level={level} />
+      <Text>{t(`explain.level${level}.meaning`)}</Text>
+      {course && <Course {...course} />}
+    </Card>
+  );
+}

@@ -1,0 +1,134 @@
+import {
+  ratingLabel,
+  type AvalancheProblem,
+  type CoreZone,
+  type ProblemGroup,
+} from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import {
+  Card,
+  Icon,
+  IconTile,
+  ListRow,
+  Text,
+  Touchable,
+} from "../../components";
+import { useLocale } from "../../providers";
+import { CompassRose } from "../symbols/CompassRose";
+import { ElevationMountain } from "../symbols/ElevationMountain";
+import { ProblemPictogram } from "../symbols/ProblemPictogram";
+import { aspectsText, bandText, spokenZone } from "../wording";
+import type { Topic } from "./Explanation";
+import { Prose } from "./Prose";
+
+type ZoneProps = { zone: CoreZone; onPress: () => void };
+
+function Zone({ zone, onPress }: ZoneProps): ReactNode {
+  const locale = useLocale();
+  const parts = [
+    {
+      picture: <CompassRose aspects={zone.aspects} size={96} />,
+      text: aspectsText(zone.aspects, locale),
+      isStated: zone.aspects.length > 0,
+    },
+    {
+      picture: <ElevationMountain band={zone.band} size={96} />,
+      text: bandText(zone.band, locale),
+      isStated: zone.band !== null,
+    },
+  ];
+  return (
+    <Touchable
+      aria-label={spokenZone(zone, locale)}
+      onPress={onPress}
+      className="flex-row gap-2 px-3 pb-3"
+    >
+      {parts.map(({ picture, text, isStated }) => (
+        <View key={text} className="flex-1 items-center">
+          {picture}
+          <Text variant="label" className="max-w-full pt-1 text-center">
+            {text.charAt(0).toUpperCase() + text.slice(1)}
+          </Text>
+          {!isStated && (
+            <Text
+              variant="caption"
+              tone="muted"
+              className="max-w-full text-center"
+            >
+              {locale.t("bulletin.zone.notStated")}
+            </Text>
+          )}
+        </View>
+      ))}
+    </Touchable>
+  );
+}
+
+type ProblemProps = {
+  problem: AvalancheProblem;
+  onExplain: (topic: Topic) => void;
+};
+
+function ProblemTitle({
+  problem: { type, period, rating },
+  onExplain,
+}: ProblemProps): ReactNode {
+  const { t } = useLocale();
+  const facts = [
+    t(`bulletin.during.${period}`),
+    rating && t("bulletin.levelNumber", { level: ratingLabel(rating) }),
+  ];
+  return (
+    <ListRow
+      title={t(`bulletin.problem.${type}`)}
+      subtitle={facts.filter(Boolean).join(" · ")}
+      leading={
+        <IconTile>
+          <ProblemPictogram type={type} />
+        </IconTile>
+      }
+      trailing={<Icon name="information-circle-outline" tone="accent" />}
+      onPress={() => onExplain({ kind: "problem", type })}
+    />
+  );
+}
+
+function haveSameZone(a: CoreZone, b: CoreZone | undefined): boolean {
+  return (
+    JSON.stringify([a.aspects, a.band]) ===
+    JSON.stringify([b?.aspects, b?.band])
+  );
+}
+
+type ProblemCardProps = {
+  group: ProblemGroup;
+  onExplain: (topic: Topic) => void;
+};
+
+/** Problems that share a text. Neighbours that also share their slopes share one rose. */
+export function ProblemCard({
+  group: { problems, text },
+  onExplain,
+}: ProblemCardProps): ReactNode {
+  return (
+    <Card>
+      {problems.map((problem, index) => (
+        <View key={index}>
+          <ProblemTitle problem={problem} onExplain={onExplain} />
+          {!haveSameZone(problem, problems[index + 1]) && (
+            <Zone
+              zone={problem}
+              onPress={() => onExplain({ kind: "zone", zone: problem })}
+            />
+          )}
+        </View>
+      ))}
+      {text.length > 0 && (
+        <View className="px-4 pb-4">
+          <Prose blocks={text} />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { forecastDay, swissDay, type Forecast } from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Card, Text } from "../../components";
+import { useNow } from "../../hooks";
+import { useLocale } from "../../providers";
+import { ForecastBadge } from "../symbols/LevelBadge";
+import { spokenRating } from "../wording";
+
+type TrendStripProps = { forecast: Forecast };
+
+export function TrendStrip({ forecast }: TrendStripProps): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const nowMs = useNow();
+  const ownDay = forecastDay(forecast);
+
+  return (
+    <Card role="list" className="flex-row flex-wrap p-1.5">
+      {forecast.trend.map(({ day, rating }) => {
+        const isOutlook = day > ownDay;
+        const isToday = day === swissDay(nowMs);
+        const spoken = [
+          isToday ? t("bulletin.trend.today") : format.date(day, nowMs),
+          isOutlook && t("bulletin.trend.outlook"),
+          rating
+            ? spokenRating(rating, locale)
+            : t("bulletin.unrated.noRating"),
+        ];
+        const frame = isOutlook
+          ? "border-dashed border-muted"
+          : "border-transparent";
+        return (
+          <View
+            key={day}
+            accessible
+            role="listitem"
+            aria-label={spoken.filter(Boolean).join(", ")}
+            className={`grow items-center gap-1 rounded-xl border py-1.5 ${frame} ${day === ownDay ? "bg-tint" : ""}`}
+          >
+            <Text variant="note" tone={day === ownDay ? "ink" : "muted"}>
+              {format.weekday(day)}
+            </Text>
+            <ForecastBadge size={36} rating={rating} />
+            {(isOutlook || isToday) && (
+              <Text variant="axis" tone="muted" className="px-0.5">
+                {t(
+                  isOutlook ? "bulletin.trend.outlook" : "bulletin.trend.today",
+                )}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

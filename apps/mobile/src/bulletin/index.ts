@@ -1,0 +1,24 @@
+export {
+  BulletinProvider,
+  useBulletin,
+  useBulletinStore,
+  useRegion,
+} from "./BulletinProvider";
+export { useMarkSeen } from "./changes";
+export { RegionForecast } from "./detail/RegionForecast";
+export { PinButton } from "./detail/PinButton";
+export { AllRegions } from "./list/AllRegions";
+export { MyRegions } from "./list/MyRegions";
+export { RegionRow } from "./list/RegionRow";
+export { RegionSearch } from "./list/RegionSearch";
+export { DangerOverview } from "./map/DangerOverview";
+export { useMyRegions } from "./myRegions";
+export { BulletinGate } from "./status/BulletinGate";
+export { BulletinStatus, IssueTimes } from "./status/BulletinStatus";
+export { RefreshButton } from "./status/RefreshButton";
+export { createBulletinStore, type BulletinStore } from "./store";
+export { CompassRose } from "./symbols/CompassRose";
+export { ElevationMountain } from "./symbols/ElevationMountain";
+export { ForecastBadge, LevelBadge } from "./symbols/LevelBadge";
+export { ProblemPictogram } from "./symbols/ProblemPictogram";
+export { regionName, spokenRegion } from "./wording";

@@ -1,0 +1,142 @@
+import {
+  dayCourse,
+  headlineRating,
+  leadingProblems,
+  ratingLabel,
+  type LeadingProblem,
+  type Region,
+  type RegionChange,
+} from "@lavina/domain";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { Icon, Text, Touchable, type IconName } from "../../components";
+import { useLocale, type Locale } from "../../providers";
+import { useBulletin } from "../BulletinProvider";
+import { useRegionChange } from "../changes";
+import { CompassRose } from "../symbols/CompassRose";
+import { ForecastBadge } from "../symbols/LevelBadge";
+import { bandText, courseText, regionName, spokenRegion } from "../wording";
+
+function changeText({ was, moved }: RegionChange, { t }: Locale): string {
+  if (!moved) return t("bulletin.change.newProblemChip");
+  if (!was) return t("bulletin.change.newlyRatedChip");
+  return t("bulletin.change.was", {
+    level: moved === "level" ? was.level : ratingLabel(was),
+  });
+}
+
+type ChipProps = { text: string; icon: IconName | null; isStrong?: boolean };
+
+function Chip({ text, icon, isStrong = false }: ChipProps): ReactNode {
+  const tone = isStrong ? "card" : "ink";
+  return (
+    <View
+      className={`shrink flex-row items-center gap-1 rounded-xl px-2 py-px ${isStrong ? "bg-ink" : "bg-tint"}`}
+    >
+      {icon && <Icon name={icon} size={14} tone={tone} />}
+      <Text variant="note" tone={tone} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function problemLine(
+  problem: LeadingProblem,
+  showsLevel: boolean,
+  locale: Locale,
+): string {
+  const { t } = locale;
+  const level =
+    showsLevel && problem.rating ? ` (${ratingLabel(problem.rating)})` : "";
+  const period =
+    problem.period === "allDay"
+      ? []
+      : [t(`bulletin.period.${problem.period}`).toLowerCase()];
+  return [
+    t(`bulletin.problem.${problem.type}`) + level,
+    ...period,
+    bandText(problem.band, locale),
+  ].join(" · ");
+}
+
+type RegionRowProps = {
+  region: Region;
+  isHere?: boolean;
+  hasRoses?: boolean;
+  onOpen: (id: string) => void;
+};
+
+export const RegionRow = memo(function RegionRow({
+  region,
+  isHere = false,
+  hasRoses = false,
+  onOpen,
+}: RegionRowProps): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const { freshness } = useBulletin();
+  const change = useRegionChange(region);
+  const { forecast } = region;
+  const course = forecast && dayCourse(forecast);
+  const [first, second] = leadingProblems(forecast?.problemDetails ?? []);
+  const sentence = [
+    spokenRegion(region, freshness, locale),
+    change && changeText(change, locale),
+    isHere && t("bulletin.mine.here"),
+  ];
+
+  const headline = forecast
+    ? t(`bulletin.level.${forecast.dangerLevel}`)
+    : t(`bulletin.unrated.${region.unratedReason}`);
+  const firstLine = [
+    freshness === "outdated" && t("bulletin.outdated.short"),
+    first ? problemLine(first, second !== undefined, locale) : headline,
+  ];
+
+  return (
+    <Touchable
+      aria-label={sentence.filter(Boolean).join(", ")}
+      onPress={() => onOpen(region.id)}
+      className="min-h-[68px] flex-row items-center gap-3 py-2.5 pl-3.5 pr-2.5"
+    >
+      <ForecastBadge rating={forecast && headlineRating(forecast)} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+              <Text variant="label" className="max-w-full">
+                {regionName(region, locale)}
+              </Text>
+              {isHere && <Icon name="navigate" size={16} tone="accent" />}
+              {course && (
+                <Chip icon="time-outline" text={courseText(course, locale)} />
+              )}
+              {change && (
+                <Chip
+                  isStrong
+                  icon={change.direction && `arrow-${change.direction}`}
+                  text={changeText(change, locale)}
+                />
+              )}
+            </View>
+            <Text variant="caption" tone="muted">
+              {firstLine.filter(Boolean).join(" · ")}
+            </Text>
+          </View>
+          {hasRoses && first && (
+            <CompassRose aspects={first.aspects} size={48} />
+          )}
+        </View>
+        {second && (
+          <View className="flex-row items-center gap-2">
+            <Text variant="caption" tone="muted" className="flex-1">
+              {problemLine(second, true, locale)}
+            </Text>
+            {hasRoses && <CompassRose aspects={second.aspects} size={48} />}
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { EmptyState, RemotePlaceholder } from "../../components";
+import { useLocale } from "../../providers";
+import { useBulletin, useBulletinStore } from "../BulletinProvider";
+
+type BulletinGateProps = { children: ReactNode };
+
+/** Shows its children when there is a bulletin, and otherwise why there is none. */
+export function BulletinGate({ children }: BulletinGateProps): ReactNode {
+  const { t } = useLocale();
+  const store = useBulletinStore();
+  const { issue } = useBulletin();
+  if (!issue)
+    return (
+      <RemotePlaceholder
+        remote={store.issue}
+        failedTitle={t("bulletin.failed")}
+        skeleton={[20, 250, 28, 72, 72]}
+      />
+    );
+  if (!issue.validity)
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title={t("bulletin.offSeason.title")}
+        body={t("bulletin.offSeason.body")}
+      />
+    );
+  return children;
+}

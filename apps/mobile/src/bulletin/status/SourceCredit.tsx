@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { Linking } from "react-native";
+import { Icon, Text, Touchable } from "../../components";
+import { useNotices } from "../../lib";
+import { useLocale } from "../../providers";
+import { useBulletin } from "../BulletinProvider";
+
+/** SLF's licence asks for this name and link. Its bulletins carry no source of their own. */
+const SLF = {
+  name: "WSL Institute for Snow and Avalanche Research SLF",
+  website: "https://www.slf.ch",
+};
+
+export function SourceCredit(): ReactNode {
+  const { t } = useLocale();
+  const notices = useNotices();
+  const { issue } = useBulletin();
+  if (!issue?.validity) return null;
+  const { name, website } = issue.source ?? SLF;
+  const credit = (
+    <Text
+      variant="caption"
+      tone={website ? "accent" : "muted"}
+      className="shrink text-center"
+    >
+      {t("bulletin.source", { name })}
+    </Text>
+  );
+  if (!website) return credit;
+  const open = (): void =>
+    void Linking.openURL(website).catch(() =>
+      notices.show("common.failure.unexpected"),
+    );
+  return (
+    <Touchable
+      role="link"
+      onPress={open}
+      className="-my-2 min-h-[48px] flex-row items-center justify-center gap-1.5"
+    >
+      {credit}
+      <Icon name="open-outline" size={16} tone="accent" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,132 @@
+// A v5 issue repeats its texts for every region. Stored, each block of text stands once.
+import {
+  ASPECTS,
+  DANGER_LEVELS,
+  LANGUAGES,
+  PERIODS,
+  PROBLEM_TYPES,
+  SUBDIVISIONS,
+  TEXT_BLOCK_TYPES,
+  UNRATED_REASONS,
+  type Issue,
+  type TextBlock,
+} from "@lavina/domain";
+import type { Tagged } from "@lavina/institute";
+import * as v from "valibot";
+
+type PackedIssue = { blocks: TextBlock[]; issue: Tagged<Issue<number[]>> };
+
+function mapTexts<From, To>(
+  issue: Tagged<Issue<From>>,
+  change: (text: From) => To,
+): Tagged<Issue<To>> {
+  return {
+    ...issue,
+    regions: issue.regions.map((forecast) => ({
+      ...forecast,
+      problemDetails: forecast.problemDetails.map((problem) => ({
+        ...problem,
+        text: change(problem.text),
+      })),
+      summary: change(forecast.summary),
+      snowpack: change(forecast.snowpack),
+      weather: change(forecast.weather),
+      outlook: change(forecast.outlook),
+    })),
+  };
+}
+
+export function packIssue(issue: Tagged<Issue>): PackedIssue {
+  const blocks: TextBlock[] = [];
+  const places = new Map<string, number>();
+  function placeOf(block: TextBlock): number {
+    const key = block.type + block.text;
+    const place = places.get(key) ?? blocks.push(block) - 1;
+    places.set(key, place);
+    return place;
+  }
+  return { blocks, issue: mapTexts(issue, (text) => text.map(placeOf)) };
+}
+
+function unpackIssue({ blocks, issue }: PackedIssue): Tagged<Issue> {
+  return mapTexts(issue, (places) =>
+    places.flatMap((place) => blocks[place] ?? []),
+  );
+}
+
+export const StoredTime = v.pipe(v.string(), v.isoTimestamp());
+export const StoredRating = v.object({
+  level: v.picklist(DANGER_LEVELS),
+  subdivision: v.nullable(v.picklist(SUBDIVISIONS)),
+});
+
+const Places = v.array(v.number());
+const Aspects = v.array(v.picklist(ASPECTS));
+const Bound = v.nullable(v.union([v.number(), v.literal("treeline")]));
+
+const StoredProblem = v.object({
+  type: v.picklist(PROBLEM_TYPES),
+  rating: v.nullable(StoredRating),
+  period: v.picklist(PERIODS),
+  aspects: Aspects,
+  band: v.nullable(v.object({ above: Bound, below: Bound })),
+  text: Places,
+});
+
+const StoredForecast = v.object({
+  id: v.string(),
+  name: v.string(),
+  dangerLevel: StoredRating.entries.level,
+  subdivision: StoredRating.entries.subdivision,
+  problems: v.array(v.picklist(PROBLEM_TYPES)),
+  aspects: Aspects,
+  elevationMin: v.nullable(v.number()),
+  issuedAt: StoredTime,
+  validUntil: StoredTime,
+  ratings: v.array(
+    v.object({ ...StoredRating.entries, period: v.picklist(PERIODS) }),
+  ),
+  problemDetails: v.array(StoredProblem),
+  summary: Places,
+  snowpack: Places,
+  weather: Places,
+  outlook: Places,
+  trend: v.array(
+    v.object({
+      day: v.pipe(v.string(), v.isoDate()),
+      rating: v.nullable(StoredRating),
+    }),
+  ),
+});
+
+export const StoredIssue = v.pipe(
+  v.object({
+    blocks: v.array(
+      v.object({ type: v.picklist(TEXT_BLOCK_TYPES), text: v.string() }),
+    ),
+    issue: v.object({
+      etag: v.nullable(v.string()),
+      lang: v.picklist(LANGUAGES),
+      source: v.nullable(
+        v.object({ name: v.string(), website: v.nullable(v.string()) }),
+      ),
+      validity: v.nullable(
+        v.object({
+          issuedAt: StoredTime,
+          validFrom: StoredTime,
+          validUntil: StoredTime,
+          nextUpdate: v.nullable(StoredTime),
+        }),
+      ),
+      regions: v.array(StoredForecast),
+      unrated: v.array(
+        v.object({
+          id: v.string(),
+          name: v.string(),
+          reason: v.picklist(UNRATED_REASONS),
+        }),
+      ),
+    }),
+  }),
+  v.transform(unpackIssue),
+);

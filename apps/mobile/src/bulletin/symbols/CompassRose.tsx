@@ -1,0 +1,73 @@
+import { ASPECTS, type Aspect } from "@lavina/domain";
+import type { ReactNode } from "react";
+import Svg, { Circle, Path, Text } from "react-native-svg";
+import { Fonts, Palettes } from "../../constants";
+import { useLocale } from "../../providers";
+
+const { card, ink, line } = Palettes.light;
+const ALL_LETTERS_FROM_SIZE = 80;
+
+function pointAt(sector: number, radius: number): [number, number] {
+  const angle = (sector * Math.PI) / 4;
+  return [Math.sin(angle) * radius, -Math.cos(angle) * radius];
+}
+
+type CompassRoseProps = { aspects: readonly Aspect[]; size: number };
+
+/** Dark sectors are the critical ones, on white in both themes. With none stated, all are. */
+export function CompassRose({ aspects, size }: CompassRoseProps): ReactNode {
+  const { t } = useLocale();
+  const isLarge = size >= ALL_LETTERS_FROM_SIZE;
+  const [radius, centreY, fontSize] = isLarge ? [32, 0, 13] : [32, 9, 23];
+  const letters: Aspect[] = isLarge ? ["N", "E", "S", "W"] : ["N"];
+  const sectors = (isCritical: boolean): string =>
+    ASPECTS.map((aspect, sector) =>
+      (aspects.length === 0 || aspects.includes(aspect)) === isCritical
+        ? `M0 0L${pointAt(sector - 0.5, radius).join(" ")}A${radius} ${radius} 0 0 1 ${pointAt(sector + 0.5, radius).join(" ")}z`
+        : "",
+    ).join("");
+
+  return (
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox={`-50 ${-50 - centreY} 100 100`}
+    >
+      <Circle cy={-centreY} r={50} fill={card} />
+      <Path
+        d={sectors(false)}
+        fill={line}
+        stroke={card}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={sectors(true)}
+        fill={ink}
+        stroke={card}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      {letters.map((aspect) => {
+        const [x, y] = pointAt(
+          ASPECTS.indexOf(aspect),
+          radius + fontSize * 0.6,
+        );
+        return (
+          <Text
+            key={aspect}
+            x={x}
+            y={y + fontSize * 0.36}
+            fontSize={fontSize}
+            fontFamily={Fonts.semibold}
+            fill={ink}
+            textAnchor="middle"
+          >
+            {t(`bulletin.compass.letters.${aspect}`)}
+          </Text>
+        );
+      })}
+    </Svg>
+  );
+}

@@ -1,0 +1,131 @@
+import {
+  aspectArcs,
+  ASPECTS,
+  dayCourse,
+  headlineRating,
+  leadingProblems,
+  ratingLabel,
+  type Aspect,
+  type DayCourse,
+  type ElevationBand,
+  type ElevationBound,
+  type Freshness,
+  type LeadingProblem,
+  type Rating,
+  type Region,
+} from "@lavina/domain";
+import type { Locale } from "../providers";
+
+/** Past half the compass, "W to SE" could be read either way round. */
+const LONGEST_PLAIN_ARC = 4;
+
+export function regionName({ name }: Region, { t }: Locale): string {
+  return name || t("bulletin.unnamedRegion");
+}
+
+export function aspectsText(
+  aspects: Aspect[],
+  { t }: Locale,
+  form: "letters" | "words" = "letters",
+): string {
+  if (aspects.length % ASPECTS.length === 0)
+    return t("bulletin.zone.allAspects");
+  return aspectArcs(aspects)
+    .map((arc) => {
+      const names = arc.map((aspect) =>
+        t(`bulletin.compass.${form}.${aspect}`),
+      );
+      if (names.length <= 2) return names.join(", ");
+      const [from = "", via = "", to = ""] = [
+        names[0],
+        names[Math.floor(names.length / 2)],
+        names.at(-1),
+      ];
+      return t(
+        names.length > LONGEST_PLAIN_ARC
+          ? "bulletin.zone.arcVia"
+          : "bulletin.zone.arc",
+        { from, via, to },
+      );
+    })
+    .join(", ");
+}
+
+export function bandText(
+  band: ElevationBand | null,
+  { t, format }: Locale,
+): string {
+  const bound = (value: ElevationBound): string =>
+    value === "treeline"
+      ? t("bulletin.zone.treeline")
+      : format.quantity("elevationM", value);
+  if (band?.above && band.below)
+    return t("bulletin.zone.between", {
+      low: bound(band.above),
+      high: bound(band.below),
+    });
+  if (band?.above)
+    return t("bulletin.zone.above", { bound: bound(band.above) });
+  if (band?.below)
+    return t("bulletin.zone.below", { bound: bound(band.below) });
+  return t("bulletin.zone.allElevations");
+}
+
+export function courseText(
+  { earlier, later }: DayCourse,
+  { t }: Locale,
+): string {
+  return t("bulletin.course", {
+    earlier: ratingLabel(earlier),
+    later: ratingLabel(later),
+  });
+}
+
+export function spokenRating(
+  { level, subdivision }: Rating,
+  { t }: Locale,
+): string {
+  const number = subdivision
+    ? `${level} ${t(`bulletin.sign.${subdivision}`)}`
+    : level;
+  return `${t("bulletin.levelNumber", { level: number })}, ${t(`bulletin.level.${level}`)}`;
+}
+
+export function spokenZone(
+  { aspects, band }: Pick<LeadingProblem, "aspects" | "band">,
+  locale: Locale,
+): string {
+  return `${aspectsText(aspects, locale, "words")}, ${bandText(band, locale)}`;
+}
+
+/** A region in one sentence, with "outdated" first when it is. */
+export function spokenRegion(
+  region: Region,
+  freshness: Freshness | null,
+  locale: Locale,
+): string {
+  const { t } = locale;
+  const { forecast } = region;
+  const parts = [
+    freshness === "outdated" && t("bulletin.outdated.short"),
+    regionName(region, locale),
+  ];
+  if (!forecast)
+    return [...parts, t(`bulletin.unrated.${region.unratedReason}`)]
+      .filter(Boolean)
+      .join(", ");
+
+  const course = dayCourse(forecast);
+  parts.push(
+    spokenRating(headlineRating(forecast), locale),
+    course !== null && courseText(course, locale),
+  );
+  for (const problem of leadingProblems(forecast.problemDetails)) {
+    parts.push(
+      t(`bulletin.problem.${problem.type}`),
+      problem.period !== "allDay" && t(`bulletin.during.${problem.period}`),
+      spokenZone(problem, locale),
+    );
+  }
+  return parts.filter(Boolean).join(", ");
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLocale } from "../../providers";
+import { IconButton } from "../forms";
+import { ScreenBody } from "../layout";
+import { Text } from "../media";
+
+type SheetProps = {
+  title: string;
+  onClose: () => void;
+  /** While true, a stray tap beside the sheet does not close it. */
+  hasUnsavedText?: boolean;
+  children: ReactNode;
+};
+
+/** A panel from the bottom of the screen. It is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedText = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useLocale();
+  const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? "none" : "fade"}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={hasUnsavedText}
+          onPress={onClose}
+          className="grow"
+          style={{ minHeight: top + 24 }}
+        />
+        <View
+          className="shrink rounded-t-3xl border-t border-line bg-ground"
+          style={{ paddingBottom: bottom }}
+        >
+          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+            <Text role="heading" variant="title" className="flex-1">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t("common.close")}
+              onPress={onClose}
+            />
+          </View>
+          <ScreenBody>{children}</ScreenBody>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,5 @@
+export * from "./Button";
+export * from "./IconButton";
+export * from "./Segmented";
+export * from "./TextField";
+export * from "./Touchable";

@@ -1,0 +1,4 @@
+export * from "./feedback";
+export * from "./forms";
+export * from "./layout";
+export * from "./media";

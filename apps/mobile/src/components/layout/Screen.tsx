@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { ScrollView, View, type ScrollViewProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLocale } from "../../providers";
+import { IconButton } from "../forms";
+import { Text } from "../media";
+
+type ScreenProps = { title: string; actions?: ReactNode; children: ReactNode };
+
+/** The frame of a tab's first screen, with a large title. */
+export function TabScreen({
+  title,
+  actions,
+  children,
+}: ScreenProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-ground" style={{ paddingTop: top }}>
+      <View className="min-h-[60px] flex-row items-center gap-2 px-4 pb-1 pt-2">
+        <Text role="heading" variant="display" className="flex-1">
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The frame of a screen on the stack, with a way back. */
+export function DetailScreen({
+  title,
+  actions,
+  children,
+}: ScreenProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-ground"
+      style={{ paddingTop: top, paddingBottom: bottom }}
+    >
+      <View className="flex-row items-center gap-1 p-1">
+        <IconButton
+          icon="chevron-back"
+          label={t("common.back")}
+          onPress={() => navigation.goBack()}
+        />
+        <Text
+          role="heading"
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          className="flex-1 text-center"
+        >
+          {title}
+        </Text>
+        <View className="min-w-[48px] flex-row">{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A screen's scrolling column of cards. */
+export function ScreenBody(props: ScrollViewProps): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-3 px-4 pb-6 pt-1"
+      {...props}
+    />
+  );
+}

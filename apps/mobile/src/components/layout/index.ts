@@ -1,0 +1,5 @@
+export * from "./Card";
+export * from "./ListRow";
+export * from "./Screen";
+export * from "./Section";
+export * from "./Stats";

@@ -1,0 +1,3 @@
+export * from "./Icon";
+export * from "./Illustration";
+export * from "./Text";

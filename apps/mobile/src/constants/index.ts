@@ -1,0 +1,2 @@
+export * from "./testIds";
+export * from "./tokens";

@@ -1,0 +1,9 @@
+/** Only for what has no role or label to be found by. */
+export const TestIds = {
+  dangerMap: "danger-map",
+  hatching: "outdated-hatching",
+  positionDot: "position-dot",
+  region: (id: string): string => `region-${id}`,
+  terrainMap: "terrain-map",
+  drawLayer: "draw-layer",
+} as const;

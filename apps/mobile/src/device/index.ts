@@ -1,0 +1,21 @@
+import { createInstituteClient } from "@lavina/institute";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Services } from "../providers";
+import { createConnectivity } from "./connectivity";
+import { location } from "./location";
+
+export { registerBackgroundRefresh } from "./backgroundRefresh";
+
+export function createDeviceServices(): Services {
+  const baseUrl = process.env.EXPO_PUBLIC_INSTITUTE_URL;
+  if (!baseUrl)
+    throw new Error(
+      "Set EXPO_PUBLIC_INSTITUTE_URL before building: see docs/releasing.md.",
+    );
+  return {
+    institute: createInstituteClient({ baseUrl }),
+    keyValueStore: AsyncStorage,
+    connectivity: createConnectivity(),
+    location,
+  };
+}

@@ -1,0 +1,5 @@
+export * from "./useIsInView";
+export * from "./useLaunch";
+export * from "./useNow";
+export * from "./usePosition";
+export * from "./useSize";

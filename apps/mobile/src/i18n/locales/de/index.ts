@@ -1,0 +1,5 @@
+import bulletin from "./bulletin.json";
+import common from "./common.json";
+import explain from "./explain.json";
+
+export const de = { bulletin, common, explain };

@@ -1,0 +1,32 @@
+import type { Language } from "@lavina/domain";
+import { I18n } from "i18n-js";
+import { de } from "./locales/de";
+import { en } from "./locales/en";
+import { fr } from "./locales/fr";
+import { it } from "./locales/it";
+
+type Plural = { one: string; other: string };
+
+type KeysOf<Strings> = {
+  [Key in keyof Strings & string]: Strings[Key] extends string | Plural
+    ? Key
+    : `${Key}.${KeysOf<Strings[Key]>}`;
+}[keyof Strings & string];
+
+export type TranslationKey = KeysOf<typeof en>;
+
+/** `count` picks the plural form. */
+export type Translate = (
+  key: TranslationKey,
+  values?: Record<string, string | number>,
+) => string;
+
+const locales: Record<Language, typeof en> = { en, de, fr, it };
+
+export function createTranslate(lang: Language): Translate {
+  const i18n = new I18n({ [lang]: locales[lang] }, { locale: lang });
+  i18n.pluralization.register(lang, (_, count) => [
+    count === 1 || (lang === "fr" && count === 0) ? "one" : "other",
+  ]);
+  return (key, values) => i18n.t(key, values);
+}

@@ -1,0 +1,31 @@
+import { AppState } from "react-native";
+import type { Connectivity } from "../providers";
+
+export type Stop = () => void;
+
+export function stopAll(...stops: Stop[]): Stop {
+  return () => stops.forEach((stop) => stop());
+}
+
+export function isInForeground(): boolean {
+  return AppState.currentState !== "background";
+}
+
+export function onAppStateChange(listener: () => void): Stop {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+export function onForeground(listener: () => void): Stop {
+  return onAppStateChange(
+    () => AppState.currentState === "active" && listener(),
+  );
+}
+
+/** The moments at which asking the institute again is worthwhile: foreground and reconnect. */
+export function onWake(connectivity: Connectivity, listener: () => void): Stop {
+  return stopAll(
+    onForeground(listener),
+    connectivity.subscribe(() => connectivity.isConnected() && listener()),
+  );
+}

@@ -1,0 +1,4 @@
+export * from "./locale";
+export * from "./requiredContext";
+export * from "./services";
+export * from "./theme";

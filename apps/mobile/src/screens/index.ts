@@ -1,0 +1,4 @@
+export * from "./BulletinScreen";
+export * from "./DangerMapScreen";
+export * from "./RegionDetailScreen";
+export * from "./RegionSearchScreen";

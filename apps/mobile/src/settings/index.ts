@@ -1,0 +1,2 @@
+export * from "./PreferencesProvider";
+export * from "./store";

@@ -1,0 +1,69 @@
+import {
+  APPEARANCES,
+  DEFAULT_SETTINGS,
+  languageOf,
+  LANGUAGES,
+  TOPO_COUNTRIES,
+  UNIT_SYSTEMS,
+  type Language,
+  type Settings,
+} from "@lavina/domain";
+import { getLocales } from "expo-localization";
+import * as v from "valibot";
+import { createStore, useStore } from "zustand";
+import {
+  createSaved,
+  type ReadonlyStore,
+  type Saved,
+  type StoreContext,
+} from "../lib";
+import { requiredContext } from "../providers";
+
+const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
+  lang: v.picklist(["system", ...LANGUAGES]),
+  units: v.picklist(UNIT_SYSTEMS),
+  appearance: v.picklist(APPEARANCES),
+  routeWarningAccepted: v.boolean(),
+  licensedRegions: v.array(v.picklist(TOPO_COUNTRIES)),
+});
+
+export type SettingsStore = Saved<Settings> & {
+  /** The language in use: the chosen one, else the system's, else English. */
+  language: ReadonlyStore<Language>;
+  change(changes: Partial<Settings>): Promise<boolean>;
+  /** Android can change its language without restarting the app. */
+  followSystemLanguage(): void;
+};
+
+function systemLanguage(): Language {
+  return languageOf(getLocales()[0].languageTag) ?? "en";
+}
+
+export function createSettingsStore({ storage }: StoreContext): SettingsStore {
+  const saved = createSaved(
+    storage.row("settings", StoredSettings),
+    DEFAULT_SETTINGS,
+  );
+  const language = createStore<Language>(systemLanguage);
+
+  function resolveLanguage(): void {
+    const { lang } = saved.getState();
+    language.setState(lang === "system" ? systemLanguage() : lang, true);
+  }
+  saved.subscribe(resolveLanguage);
+
+  return {
+    ...saved,
+    language,
+    change: (changes) =>
+      saved.update((settings) => ({ ...settings, ...changes })),
+    followSystemLanguage: resolveLanguage,
+  };
+}
+
+export const [SettingsProvider, useSettingsStore] =
+  requiredContext<SettingsStore>("Settings");
+
+export function useSettings(): Settings {
+  return useStore(useSettingsStore());
+}

@@ -1,0 +1,3 @@
+export * from "./createStores";
+export * from "./reactions";
+export * from "./StoresProvider";
