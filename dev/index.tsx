@@ -1,0 +1,14 @@
+import { App } from "@lavina/mobile/App";
+import { registerRootComponent } from "expo";
+import "./global.css";
+import { createBrowserServices } from "./services";
+import { Workbench } from "./workbench/Workbench";
+
+const WORKBENCH_FROM_WIDTH = 820;
+
+if (window.top === window && window.innerWidth >= WORKBENCH_FROM_WIDTH) {
+  registerRootComponent(Workbench);
+} else {
+  const services = createBrowserServices();
+  registerRootComponent(() => <App services={services} />);
+}

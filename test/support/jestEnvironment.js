@@ -1,0 +1,18 @@
+const PhoneEnvironment = require(
+  require("jest-expo/jest-preset").testEnvironment,
+);
+
+/** Keeps Node's networking within reach, since jest-expo replaces it with dead mocks. */
+module.exports = class extends PhoneEnvironment {
+  constructor(...args) {
+    super(...args);
+    this.global.nodeNetworking = {
+      fetch,
+      Headers,
+      Request,
+      Response,
+      URL,
+      URLSearchParams,
+    };
+  }
+};

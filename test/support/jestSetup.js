@@ -1,0 +1,6 @@
+Object.assign(globalThis, globalThis.nodeNetworking);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
