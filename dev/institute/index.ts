@@ -5,9 +5,25 @@ import { once } from "node:events";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { DEFAULT_SWITCHES, type Switches } from "../switches";
+import { articlesRoutes } from "./articles/routes";
 import { bulletinRoutes } from "./bulletin/routes";
+import { gridRoutes } from "./grid/routes";
+import { purchasesRoutes } from "./purchases/routes";
+import { terrainRoutes } from "./terrain/routes";
+import { toursRoutes } from "./tours/routes";
+import { weatherRoutes } from "./weather/routes";
 import { faults } from "./faults";
 import type { InstituteState } from "./state";
+
+const ROUTES = [
+  articlesRoutes,
+  bulletinRoutes,
+  gridRoutes,
+  purchasesRoutes,
+  terrainRoutes,
+  toursRoutes,
+  weatherRoutes,
+];
 
 export type Institute = InstituteState & { url: string; close(): void };
 
@@ -33,7 +49,7 @@ export async function startInstitute(port = 0): Promise<Institute> {
       c.header("Cache-Control", "no-store");
     })
     .use("/api/*", faults(switches));
-  for (const routes of [bulletinRoutes]) app.route("/api", routes(state));
+  for (const routes of ROUTES) app.route("/api", routes(state));
 
   const server = createAdaptorServer({
     fetch: app.fetch,

@@ -3,6 +3,10 @@ import type { Services } from "@lavina/mobile/src/providers";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { instituteUrl, switches } from "./browserSwitches";
 import { createConnectivity } from "./connectivity";
+import { createMapView } from "./mapView";
+import { createTileFiles } from "./tileFiles";
+import { createBilling } from "./billing";
+import { createGpxPicker } from "./gpxPicker";
 import { createLocation } from "./location";
 
 export function createBrowserServices(): Services {
@@ -10,6 +14,10 @@ export function createBrowserServices(): Services {
     institute: createInstituteClient({ baseUrl: instituteUrl }),
     keyValueStore: AsyncStorage,
     connectivity: createConnectivity(switches),
+    mapView: createMapView(switches),
+    tileFiles: createTileFiles(switches),
+    billing: createBilling(switches),
+    gpxPicker: createGpxPicker(),
     location: createLocation(switches),
   };
 }

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { instituteUrl, switches } from "../services/browserSwitches";
-import { DEFAULT_SWITCHES, type Switches } from "../switches";
-import { GROUPS } from "./groups";
+import { clearTileFiles } from "../services/tileFiles";
+import { DEFAULT_SWITCHES, PANEL, type Switches } from "../switches";
+import { SampleTours } from "./SampleTours";
 import "./workbench.css";
 
 async function apply(changes: Partial<Switches>): Promise<void> {
@@ -31,6 +32,7 @@ export function Workbench(): ReactNode {
 
   async function reset(): Promise<void> {
     localStorage.clear();
+    await clearTileFiles();
     await apply(DEFAULT_SWITCHES);
     restart();
   }
@@ -46,7 +48,7 @@ export function Workbench(): ReactNode {
       <aside className="panel">
         <h1>Lavina</h1>
         <p>Development stand-ins. Nothing here is a forecast.</p>
-        {GROUPS.map(({ title, choices }) => (
+        {Object.entries(PANEL).map(([title, choices]) => (
           <fieldset key={title}>
             <legend>{title}</legend>
             {Object.entries(choices).map(([label, changes]) => (
@@ -60,6 +62,7 @@ export function Workbench(): ReactNode {
             ))}
           </fieldset>
         ))}
+        <SampleTours />
         <fieldset>
           <legend>App</legend>
           <button onClick={restart}>Restart</button>

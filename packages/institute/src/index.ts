@@ -1,3 +1,9 @@
 export * from "./bulletin";
 export * from "./client";
 export type { CallOptions, Tagged } from "./http";
+export * from "./articles";
+export * from "./grid";
+export * from "./purchases";
+export * from "./terrain";
+export * from "./tours";
+export * from "./weather";

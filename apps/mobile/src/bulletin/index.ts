@@ -22,3 +22,4 @@ export { ElevationMountain } from "./symbols/ElevationMountain";
 export { ForecastBadge, LevelBadge } from "./symbols/LevelBadge";
 export { ProblemPictogram } from "./symbols/ProblemPictogram";
 export { regionName, spokenRegion } from "./wording";
+export type { Topic } from "./detail/Explanation";

@@ -36,6 +36,13 @@ export const DangerColors = {
   5: "#800000",
 } as const;
 
+/** Under 30° is clear on a map, and the accent colour on a track. */
+export const SlopeColors = {
+  from30: "#F2E50A",
+  from35: "#F46F24",
+  from40: "#DE055B",
+} as const;
+
 export const Fonts = {
   regular: "Barlow-Regular",
   medium: "Barlow-Medium",

@@ -2,6 +2,10 @@ import { createInstituteClient } from "@lavina/institute";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "../providers";
 import { createConnectivity } from "./connectivity";
+import { createMapView } from "./mapView";
+import { createTileFiles } from "./tileFiles";
+import { createBilling } from "./billing";
+import { createGpxPicker } from "./gpxPicker";
 import { location } from "./location";
 
 export { registerBackgroundRefresh } from "./backgroundRefresh";
@@ -17,5 +21,9 @@ export function createDeviceServices(): Services {
     keyValueStore: AsyncStorage,
     connectivity: createConnectivity(),
     location,
+    gpxPicker: createGpxPicker(),
+    billing: createBilling(),
+    tileFiles: createTileFiles(),
+    mapView: createMapView(),
   };
 }

@@ -9,6 +9,16 @@ export const StorageRows = {
   bulletin: "fetched",
   regionShapes: "fetched",
   lakes: "fetched",
+  weather: "fetched",
+  articles: "fetched",
+  tileCatalogue: "fetched",
+  mapView: "own",
+  wallet: "own",
+  areaTiles: "own",
+  tours: "own",
+  tourTrack: "own",
+  tourTerrain: "fetched",
+  activeTour: "own",
 } as const;
 
 export type RowName = keyof typeof StorageRows;

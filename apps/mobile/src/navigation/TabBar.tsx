@@ -8,6 +8,10 @@ import type { TabRoutes } from "./routes";
 
 const TABS = {
   Bulletin: { icon: "warning", label: "common.tabs.bulletin" },
+  Map: { icon: "map", label: "common.tabs.map" },
+  Tours: { icon: "trail-sign", label: "common.tabs.tours" },
+  Knowledge: { icon: "book", label: "common.tabs.knowledge" },
+  More: { icon: "ellipsis-horizontal-circle", label: "common.tabs.more" },
 } as const;
 
 // Five labels share the width, so they keep their size, as in the systems' own tab bars.

@@ -7,6 +7,10 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
   Bulletin: undefined;
+  Map: { regionId?: string; tourId?: string; areaId?: string } | undefined;
+  Tours: undefined;
+  Knowledge: undefined;
+  More: undefined;
 };
 
 export type StackRoutes = {
@@ -14,6 +18,17 @@ export type StackRoutes = {
   DangerMap: undefined;
   RegionSearch: undefined;
   RegionDetail: { regionId: string };
+  Weather: { regionId: string } | { lat: number; lon: number };
+  Category: { category: string };
+  Article: { articleId: string };
+  Download: undefined;
+  OfflineAreas: undefined;
+  Shop: { neededTiles: number; forName: string } | undefined;
+  TourDetail: { tourId: string };
+  PlanningCheck: { tourId: string };
+  Storage: undefined;
+  Disclaimer: undefined;
+  About: undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import {
   PinButton,
   RegionForecast,
@@ -6,23 +7,46 @@ import {
   useMarkSeen,
   useRegion,
 } from "../bulletin";
-import { DetailScreen, ScreenBody } from "../components";
+import { Button, DetailScreen, ScreenBody } from "../components";
 import type { StackProps } from "../navigation/routes";
 import { useLocale } from "../providers";
 
 export function RegionDetailScreen({
   route,
+  navigation,
 }: StackProps<"RegionDetail">): ReactNode {
   const locale = useLocale();
-  const region = useRegion(route.params.regionId);
+  const { regionId } = route.params;
+  const region = useRegion(regionId);
   useMarkSeen();
+
+  const actions = region.polygon && (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        className="max-w-full grow"
+        icon="partly-sunny-outline"
+        label={locale.t("common.weatherHere")}
+        onPress={() => navigation.navigate("Weather", { regionId })}
+      />
+      <Button
+        className="max-w-full grow"
+        variant="secondary"
+        icon="map-outline"
+        label={locale.t("common.showOnMap")}
+        onPress={() =>
+          navigation.popTo("Tabs", { screen: "Map", params: { regionId } })
+        }
+      />
+    </View>
+  );
+
   return (
     <DetailScreen
       title={regionName(region, locale)}
       actions={<PinButton region={region} />}
     >
       <ScreenBody>
-        <RegionForecast region={region} />
+        <RegionForecast region={region} actions={actions} />
       </ScreenBody>
     </DetailScreen>
   );

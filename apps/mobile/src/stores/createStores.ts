@@ -9,12 +9,24 @@ import {
 } from "../lib";
 import type { Services } from "../providers";
 import { createSettingsStore, type SettingsStore } from "../settings";
+import { createWeatherStore, type WeatherStore } from "../weather";
+import { createKnowledgeStore, type KnowledgeStore } from "../knowledge";
+import { createMapStore, type MapStore } from "../map";
+import { createShopStore, type ShopStore } from "../shop";
+import { createOfflineStore, type OfflineStore } from "../offline";
+import { createToursStore, type ToursStore } from "../tours";
 
 export type Stores = {
   notices: Notices;
   position: PositionStore;
   settings: SettingsStore;
   bulletin: BulletinStore;
+  weather: WeatherStore;
+  knowledge: KnowledgeStore;
+  map: MapStore;
+  shop: ShopStore;
+  offline: OfflineStore;
+  tours: ToursStore;
   /** Settles once all that the first screen shows has been read from storage. */
   restored: Promise<unknown>;
 };
@@ -29,9 +41,27 @@ function createStores(services: Services): Stores {
   const position = createPositionStore(services.location);
   const settings = createSettingsStore(context);
   const bulletin = createBulletinStore(context, { settings });
+  const weather = createWeatherStore(context, { bulletin });
+  const knowledge = createKnowledgeStore(context, { settings });
+  const map = createMapStore(context, { settings });
+  const shop = createShopStore(context);
+  const offline = createOfflineStore(context, { settings, map, shop });
+  const tours = createToursStore(context, { bulletin });
 
   const restored = Promise.all([settings.restore(), bulletin.restore()]);
-  return { notices, position, settings, bulletin, restored };
+  return {
+    notices,
+    position,
+    settings,
+    bulletin,
+    weather,
+    knowledge,
+    map,
+    shop,
+    offline,
+    tours,
+    restored,
+  };
 }
 
 const storesByServices = new WeakMap<Services, Stores>();

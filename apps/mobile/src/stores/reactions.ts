@@ -2,19 +2,46 @@ import { onForeground, stopAll, type Stop } from "../lib";
 import type { Stores } from "./createStores";
 
 /** Starts the refreshing, and the reactions of one store to another, for as long as the app is open. */
-export function startStores({ settings, bulletin }: Stores): Stop {
+export function startStores({
+  settings,
+  bulletin,
+  weather,
+  knowledge,
+  map,
+  shop,
+  offline,
+  tours,
+}: Stores): Stop {
+  function passIssueToTours(): void {
+    const validity = bulletin.issue.getState().held?.value.validity;
+    if (validity) void tours.followIssue(validity.issuedAt);
+  }
+  // The background task may have fetched a new issue while the app was closed.
+  passIssueToTours();
+
   return stopAll(
     onForeground(() => settings.followSystemLanguage()),
-    bulletin.start(),
+    bulletin.issue.subscribe(({ held }, previous) => {
+      if (held === previous.held) return;
+      passIssueToTours();
+      void weather.refreshPinned();
+    }),
+    bulletin.pinned.subscribe(() => void weather.refreshPinned()),
+    ...[bulletin, knowledge, map, shop, offline, tours].map((store) =>
+      store.start(),
+    ),
   );
 }
 
 /** The background task's work. Resolves to whether the institute answered. */
 export async function refreshForOffline({
   bulletin,
+  weather,
   restored,
 }: Stores): Promise<boolean> {
   await restored;
   await bulletin.refresh();
-  return bulletin.issue.getState().failure === null;
+  if (bulletin.issue.getState().failure) return false;
+  await weather.refreshPinned();
+  return true;
 }

@@ -3,7 +3,15 @@ import { requiredContext } from "../requiredContext";
 import type { Connectivity } from "./connectivity";
 import type { KeyValueStore } from "./keyValueStore";
 import type { LocationService } from "./location";
+import type { MapViewService } from "./mapView";
+import type { TileFiles } from "./tileFiles";
+import type { Billing } from "./billing";
+import type { GpxPicker } from "./gpxPicker";
 
+export type * from "./gpxPicker";
+export type * from "./billing";
+export type * from "./tileFiles";
+export type * from "./mapView";
 export type * from "./connectivity";
 export type * from "./keyValueStore";
 export type * from "./location";
@@ -14,6 +22,10 @@ export type Services = {
   keyValueStore: KeyValueStore;
   connectivity: Connectivity;
   location: LocationService;
+  gpxPicker: GpxPicker;
+  billing: Billing;
+  tileFiles: TileFiles;
+  mapView: MapViewService;
 };
 
 export const [ServicesProvider, useServices] =

@@ -1,5 +1,23 @@
 import bulletin from "./bulletin.json";
 import common from "./common.json";
 import explain from "./explain.json";
+import knowledge from "./knowledge.json";
+import map from "./map.json";
+import more from "./more.json";
+import offline from "./offline.json";
+import shop from "./shop.json";
+import tours from "./tours.json";
+import weather from "./weather.json";
 
-export const it = { bulletin, common, explain };
+export const it = {
+  bulletin,
+  common,
+  explain,
+  knowledge,
+  map,
+  more,
+  offline,
+  shop,
+  tours,
+  weather,
+};

@@ -1,0 +1,5 @@
+import type { Billing } from "../providers";
+
+export function createBilling(): Billing {
+  return {};
+}

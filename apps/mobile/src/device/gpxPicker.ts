@@ -1,0 +1,5 @@
+import type { GpxPicker } from "../providers";
+
+export function createGpxPicker(): GpxPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TileFiles } from "../providers";
+
+export function createTileFiles(): TileFiles {
+  return {};
+}

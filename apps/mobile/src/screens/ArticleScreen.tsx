@@ -1,0 +1,3 @@
+export function ArticleScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DisclaimerScreen(): null {
+  return null;
+}

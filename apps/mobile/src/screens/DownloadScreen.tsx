@@ -1,0 +1,3 @@
+export function DownloadScreen(): null {
+  return null;
+}

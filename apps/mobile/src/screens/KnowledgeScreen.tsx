@@ -1,0 +1,3 @@
+export function KnowledgeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OfflineAreasScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanningCheckScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StorageScreen(): null {
+  return null;
+}

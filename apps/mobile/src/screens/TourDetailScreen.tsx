@@ -1,0 +1,3 @@
+export function TourDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ToursScreen(): null {
+  return null;
+}

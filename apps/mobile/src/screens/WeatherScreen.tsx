@@ -1,0 +1,3 @@
+export function WeatherScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export * from "./store";
+export function useBalance(): number {
+  return 0;
+}

@@ -1,0 +1,6 @@
+import { Hono } from "hono";
+import type { InstituteState } from "../state";
+
+export function articlesRoutes(_state: InstituteState): Hono {
+  return new Hono();
+}

@@ -1,0 +1,5 @@
+import type { SwitchSet } from "./switchSet";
+
+export type OfflineSwitches = object;
+
+export const offline: SwitchSet<OfflineSwitches> = { defaults: {}, panel: {} };

@@ -1,0 +1,3 @@
+export function SampleTours(): null {
+  return null;
+}

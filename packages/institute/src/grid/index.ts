@@ -1,0 +1,7 @@
+import type { Http } from "../http";
+
+export type GridCalls = object;
+
+export function gridCalls(_http: Http): GridCalls {
+  return {};
+}

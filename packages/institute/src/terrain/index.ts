@@ -1,0 +1,7 @@
+import type { Http } from "../http";
+
+export type TerrainCalls = object;
+
+export function terrainCalls(_http: Http): TerrainCalls {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Http } from "../http";
+
+export type ToursCalls = object;
+
+export function toursCalls(_http: Http): ToursCalls {
+  return {};
+}
