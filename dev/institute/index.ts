@@ -7,7 +7,6 @@ import type { AddressInfo } from "node:net";
 import { DEFAULT_SWITCHES, type Switches } from "../switches";
 import { articlesRoutes } from "./articles/routes";
 import { bulletinRoutes } from "./bulletin/routes";
-import { gridRoutes } from "./grid/routes";
 import { purchasesRoutes } from "./purchases/routes";
 import { terrainRoutes } from "./terrain/routes";
 import { toursRoutes } from "./tours/routes";
@@ -18,7 +17,6 @@ import type { InstituteState } from "./state";
 const ROUTES = [
   articlesRoutes,
   bulletinRoutes,
-  gridRoutes,
   purchasesRoutes,
   terrainRoutes,
   toursRoutes,

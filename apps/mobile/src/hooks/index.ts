@@ -1,5 +1,6 @@
 export * from "./useIsInView";
 export * from "./useLaunch";
 export * from "./useNow";
+export * from "./useOpenLink";
 export * from "./usePosition";
 export * from "./useSize";

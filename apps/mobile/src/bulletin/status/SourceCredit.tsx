@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { Linking } from "react-native";
 import { Icon, Text, Touchable } from "../../components";
-import { useNotices } from "../../lib";
+import { useOpenLink } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
 
@@ -13,7 +12,7 @@ const SLF = {
 
 export function SourceCredit(): ReactNode {
   const { t } = useLocale();
-  const notices = useNotices();
+  const openLink = useOpenLink();
   const { issue } = useBulletin();
   if (!issue?.validity) return null;
   const { name, website } = issue.source ?? SLF;
@@ -27,14 +26,10 @@ export function SourceCredit(): ReactNode {
     </Text>
   );
   if (!website) return credit;
-  const open = (): void =>
-    void Linking.openURL(website).catch(() =>
-      notices.show("common.failure.unexpected"),
-    );
   return (
     <Touchable
       role="link"
-      onPress={open}
+      onPress={() => openLink(website)}
       className="-my-2 min-h-[48px] flex-row items-center justify-center gap-1.5"
     >
       {credit}

@@ -1,3 +1,4 @@
+export * from "./CallRow";
 export * from "./Card";
 export * from "./ListRow";
 export * from "./Screen";
