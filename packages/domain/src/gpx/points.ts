@@ -1,0 +1,31 @@
+import type { TrackPoint } from "./track";
+import {
+  attributeOf,
+  fieldName,
+  nextChild,
+  readText,
+  skipContent,
+  type Cursor,
+  type Tag,
+} from "./xml";
+
+const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?$/;
+
+/** `Number` alone would read "" as 0 and "0x2E" as 46. */
+function decimal(text: string): number {
+  return DECIMAL.test(text.trim()) ? Number(text) : NaN;
+}
+
+export function readPoint(cursor: Cursor, point: Tag): TrackPoint {
+  let eleM = NaN;
+  for (let child; (child = nextChild(cursor, point));) {
+    if (fieldName(child, point) === "ele" && Number.isNaN(eleM)) {
+      eleM = decimal(readText(cursor, child));
+    } else skipContent(cursor, child);
+  }
+  return {
+    lat: decimal(attributeOf(point, "lat")),
+    lon: decimal(attributeOf(point, "lon")),
+    eleM: Number.isFinite(eleM) ? eleM : null,
+  };
+}
