@@ -1,5 +1,5 @@
 import type { MapViewService } from "../providers";
 
 export function createMapView(): MapViewService {
-  return {};
+  return { Map: null };
 }

@@ -1,1 +1,3 @@
+export type { GridReading, HeldTiles } from "./heldTiles";
 export * from "./store";
+export { TerrainMap } from "./TerrainMap";

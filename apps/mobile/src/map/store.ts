@@ -1,14 +1,89 @@
-import type { SettingsStore } from "../settings";
-import type { Stop, StoreContext } from "../lib";
+import { SECOND_MS, type MapCamera, type TileCatalogue } from "@lavina/domain";
+import { WireTileCatalogue, type Tagged } from "@lavina/institute";
+import * as v from "valibot";
+import { createStore } from "zustand";
+import {
+  createRemote,
+  createSaved,
+  heldSchema,
+  keepFresh,
+  refreshIfOlder,
+  stopAll,
+  type ReadonlyStore,
+  type Remote,
+  type Saved,
+  type Stop,
+  type StoreContext,
+} from "../lib";
 import { requiredContext } from "../providers";
+import type { SettingsStore } from "../settings";
+import type { HeldTiles } from "./heldTiles";
+import { createReach, type Reach } from "./reach";
+import {
+  FIRST_VIEW,
+  StoredMapView,
+  type LayerChoice,
+  type MapView,
+} from "./view";
 
-export type MapStore = { start(): Stop };
+const ANSWER_COUNTS_FOR_MS = 20 * SECOND_MS;
+
+const StoredCatalogue: v.GenericSchema<
+  unknown,
+  Tagged<TileCatalogue>
+> = v.object({ ...WireTileCatalogue.entries, etag: v.nullable(v.string()) });
+
+export type MapStore = {
+  catalogue: Remote<TileCatalogue>;
+  view: Omit<Saved<MapView>, "update">;
+  reach: ReadonlyStore<Reach>;
+  heldTiles: ReadonlyStore<HeldTiles | null>;
+  setHeldTiles(held: HeldTiles): void;
+  rememberCamera(camera: MapCamera): Promise<boolean>;
+  chooseLayer(layer: LayerChoice, isOn: boolean): Promise<boolean>;
+  /** Asks the institute again unless it has just answered. */
+  checkReach(): Promise<void>;
+  start(): Stop;
+};
 
 export function createMapStore(
-  _context: StoreContext,
-  _stores: { settings: SettingsStore },
+  { institute, storage, connectivity }: StoreContext,
+  { settings }: { settings: SettingsStore },
 ): MapStore {
-  return { start: () => () => {} };
+  const catalogue = createRemote(
+    storage.row("tileCatalogue", heldSchema(StoredCatalogue)),
+    (held, signal) =>
+      institute.getTileCatalogue(settings.language.getState(), {
+        held,
+        signal,
+      }),
+  );
+  const view = createSaved(storage.row("mapView", StoredMapView), FIRST_VIEW);
+  const reach = createReach(catalogue, connectivity);
+  const heldTiles = createStore<HeldTiles | null>(() => null);
+
+  return {
+    catalogue,
+    view,
+    reach,
+    heldTiles,
+    setHeldTiles: (held) => heldTiles.setState(held, true),
+    rememberCamera: (camera) => view.update((last) => ({ ...last, camera })),
+    chooseLayer: (layer, isOn) =>
+      view.update((last) => ({
+        ...last,
+        choices: { ...last.choices, [layer]: isOn },
+      })),
+    checkReach: () => refreshIfOlder(catalogue, ANSWER_COUNTS_FOR_MS),
+    start() {
+      void view.restore();
+      return stopAll(
+        reach.start(),
+        keepFresh(catalogue, connectivity),
+        settings.language.subscribe(() => void catalogue.restart()),
+      );
+    },
+  };
 }
 
 export const [MapProvider, useMapStore] = requiredContext<MapStore>("Map");

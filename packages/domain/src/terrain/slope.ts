@@ -7,3 +7,6 @@ export function slopeClassOf(slopeDeg: number): SlopeClass {
   if (slopeDeg < 35) return "from30";
   return slopeDeg < 40 ? "from35" : "from40";
 }
+
+/** What the elevation model says of one point. */
+export type TerrainReading = { elevationM: number; slopeDeg: number };

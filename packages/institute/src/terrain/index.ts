@@ -1,7 +1,2 @@
-import type { Http } from "../http";
-
-export type TerrainCalls = object;
-
-export function terrainCalls(_http: Http): TerrainCalls {
-  return {};
-}
+export * from "./calls";
+export { WireTileCatalogue } from "./catalogue";

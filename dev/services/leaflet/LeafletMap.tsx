@@ -1,0 +1,101 @@
+import type { MapViewProps } from "@lavina/mobile/src/providers";
+import * as L from "leaflet";
+import "leaflet/dist/leaflet.css";
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
+import { onLongPress } from "./longPress";
+import "./map.css";
+import { circle, line, marker, rectangle, toLatLng } from "./shapes";
+import { tileLayer } from "./tileLayer";
+
+function useLayers<Item>(
+  map: L.Map | null,
+  items: Item[],
+  toLayer: (item: Item) => L.Layer,
+): void {
+  useEffect(() => {
+    if (!map) return;
+    const layers = items.map((item) => toLayer(item).addTo(map));
+    return () => layers.forEach((layer) => layer.remove());
+  }, [map, items, toLayer]);
+}
+
+type TilesProps = { map: L.Map | null; overlay: MapViewProps["tiles"][number] };
+
+/** As on iOS, an overlay keeps what it was mounted with. */
+function Tiles({ map, overlay }: TilesProps): null {
+  const [mounted] = useState([overlay]);
+  useLayers(map, mounted, tileLayer);
+  return null;
+}
+
+export function LeafletMap(props: MapViewProps): ReactNode {
+  const { camera, minZoom, maxZoom, isInteractive } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<L.Map | null>(null);
+  const latestProps = useEffectEvent(() => props);
+
+  useEffect(() => {
+    const element = container.current;
+    if (!element) return;
+    const created = L.map(element, {
+      center: toLatLng(latestProps().camera),
+      zoom: latestProps().camera.zoom,
+      zoomSnap: 0,
+      zoomControl: false,
+      attributionControl: false,
+      // A zoom animation swallows moves made during it, and a fade shows the layers beneath.
+      zoomAnimation: false,
+      fadeAnimation: false,
+      bounceAtZoomLimits: false,
+      boxZoom: false,
+      keyboard: false,
+      trackResize: false,
+      worldCopyJump: true,
+    });
+    created.on("moveend", () => {
+      const { lat, lng } = created.getCenter().wrap();
+      latestProps().onCameraChange({ lat, lon: lng, zoom: created.getZoom() });
+    });
+    onLongPress(created, (point) => latestProps().onLongPress?.(point));
+    const resizing = new ResizeObserver(
+      () => element.clientWidth > 0 && created.invalidateSize(),
+    );
+    resizing.observe(element);
+    setMap(created);
+    return () => {
+      resizing.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  // Leaflet's setters would also move the camera, which is for the app to decide.
+  useEffect(() => {
+    if (map) L.setOptions(map, { minZoom, maxZoom });
+  }, [map, minZoom, maxZoom]);
+  useEffect(() => {
+    map?.setView(toLatLng(camera), camera.zoom, { animate: false });
+  }, [map, camera]);
+
+  useLayers(map, props.rectangles, rectangle);
+  useLayers(map, props.circles, circle);
+  useLayers(map, props.lines, line);
+  useLayers(map, props.markers, marker);
+
+  return (
+    <div
+      ref={container}
+      className="map-view"
+      style={{ pointerEvents: isInteractive ? "auto" : "none" }}
+    >
+      {props.tiles.map((overlay) => (
+        <Tiles key={overlay.key} map={map} overlay={overlay} />
+      ))}
+    </div>
+  );
+}

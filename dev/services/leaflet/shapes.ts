@@ -1,0 +1,64 @@
+import type { LatLon } from "@lavina/domain";
+import type {
+  MapCircle,
+  MapLine,
+  MapMarker,
+  MapRectangle,
+} from "@lavina/mobile/src/providers";
+import * as L from "leaflet";
+
+/** Leaflet's panes, in the order in which it stacks them. */
+const PANES = { fills: "overlayPane", lines: "shadowPane" };
+
+export function toLatLng({ lat, lon }: LatLon): L.LatLngTuple {
+  return [lat, lon];
+}
+
+function filled(fillColor: string, className: string): L.PathOptions {
+  return {
+    pane: PANES.fills,
+    interactive: false,
+    stroke: false,
+    fillOpacity: 1,
+    fillColor,
+    className,
+  };
+}
+
+export function rectangle({ bbox, color }: MapRectangle): L.Layer {
+  const [west, south, east, north] = bbox;
+  return L.rectangle(
+    L.latLngBounds([south, west], [north, east]),
+    filled(color, "map-rectangle"),
+  );
+}
+
+export function circle({ centre, radiusM, color }: MapCircle): L.Layer {
+  return L.circle(toLatLng(centre), {
+    ...filled(color, "map-circle"),
+    radius: radiusM,
+  });
+}
+
+export function line({ points, color, widthPt }: MapLine): L.Layer {
+  return L.polyline(points.map(toLatLng), {
+    pane: PANES.lines,
+    interactive: false,
+    color,
+    weight: widthPt,
+    className: "map-line",
+  });
+}
+
+export function marker({ id, point, color, ringColor }: MapMarker): L.Layer {
+  const dot = document.createElement("div");
+  dot.dataset.testid = id;
+  dot.className = "map-dot";
+  dot.style.background = color;
+  dot.style.borderColor = ringColor;
+  return L.marker(toLatLng(point), {
+    interactive: false,
+    keyboard: false,
+    icon: L.divIcon({ html: dot, className: "", iconSize: [20, 20] }),
+  });
+}

@@ -1,0 +1,68 @@
+import {
+  TOPO_COUNTRIES,
+  type Language,
+  type LatLon,
+  type TerrainReading,
+  type TileCatalogue,
+  type TileLayer,
+  type TopoCountry,
+} from "@lavina/domain";
+import * as v from "valibot";
+import type { CallOptions, Http, Tagged } from "../http";
+import { WireTileCatalogue } from "./catalogue";
+
+/** About a metre. */
+const COORDINATE_DECIMALS = 5;
+
+function between(min: number, max: number): v.GenericSchema<unknown, number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+const WireReading = v.pipe(
+  v.object({
+    elevationM: v.nullable(between(-500, 9000)),
+    slopeDeg: v.nullable(between(0, 90)),
+  }),
+  v.transform(({ elevationM, slopeDeg }) =>
+    elevationM === null || slopeDeg === null ? null : { elevationM, slopeDeg },
+  ),
+);
+
+export type TerrainCalls = {
+  getTileCatalogue(
+    lang: Language,
+    options?: CallOptions & { held?: Tagged<TileCatalogue> | null },
+  ): Promise<Tagged<TileCatalogue>>;
+  /** Holds `{z}`, `{x}` and `{y}`. Only the topo layer depends on the countries. */
+  tileUrlTemplate(layer: TileLayer, countries: readonly TopoCountry[]): string;
+  /** Null outside the elevation model. */
+  getTerrainAt(
+    point: LatLon,
+    options?: CallOptions,
+  ): Promise<TerrainReading | null>;
+};
+
+export function terrainCalls(http: Http): TerrainCalls {
+  return {
+    getTileCatalogue: (lang, options) =>
+      http.getIfChanged(
+        `/api/app/v1/tiles/catalogue?lang=${lang}`,
+        WireTileCatalogue,
+        (catalogue, etag): Tagged<TileCatalogue> => ({ ...catalogue, etag }),
+        options,
+      ),
+
+    tileUrlTemplate(layer, countries) {
+      const inOrder = TOPO_COUNTRIES.filter((code) => countries.includes(code));
+      const query = layer === "topo" ? `?countries=${inOrder.join(",")}` : "";
+      return http.urlOf(`/api/app/v1/tiles/${layer}/{z}/{x}/{y}.png${query}`);
+    },
+
+    getTerrainAt: ({ lat, lon }, options) =>
+      http.get(
+        `/api/app/v1/elevation?lat=${lat.toFixed(COORDINATE_DECIMALS)}&lon=${lon.toFixed(COORDINATE_DECIMALS)}`,
+        WireReading,
+        options,
+      ),
+  };
+}

@@ -1,0 +1,44 @@
+import { TILE_LAYERS, TOPO_COUNTRIES } from "@lavina/domain";
+import * as v from "valibot";
+import { WireShape } from "../geojson";
+import { readableItems } from "../wire";
+
+const DEEPEST_ZOOM = 22;
+
+const Positive = v.pipe(v.number(), v.integer(), v.minValue(1));
+const Zoom = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(0),
+  v.maxValue(DEEPEST_ZOOM),
+);
+
+const WireLayer = v.pipe(
+  v.object({
+    id: v.picklist(TILE_LAYERS),
+    minZoom: Zoom,
+    maxZoom: Zoom,
+    typicalBytes: v.pipe(v.number(), v.minValue(0)),
+  }),
+  v.check(({ minZoom, maxZoom }) => minZoom <= maxZoom),
+);
+
+/** Layers and countries that this version of the app does not know are left out. */
+export const WireTileCatalogue = v.object({
+  layerVersion: Positive,
+  tileSizePx: Positive,
+  credit: v.string(),
+  layers: v.pipe(
+    readableItems(WireLayer),
+    v.check((layers) => layers.some(({ id }) => id === "base")),
+  ),
+  topoMaps: readableItems(
+    v.object({
+      country: v.picklist(TOPO_COUNTRIES),
+      name: v.string(),
+      scale: Positive,
+      polygon: WireShape,
+    }),
+  ),
+  slopeCoverage: v.tuple([v.number(), v.number(), v.number(), v.number()]),
+});
