@@ -6,3 +6,20 @@
 #root * {
   scrollbar-width: none;
 }
+
+/* As on a phone: text may be narrower than its longest word, and titles grow only so far. */
+:where([dir="auto"]) {
+  min-width: 0;
+}
+body .text-3xl {
+  font-size: min(1.875rem, 36px);
+  line-height: 1.17;
+}
+body .text-2xl {
+  font-size: min(1.375rem, 33px);
+  line-height: 1.23;
+}
+body .text-xl {
+  font-size: min(1.1875rem, 33px);
+  line-height: 1.26;
+}

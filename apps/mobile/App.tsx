@@ -4,7 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastHost } from "./src/components";
 import { useLaunch } from "./src/hooks";
 import { Navigation } from "./src/navigation";
-import { ServicesProvider, type Services } from "./src/providers";
+import { RoomProvider, ServicesProvider, type Services } from "./src/providers";
 import { PreferencesProvider } from "./src/settings";
 import { startStores, StoresProvider, storesFor } from "./src/stores";
 
@@ -25,7 +25,9 @@ export function App({ services }: AppProps): ReactNode {
         <ServicesProvider value={services}>
           <StoresProvider stores={stores}>
             <PreferencesProvider>
-              <Navigation />
+              <RoomProvider>
+                <Navigation />
+              </RoomProvider>
               <ToastHost />
             </PreferencesProvider>
           </StoresProvider>

@@ -1,9 +1,16 @@
 const path = require("node:path");
+const defaults = require("tailwindcss/defaultTheme");
 const { Fonts, FontSizes, Palettes } = require("./src/constants/tokens.ts");
 
 const mapValues = (object, change) =>
   Object.fromEntries(
     Object.entries(object).map(([key, value]) => [key, change(value, key)]),
+  );
+
+// A phone's text size scales only the text, so nothing else is measured in rem.
+const inPoints = (scale) =>
+  mapValues(scale, (size) =>
+    size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
   );
 
 const variables = (palette) =>
@@ -24,6 +31,8 @@ module.exports = {
       black: "#000000",
       ...mapValues(Palettes.light, (_, name) => `var(--${name})`),
     },
+    spacing: inPoints(defaults.spacing),
+    borderRadius: inPoints(defaults.borderRadius),
     fontFamily: Fonts,
     fontSize: mapValues(FontSizes, ([size, lineHeight]) => [
       `${size / 16}rem`,

@@ -84,6 +84,31 @@ function drive(page: Page, institute: Institute) {
         .first()
         .click(),
 
+    /** Scales text as a phone's accessibility setting does. */
+    setTextScale: (scale: number) =>
+      page.evaluate(
+        (size) => void (document.documentElement.style.fontSize = size),
+        `${16 * scale}px`,
+      ),
+
+    /** Texts on the screen in view that run over their box or off the side. */
+    clippedTexts: () =>
+      page
+        .locator("div[dir=auto], h1")
+        .filter({ visible: true })
+        .evaluateAll((texts) =>
+          texts
+            .filter((text) => {
+              const { left, right } = text.getBoundingClientRect();
+              return (
+                text.scrollWidth > text.clientWidth + 1 ||
+                left < -1 ||
+                right > innerWidth + 1
+              );
+            })
+            .map((text) => text.textContent),
+        ),
+
     /** What axe finds serious or critical on the screen in view. */
     async accessibilityFaults() {
       await page.evaluate(axe.source);

@@ -1,4 +1,5 @@
 export * from "./locale";
 export * from "./requiredContext";
+export * from "./room";
 export * from "./services";
 export * from "./theme";

@@ -2,13 +2,14 @@ import {
   DANGER_LEVELS,
   dayCourse,
   headlineRating,
+  leadingProblems,
   type DangerLevel,
   type DayCourse,
   type Forecast,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, Icon, Text, Touchable } from "../../components";
+import { Card, Flanked, Icon, Text, Touchable } from "../../components";
 import { DangerColors } from "../../constants";
 import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
@@ -63,22 +64,28 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
   const rating = headlineRating(forecast);
   const { level, subdivision } = rating;
   const course = dayCourse(forecast);
+  // The scale's sentences describe dry slabs, so a level owed to wet snow is told by its problem.
+  const leader = leadingProblems(forecast.problemDetails).find(
+    (problem) => problem.rating?.level === level,
+  );
   const spokenLevel = `${isOutdated ? `${t("bulletin.outdated.short")}, ` : ""}${spokenRating(rating, locale)}`;
 
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row flex-wrap items-center gap-3.5">
-        <Touchable
-          aria-label={spokenLevel}
-          onPress={() => onExplain({ kind: "level", level })}
-        >
-          <ForecastBadge size={76} rating={rating} />
-        </Touchable>
+      <Flanked
+        leading={
+          <Touchable
+            aria-label={spokenLevel}
+            onPress={() => onExplain({ kind: "level", level })}
+          >
+            <ForecastBadge size={76} rating={rating} />
+          </Touchable>
+        }
+      >
         <Touchable
           onPress={() =>
             onExplain({ kind: subdivision ? "subdivision" : "level", level })
           }
-          className="max-w-full grow basis-40"
         >
           <Text variant="display">{t(`bulletin.level.${level}`)}</Text>
           <Text>
@@ -95,9 +102,15 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
             )}
           </Text>
         </Touchable>
-      </View>
+      </Flanked>
       <Scale level={level} />
-      <Text>{t(`explain.level${level}.meaning`)}</Text>
+      <Text>
+        {t(
+          leader?.isWet
+            ? `explain.${leader.type}.meaning`
+            : `explain.level${level}.meaning`,
+        )}
+      </Text>
       {course && <Course {...course} />}
     </Card>
   );

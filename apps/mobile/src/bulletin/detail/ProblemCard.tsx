@@ -14,7 +14,7 @@ import {
   Text,
   Touchable,
 } from "../../components";
-import { useLocale } from "../../providers";
+import { useIsCramped, useLocale } from "../../providers";
 import { CompassRose } from "../symbols/CompassRose";
 import { ElevationMountain } from "../symbols/ElevationMountain";
 import { ProblemPictogram } from "../symbols/ProblemPictogram";
@@ -26,6 +26,7 @@ type ZoneProps = { zone: CoreZone; onPress: () => void };
 
 function Zone({ zone, onPress }: ZoneProps): ReactNode {
   const locale = useLocale();
+  const isCramped = useIsCramped();
   const parts = [
     {
       picture: <CompassRose aspects={zone.aspects} size={96} />,
@@ -42,10 +43,13 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
     <Touchable
       aria-label={spokenZone(zone, locale)}
       onPress={onPress}
-      className="flex-row gap-2 px-3 pb-3"
+      className="flex-row flex-wrap gap-2 px-3 pb-3"
     >
       {parts.map(({ picture, text, isStated }) => (
-        <View key={text} className="flex-1 items-center">
+        <View
+          key={text}
+          className={`items-center ${isCramped ? "w-full" : "flex-1"}`}
+        >
           {picture}
           <Text variant="label" className="max-w-full pt-1 text-center">
             {text.charAt(0).toUpperCase() + text.slice(1)}

@@ -9,8 +9,14 @@ import {
 } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, Text, Touchable, type IconName } from "../../components";
-import { useLocale, type Locale } from "../../providers";
+import {
+  Flanked,
+  Icon,
+  Text,
+  Touchable,
+  type IconName,
+} from "../../components";
+import { useIsCramped, useLocale, type Locale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
 import { useRegionChange } from "../changes";
 import { CompassRose } from "../symbols/CompassRose";
@@ -60,6 +66,21 @@ function problemLine(
   ].join(" · ");
 }
 
+type BesideRoseProps = {
+  problem: LeadingProblem | false | undefined;
+  children: ReactNode;
+};
+
+function BesideRose({ problem, children }: BesideRoseProps): ReactNode {
+  const isCramped = useIsCramped();
+  return (
+    <View className={isCramped ? "gap-1" : "flex-row items-center gap-2"}>
+      <View className={isCramped ? "" : "flex-1"}>{children}</View>
+      {problem && <CompassRose aspects={problem.aspects} size={48} />}
+    </View>
+  );
+}
+
 type RegionRowProps = {
   region: Region;
   isHere?: boolean;
@@ -98,45 +119,42 @@ export const RegionRow = memo(function RegionRow({
     <Touchable
       aria-label={sentence.filter(Boolean).join(", ")}
       onPress={() => onOpen(region.id)}
-      className="min-h-[68px] flex-row items-center gap-3 py-2.5 pl-3.5 pr-2.5"
+      className="min-h-[68px] justify-center py-2.5 pl-3.5 pr-2.5"
     >
-      <ForecastBadge rating={forecast && headlineRating(forecast)} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-              <Text variant="label" className="max-w-full">
-                {regionName(region, locale)}
-              </Text>
-              {isHere && <Icon name="navigate" size={16} tone="accent" />}
-              {course && (
-                <Chip icon="time-outline" text={courseText(course, locale)} />
-              )}
-              {change && (
-                <Chip
-                  isStrong
-                  icon={change.direction && `arrow-${change.direction}`}
-                  text={changeText(change, locale)}
-                />
-              )}
-            </View>
-            <Text variant="caption" tone="muted">
-              {firstLine.filter(Boolean).join(" · ")}
+      <Flanked
+        leading={
+          <ForecastBadge rating={forecast && headlineRating(forecast)} />
+        }
+      >
+        <BesideRose problem={hasRoses && first}>
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+            <Text variant="label" className="max-w-full">
+              {regionName(region, locale)}
             </Text>
+            {isHere && <Icon name="navigate" size={16} tone="accent" />}
+            {course && (
+              <Chip icon="time-outline" text={courseText(course, locale)} />
+            )}
+            {change && (
+              <Chip
+                isStrong
+                icon={change.direction && `arrow-${change.direction}`}
+                text={changeText(change, locale)}
+              />
+            )}
           </View>
-          {hasRoses && first && (
-            <CompassRose aspects={first.aspects} size={48} />
-          )}
-        </View>
+          <Text variant="caption" tone="muted">
+            {firstLine.filter(Boolean).join(" · ")}
+          </Text>
+        </BesideRose>
         {second && (
-          <View className="flex-row items-center gap-2">
-            <Text variant="caption" tone="muted" className="flex-1">
+          <BesideRose problem={hasRoses && second}>
+            <Text variant="caption" tone="muted">
               {problemLine(second, true, locale)}
             </Text>
-            {hasRoses && <CompassRose aspects={second.aspects} size={48} />}
-          </View>
+          </BesideRose>
         )}
-      </View>
+      </Flanked>
     </Touchable>
   );
 });

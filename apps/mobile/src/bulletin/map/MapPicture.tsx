@@ -61,7 +61,7 @@ export function MapPicture({
         fillRule="evenodd"
         fill={level ? fills[level] : colors.unrated}
         stroke={level ? Palettes.light.ink : colors.muted}
-        strokeOpacity={level ? 0.4 : 0.3}
+        strokeOpacity={0.3}
       />
     ));
   }, [regions, colors, id]);

@@ -7,7 +7,8 @@ export const DIGIT_RADIUS = 9;
 export const NAME_FONT_SIZE = 12;
 const CHARACTER_WIDTH = NAME_FONT_SIZE * 0.5;
 /** Within a belt of one level, one digit every so often is enough. */
-const SAME_LEVEL_SPACING = 104;
+const SAME_LEVEL_SPACING = 90;
+const BELT_REACH = 18;
 const NAMES_FROM_ZOOM = 2.5;
 /** A name may reach this many times further than the nearest border, as regions are seldom round. */
 const NAME_OVERHANG = 2;
@@ -42,6 +43,23 @@ function overlap(a: Box, b: Box): boolean {
   );
 }
 
+/** How deep a region lies among others of its level. A digit reads best in the heart of a belt. */
+function depthInBelt(
+  { level, anchor, clearance }: ShadedRegion,
+  regions: ShadedRegion[],
+): number {
+  let depth = clearance / BELT_REACH;
+  for (const other of regions) {
+    const isNear =
+      Math.abs(other.anchor.x - anchor.x) < BELT_REACH &&
+      Math.abs(other.anchor.y - anchor.y) < BELT_REACH;
+    if (!isNear) continue;
+    if (other.level === level) depth++;
+    else if ((other.level ?? 0) > (level ?? 0)) depth -= 2;
+  }
+  return depth;
+}
+
 /** Chooses the digits, region names and towns that fit the view without touching each other. */
 export function placeLabels(
   regions: ShadedRegion[],
@@ -64,19 +82,23 @@ export function placeLabels(
   // Higher levels choose first, so that a small red patch is never the one left without a digit.
   const rated = regions
     .filter((region) => region.level !== null)
-    .sort(
-      (a, b) => (b.level ?? 0) - (a.level ?? 0) || b.clearance - a.clearance,
-    );
-  for (const { id, level, name, anchor, clearance } of rated) {
+    .map((region) => ({ ...region, depth: depthInBelt(region, regions) }))
+    .sort((a, b) => (b.level ?? 0) - (a.level ?? 0) || b.depth - a.depth);
+  for (const { id, level, name, anchor, clearance, depth } of rated) {
     const label = { ...toView(anchor, camera), id, level, name };
     const nameFits =
       camera.zoom >= NAMES_FROM_ZOOM &&
       boxOf(label).width / 2 <= clearance * camera.zoom * NAME_OVERHANG;
     if (nameFits && tryToPlace(label)) continue;
+    // In the overview, a spare digit beside higher danger would seem to belong to it.
+    const spacing =
+      depth < 1 && camera.zoom < NAMES_FROM_ZOOM
+        ? Infinity
+        : SAME_LEVEL_SPACING;
     const hasTwinNearby = placed.some(
       (other) =>
         other.level === level &&
-        Math.hypot(other.x - label.x, other.y - label.y) < SAME_LEVEL_SPACING,
+        Math.hypot(other.x - label.x, other.y - label.y) < spacing,
     );
     if (!hasTwinNearby) tryToPlace({ ...label, name: "" });
   }

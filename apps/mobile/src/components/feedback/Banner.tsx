@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Flanked } from "../layout";
 import { Icon, Text, type IconName } from "../media";
 
 type BannerProps = {
@@ -22,19 +23,22 @@ export function Banner({
       accessible
       role={isUrgent ? "alert" : "status"}
       aria-live="polite"
-      className={`flex-row items-center gap-3 rounded-2xl px-3.5 py-3 ${isUrgent ? "bg-ink" : "bg-tint"}`}
+      className={`rounded-2xl px-3.5 py-3 ${isUrgent ? "bg-ink" : "bg-tint"}`}
     >
-      <Icon
-        name={icon}
-        size={isUrgent ? 28 : 22}
-        tone={isUrgent ? "card" : "accent"}
-      />
-      <View className="flex-1">
+      <Flanked
+        leading={
+          <Icon
+            name={icon}
+            size={isUrgent ? 28 : 22}
+            tone={isUrgent ? "card" : "accent"}
+          />
+        }
+      >
         <Text variant={isUrgent ? "heading" : "strong"} tone={tone}>
           {title}
         </Text>
         {body ? <Text tone={tone}>{body}</Text> : null}
-      </View>
+      </Flanked>
     </View>
   );
 }

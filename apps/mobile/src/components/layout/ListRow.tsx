@@ -1,7 +1,33 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsCramped } from "../../providers";
 import { Touchable } from "../forms";
 import { Icon, IconTile, Text, type IconName } from "../media";
+
+type FlankedProps = {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  children: ReactNode;
+};
+
+/** Text between two pictures. Large text moves below them and takes the whole width. */
+export function Flanked({
+  leading,
+  trailing,
+  children,
+}: FlankedProps): ReactNode {
+  const isStacked = useIsCramped() && Boolean(leading);
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-center gap-3">
+        {leading}
+        <View className="flex-1">{!isStacked && children}</View>
+        {trailing}
+      </View>
+      {isStacked && <View>{children}</View>}
+    </View>
+  );
+}
 
 type ListRowProps = {
   title: string;
@@ -16,7 +42,7 @@ type ListRowProps = {
   onPress?: () => void;
 };
 
-const ROW = "min-h-[56px] flex-row items-center gap-3 px-3.5 py-3";
+const ROW = "min-h-14 justify-center px-3.5 py-3";
 
 export function ListRow({
   title,
@@ -28,19 +54,20 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const content = (
-    <>
-      {icon ? <IconTile name={icon} /> : leading}
-      <View className="flex-1">
-        <Text variant="label">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      {trailing ??
-        (onPress && <Icon name="chevron-forward" size={18} tone="muted" />)}
-    </>
+    <Flanked
+      leading={icon ? <IconTile name={icon} /> : leading}
+      trailing={
+        trailing ??
+        (onPress && <Icon name="chevron-forward" size={18} tone="muted" />)
+      }
+    >
+      <Text variant="label">{title}</Text>
+      {subtitle ? (
+        <Text variant="caption" tone="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Flanked>
   );
   return onPress ? (
     <Touchable aria-label={label} onPress={() => onPress()} className={ROW}>

@@ -1,10 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ScrollView, View, type ScrollViewProps } from "react-native";
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FontSizes } from "../../constants";
 import { useLocale } from "../../providers";
 import { IconButton } from "../forms";
 import { Text } from "../media";
+
+const [TITLE_SIZE] = FontSizes["3xl"];
+/** Keeps the longest title on one line beside two buttons. */
+const LONGEST_TITLE_EMS = 8.3;
+const BUTTONS_WIDTH = 144;
 
 type ScreenProps = { title: string; actions?: ReactNode; children: ReactNode };
 
@@ -15,10 +26,22 @@ export function TabScreen({
   children,
 }: ScreenProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <View className="flex-1 bg-ground" style={{ paddingTop: top }}>
       <View className="min-h-[60px] flex-row items-center gap-2 px-4 pb-1 pt-2">
-        <Text role="heading" variant="display" className="flex-1">
+        <Text
+          role="heading"
+          variant="display"
+          allowFontScaling={false}
+          className="flex-1"
+          style={{
+            fontSize: Math.min(
+              TITLE_SIZE,
+              (width - BUTTONS_WIDTH) / LONGEST_TITLE_EMS,
+            ),
+          }}
+        >
           {title}
         </Text>
         {actions}
