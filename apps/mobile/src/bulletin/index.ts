@@ -23,3 +23,5 @@ export { ForecastBadge, LevelBadge } from "./symbols/LevelBadge";
 export { ProblemPictogram } from "./symbols/ProblemPictogram";
 export { regionName, spokenRegion } from "./wording";
 export type { Topic } from "./detail/Explanation";
+export { Hatching, usePatternId } from "./symbols/patterns";
+export { SLF } from "./status/SourceCredit";

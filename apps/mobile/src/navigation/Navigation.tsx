@@ -57,15 +57,13 @@ export function Navigation(): ReactNode {
         screenLayout={guardScreen}
         screenOptions={{
           headerShown: false,
+          // Maps and charts take sideways drags, so only the screen's edge goes back.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? "none" : "default",
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen
-          name="DangerMap"
-          component={screens.DangerMapScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="DangerMap" component={screens.DangerMapScreen} />
         <Stack.Screen
           name="RegionSearch"
           component={screens.RegionSearchScreen}

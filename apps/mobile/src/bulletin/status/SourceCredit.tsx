@@ -5,7 +5,7 @@ import { useLocale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
 
 /** SLF's licence asks for this name and link. Its bulletins carry no source of their own. */
-const SLF = {
+export const SLF = {
   name: "WSL Institute for Snow and Avalanche Research SLF",
   website: "https://www.slf.ch",
 };
