@@ -11,6 +11,8 @@ const VARIANTS = {
   label: "font-semibold text-lg",
   strong: "font-semibold text-base",
   body: "font-regular text-base",
+  lead: "font-medium text-xl leading-[1.6875rem]",
+  reading: "font-regular text-lg leading-[1.625rem]",
   note: "font-medium text-sm",
   caption: "font-regular text-sm",
   axis: "font-medium text-xs",
