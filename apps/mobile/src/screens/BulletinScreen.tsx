@@ -13,6 +13,7 @@ import {
 import { IconButton, TabScreen } from "../components";
 import type { TabProps } from "../navigation/routes";
 import { useLocale } from "../providers";
+import { useActiveTourRegionIds } from "../tours";
 
 export function BulletinScreen({
   navigation,
@@ -24,6 +25,7 @@ export function BulletinScreen({
     [navigation],
   );
   const search = (): void => navigation.navigate("RegionSearch");
+  const tourRegionIds = useActiveTourRegionIds();
   useMarkSeen();
 
   return (
@@ -52,7 +54,13 @@ export function BulletinScreen({
             onExpand={() => navigation.navigate("DangerMap")}
           />
         </BulletinGate>
-        {hasIssue && <MyRegions onOpenRegion={openRegion} onSearch={search} />}
+        {hasIssue && (
+          <MyRegions
+            alsoIds={tourRegionIds}
+            onOpenRegion={openRegion}
+            onSearch={search}
+          />
+        )}
       </AllRegions>
     </TabScreen>
   );

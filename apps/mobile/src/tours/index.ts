@@ -1,1 +1,2 @@
-export * from "./store";
+export { useActiveTourOverlay, useActiveTourRegionIds } from "./activeTour";
+export { createToursStore, ToursProvider, type ToursStore } from "./store";

@@ -1,17 +1,106 @@
+import {
+  checklistUnder,
+  toggleCheck,
+  type CheckItem,
+  type Tour,
+} from "@lavina/domain";
 import type { BulletinStore } from "../bulletin";
-import type { Stop, StoreContext } from "../lib";
+import {
+  createSaved,
+  onWake,
+  stopAll,
+  type Saved,
+  type Stop,
+  type StoreContext,
+} from "../lib";
 import { requiredContext } from "../providers";
+import { createImporter, type Importer } from "./importer";
+import { tourRows } from "./rows";
+import { createShelf, type Shelf } from "./shelf";
+import { createSurvey, type Survey } from "./survey";
 
-export type ToursStore = {
-  start(): Stop;
+export type ToursStore = Importer & {
+  shelf: Shelf;
+  survey: Survey;
+  /** The tour that the Map tab shows. */
+  activeId: Saved<string | null>;
+  edit(
+    id: string,
+    changes: Partial<Pick<Tour, "name" | "activity">>,
+  ): Promise<boolean>;
+  toggle(id: string, item: CheckItem): Promise<boolean>;
+  remove(id: string): Promise<boolean>;
+  /** Call it whenever the institute has confirmed an issue. */
   followIssue(issuedAt: string): Promise<void>;
+  start(): Stop;
 };
 
 export function createToursStore(
-  _context: StoreContext,
-  _stores: { bulletin: BulletinStore },
+  context: StoreContext,
+  { bulletin }: { bulletin: BulletinStore },
 ): ToursStore {
-  return { start: () => () => {}, followIssue: async () => {} };
+  const rows = tourRows(context.storage);
+  const shelf = createShelf(rows);
+  const survey = createSurvey(context.institute, bulletin, rows, shelf);
+  const activeId = createSaved(rows.activeId, null);
+
+  function catchUp(): void {
+    void activeId.restore();
+    void survey.locateTours();
+    void survey.sampleTours();
+  }
+
+  return {
+    ...createImporter(context, rows, shelf, survey),
+    shelf,
+    survey,
+    activeId,
+    edit: (id, changes) =>
+      shelf.update(id, (tour) => ({ ...tour, ...changes })),
+
+    toggle(id, item) {
+      const validity = bulletin.issue.getState().held?.value.validity;
+      return shelf.update(id, (tour) => ({
+        ...tour,
+        checklist: toggleCheck(
+          tour.checklist,
+          item,
+          validity?.issuedAt ?? null,
+        ),
+      }));
+    },
+
+    async remove(id) {
+      // This one write deletes the tour and its checklist. What follows only frees space.
+      if (!(await shelf.put(id, () => null))) return false;
+      await Promise.allSettled([
+        activeId.update((active) => (active === id ? null : active)),
+        survey.terrainOf(id).clear(),
+        rows.track(id).remove(),
+      ]);
+      return true;
+    },
+
+    async followIssue(issuedAt) {
+      void survey.sampleTours();
+      await shelf.restore();
+      const clearing = shelf.getState().tours.map(({ id }) =>
+        shelf.update(id, (tour) => {
+          const checklist = checklistUnder(tour.checklist, issuedAt);
+          return checklist === tour.checklist ? tour : { ...tour, checklist };
+        }),
+      );
+      await Promise.all(clearing);
+    },
+
+    start() {
+      catchUp();
+      return stopAll(
+        onWake(context.connectivity, catchUp),
+        bulletin.index.subscribe(() => void survey.locateTours()),
+      );
+    },
+  };
 }
 
 export const [ToursProvider, useToursStore] =

@@ -1,1 +1,10 @@
-export {};
+export * from "./bulletinOnTrack";
+export * from "./checklist";
+export * from "./crossing";
+export * from "./line";
+export * from "./packing";
+export * from "./profile";
+export * from "./shareCode";
+export * from "./stretches";
+export * from "./tour";
+export * from "./types";

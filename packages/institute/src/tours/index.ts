@@ -1,7 +1,1 @@
-import type { Http } from "../http";
-
-export type ToursCalls = object;
-
-export function toursCalls(_http: Http): ToursCalls {
-  return {};
-}
+export * from "./calls";

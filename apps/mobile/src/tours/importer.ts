@@ -1,0 +1,118 @@
+import {
+  activityOf,
+  causeOf,
+  Failure,
+  GpxRefusal,
+  isoTime,
+  MAX_GPX_BYTES,
+  newTour,
+  packTrack,
+  readGpx,
+  readShareCode,
+  type GpxTrack,
+  type TourOrigin,
+  type TrackPoint,
+} from "@lavina/domain";
+import type { TranslationKey } from "../i18n";
+import type { StoreContext } from "../lib";
+import type { PickedFile } from "../providers";
+import type { TourRows } from "./rows";
+import type { Shelf } from "./shelf";
+import type { Survey } from "./survey";
+
+/** The tour to open, or why nothing was stored. Null if the user cancelled. */
+export type ImportResult =
+  { tourId: string } | { error: TranslationKey } | null;
+
+export type Importer = {
+  importGpx(): Promise<ImportResult>;
+  importCode(text: string, signal?: AbortSignal): Promise<ImportResult>;
+};
+
+async function readFile(file: PickedFile): Promise<GpxTrack> {
+  try {
+    if (file.sizeBytes > MAX_GPX_BYTES) throw new GpxRefusal("tooLarge");
+    return readGpx(await file.read());
+  } finally {
+    file.release();
+  }
+}
+
+export function createImporter(
+  { gpxPicker, institute, notices }: StoreContext,
+  rows: TourRows,
+  shelf: Shelf,
+  survey: Survey,
+): Importer {
+  async function add(
+    segments: TrackPoint[][],
+    origin: TourOrigin,
+  ): Promise<ImportResult> {
+    const createdAt = isoTime(Date.now());
+    const { tour, track } = newTour(segments, { ...origin, createdAt });
+    const { id } = tour;
+    if (!(await shelf.put(id, (held) => held))) throw new Failure("unreadable");
+    const isHeld = shelf.getState().tours.some((held) => held.id === id);
+
+    // The track goes first, so that no listed tour lacks one. This also mends a damaged track.
+    const trackRow = rows.track(id);
+    await trackRow.write(packTrack(track)).catch((error: unknown) => {
+      if (!isHeld) throw error;
+    });
+    const isStored = await shelf.put(
+      id,
+      (held) => held ?? { ...tour, crossing: survey.crossing(track) },
+    );
+    if (!isStored) {
+      await trackRow.remove();
+      throw new Failure("notSaved");
+    }
+
+    if (isHeld) notices.show("tours.import.alreadyHeld");
+    void survey.locateTours();
+    void survey.sampleTours();
+    return { tourId: id };
+  }
+
+  return {
+    async importGpx() {
+      try {
+        const file = await gpxPicker.pick();
+        if (!file) return null;
+        const track = await readFile(file);
+        const result = await add(track.segments, {
+          name: track.name ?? file.name.replace(/(.)\.(gpx|xml)$/i, "$1"),
+          activity: activityOf(track.activityType),
+          source: "gpx",
+        });
+        if (track.hasUnusedRoute) notices.show("tours.import.usedTrack");
+        return result;
+      } catch (error) {
+        if (error instanceof Failure)
+          return { error: `common.failure.${error.reason}` };
+        const cause = error instanceof GpxRefusal ? error.reason : "notOpened";
+        return { error: `tours.import.refused.${cause}` };
+      }
+    },
+
+    async importCode(text, signal) {
+      const code = readShareCode(text);
+      if (!code) return { error: "tours.code.malformed" };
+      try {
+        const shared = await institute.getSharedTour(code, { signal });
+        return await add(shared.segments, {
+          name: shared.name?.trim() || code,
+          activity: shared.activity ?? "skiTour",
+          source: "platformCode",
+        });
+      } catch (error) {
+        if (error instanceof GpxRefusal) return { error: "tours.code.noTrack" };
+        const cause = causeOf(error);
+        if (cause === "notFound") return { error: "tours.code.unknown" };
+        return cause === "cancelled"
+          ? null
+          : { error: `common.failure.${cause}` };
+      }
+    },
+  };
+}

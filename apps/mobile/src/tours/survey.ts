@@ -1,0 +1,137 @@
+import {
+  bordersIdOf,
+  crossingOf,
+  Failure,
+  MAX_SAMPLED_TRACK_M,
+  packSamples,
+  unpackSamples,
+  unpackTrack,
+  withTerrain,
+  type Crossing,
+  type FailureCause,
+  type RegionShape,
+  type Tour,
+  type TrackPoint,
+} from "@lavina/domain";
+import type { InstituteClient } from "@lavina/institute";
+import pLimit from "p-limit";
+import type { BulletinStore } from "../bulletin";
+import { createRemote, refreshIfOlder, type Remote } from "../lib";
+import type { PackedTerrain, TourRows } from "./rows";
+import type { Shelf } from "./shelf";
+
+/** After one of these, asking about the next tour is pointless. */
+const INSTITUTE_IS_AWAY: (FailureCause | null)[] = [
+  "unreachable",
+  "timeout",
+  "busy",
+];
+
+/** Finds out what a track does not say itself: its regions and its ground. */
+export type Survey = {
+  /** Null if the track is lost or out of reach, which storage has told the user. */
+  readTrack(id: string): Promise<TrackPoint[][] | null>;
+  terrainOf(id: string): Remote<PackedTerrain>;
+  /** Null while no borders are held. */
+  bordersId(): string | null;
+  crossing(track: TrackPoint[][]): Crossing | null;
+  /** Finds the regions of tours that were imported without borders, or under other ones. */
+  locateTours(): Promise<void>;
+  /** Asks about each tour whose slope is not known yet. */
+  sampleTours(): Promise<void>;
+};
+
+export function isTooLongToSample({ distanceM }: Tour): boolean {
+  return distanceM > MAX_SAMPLED_TRACK_M;
+}
+
+export function createSurvey(
+  institute: InstituteClient,
+  bulletin: BulletinStore,
+  rows: TourRows,
+  shelf: Shelf,
+): Survey {
+  const terrains = new Map<string, Remote<PackedTerrain>>();
+  const bordersIds = new WeakMap<RegionShape[], string>();
+  const oneLocatingAtATime = pLimit(1);
+
+  const readTrack: Survey["readTrack"] = (id) =>
+    rows
+      .track(id)
+      .read()
+      .then(
+        (packed) => (packed ? unpackTrack(packed) : null),
+        () => null,
+      );
+
+  function createTerrain(id: string): Remote<PackedTerrain> {
+    const terrain = createRemote(rows.terrain(id), async (_, signal) => {
+      const track = await readTrack(id);
+      if (!track) throw new Failure("unreadable");
+      const reply = await institute.getTrackTerrain(track, { signal });
+      return {
+        slopeShares: reply.slopeShares,
+        samples: packSamples(reply.segments),
+      };
+    });
+    terrain.subscribe(({ held }) => held && void adopt(id, held.value));
+    terrains.set(id, terrain);
+    return terrain;
+  }
+
+  function adopt(
+    id: string,
+    { slopeShares, samples }: PackedTerrain,
+  ): Promise<boolean> {
+    return shelf.update(id, (tour) =>
+      tour.slopeShares
+        ? tour
+        : withTerrain(tour, { slopeShares, segments: unpackSamples(samples) }),
+    );
+  }
+
+  const survey: Survey = {
+    readTrack,
+    terrainOf: (id) => terrains.get(id) ?? createTerrain(id),
+
+    bordersId() {
+      const shapes = bulletin.shapes.getState().held?.value.shapes;
+      if (!shapes) return null;
+      const id = bordersIds.get(shapes) ?? bordersIdOf(shapes);
+      bordersIds.set(shapes, id);
+      return id;
+    },
+
+    crossing(track) {
+      const bordersId = survey.bordersId();
+      const { regionAt } = bulletin.index.getState();
+      return bordersId ? crossingOf(track, regionAt, bordersId) : null;
+    },
+
+    locateTours: () =>
+      oneLocatingAtATime(async () => {
+        await shelf.restore();
+        for (const { id, crossing: held } of shelf.getState().tours) {
+          const bordersId = survey.bordersId();
+          if (!bordersId || bordersId === held?.bordersId) continue;
+          const track = await readTrack(id);
+          const crossing = track && survey.crossing(track);
+          if (crossing)
+            await shelf.update(id, (tour) => ({ ...tour, crossing }));
+        }
+      }),
+
+    async sampleTours() {
+      await shelf.restore();
+      for (const tour of shelf.getState().tours) {
+        if (tour.slopeShares || isTooLongToSample(tour)) continue;
+        const terrain = survey.terrainOf(tour.id);
+        await refreshIfOlder(terrain, Infinity);
+        const { held, failure } = terrain.getState();
+        if (held) await adopt(tour.id, held.value);
+        else if (INSTITUTE_IS_AWAY.includes(failure)) return;
+      }
+    },
+  };
+  return survey;
+}

@@ -1,0 +1,108 @@
+import simplify from "simplify-js";
+import { lonShrink, METRES_PER_DEGREE_LAT, type LatLon } from "../geo";
+import type { TrackPoint } from "../gpx";
+import { MAX_SAMPLED_TRACK_M, type TrackSample } from "./types";
+
+const SAMPLE_STEP_M = 10;
+/** Half a sample step, so that thinning changes no slope. */
+const STORED_SPACING_M = 5;
+const MAX_STORED_POINTS = 50_000;
+const OUTLINE_POINTS = 64;
+/** Douglas–Peucker is quadratic at worst, so it gets a bounded number of points at a time. */
+const POINTS_PER_SIMPLIFICATION = 200;
+
+/** On a flat earth, which is quick and close enough between neighbouring points. */
+export function stepLengthM(from: LatLon, to: LatLon): number {
+  const north = to.lat - from.lat;
+  const east = (to.lon - from.lon) * lonShrink((from.lat + to.lat) / 2);
+  return Math.sqrt(north * north + east * east) * METRES_PER_DEGREE_LAT;
+}
+
+export function trackLengthM(segments: LatLon[][]): number {
+  let lengthM = 0;
+  for (const points of segments) {
+    let previous: LatLon | undefined;
+    for (const point of points) {
+      if (previous) lengthM += stepLengthM(previous, point);
+      previous = point;
+    }
+  }
+  return lengthM;
+}
+
+/** Takes linear time, and moves the line by no more than `spacingM`. Keeps both ends. */
+export function thinLine<Point extends LatLon>(
+  points: Point[],
+  spacingM: number,
+): Point[] {
+  let kept: Point | undefined;
+  return points.filter((point, index) => {
+    const isLast = index === points.length - 1;
+    if (kept && !isLast && stepLengthM(kept, point) < spacingM) return false;
+    kept = point;
+    return true;
+  });
+}
+
+/** As much of a track as is worth storing. A lone point makes no line. */
+export function thinTrack(segments: TrackPoint[][]): TrackPoint[][] {
+  const spacingM = Math.max(
+    STORED_SPACING_M,
+    trackLengthM(segments) / MAX_STORED_POINTS,
+  );
+  return segments
+    .filter((points) => points.length > 1)
+    .map((points) => thinLine(points, spacingM));
+}
+
+export function trackOutline(segments: TrackPoint[][]): TrackPoint[][] {
+  const spacingM = trackLengthM(segments) / OUTLINE_POINTS;
+  return segments
+    .filter((points) => trackLengthM([points]) >= spacingM / 4)
+    .map((points) => thinLine(points, spacingM));
+}
+
+/** For drawing: the fewest points that stay within `toleranceM` of the line. */
+export function simplifyLine(points: LatLon[], toleranceM: number): LatLon[] {
+  const shrink = lonShrink(points[0]?.lat ?? 0);
+  const line = points.slice(0, 1).map(({ lat, lon }) => ({ lat, lon }));
+  for (let at = 0; at < points.length; at += POINTS_PER_SIMPLIFICATION) {
+    const part = points
+      .slice(at, at + POINTS_PER_SIMPLIFICATION + 1)
+      .map(({ lat, lon }) => ({ x: lon * shrink, y: lat }));
+    const kept = simplify(part, toleranceM / METRES_PER_DEGREE_LAT, true);
+    for (const { x, y } of kept.slice(1))
+      line.push({ lat: y, lon: x / shrink });
+  }
+  return line;
+}
+
+function sampleLine(points: LatLon[], stepM: number): TrackSample[] {
+  const totalM = trackLengthM([points]);
+  const lengthM = totalM / Math.ceil(totalM / stepM);
+  const samples: TrackSample[] = [];
+  let aheadM = lengthM / 2;
+  points.forEach((to, index) => {
+    const from = points[index - 1] ?? to;
+    const legM = stepLengthM(from, to);
+    for (; aheadM < legM; aheadM += lengthM) {
+      samples.push({
+        lat: from.lat + ((to.lat - from.lat) * aheadM) / legM,
+        lon: from.lon + ((to.lon - from.lon) * aheadM) / legM,
+        eleM: null,
+        lengthM,
+        slope: null,
+        aspect: null,
+      });
+    }
+    aheadM -= legM;
+  });
+  return samples;
+}
+
+/** Cuts a track into pieces of about 10 m, of whose ground nothing is known yet. */
+export function blankSamples(segments: LatLon[][]): TrackSample[][] {
+  const stepM =
+    SAMPLE_STEP_M * Math.max(1, trackLengthM(segments) / MAX_SAMPLED_TRACK_M);
+  return segments.map((points) => sampleLine(points, stepM));
+}
