@@ -3,6 +3,7 @@ const path = require("node:path");
 const {
   AndroidConfig,
   withAndroidManifest,
+  withAppDelegate,
   withDangerousMod,
 } = require("expo/config-plugins");
 
@@ -29,10 +30,36 @@ async function writeRules(mod) {
   return mod;
 }
 
-/** Keeps the ledger and the tours in Android's backup, and the tiles out of it. */
+const IOS_LAUNCH_ENDS =
+  "return super.application(application, didFinishLaunchingWithOptions";
+
+// expo-file-system cannot mark a folder as left out of the backup.
+const IOS_EXCLUDE_TILES = `var tiles = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0].appendingPathComponent("tiles")
+    try? FileManager.default.createDirectory(at: tiles, withIntermediateDirectories: true)
+    var tileValues = URLResourceValues()
+    tileValues.isExcludedFromBackup = true
+    try? tiles.setResourceValues(tileValues)
+
+    `;
+
+function excludeTilesOnIos(mod) {
+  const source = mod.modResults.contents.replace(IOS_EXCLUDE_TILES, "");
+  if (!source.includes(IOS_LAUNCH_ENDS))
+    throw new Error("withBackupRules no longer fits Expo's AppDelegate.");
+  mod.modResults.contents = source.replace(
+    IOS_LAUNCH_ENDS,
+    IOS_EXCLUDE_TILES + IOS_LAUNCH_ENDS,
+  );
+  return mod;
+}
+
+/** Keeps the ledger and the tours in the phone's backup, and the tiles out of it. */
 module.exports = function withBackupRules(config) {
   return withAndroidManifest(
-    withDangerousMod(config, ["android", writeRules]),
+    withDangerousMod(withAppDelegate(config, excludeTilesOnIos), [
+      "android",
+      writeRules,
+    ]),
     (mod) => {
       Object.assign(
         AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$,

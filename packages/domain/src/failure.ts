@@ -1,15 +1,17 @@
-export type FailureCause =
-  | "unreachable"
-  | "timeout"
-  | "notFound"
-  | "busy"
-  | "refused"
-  | "serverError"
-  | "badReply"
-  | "cancelled"
-  | "notSaved"
-  | "unreadable"
-  | "unexpected";
+export const FAILURE_CAUSES = [
+  "unreachable",
+  "timeout",
+  "notFound",
+  "busy",
+  "refused",
+  "serverError",
+  "badReply",
+  "cancelled",
+  "notSaved",
+  "unreadable",
+  "unexpected",
+] as const;
+export type FailureCause = (typeof FAILURE_CAUSES)[number];
 
 /** A failure that a screen can put into the user's words. */
 export class Failure extends Error {

@@ -36,7 +36,7 @@ export type Http = {
   ): Promise<Value>;
 };
 
-function causeOfStatus(status: number): FailureCause {
+export function causeOfStatus(status: number): FailureCause {
   if (status === 404 || status === 410) return "notFound";
   if (status === 429 || status === 503) return "busy";
   return status >= 500 ? "serverError" : "refused";

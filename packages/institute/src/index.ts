@@ -1,6 +1,6 @@
 export * from "./bulletin";
 export * from "./client";
-export type { CallOptions, Tagged } from "./http";
+export { causeOfStatus, type Tagged } from "./http";
 export * from "./articles";
 export * from "./grid";
 export * from "./purchases";
