@@ -21,7 +21,7 @@ export { CompassRose } from "./symbols/CompassRose";
 export { ElevationMountain } from "./symbols/ElevationMountain";
 export { ForecastBadge, LevelBadge } from "./symbols/LevelBadge";
 export { ProblemPictogram } from "./symbols/ProblemPictogram";
-export { regionName, spokenRegion } from "./wording";
+export { regionName, spokenRating, spokenRegion } from "./wording";
 export type { Topic } from "./detail/Explanation";
 export { Hatching, usePatternId } from "./symbols/patterns";
 export { SLF } from "./status/SourceCredit";
