@@ -4,16 +4,9 @@ import {
   type MultiPolygon,
   type RegionShape,
 } from "@lavina/domain";
-import { readFileSync } from "node:fs";
 import simplify from "simplify-js";
-import { merge } from "topojson-client";
-import type * as Topo from "topojson-specification";
 import places from "./places.json";
-
-type Area = Topo.Polygon | Topo.MultiPolygon;
-type Swiss = Topo.Topology<
-  Record<"country" | "municipalities" | "lakes", Topo.GeometryCollection>
->;
+import { areasOf, shapeOf, swiss, type Area, type Swiss } from "./swiss";
 
 export type Place = LatLon & { name: string; range: string };
 export type SampleRegion = RegionShape & Place;
@@ -29,10 +22,6 @@ const LOWLANDS: Place[] = [
   { name: "Nordwestschweiz", lat: 47.45, lon: 7.65, range: "lowland" },
   { name: "Östliches Mittelland", lat: 47.45, lon: 8.7, range: "lowland" },
 ];
-
-const swiss = JSON.parse(
-  readFileSync(require.resolve("swiss-maps/2026/ch-combined.json"), "utf8"),
-) as Swiss;
 
 /** Arcs are simplified rather than rings, so that neighbours keep one border. */
 function simplified(topology: Swiss): Swiss {
@@ -88,10 +77,6 @@ function centreOf(shape: MultiPolygon): LatLon {
 }
 
 const coarse = simplified(swiss);
-const areasOf = (name: keyof Swiss["objects"]): Area[] =>
-  swiss.objects[name].geometries as Area[];
-const shapeOf = (topology: Swiss, areas: Area[]): MultiPolygon =>
-  merge(topology, areas) as MultiPolygon;
 
 /** Each municipality goes to the nearest named place, and those of one place merge into a region. */
 function makeRegions(): SampleRegion[] {

@@ -1,41 +1,29 @@
-import type { LatLon } from "@lavina/domain";
-import { createNoise2D } from "simplex-noise";
+import { bboxContains, type LatLon } from "@lavina/domain";
+import { FINEST_ZOOM } from "./land/pyramid";
+import { sampleSurface, slopesDegOf } from "./land/surface";
+import { COVERAGE, toPoint } from "./plane";
 
 export type Terrain = {
   elevationM: number;
   slopeDeg: number;
+  /** The way the slope faces, clockwise from north. */
   aspectDeg: number;
 };
 
-const STEP_M = 10;
-let seed = 7;
-const noise = createNoise2D(
-  () => (seed = (seed * 16807) % 2147483647) / 2147483647,
-);
-
-function heightAt(eastM: number, northM: number): number {
-  let heightM = 1650;
-  for (let octave = 0; octave < 7; octave++) {
-    const wavelengthM = 9000 / 2.1 ** octave;
-    heightM +=
-      700 *
-      0.42 ** octave *
-      (1 - Math.abs(noise(eastM / wavelengthM, northM / wavelengthM)));
-  }
-  return heightM;
-}
-
 /** Null outside the model. */
-export function terrainAt({ lat, lon }: LatLon): Terrain | null {
-  if (!(lat >= 44.5 && lat <= 48.2 && lon >= 5 && lon <= 13.5)) return null;
-  const [x, y] = [lon * 76_200, lat * 111_200];
-  const east =
-    (heightAt(x + STEP_M, y) - heightAt(x - STEP_M, y)) / (2 * STEP_M);
-  const north =
-    (heightAt(x, y + STEP_M) - heightAt(x, y - STEP_M)) / (2 * STEP_M);
+export function terrainAt(position: LatLon): Terrain | null {
+  if (!bboxContains(COVERAGE, position)) return null;
+  const surface = sampleSurface(
+    { first: toPoint(position), stepM: 0, size: 1 },
+    FINEST_ZOOM,
+  );
+  const downhill = Math.atan2(
+    -(surface.risesEast[0] ?? 0),
+    surface.risesSouth[0] ?? 0,
+  );
   return {
-    elevationM: heightAt(x, y),
-    slopeDeg: (Math.atan(Math.hypot(east, north)) * 180) / Math.PI,
-    aspectDeg: ((Math.atan2(-east, -north) * 180) / Math.PI + 360) % 360,
+    elevationM: surface.heightsM[0] ?? 0,
+    slopeDeg: slopesDegOf(surface)[0] ?? 0,
+    aspectDeg: ((downhill * 180) / Math.PI + 360) % 360,
   };
 }

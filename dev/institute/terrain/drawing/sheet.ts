@@ -1,0 +1,100 @@
+import {
+  createCanvas,
+  ImageData,
+  PngFilter,
+  type SKRSContext2D,
+} from "@napi-rs/canvas";
+import { FINEST_ZOOM } from "../land/pyramid";
+import { latticeOver, sampleSurface, type Surface } from "../land/surface";
+import { createMemo } from "../memo";
+import {
+  boxOfTile,
+  grown,
+  pixelSizeM,
+  TILE_PX,
+  type Box,
+  type Point,
+  type Tile,
+} from "../plane";
+
+/** One tile being drawn. */
+export type Sheet = {
+  pen: SKRSContext2D;
+  zoom: number;
+  box: Box;
+  pixelM: number;
+};
+export type Stroke = { color: string; widthPx: number; dashPx?: number[] };
+
+const canvas = createCanvas(TILE_PX, TILE_PX);
+const surfaces = createMemo<Surface>(40);
+
+export function drawPng(
+  tile: Tile,
+  draw: (sheet: Sheet) => void,
+): Uint8Array<ArrayBuffer> {
+  const pen = canvas.getContext("2d");
+  pen.reset();
+  draw({ pen, zoom: tile.z, box: boxOfTile(tile), pixelM: pixelSizeM(tile.z) });
+  return new Uint8Array(
+    canvas.encodeSync("png", { compressionLevel: 1, filters: PngFilter.Up }),
+  );
+}
+
+/** The land under each pixel, shared by all layers of a tile. */
+export function surfaceOf({ zoom, box }: Sheet): Surface {
+  const modelZoom = Math.min(zoom + 1, FINEST_ZOOM);
+  return surfaces(`${zoom}/${box.left}/${box.top}/${modelZoom}`, () =>
+    sampleSurface(latticeOver(box, TILE_PX), modelZoom),
+  );
+}
+
+/** What lies this close to the tile may reach into it. */
+export function surroundings({ box, pixelM }: Sheet, marginPx: number): Box {
+  return grown(box, marginPx * pixelM);
+}
+
+export function toPixel({ box, pixelM }: Sheet, { x, y }: Point): Point {
+  return { x: (x - box.left) / pixelM, y: (y - box.top) / pixelM };
+}
+
+export function putPixels({ pen }: Sheet, rgba: Uint8ClampedArray): void {
+  pen.putImageData(new ImageData(rgba, TILE_PX, TILE_PX), 0, 0);
+}
+
+export function trace(sheet: Sheet, lines: Point[][]): void {
+  sheet.pen.beginPath();
+  for (const line of lines)
+    line.forEach((point, index) => {
+      const { x, y } = toPixel(sheet, point);
+      if (index === 0) sheet.pen.moveTo(x, y);
+      else sheet.pen.lineTo(x, y);
+    });
+}
+
+/** Erases whatever lies outside the rings. */
+export function keepInside(sheet: Sheet, rings: Point[][]): void {
+  trace(sheet, rings);
+  sheet.pen.rect(0, 0, TILE_PX, TILE_PX);
+  sheet.pen.globalCompositeOperation = "destination-out";
+  sheet.pen.fillStyle = "black";
+  sheet.pen.fill("evenodd");
+}
+
+/** Draws the lines once with each stroke, the first one lowest. */
+export function strokeLines(
+  sheet: Sheet,
+  lines: Point[][],
+  ...strokes: Stroke[]
+): void {
+  const { pen } = sheet;
+  trace(sheet, lines);
+  pen.lineCap = pen.lineJoin = "round";
+  for (const { color, widthPx, dashPx = [] } of strokes) {
+    pen.strokeStyle = color;
+    pen.lineWidth = widthPx;
+    pen.setLineDash(dashPx);
+    pen.stroke();
+  }
+  pen.setLineDash([]);
+}

@@ -1,0 +1,41 @@
+import { availableParallelism } from "node:os";
+import { pathToFileURL } from "node:url";
+import type { TileOrder } from "./drawing/layers";
+import { createMemo, lazy } from "./memo";
+import type { Tile } from "./plane";
+
+// Tiles and grids are made on worker threads, so that no other call waits for them.
+
+type Bytes = Uint8Array<ArrayBuffer>;
+
+const THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 3);
+
+/** One pool for each thread, because a position must go to the thread that already has its heights. */
+const pools = lazy(async () => {
+  const { Tinypool } = await import("tinypool");
+  const filename = pathToFileURL(require.resolve("./worker.js")).href;
+  return Array.from(
+    { length: THREADS },
+    () =>
+      new Tinypool({ filename, minThreads: 1, maxThreads: 1, execArgv: [] }),
+  );
+});
+
+/** About 40 KB each. */
+const results = createMemo<Promise<Bytes>>(3000);
+
+function run(
+  name: string,
+  task: TileOrder | Tile,
+  { x, y }: Tile,
+): Promise<Bytes> {
+  return results(JSON.stringify(task), async () =>
+    (await pools())[(x + y) % THREADS]?.run(task, { name }),
+  );
+}
+
+export const orderTile = (order: TileOrder): Promise<Bytes> =>
+  run("drawTile", order, order.tile);
+
+export const orderGrid = (tile: Tile): Promise<Bytes> =>
+  run("elevationGrid", tile, tile);
