@@ -1,1 +1,3 @@
-export {};
+export * from "./corridor";
+export * from "./plan";
+export * from "./tileSet";

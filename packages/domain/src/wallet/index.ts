@@ -1,1 +1,7 @@
-export {};
+export * from "./areas";
+export * from "./downloads";
+export * from "./holdings";
+export { balanceOf, EARLIER_ENTRIES } from "./ledger";
+export * from "./purchases";
+export * from "./quote";
+export * from "./types";
