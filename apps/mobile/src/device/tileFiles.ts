@@ -1,5 +1,68 @@
+import { Failure } from "@lavina/domain";
+import { causeOfStatus } from "@lavina/institute";
+import { Directory, File, Paths } from "expo-file-system";
+import { deleteAsync } from "expo-file-system/legacy";
 import type { TileFiles } from "../providers";
 
+/** Far above any tile or grid, and small enough to read into memory. */
+const MAX_FILE_BYTES = 4_000_000;
+
+// The library gives the status only in its message: "status: 404" on Android, "status 404" on iOS.
+function failureOf(error: unknown): Failure {
+  const status = /status:? (\d{3})\b/.exec(String(error))?.[1];
+  return new Failure(
+    status ? causeOfStatus(Number(status)) : "unreachable",
+    error,
+  );
+}
+
 export function createTileFiles(): TileFiles {
-  return {};
+  // Not the cache folder, which the system empties when it likes.
+  const root = new Directory(Paths.document, "tiles");
+  const urlOf = (path: string): string =>
+    `${root.uri.replace(/\/$/, "")}/${path}`;
+  let arrivals = 0;
+
+  return {
+    urlOf,
+    async download({ url, path, isWhole }, signal) {
+      // Android writes straight into its target, so a file moves into place only once it is whole.
+      const arriving = new File(Paths.cache, `tile-${arrivals++}.part`);
+      const arrivingUri = arriving.uri;
+      try {
+        await File.downloadFileAsync(url, arriving, {
+          idempotent: true,
+          signal,
+        }).catch((error: unknown) => {
+          throw failureOf(error);
+        });
+        const bytes =
+          arriving.size <= MAX_FILE_BYTES ? await arriving.bytes() : null;
+        if (!bytes || !isWhole(bytes)) throw new Failure("badReply");
+        const target = new File(root, path);
+        target.parentDirectory.create({
+          intermediates: true,
+          idempotent: true,
+        });
+        await arriving.move(target, { overwrite: true });
+        return bytes.length;
+      } catch (error) {
+        await deleteAsync(arrivingUri, { idempotent: true });
+        throw error instanceof Failure ? error : new Failure("notSaved", error);
+      }
+    },
+    async read(path) {
+      const file = new File(root, path);
+      return file.exists ? file.bytes() : null;
+    },
+    imageUri: async (path) =>
+      new File(root, path).exists ? urlOf(path) : null,
+    exists: async (path) => new File(root, path).exists,
+    async remove(paths) {
+      // `File.delete` would block the screen.
+      for (const path of paths)
+        await deleteAsync(urlOf(path), { idempotent: true });
+    },
+    getFreeBytes: () => Paths.availableDiskSpace,
+  };
 }

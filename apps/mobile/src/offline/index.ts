@@ -1,7 +1,10 @@
-export * from "./store";
-export function DownloadProgress(_props: { onOpen: () => void }): null {
-  return null;
-}
-export function useOfflineUsage(): { areaCount: number; bytes: number } {
-  return { areaCount: 0, bytes: 0 };
-}
+export { AreaList } from "./areas/AreaList";
+export { DownloadProgress } from "./areas/DownloadProgress";
+export { useAreaBBox, useOfflineUsage } from "./areas/hooks";
+export { DownloadRow } from "./order/DownloadRow";
+export { AreaPicker } from "./picker/AreaPicker";
+export {
+  createOfflineStore,
+  OfflineProvider,
+  type OfflineStore,
+} from "./store";

@@ -1,16 +1,106 @@
-import type { SettingsStore } from "../settings";
+import {
+  areaById,
+  changeArea,
+  isUnderWay,
+  SECOND_MS,
+  sizeRefusal,
+  type AreaPlan,
+  type FailureCause,
+  type TileCatalogue,
+  type Wallet,
+} from "@lavina/domain";
+import { onWake, stopAll, type Stop, type StoreContext } from "../lib";
 import type { MapStore } from "../map";
-import type { ShopStore } from "../shop";
-import type { Stop, StoreContext } from "../lib";
 import { requiredContext } from "../providers";
+import type { SettingsStore } from "../settings";
+import type { ShopStore } from "../shop";
+import {
+  createDownloader,
+  type Downloader,
+  type OrderRefusal,
+} from "./downloader";
+import { shareHeldTiles } from "./heldTiles";
 
-export type OfflineStore = { start(): Stop };
+const ANSWER_WITHIN_MS = 10 * SECOND_MS;
+
+export type DownloadRefusal =
+  OrderRefusal | { reason: "noConnection"; cause: FailureCause };
+
+export type OfflineStore = Pick<Downloader, "live" | "cancel" | "remove"> & {
+  /** Starts, resumes or renews the area with these tiles. Resolves to null, or to why not. */
+  download(plan: AreaPlan, name: string): Promise<DownloadRefusal | null>;
+  rename(areaId: string, name: string): Promise<boolean>;
+  start(): Stop;
+};
 
 export function createOfflineStore(
-  _context: StoreContext,
-  _stores: { settings: SettingsStore; map: MapStore; shop: ShopStore },
+  { institute, tileFiles, connectivity, notices }: StoreContext,
+  {
+    settings,
+    map,
+    shop,
+  }: { settings: SettingsStore; map: MapStore; shop: ShopStore },
 ): OfflineStore {
-  return { start: () => () => {} };
+  const { wallet } = shop;
+  const { order, work, ...downloader } = createDownloader(wallet, {
+    tileFiles,
+    layerUrlTemplate: (layer) =>
+      institute.tileUrlTemplate(layer, settings.getState().licensedRegions),
+    gridUrl: institute.gridUrl,
+  });
+
+  /** An answer proves the connection before any debit, and names today's layers. */
+  async function askForCatalogue(): Promise<TileCatalogue | FailureCause> {
+    if (!connectivity.isConnected()) return "unreachable";
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const isLate = await Promise.race([
+      map.catalogue.refresh(),
+      new Promise(
+        (resolve) => (timer = setTimeout(resolve, ANSWER_WITHIN_MS, true)),
+      ),
+    ]);
+    clearTimeout(timer);
+    const { held, failure } = map.catalogue.getState();
+    return isLate ? "timeout" : (failure ?? held?.value ?? "unreachable");
+  }
+
+  function announceEnds(state: Wallet, previous: Wallet): void {
+    for (const { id } of previous.areas.filter(isUnderWay)) {
+      const area = areaById(state, id);
+      if (!area || isUnderWay(area)) continue;
+      const count = state.ledger.findLast(
+        (entry) => entry.refId === id && Number(entry.id) >= previous.nextId,
+      )?.delta;
+      const unfinished = count ? "credited" : "stopped";
+      notices.show(
+        `offline.ended.${area.status === "complete" ? "complete" : unfinished}`,
+        { name: area.name, ...(count && { count }) },
+      );
+    }
+  }
+
+  return {
+    ...downloader,
+    async download(plan, name) {
+      const tooLarge = sizeRefusal(plan);
+      if (tooLarge) return tooLarge;
+      const catalogue = await askForCatalogue();
+      return typeof catalogue === "string"
+        ? { reason: "noConnection", cause: catalogue }
+        : order({ plan, name, catalogue });
+    },
+    rename: (areaId, name) =>
+      wallet.update((last) => changeArea(last, areaId, { name })),
+    start() {
+      void work();
+      return stopAll(
+        shareHeldTiles(wallet, tileFiles, map.setHeldTiles),
+        wallet.subscribe(announceEnds),
+        // Takes up what a failed write has stopped.
+        onWake(connectivity, () => void work()),
+      );
+    },
+  };
 }
 
 export const [OfflineProvider, useOfflineStore] =

@@ -1,4 +1,13 @@
-export * from "./store";
-export function useBalance(): number {
-  return 0;
-}
+export { BalanceCard, type Shortfall } from "./BalanceCard";
+export { History } from "./History";
+export { Packs } from "./Packs";
+export { RestorePurchases } from "./RestorePurchases";
+export {
+  createShopStore,
+  ShopProvider,
+  useBalance,
+  useWallet,
+  type ShopStore,
+} from "./store";
+export { WaitingPurchases } from "./WaitingPurchases";
+export { tilesText } from "./wording";

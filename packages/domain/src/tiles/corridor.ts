@@ -26,7 +26,7 @@ import {
   type TileSet,
 } from "./tileSet";
 
-const CORRIDOR_REACH_M = 500;
+export const CORRIDOR_REACH_M = 500;
 /** Points this close to the one before are skipped, and the reach grows by as much. */
 const SKIPPED_STEP_M = 25;
 const RUNS_PER_MERGE = 2000;

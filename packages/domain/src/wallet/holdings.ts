@@ -1,10 +1,13 @@
+import type { TileLayer } from "../terrain";
 import {
   firstTiles,
+  hasTile,
   tilesAtZoom,
   tilesOutside,
   tilesWithin,
   uniteTiles,
   type AreaPlan,
+  type Tile,
   type TileSet,
 } from "../tiles";
 import type { Edition, MapFiles, Wallet } from "./types";
@@ -57,6 +60,16 @@ export function filesNotHeld(
       ),
     grids: tilesOutside(files.grids, wallet.heldGrids),
   };
+}
+
+export function filesHeld(wallet: Wallet, files: MapFiles): MapFiles {
+  return filesOutside(files, filesNotHeld(wallet, files));
+}
+
+export function layersHeldAt(wallet: Wallet, tile: Tile): TileLayer[] {
+  return (
+    wallet.held.find((edition) => hasTile(edition.tiles, tile))?.layers ?? []
+  );
 }
 
 export function firstBatch({ tiles, grids }: MapFiles): MapFiles {

@@ -49,7 +49,9 @@ export function quoteFor(
   };
 }
 
-export function sizeRefusal(plan: AreaPlan): Refusal | null {
+export function sizeRefusal(
+  plan: AreaPlan,
+): Extract<Refusal, { reason: "tooLarge" }> | null {
   const tileCount = sizeOf(plan.tiles);
   return tileCount > MAX_AREA_TILES ? { reason: "tooLarge", tileCount } : null;
 }

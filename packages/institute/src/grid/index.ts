@@ -1,7 +1,13 @@
+import type { Tile } from "@lavina/domain";
 import type { Http } from "../http";
 
-export type GridCalls = object;
+export * from "./files";
 
-export function gridCalls(_http: Http): GridCalls {
-  return {};
+export type GridCalls = { gridUrl(tile: Tile): string };
+
+export function gridCalls(http: Http): GridCalls {
+  return {
+    gridUrl: ({ z, x, y }) =>
+      http.urlOf(`/api/app/v1/elevation/grid/${z}/${x}/${y}.bin`),
+  };
 }

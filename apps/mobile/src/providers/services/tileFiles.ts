@@ -1,1 +1,23 @@
-export type TileFiles = object;
+export type FileRequest = {
+  url: string;
+  path: string;
+  isWhole: (bytes: Uint8Array) => boolean;
+};
+
+/** The folder of downloaded maps. Paths are relative to it. */
+export type TileFiles = {
+  /** A "file:" URL. Braces in the path stay as they are. */
+  urlOf(path: string): string;
+  /**
+   * Resolves to the file's size. Only a whole file is put at the path: otherwise it rejects with
+   * a `Failure`, and what was there stays.
+   */
+  download(request: FileRequest, signal: AbortSignal): Promise<number>;
+  read(path: string): Promise<Uint8Array | null>;
+  /** A URI that an `Image` can show, or null if there is no such file. */
+  imageUri(path: string): Promise<string | null>;
+  exists(path: string): Promise<boolean>;
+  /** In the given order. Missing files are skipped. */
+  remove(paths: string[]): Promise<void>;
+  getFreeBytes(): number;
+};

@@ -1,0 +1,122 @@
+import { isUnderWay, type Area, type AreaStatus } from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import {
+  Button,
+  Card,
+  Flanked,
+  Icon,
+  IconButton,
+  Text,
+  type IconName,
+} from "../../components";
+import { useNow } from "../../hooks";
+import { useLocale } from "../../providers";
+import { tilesText, type Shortfall } from "../../shop";
+import { AreaAction } from "./AreaAction";
+import { useOfflineArea, useProgress } from "./hooks";
+import { ProgressBar } from "./ProgressBar";
+import { Thumbnail } from "./Thumbnail";
+import { layersText, statusText } from "./wording";
+
+const STATUS_ICONS: Record<AreaStatus, IconName> = {
+  queued: "time-outline",
+  downloading: "download-outline",
+  complete: "checkmark-circle",
+  failed: "alert-circle",
+  cancelled: "pause-circle",
+};
+
+type AreaCardProps = {
+  area: Area;
+  onShowOnMap: () => void;
+  onCancel: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+  onShortfall: (shortfall: Shortfall) => void;
+};
+
+export function AreaCard({
+  area: stored,
+  onShowOnMap,
+  onCancel,
+  onRename,
+  onDelete,
+  onShortfall,
+}: AreaCardProps): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const nowMs = useNow();
+  const area = useOfflineArea(stored);
+  const progress = useProgress(area);
+  const { name } = area;
+  const tone = area.status === "complete" && !area.isLost ? "accent" : "ink";
+
+  return (
+    <Card role="group" aria-label={name}>
+      <View className="gap-2.5 p-3.5">
+        <Flanked leading={<Thumbnail area={stored} />}>
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+          <View className="flex-row items-center gap-1.5 py-0.5">
+            <Icon
+              name={STATUS_ICONS[area.isLost ? "failed" : area.status]}
+              size={18}
+              tone={tone}
+            />
+            <Text variant="strong" tone={tone} className="shrink">
+              {statusText(area, progress, locale)}
+            </Text>
+          </View>
+          <Text variant="caption" tone="muted">
+            {[
+              format.bytes(area.bytes),
+              tilesText(area.tileCount, locale),
+              format.date(area.createdAt, nowMs),
+            ].join(" · ")}
+          </Text>
+        </Flanked>
+        <Text variant="caption" tone="muted">
+          {layersText(area, locale)}
+        </Text>
+        {isUnderWay(area) ? (
+          <View className="-my-2 -mr-3.5 flex-row items-center">
+            <View className="flex-1">
+              <ProgressBar label={name} progress={progress} />
+            </View>
+            <Button
+              variant="plain"
+              label={t("common.cancel")}
+              onPress={onCancel}
+            />
+          </View>
+        ) : (
+          <AreaAction area={area} onShortfall={onShortfall} />
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-end border-t border-line pr-1">
+        <Button
+          variant="plain"
+          icon="map-outline"
+          label={t("common.showOnMap")}
+          onPress={onShowOnMap}
+          className="mr-auto max-w-full"
+        />
+        <View className="flex-row">
+          <IconButton
+            icon="pencil-outline"
+            label={t("offline.areas.renameNamed", { name })}
+            onPress={onRename}
+          />
+          <IconButton
+            icon="trash-outline"
+            tone="ink"
+            label={t("offline.areas.deleteNamed", { name })}
+            onPress={onDelete}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  quoteFor,
+  sizeRefusal,
+  type AreaPlan,
+  type Quote,
+  type TileCatalogue,
+  type TileSet,
+} from "@lavina/domain";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useStore } from "zustand";
+import { useIsInView } from "../../hooks";
+import { useMapStore } from "../../map";
+import { useWallet, type Shortfall } from "../../shop";
+import { useOfflineStore, type DownloadRefusal } from "../store";
+
+/** A shortfall is not shown in place: it opens the Shop. */
+export type ShownRefusal = Exclude<DownloadRefusal, { reason: "shortfall" }>;
+
+export function useCatalogue(): TileCatalogue | null {
+  return useStore(
+    useMapStore().catalogue,
+    (state) => state.held?.value ?? null,
+  );
+}
+
+export function useQuote(plan: AreaPlan): Quote {
+  const wallet = useWallet((state) => state);
+  const catalogue = useCatalogue();
+  return useMemo(
+    () => quoteFor(wallet, plan, catalogue),
+    [wallet, plan, catalogue],
+  );
+}
+
+export type OrderOptions = {
+  plan: AreaPlan;
+  name: string;
+  onShortfall: (shortfall: Shortfall) => void;
+  onStarted?: () => void;
+};
+
+export type Order = {
+  place: () => void;
+  isBusy: boolean;
+  refusal: ShownRefusal | null;
+};
+
+/** The one way from a button to a download: for a rectangle, a corridor, Resume and re-download. */
+export function useOrder({
+  plan,
+  name,
+  onShortfall,
+  onStarted,
+}: OrderOptions): Order {
+  const store = useOfflineStore();
+  const [isBusy, setBusy] = useState(false);
+  const [refused, setRefused] = useState<{
+    tiles: TileSet;
+    refusal: ShownRefusal;
+  } | null>(null);
+
+  // The answer can take seconds, and must not navigate for a user who has moved on.
+  const isInView = useIsInView();
+  const isWatched = useRef(isInView);
+  useEffect(() => {
+    isWatched.current = isInView;
+    return () => void (isWatched.current = false);
+  }, [isInView]);
+
+  async function place(): Promise<void> {
+    setBusy(true);
+    setRefused(null);
+    const refusal = await store
+      .download(plan, name)
+      .finally(() => setBusy(false));
+    if (refusal && refusal.reason !== "shortfall")
+      setRefused({ tiles: plan.tiles, refusal });
+    else if (!isWatched.current) return;
+    else if (refusal)
+      onShortfall({ neededTiles: refusal.neededTiles, forName: name });
+    else onStarted?.();
+  }
+
+  return {
+    place: () => void place(),
+    isBusy,
+    refusal:
+      sizeRefusal(plan) ??
+      (refused?.tiles === plan.tiles ? refused.refusal : null),
+  };
+}

@@ -1,0 +1,138 @@
+import {
+  creditPurchase,
+  dropLapsed,
+  dropRejected,
+  isCredited,
+  isoTime,
+  noteWaiting,
+  PACK_TILES,
+  type ProductId,
+  type StoreTransaction,
+  type Wallet,
+} from "@lavina/domain";
+import type { Saved, StoreContext } from "../lib";
+
+type Settlement = "credited" | "duplicate" | "waiting" | "rejected";
+
+export type RestoreResult =
+  | { found: "nothing" | "waiting" | "rejected" | "unavailable" }
+  | { found: "credited"; tiles: number };
+
+export type Checkout = {
+  buy(productId: ProductId): Promise<void>;
+  restore(): Promise<RestoreResult>;
+  /** Settles what the store still holds, without a prompt. */
+  catchUp(): Promise<void>;
+};
+
+/**
+ * Takes each transaction through four steps: the store, the institute's confirmation, the ledger,
+ * and only then finishing. The store keeps it until the last, so a kill at any point loses nothing.
+ */
+export function createCheckout(
+  { billing, institute, notices }: StoreContext,
+  wallet: Saved<Wallet>,
+): Checkout {
+  const settling = new Map<string, Promise<Settlement>>();
+  /** These are left unfinished, so that the store can refund them, and not sent again unasked. */
+  const rejectedIds = new Set<string>();
+  const now = (): string => isoTime(Date.now());
+
+  async function credit(transaction: StoreTransaction): Promise<Settlement> {
+    const id = transaction.storeTransactionId;
+    if (!(await wallet.update((last) => noteWaiting(last, transaction, now()))))
+      return "waiting";
+    if (isCredited(wallet.getState(), id)) return "duplicate";
+    if (transaction.isPending) return "waiting";
+
+    const isConfirmed = await institute
+      .confirmPurchase(transaction)
+      .catch(() => null);
+    if (isConfirmed === null) return "waiting";
+    if (!isConfirmed) {
+      rejectedIds.add(id);
+      await wallet.update((last) => dropRejected(last, id));
+      return "rejected";
+    }
+    if (
+      !(await wallet.update((last) => creditPurchase(last, transaction, now())))
+    )
+      return "waiting";
+    notices.show(`shop.added.${transaction.productId}`);
+    return "credited";
+  }
+
+  async function creditAndFinish(
+    transaction: StoreTransaction,
+  ): Promise<Settlement> {
+    const settlement = await credit(transaction);
+    // If this fails, the store hands the transaction in again, and it is finished as a duplicate.
+    if (settlement === "credited" || settlement === "duplicate")
+      await billing.finish(transaction).catch(() => undefined);
+    return settlement;
+  }
+
+  /** Joins a settlement of the same transaction that is already running. */
+  function settle(transaction: StoreTransaction): Promise<Settlement> {
+    const key = `${transaction.storeTransactionId}/${transaction.isPending}`;
+    const settlement =
+      settling.get(key) ??
+      creditAndFinish(transaction).finally(() => settling.delete(key));
+    settling.set(key, settlement);
+    return settlement;
+  }
+
+  async function catchUp(): Promise<void> {
+    await wallet.restore();
+    // A purchase made while the store is answering is not in its list, and has not lapsed.
+    const before = wallet.getState().purchases;
+    const listed = await billing.getUnfinished().catch(() => null);
+    if (!listed) return;
+    await wallet.update((last) =>
+      last.purchases === before ? dropLapsed(last, listed, now()) : last,
+    );
+    await Promise.all(
+      listed.map(async (transaction) => {
+        const id = transaction.storeTransactionId;
+        if (rejectedIds.has(id)) return;
+        const wasAwaited = before.some(
+          (purchase) => purchase.storeTransactionId === id,
+        );
+        if ((await settle(transaction)) === "rejected" && wasAwaited)
+          notices.show("shop.failure.rejected");
+      }),
+    );
+  }
+
+  return {
+    catchUp,
+    async buy(productId) {
+      // No money is taken while the ledger cannot be read.
+      if (!(await wallet.restore())) return;
+      const result = await billing.purchase(productId);
+      if (!("failure" in result)) {
+        if ((await settle(result)) === "rejected")
+          notices.show("shop.failure.rejected");
+      } else if (result.failure === "deferred") {
+        const request = { storeTransactionId: "", productId, isPending: true };
+        await wallet.update((last) => noteWaiting(last, request, now()));
+      } else if (result.failure !== "cancelled") {
+        notices.show(`shop.failure.${result.failure}`);
+        if (result.failure === "unfinished") await catchUp();
+      }
+    },
+    async restore() {
+      const listed = await billing.restore().catch(() => null);
+      if (!listed) return { found: "unavailable" };
+      const settlements = await Promise.all(listed.map(settle));
+      const tiles = listed
+        .filter((_, index) => settlements[index] === "credited")
+        .reduce((sum, { productId }) => sum + PACK_TILES[productId], 0);
+      if (tiles > 0) return { found: "credited", tiles };
+      if (settlements.includes("waiting")) return { found: "waiting" };
+      return {
+        found: settlements.includes("rejected") ? "rejected" : "nothing",
+      };
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { TerrainReading } from "@lavina/domain";
+
+export const GRID_SIDE_CELLS = 128;
+
+const CELLS = GRID_SIDE_CELLS ** 2;
+/** "LVG1" */
+const GRID_START = [0x4c, 0x56, 0x47, 0x31];
+const SLOPES_AT = GRID_START.length + 2 * CELLS;
+const NO_ELEVATION = -32768;
+const STEEPEST_DEG = 90;
+
+const PNG_START = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+/** "IEND" and its checksum. */
+const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
+
+function hasAt(bytes: Uint8Array, offset: number, mark: number[]): boolean {
+  return mark.every((byte, index) => bytes[offset + index] === byte);
+}
+
+/** False for a login page, and for an image that was cut off. */
+export function isWholeImage(bytes: Uint8Array): boolean {
+  return (
+    hasAt(bytes, 0, PNG_START) &&
+    hasAt(bytes, bytes.length - PNG_END.length, PNG_END)
+  );
+}
+
+export function isWholeGrid(bytes: Uint8Array): boolean {
+  return bytes.length === SLOPES_AT + CELLS && hasAt(bytes, 0, GRID_START);
+}
+
+/** A cell's elevation and its steepest slope. Null where the grid has no data. */
+export function readGridCell(
+  bytes: Uint8Array,
+  column: number,
+  row: number,
+): TerrainReading | null {
+  if (!isWholeGrid(bytes)) return null;
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const cell = row * GRID_SIDE_CELLS + column;
+  const elevationM = view.getInt16(GRID_START.length + 2 * cell, true);
+  const slopeDeg = view.getUint8(SLOPES_AT + cell);
+  return elevationM === NO_ELEVATION || slopeDeg > STEEPEST_DEG
+    ? null
+    : { elevationM, slopeDeg };
+}
