@@ -1,5 +1,14 @@
 import type { SwitchSet } from "./switchSet";
 
-export type WeatherSwitches = object;
+type WeatherSwitches = { weather: "complete" | "missingHours" | "flat" };
 
-export const weather: SwitchSet<WeatherSwitches> = { defaults: {}, panel: {} };
+export const weather: SwitchSet<WeatherSwitches> = {
+  defaults: { weather: "complete" },
+  panel: {
+    Weather: {
+      "All hours": { weather: "complete" },
+      "Missing hours": { weather: "missingHours" },
+      "All zero": { weather: "flat" },
+    },
+  },
+};

@@ -1,1 +1,3 @@
-export {};
+export * from "./nights";
+export * from "./snapshot";
+export * from "./summary";
