@@ -1,3 +1,35 @@
-export function WeatherScreen(): null {
-  return null;
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { DetailScreen, IconButton } from "../components";
+import type { StackProps } from "../navigation/routes";
+import { useLocale } from "../providers";
+import { useFreshWeather, usePlaceName, WeatherReport } from "../weather";
+
+export function WeatherScreen({
+  route: { params: place },
+  navigation,
+}: StackProps<"Weather">): ReactNode {
+  const { t } = useLocale();
+  const name = usePlaceName(place);
+  const remote = useFreshWeather(place);
+  const isRefreshing = useStore(remote, (state) => state.isRefreshing);
+  return (
+    <DetailScreen
+      title={name ? t("weather.titleAt", { name }) : t("weather.title")}
+      actions={
+        <IconButton
+          icon="refresh"
+          label={t("weather.refresh")}
+          isBusy={isRefreshing}
+          onPress={() => void remote.refresh()}
+        />
+      }
+    >
+      <WeatherReport
+        place={place}
+        remote={remote}
+        onOpenNearby={(nearby) => navigation.replace("Weather", nearby)}
+      />
+    </DetailScreen>
+  );
 }

@@ -1,1 +1,9 @@
-export * from "./store";
+export { usePlaceName } from "./PlaceLine";
+export {
+  createWeatherStore,
+  useWeatherStore,
+  WeatherProvider,
+  type WeatherStore,
+} from "./store";
+export { useFreshWeather } from "./useFreshWeather";
+export { WeatherReport } from "./WeatherReport";

@@ -1,0 +1,82 @@
+import type { HourlyWeather, WeatherMeasure } from "@lavina/domain";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { Card, Text } from "../../components";
+import { useNow, useSize } from "../../hooks";
+import { useLocale } from "../../providers";
+import { formatMeasure, MEASURES } from "../measures";
+import { spokenSummary } from "../spokenSummary";
+import { ChartCursor } from "./ChartCursor";
+import { ChartPicture } from "./ChartPicture";
+import { FRAME, plotOf } from "./plot";
+import type { TimeAxis } from "./timeAxis";
+
+type ChartCardProps = {
+  measure: WeatherMeasure;
+  hourly: HourlyWeather;
+  axis: TimeAxis;
+  hour: number;
+  onPickHour: (hour: number) => void;
+};
+
+export function ChartCard({
+  measure,
+  hourly,
+  axis,
+  hour,
+  onPickHour,
+}: ChartCardProps): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const nowMs = useNow();
+  const [size, onLayout] = useSize();
+  const plot = useMemo(
+    () => size && plotOf(measure, hourly[measure], size.width, format),
+    [measure, hourly, size, format],
+  );
+  const spoken = useMemo(
+    () => spokenSummary(hourly, measure, nowMs, locale),
+    [hourly, measure, nowMs, locale],
+  );
+
+  const title = t(`weather.measure.${measure}`);
+  const unit = format.unit(MEASURES[measure].quantity);
+  const value = hourly[measure][hour] ?? null;
+  const reading =
+    value === null
+      ? t("weather.noData")
+      : formatMeasure(measure, value, format);
+
+  return (
+    <Card>
+      <View
+        accessible
+        role="group"
+        aria-label={`${title}: ${reading}`}
+        className="flex-row items-start gap-2 px-3.5 pt-2.5"
+      >
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption" tone="muted">
+            {measure === "snowfallCm" ? t("weather.perHour", { unit }) : unit}
+          </Text>
+        </View>
+        <Text variant="label">{reading}</Text>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={spoken}
+        onLayout={onLayout}
+        style={{ height: FRAME.height }}
+      >
+        {plot && (
+          <>
+            <ChartPicture plot={plot} axis={axis} />
+            <ChartCursor plot={plot} hour={hour} onPickHour={onPickHour} />
+          </>
+        )}
+      </View>
+    </Card>
+  );
+}

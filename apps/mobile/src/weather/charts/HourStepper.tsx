@@ -1,0 +1,55 @@
+import { HOUR_MS, WEATHER_HOURS } from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { IconButton, Text } from "../../components";
+import { useLocale } from "../../providers";
+import type { TimeAxis } from "./timeAxis";
+
+type HourStepperProps = {
+  axis: TimeAxis;
+  hour: number;
+  onPickHour: (hour: number) => void;
+};
+
+/** Names the cursor's hour, and moves it for gloves and screen readers. */
+export function HourStepper({
+  axis,
+  hour,
+  onPickHour,
+}: HourStepperProps): ReactNode {
+  const { t, format } = useLocale();
+  const timeMs = axis.startMs + hour * HOUR_MS;
+  const isPast = hour < axis.pastHours;
+  const isNow = axis.now !== null && hour === Math.floor(axis.now);
+  return (
+    <View className="flex-row items-center bg-ground pl-0.5">
+      {/* One line, or the charts would jump under the finger. */}
+      <Text
+        aria-live="polite"
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
+        className="flex-1"
+      >
+        {`${format.weekday(timeMs)} ${format.clock(timeMs)}`}
+        {(isPast || isNow) && (
+          <Text variant="caption" tone="muted">
+            {` · ${t(isPast ? "weather.past" : "weather.now")}`}
+          </Text>
+        )}
+      </Text>
+      <IconButton
+        icon="caret-back"
+        label={t("weather.hourEarlier")}
+        isDisabled={hour === 0}
+        onPress={() => onPickHour(hour - 1)}
+      />
+      <IconButton
+        icon="caret-forward"
+        label={t("weather.hourLater")}
+        isDisabled={hour === WEATHER_HOURS - 1}
+        onPress={() => onPickHour(hour + 1)}
+      />
+    </View>
+  );
+}
