@@ -1,3 +1,18 @@
-export function AboutScreen(): null {
-  return null;
+import type { ReactNode } from "react";
+import { SLF } from "../bulletin";
+import { DetailScreen, ScreenBody } from "../components";
+import { useLocale } from "../providers";
+import { AppIdentity, Credits, Licences } from "../settings";
+
+export function AboutScreen(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <DetailScreen title={t("more.about.title")}>
+      <ScreenBody>
+        <AppIdentity />
+        <Credits bulletinSource={SLF} />
+        <Licences />
+      </ScreenBody>
+    </DetailScreen>
+  );
 }

@@ -18,6 +18,7 @@ import {
   type StoreContext,
 } from "../lib";
 import { requiredContext } from "../providers";
+import { measureUsage, type Usage } from "./storage/usage";
 
 const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
   lang: v.picklist(["system", ...LANGUAGES]),
@@ -33,6 +34,8 @@ export type SettingsStore = Saved<Settings> & {
   change(changes: Partial<Settings>): Promise<boolean>;
   /** Android can change its language without restarting the app. */
   followSystemLanguage(): void;
+  /** Bytes by kind, without the tile files. Rejects with "unreadable". */
+  measureUsage(): Promise<Usage>;
 };
 
 function systemLanguage(): Language {
@@ -58,6 +61,7 @@ export function createSettingsStore({ storage }: StoreContext): SettingsStore {
     change: (changes) =>
       saved.update((settings) => ({ ...settings, ...changes })),
     followSystemLanguage: resolveLanguage,
+    measureUsage: () => measureUsage(storage),
   };
 }
 

@@ -1,0 +1,87 @@
+import { useCallback, useEffect, useState, type ReactNode } from "react";
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  Skeleton,
+  Text,
+} from "../../components";
+import { useNotices } from "../../lib";
+import { useLocale } from "../../providers";
+import { useSettingsStore } from "../store";
+import type { Usage } from "./usage";
+import { UsageCard } from "./UsageCard";
+
+type StorageReportProps = {
+  tileFileBytes: number;
+  /** The stores whose data the institute can send again. */
+  clearable: { clear(): Promise<void> }[];
+};
+
+export function StorageReport({
+  tileFileBytes,
+  clearable,
+}: StorageReportProps): ReactNode {
+  const { t } = useLocale();
+  const settings = useSettingsStore();
+  const notices = useNotices();
+  const [usage, setUsage] = useState<Usage | "unreadable" | null>(null);
+  const [isConfirming, setConfirming] = useState(false);
+
+  const measure = useCallback(
+    () => settings.measureUsage().then(setUsage, () => setUsage("unreadable")),
+    [settings],
+  );
+  useEffect(() => void measure(), [measure]);
+
+  async function clear(): Promise<void> {
+    const outcomes = await Promise.allSettled(
+      clearable.map((store) => store.clear()),
+    );
+    await measure();
+    // Storage has told the user of any that failed.
+    if (outcomes.every(({ status }) => status === "fulfilled"))
+      notices.show("more.storage.cleared");
+  }
+
+  if (!usage) return <Skeleton heights={[400, 50]} />;
+  if (usage === "unreadable")
+    return (
+      <EmptyState
+        icon="pie-chart-outline"
+        title={t("more.storage.failed")}
+        body={t("common.failure.unreadable")}
+      >
+        <Button
+          icon="refresh"
+          label={t("common.retry")}
+          onPress={() => void measure()}
+        />
+      </EmptyState>
+    );
+
+  return (
+    <>
+      <UsageCard usage={{ ...usage, maps: usage.maps + tileFileBytes }} />
+      <Button
+        variant="secondary"
+        icon="trash-outline"
+        label={t("more.storage.clear")}
+        isDisabled={usage.weather + usage.articles === 0}
+        onPress={() => setConfirming(true)}
+      />
+      <Text variant="caption" tone="muted" className="px-2 text-center">
+        {t("more.storage.stays")}
+      </Text>
+      {isConfirming && (
+        <ConfirmSheet
+          title={t("more.storage.confirm.title")}
+          body={t("more.storage.confirm.body")}
+          confirmLabel={t("more.storage.confirm.action")}
+          onConfirm={() => void clear()}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { StorageRows, type RowName, type Storage } from "../../lib";
+
+const NO_USAGE = {
+  maps: 0,
+  tours: 0,
+  bulletin: 0,
+  weather: 0,
+  articles: 0,
+  other: 0,
+};
+
+/** Bytes by kind. */
+export type Usage = typeof NO_USAGE;
+export type UsageKind = keyof Usage;
+
+export const USAGE_KINDS = Object.keys(NO_USAGE) as UsageKind[];
+
+const KIND_OF_ROW: Partial<Record<RowName, UsageKind>> = {
+  areaTiles: "maps",
+  tours: "tours",
+  tourTrack: "tours",
+  tourTerrain: "tours",
+  bulletin: "bulletin",
+  seenIssues: "bulletin",
+  regionShapes: "bulletin",
+  lakes: "bulletin",
+  weather: "weather",
+  articles: "articles",
+};
+
+export async function measureUsage(storage: Storage): Promise<Usage> {
+  const usage = { ...NO_USAGE };
+  for (const row of Object.keys(StorageRows) as RowName[])
+    usage[KIND_OF_ROW[row] ?? "other"] += await storage.bytesUsed([row]);
+  return usage;
+}
