@@ -1,4 +1,4 @@
-import { readPoint } from "./points";
+import { createPointReader, type PointReader } from "./points";
 import { GpxRefusal } from "./refusal";
 import type { TrackPoint } from "./track";
 import {
@@ -15,7 +15,7 @@ import {
 type Labels = { name: string | null; type: string | null };
 
 /** All of a file's tracks, or all of its routes. */
-type Lines = Labels & { segments: TrackPoint[][] };
+type Lines = Labels & { segments: TrackPoint[][]; readPoints: PointReader };
 
 export type Contents = {
   metadata: Labels;
@@ -23,6 +23,11 @@ export type Contents = {
   routes: Lines;
   hasWaypoints: boolean;
 };
+
+function noLines(cursor: Cursor): Lines {
+  const readPoints = createPointReader(cursor);
+  return { name: null, type: null, segments: [], readPoints };
+}
 
 /** Keeps the first name and the first type that are not blank, and skips any other child. */
 function readLabel(
@@ -43,7 +48,7 @@ function readLine(cursor: Cursor, line: Tag, lines: Lines): void {
   for (let child; (child = nextChild(cursor, line));) {
     if (child.localName === "trkpt" || child.localName === "rtept") {
       if (segment.length === 0) lines.segments.push(segment);
-      segment.push(readPoint(cursor, child));
+      lines.readPoints(child, segment);
     } else if (child.localName === "trkseg") {
       if (line.localName === "trkseg") throw new GpxRefusal("notGpx");
       readLine(cursor, child, lines);
@@ -87,8 +92,8 @@ export function readContents(text: string): Contents {
 
   const contents: Contents = {
     metadata: { name: null, type: null },
-    tracks: { name: null, type: null, segments: [] },
-    routes: { name: null, type: null, segments: [] },
+    tracks: noLines(cursor),
+    routes: noLines(cursor),
     hasWaypoints: false,
   };
   // Files joined end to end have several roots. Anything else after the end is padding.

@@ -1,3 +1,4 @@
+import { createPlainPointReader, type PlainPointReader } from "./plainPoints";
 import type { TrackPoint } from "./track";
 import {
   attributeOf,
@@ -9,6 +10,9 @@ import {
   type Tag,
 } from "./xml";
 
+/** Appends the point whose start tag was just read to a segment, and the plain points after it. */
+export type PointReader = (point: Tag, segment: TrackPoint[]) => void;
+
 const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?$/;
 
 /** `Number` alone would read "" as 0 and "0x2E" as 46. */
@@ -16,7 +20,7 @@ function decimal(text: string): number {
   return DECIMAL.test(text.trim()) ? Number(text) : NaN;
 }
 
-export function readPoint(cursor: Cursor, point: Tag): TrackPoint {
+function readPoint(cursor: Cursor, point: Tag): TrackPoint {
   let eleM = NaN;
   for (let child; (child = nextChild(cursor, point));) {
     if (fieldName(child, point) === "ele" && Number.isNaN(eleM)) {
@@ -27,5 +31,14 @@ export function readPoint(cursor: Cursor, point: Tag): TrackPoint {
     lat: decimal(attributeOf(point, "lat")),
     lon: decimal(attributeOf(point, "lon")),
     eleM: Number.isFinite(eleM) ? eleM : null,
+  };
+}
+
+export function createPointReader(cursor: Cursor): PointReader {
+  let readPlainPoints: PlainPointReader | undefined;
+  return (point, segment) => {
+    segment.push(readPoint(cursor, point));
+    readPlainPoints ??= createPlainPointReader(cursor, point);
+    readPlainPoints(segment);
   };
 }

@@ -6,6 +6,9 @@ import type { Track, TrackPoint } from "./track";
 
 export const MAX_GPX_BYTES = 5 * 1024 * 1024;
 
+// Enough for the XML declaration. Further on, HTML in a description may name another charset.
+const SNIFFING = { defaultEncoding: "utf-8", maxBytes: 100 };
+
 export type GpxTrack = Track & {
   /** The file also holds a route, which was left out in favour of its track. */
   hasUnusedRoute: boolean;
@@ -24,9 +27,8 @@ function isOnEarth({ lat, lon }: TrackPoint): boolean {
 /** The file's tracks, or else its routes, as one track. Throws a `GpxRefusal`. */
 export function readGpx(bytes: Uint8Array): GpxTrack {
   if (bytes.byteLength > MAX_GPX_BYTES) throw new GpxRefusal("tooLarge");
-  const encoding = getEncoding(bytes, { defaultEncoding: "utf-8" });
   const { metadata, tracks, routes, hasWaypoints } = readContents(
-    new TextDecoder(encoding).decode(bytes),
+    new TextDecoder(getEncoding(bytes, SNIFFING)).decode(bytes),
   );
 
   const used = [tracks, routes].find(({ segments }) => hasLine(segments));
