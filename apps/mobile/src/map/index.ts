@@ -1,3 +1,4 @@
 export type { GridReading, HeldTiles } from "./heldTiles";
 export * from "./store";
-export { TerrainMap } from "./TerrainMap";
+export { TerrainMap } from "./surface/TerrainMap";
+export { MapTab } from "./tab/MapTab";

@@ -1,4 +1,4 @@
-import { SECOND_MS, type MapCamera, type TileCatalogue } from "@lavina/domain";
+import type { MapCamera, TileCatalogue } from "@lavina/domain";
 import { WireTileCatalogue, type Tagged } from "@lavina/institute";
 import * as v from "valibot";
 import { createStore } from "zustand";
@@ -7,7 +7,6 @@ import {
   createSaved,
   heldSchema,
   keepFresh,
-  refreshIfOlder,
   stopAll,
   type ReadonlyStore,
   type Remote,
@@ -26,8 +25,6 @@ import {
   type MapView,
 } from "./view";
 
-const ANSWER_COUNTS_FOR_MS = 20 * SECOND_MS;
-
 const StoredCatalogue: v.GenericSchema<
   unknown,
   Tagged<TileCatalogue>
@@ -39,10 +36,8 @@ export type MapStore = {
   reach: ReadonlyStore<Reach>;
   heldTiles: ReadonlyStore<HeldTiles | null>;
   setHeldTiles(held: HeldTiles): void;
-  rememberCamera(camera: MapCamera): Promise<boolean>;
+  rememberCamera(camera: MapCamera): Promise<void>;
   chooseLayer(layer: LayerChoice, isOn: boolean): Promise<boolean>;
-  /** Asks the institute again unless it has just answered. */
-  checkReach(): Promise<void>;
   start(): Stop;
 };
 
@@ -61,6 +56,7 @@ export function createMapStore(
   const view = createSaved(storage.row("mapView", StoredMapView), FIRST_VIEW);
   const reach = createReach(catalogue, connectivity);
   const heldTiles = createStore<HeldTiles | null>(() => null);
+  let canRememberCamera = true;
 
   return {
     catalogue,
@@ -68,13 +64,17 @@ export function createMapStore(
     reach,
     heldTiles,
     setHeldTiles: (held) => heldTiles.setState(held, true),
-    rememberCamera: (camera) => view.update((last) => ({ ...last, camera })),
+    async rememberCamera(camera) {
+      // On a full phone, one complaint is enough: not one for each move of the map.
+      canRememberCamera &&= await view.update((last) =>
+        last.camera === camera ? last : { ...last, camera },
+      );
+    },
     chooseLayer: (layer, isOn) =>
       view.update((last) => ({
         ...last,
         choices: { ...last.choices, [layer]: isOn },
       })),
-    checkReach: () => refreshIfOlder(catalogue, ANSWER_COUNTS_FOR_MS),
     start() {
       void view.restore();
       return stopAll(

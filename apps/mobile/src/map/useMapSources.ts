@@ -1,9 +1,8 @@
-import type { TileLayer } from "@lavina/domain";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useServices } from "../providers";
 import { useSettings } from "../settings";
-import type { MapSources } from "./plan/sources";
+import { zoomsOf, type MapSources } from "./plan/sources";
 import { useMapStore } from "./store";
 import { wantedLayers, type MapView } from "./view";
 
@@ -15,19 +14,12 @@ const PLAIN_TOPO: MapView["choices"] = {
   tour: false,
 };
 
-export function useWantedLayers(isPlain = false): TileLayer[] {
-  const choices = useStore(useMapStore().view, (view) => view.choices);
-  const settings = useSettings();
-  return useMemo(
-    () => wantedLayers(isPlain ? PLAIN_TOPO : choices, settings),
-    [isPlain, choices, settings],
-  );
-}
-
-export function useMapSources(isPlain: boolean): MapSources {
+export function useMapSources(isPlain = false): MapSources {
   const store = useMapStore();
-  const layers = useWantedLayers(isPlain);
-  const countries = useSettings().licensedRegions;
+  const settings = useSettings();
+  const choices = useStore(store.view, (view) =>
+    isPlain ? PLAIN_TOPO : view.choices,
+  );
   const catalogue = useStore(
     store.catalogue,
     ({ held }) => held?.value ?? null,
@@ -35,6 +27,15 @@ export function useMapSources(isPlain: boolean): MapSources {
   const held = useStore(store.heldTiles);
   const reach = useStore(store.reach);
   const serverTemplate = useServices().institute.tileUrlTemplate;
+
+  const countries = settings.licensedRegions;
+  const layers = useMemo(
+    () =>
+      wantedLayers(choices, settings).filter((layer) =>
+        zoomsOf(layer, catalogue),
+      ),
+    [choices, settings, catalogue],
+  );
   return useMemo(
     () => ({ layers, countries, catalogue, held, reach, serverTemplate }),
     [layers, countries, catalogue, held, reach, serverTemplate],

@@ -1,0 +1,76 @@
+import type { MapCamera } from "@lavina/domain";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import MapView, { PROVIDER_GOOGLE, type Camera } from "react-native-maps";
+import type { MapViewProps } from "../../providers";
+import { Circles, Dots, Lines, Rectangles, toLatLng } from "./shapes";
+import { Tiles } from "./Tiles";
+
+function toCamera(camera: MapCamera): Camera {
+  return { center: toLatLng(camera), zoom: camera.zoom, heading: 0, pitch: 0 };
+}
+
+/** Google's map view with none of Google's map: only our tiles and shapes. */
+export function GoogleMap(props: MapViewProps): ReactNode {
+  const { camera, isInteractive, onCameraChange, onLongPress } = props;
+  const map = useRef<MapView>(null);
+  const [initialCamera] = useState(() => toCamera(camera));
+  const [isReady, setReady] = useState(false);
+  // On iOS a map becomes ready only once Google starts to draw its own tiles.
+  const needsGoogleTiles = Platform.OS === "ios" && !isReady;
+
+  useEffect(() => {
+    if (isReady) map.current?.setCamera(toCamera(camera));
+  }, [isReady, camera]);
+
+  // The event's region has no zoom, and its centre is not the camera's on Android.
+  async function reportCamera(): Promise<void> {
+    if (!isReady) return;
+    // The question fails if the map has left the screen meanwhile, and then nobody needs the answer.
+    const atRest = await map.current?.getCamera().catch(() => undefined);
+    if (atRest?.zoom === undefined) return;
+    const { latitude: lat, longitude: lon } = atRest.center;
+    onCameraChange({ lat, lon, zoom: atRest.zoom });
+  }
+
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        { pointerEvents: isInteractive ? "auto" : "none" },
+      ]}
+    >
+      <MapView
+        ref={map}
+        style={StyleSheet.absoluteFill}
+        provider={PROVIDER_GOOGLE}
+        mapType={needsGoogleTiles ? "standard" : "none"}
+        userInterfaceStyle="light"
+        initialCamera={initialCamera}
+        minZoomLevel={props.minZoom}
+        maxZoomLevel={props.maxZoom}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        zoomControlEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setReady(true)}
+        onRegionChangeComplete={() => void reportCamera()}
+        onLongPress={({ nativeEvent: { coordinate } }) =>
+          onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+        }
+      >
+        {props.tiles.map((overlay) => (
+          <Tiles key={overlay.key} overlay={overlay} />
+        ))}
+        <Rectangles rectangles={props.rectangles} />
+        <Circles circles={props.circles} />
+        <Lines lines={props.lines} />
+        <Dots markers={props.markers} />
+      </MapView>
+      {needsGoogleTiles && <View className="absolute inset-0 bg-ground" />}
+    </View>
+  );
+}

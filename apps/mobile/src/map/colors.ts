@@ -1,0 +1,14 @@
+import { Palettes } from "../constants";
+
+const { accent, card, ink, muted } = Palettes.light;
+
+/** The tiles are light in both themes, so what is drawn on them does not change either. */
+export const MapColors = {
+  shade: `${ink}73`,
+  halo: card,
+  mark: ink,
+  position: accent,
+  accuracy: `${accent}33`,
+  oldPosition: Palettes.dark.muted,
+  oldAccuracy: `${muted}26`,
+} as const;

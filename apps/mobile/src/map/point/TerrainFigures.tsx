@@ -1,0 +1,81 @@
+import { slopeClassOf, type FailureCause } from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Skeleton, Text } from "../../components";
+import { useLocale } from "../../providers";
+import { MAX_TEXT_SCALE } from "../surface/FloatingCard";
+import type { TerrainAnswer } from "./useTerrainAt";
+
+const OFFLINE_CAUSES: FailureCause[] = ["unreachable", "timeout"];
+
+type CaptionProps = { children: string };
+
+function Caption({ children }: CaptionProps): ReactNode {
+  return (
+    <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      {children}
+    </Text>
+  );
+}
+
+type FigureProps = { label: string; value: string };
+
+function Figure({ label, value }: FigureProps): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`}>
+      <Text variant="title" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {value}
+      </Text>
+      <Caption>{label}</Caption>
+    </View>
+  );
+}
+
+type TerrainFiguresProps = { answer: TerrainAnswer };
+
+export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
+  const { t, format } = useLocale();
+  if (answer.status === "loading") return <Skeleton heights={[46]} />;
+
+  if (answer.status === "known") {
+    const { elevationM, slopeDeg, cellSizeM } = answer.reading;
+    return (
+      <>
+        <View className="flex-row flex-wrap gap-x-[20px]">
+          <Figure
+            label={t("map.point.elevation")}
+            value={format.quantity("elevationM", elevationM)}
+          />
+          <Figure
+            label={t("map.point.slope")}
+            value={t(`map.slopeClass.${slopeClassOf(slopeDeg)}`)}
+          />
+        </View>
+        {cellSizeM !== undefined && (
+          <Caption>
+            {t("map.point.fromGrid", { size: format.distance(cellSizeM) })}
+          </Caption>
+        )}
+      </>
+    );
+  }
+
+  const failureText = (cause: FailureCause): string =>
+    t(
+      OFFLINE_CAUSES.includes(cause)
+        ? "map.point.offline"
+        : `common.failure.${cause}`,
+    );
+  return (
+    <>
+      <Text variant="strong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {t("map.point.unavailable")}
+      </Text>
+      <Caption>
+        {answer.status === "outside"
+          ? t("map.point.outside")
+          : failureText(answer.cause)}
+      </Caption>
+    </>
+  );
+}

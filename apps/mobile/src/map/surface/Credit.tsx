@@ -1,0 +1,49 @@
+import { createLocator, type MapCamera, type ViewSize } from "@lavina/domain";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "../../components";
+import { useLocale } from "../../providers";
+import { mapsInView } from "../plan/credit";
+import type { MapSources } from "../plan/sources";
+
+type CreditProps = { sources: MapSources; camera: MapCamera; size: ViewSize };
+
+/** The map's bottom strip. Its left end stays free for Google's logo, which must not be covered. */
+export function Credit({ sources, camera, size }: CreditProps): ReactNode {
+  const { t, format } = useLocale();
+  const { catalogue, countries, layers } = sources;
+  const topoAt = useMemo(
+    () =>
+      createLocator(
+        (catalogue?.topoMaps ?? []).filter(
+          ({ country }) =>
+            layers.includes("topo") && countries.includes(country),
+        ),
+      ),
+    [catalogue, countries, layers],
+  );
+  const maps = useMemo(
+    () => mapsInView(topoAt, camera, size),
+    [topoAt, camera, size],
+  );
+  const names = maps.map((map) =>
+    map ? `${map.name} 1:${format.number(map.scale)}` : t("map.layers.base"),
+  );
+  return (
+    <View className="pointer-events-none min-h-[26px] items-end justify-end pl-[76px]">
+      {catalogue && (
+        <View className="rounded-tl-lg bg-card px-2 py-0.5">
+          <Text
+            variant="axis"
+            tone="muted"
+            allowFontScaling={false}
+            numberOfLines={3}
+            className="text-right"
+          >
+            {[...names, catalogue.credit].filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

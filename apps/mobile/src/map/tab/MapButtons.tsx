@@ -1,0 +1,120 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  Icon,
+  IconButton,
+  Text,
+  Touchable,
+  type IconName,
+} from "../../components";
+import { FloatingShadow } from "../../constants";
+import { useLocale, useServices } from "../../providers";
+import { MAX_TEXT_SCALE } from "../surface/FloatingCard";
+import { PassThrough } from "../surface/PassThrough";
+
+type PillProps = {
+  icon: IconName;
+  text: string;
+  label?: string;
+  onPress: () => void;
+};
+
+function Pill({ icon, text, label, onPress }: PillProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={FloatingShadow}
+      className="min-h-[48px] max-w-full flex-row items-center gap-[8px] rounded-[24px] border border-line bg-card px-[16px] py-[4px]"
+    >
+      <Icon name={icon} tone="accent" />
+      <Text
+        variant="strong"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        className="shrink"
+      >
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+type MapButtonsProps = {
+  outlinedName: string | null;
+  isLocating: boolean;
+  onClearOutline: () => void;
+  onDownload: () => void;
+  onLayers: () => void;
+  onLocate: () => void;
+  onEmergency: () => void;
+};
+
+export function MapButtons({
+  outlinedName,
+  isLocating,
+  onClearOutline,
+  onDownload,
+  onLayers,
+  onLocate,
+  onEmergency,
+}: MapButtonsProps): ReactNode {
+  const { t } = useLocale();
+  const { top } = useSafeAreaInsets();
+  const hasMap = useServices().mapView.Map !== null;
+  return (
+    <>
+      {/* The status bar's text follows the theme, and the tiles do not. */}
+      <View className="bg-ground opacity-80" style={{ height: top }} />
+      <PassThrough className="flex-row items-start justify-end gap-[8px] px-[16px] pt-[12px]">
+        {hasMap && (
+          <PassThrough className="flex-1 items-start gap-[8px]">
+            <Pill
+              icon="download-outline"
+              text={t("map.download")}
+              onPress={onDownload}
+            />
+            {outlinedName !== null && (
+              <Pill
+                icon="close"
+                text={outlinedName}
+                label={t("map.clearOutline", { name: outlinedName })}
+                onPress={onClearOutline}
+              />
+            )}
+          </PassThrough>
+        )}
+        <PassThrough className="gap-[8px]">
+          {hasMap && (
+            <>
+              <IconButton
+                variant="floating"
+                icon="layers-outline"
+                label={t("map.layers.title")}
+                onPress={onLayers}
+              />
+              <IconButton
+                variant="floating"
+                icon="navigate-outline"
+                label={t("map.position.locate")}
+                isBusy={isLocating}
+                onPress={onLocate}
+              />
+            </>
+          )}
+          <Touchable
+            aria-label={t("map.emergency.title")}
+            onPress={() => onEmergency()}
+            style={FloatingShadow}
+            className="h-[48px] w-[48px] items-center justify-center rounded-full border border-line bg-card"
+          >
+            <Text variant="heading" allowFontScaling={false}>
+              SOS
+            </Text>
+          </Touchable>
+        </PassThrough>
+      </PassThrough>
+    </>
+  );
+}

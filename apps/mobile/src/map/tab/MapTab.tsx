@@ -1,0 +1,129 @@
+import type { BBox, LatLon, Region } from "@lavina/domain";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useStore } from "zustand";
+import { regionName } from "../../bulletin";
+import { useLocale, type MapLine, type MapMarker } from "../../providers";
+import { MapColors } from "../colors";
+import { LayersSheet } from "../layers/LayersSheet";
+import { PointCard } from "../point/PointCard";
+import { EmergencySheet } from "../position/EmergencySheet";
+import { PositionHint } from "../position/PositionHint";
+import { useLocate } from "../position/useLocate";
+import { usePositionShapes } from "../position/usePositionShapes";
+import { useMapStore } from "../store";
+import { TerrainMap } from "../surface/TerrainMap";
+import { MapButtons } from "./MapButtons";
+import { outlineOf } from "./outline";
+
+function pointMarker(point: LatLon): MapMarker {
+  return {
+    id: "pressed-point",
+    point,
+    color: MapColors.mark,
+    ringColor: MapColors.halo,
+  };
+}
+
+type MapTabProps = {
+  frame: BBox | null;
+  /** A new value shows the same frame again. */
+  reframeOn: unknown;
+  outlined: Region | null;
+  tour: { name: string; lines: MapLine[]; markers: MapMarker[] } | null;
+  onClearOutline: () => void;
+  onDownload: () => void;
+  onOpenAreas: () => void;
+  onOpenRegion: (id: string) => void;
+  onOpenWeather: (point: LatLon) => void;
+};
+
+export function MapTab({
+  frame,
+  reframeOn,
+  outlined,
+  tour,
+  onClearOutline,
+  onDownload,
+  onOpenAreas,
+  onOpenRegion,
+  onOpenWeather,
+}: MapTabProps): ReactNode {
+  const locale = useLocale();
+  const store = useMapStore();
+  const locating = useLocate();
+  const position = usePositionShapes();
+  const [point, setPoint] = useState<LatLon | null>(null);
+  const [sheet, setSheet] = useState<"layers" | "emergency" | null>(null);
+  const closeSheet = (): void => setSheet(null);
+
+  const [isRestored, setRestored] = useState(false);
+  useEffect(
+    () => void store.view.restore().then(() => setRestored(true)),
+    [store],
+  );
+
+  const shownTour = useStore(store.view, ({ choices }) =>
+    choices.tour ? tour : null,
+  );
+  const polygon = outlined?.polygon;
+  const lines = useMemo(
+    () => [...(polygon ? outlineOf(polygon) : []), ...(shownTour?.lines ?? [])],
+    [polygon, shownTour],
+  );
+  const markers = useMemo(
+    () => [
+      ...(shownTour?.markers ?? []),
+      ...position.markers,
+      ...(point ? [pointMarker(point)] : []),
+    ],
+    [shownTour, position, point],
+  );
+
+  if (!isRestored) return null;
+  return (
+    <>
+      <TerrainMap
+        frame={frame}
+        reframeOn={reframeOn}
+        centre={locating.centre}
+        circles={position.circles}
+        lines={lines}
+        markers={markers}
+        onCameraChange={(camera) => void store.rememberCamera(camera)}
+        onLongPress={setPoint}
+        buttons={
+          <MapButtons
+            outlinedName={outlined && regionName(outlined, locale)}
+            isLocating={locating.isWaitingForFix}
+            onClearOutline={onClearOutline}
+            onDownload={onDownload}
+            onLayers={() => setSheet("layers")}
+            onLocate={locating.locate}
+            onEmergency={() => setSheet("emergency")}
+          />
+        }
+        cards={
+          <>
+            {point && (
+              <PointCard
+                point={point}
+                onOpenRegion={onOpenRegion}
+                onOpenWeather={onOpenWeather}
+                onClose={() => setPoint(null)}
+              />
+            )}
+            <PositionHint locating={locating} />
+          </>
+        }
+      />
+      {sheet === "layers" && (
+        <LayersSheet
+          tourName={tour?.name ?? null}
+          onOpenAreas={onOpenAreas}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === "emergency" && <EmergencySheet onClose={closeSheet} />}
+    </>
+  );
+}
