@@ -1,19 +1,28 @@
 import { bboxOfShape } from "@lavina/domain";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useBulletin } from "../bulletin";
-import { MapTab } from "../map";
+import { MapTab, useMapStore } from "../map";
 import type { TabProps } from "../navigation/routes";
+import { useActiveTourOverlay } from "../tours";
 
 export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
   const { params } = route;
   const region = useBulletin().regionById.get(params?.regionId ?? "") ?? null;
+  const regionBBox = region?.polygon ? bboxOfShape(region.polygon) : null;
+  const tour = useActiveTourOverlay();
+  const tourBBox = tour && tour.id === params?.tourId ? tour.bbox : null;
+
+  const map = useMapStore();
+  useEffect(() => {
+    if (params?.tourId) void map.chooseLayer("tour", true);
+  }, [map, params]);
 
   return (
     <MapTab
-      frame={region?.polygon ? bboxOfShape(region.polygon) : null}
+      frame={regionBBox ?? tourBBox}
       reframeOn={params}
       outlined={region}
-      tour={null}
+      tour={tour}
       onClearOutline={() => navigation.setParams({ regionId: undefined })}
       onDownload={() => navigation.navigate("Download")}
       onOpenAreas={() => navigation.navigate("OfflineAreas")}
