@@ -1,0 +1,40 @@
+import type { Page } from "@playwright/test";
+import { FIRST_VIEW } from "../../apps/mobile/src/map/view";
+
+/** Drives the map in view. */
+export function mapOn(page: Page) {
+  const surface = page.getByTestId("terrain-map").filter({ visible: true });
+  const drawn = (selector: string) =>
+    surface.locator(`img.leaflet-tile-loaded${selector}`);
+
+  return {
+    surface,
+    serverTiles: (layer: string) => drawn(`[src*="/tiles/${layer}/"]`),
+    fileTiles: (layer: string) => drawn(`[data-file*="/${layer}/"]`),
+    shade: surface.locator(".map-rectangle"),
+    lines: surface.locator(".map-line"),
+
+    /** Call before launch: the Map tab opens as if it had been left there. */
+    startAt: (camera, choices = {}) =>
+      page.addInitScript(
+        (data) =>
+          (localStorage["lavina/mapView"] ??= JSON.stringify({
+            format: 1,
+            data,
+          })),
+        {
+          camera: { ...FIRST_VIEW.camera, ...camera },
+          choices: { ...FIRST_VIEW.choices, ...choices },
+        },
+      ),
+
+    longPress: (x: number, y: number) =>
+      surface.locator(".map-view").click({ position: { x, y }, delay: 700 }),
+
+    /** A turn of the mouse wheel: about two levels. */
+    async zoom(direction: "in" | "out") {
+      await surface.locator(".map-view").hover();
+      await page.mouse.wheel(0, direction === "in" ? -600 : 600);
+    },
+  };
+}
