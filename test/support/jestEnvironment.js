@@ -13,6 +13,8 @@ module.exports = class extends PhoneEnvironment {
       Response,
       URL,
       URLSearchParams,
+      // Libraries that find Node's Buffer expect its decoder too. A phone has neither.
+      TextDecoder,
     };
   }
 };
