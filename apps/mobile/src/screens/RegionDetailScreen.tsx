@@ -8,6 +8,7 @@ import {
   useRegion,
 } from "../bulletin";
 import { Button, DetailScreen, ScreenBody } from "../components";
+import { FurtherReading } from "../knowledge";
 import type { StackProps } from "../navigation/routes";
 import { useLocale } from "../providers";
 
@@ -46,7 +47,19 @@ export function RegionDetailScreen({
       actions={<PinButton region={region} />}
     >
       <ScreenBody>
-        <RegionForecast region={region} actions={actions} />
+        <RegionForecast
+          region={region}
+          actions={actions}
+          renderFurtherReading={(topic, close) => (
+            <FurtherReading
+              topic={topic}
+              onOpenArticle={(articleId) => {
+                close();
+                navigation.navigate("Article", { articleId });
+              }}
+            />
+          )}
+        />
       </ScreenBody>
     </DetailScreen>
   );

@@ -1,1 +1,4 @@
-export {};
+export * from "./article";
+export * from "./layout";
+export * from "./library";
+export * from "./regionProblems";

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import {
+  Banner,
+  Button,
+  OfflineStrip,
+  RemotePlaceholder,
+  Text,
+} from "../components";
+import { useLocale } from "../providers";
+import { useKnowledgeStore } from "./store";
+
+type LibraryGateProps = { skeleton: number[]; children: ReactNode };
+
+/** Shows its children once articles are held, with their age if the last sync failed. */
+export function LibraryGate({
+  skeleton,
+  children,
+}: LibraryGateProps): ReactNode {
+  const { t } = useLocale();
+  const { library } = useKnowledgeStore();
+  const isHeld = useStore(library, ({ held }) => held !== null);
+  return isHeld ? (
+    <>
+      <OfflineStrip remote={library} />
+      {children}
+    </>
+  ) : (
+    <RemotePlaceholder
+      remote={library}
+      failedTitle={t("knowledge.failed")}
+      skeleton={skeleton}
+    />
+  );
+}
+
+/** Promises offline reading only when every article has arrived and is stored. */
+export function LibraryStatus(): ReactNode {
+  const { t, lang } = useLocale();
+  const store = useKnowledgeStore();
+  const { held, failure, isRefreshing } = useStore(store.library);
+  const hasFailedToSave = useStore(store.hasFailedToSave);
+  if (!held) return null;
+
+  const { articles, pendingCount } = held.value;
+  const progress =
+    pendingCount > 0
+      ? t("knowledge.pending", { count: pendingCount })
+      : t("knowledge.saved");
+  return (
+    <>
+      <View className="-mt-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text variant="caption" tone="muted" className="min-w-[40%] flex-1">
+          {hasFailedToSave ? t("knowledge.notSaved") : progress}
+        </Text>
+        {/* After a failure, the offline strip has the button. */}
+        {pendingCount > 0 && !failure && (
+          <Button
+            variant="plain"
+            label={t("common.retry")}
+            isBusy={isRefreshing}
+            onPress={() => void store.library.refresh()}
+            className="-mb-2 -mr-4"
+          />
+        )}
+      </View>
+      {articles.some((article) => article.lang !== lang) && (
+        <Banner icon="language" title={t("knowledge.otherLanguage")} />
+      )}
+    </>
+  );
+}
