@@ -3,12 +3,14 @@ import { useEffect, type ReactNode } from "react";
 import { useBulletin } from "../bulletin";
 import { MapTab, useMapStore } from "../map";
 import type { TabProps } from "../navigation/routes";
+import { useAreaBBox } from "../offline";
 import { useActiveTourOverlay } from "../tours";
 
 export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
   const { params } = route;
   const region = useBulletin().regionById.get(params?.regionId ?? "") ?? null;
   const regionBBox = region?.polygon ? bboxOfShape(region.polygon) : null;
+  const areaBBox = useAreaBBox(params?.areaId);
   const tour = useActiveTourOverlay();
   const tourBBox = tour && tour.id === params?.tourId ? tour.bbox : null;
 
@@ -19,7 +21,7 @@ export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
 
   return (
     <MapTab
-      frame={regionBBox ?? tourBBox}
+      frame={regionBBox ?? areaBBox ?? tourBBox}
       reframeOn={params}
       outlined={region}
       tour={tour}

@@ -99,7 +99,7 @@ function Dot({ marker, zIndex }: DotProps): ReactNode {
       zIndex={zIndex}
     >
       <View
-        className="h-[20px] w-[20px] rounded-full border-[3px]"
+        className="h-5 w-5 rounded-full border-[3px]"
         style={{ backgroundColor: marker.color, borderColor: marker.ringColor }}
       />
     </Marker>

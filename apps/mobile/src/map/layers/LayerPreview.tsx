@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { Palettes, SlopeColors } from "../../constants";
 import type { LayerChoice } from "../view";
 
-const { accent, card, ground, ink, line, water } = Palettes.light;
+const { accent, card, ground, ink, line, muted, water } = Palettes.light;
 
 /** As on the institute's tiles. */
 const CONTOUR = "#9C8468";
@@ -18,23 +18,24 @@ const CONTOURS = [
   "M15 0c-9 22 0 38 14 48s16 10 22 12M78 60c20-10 42-30 33-60",
   "M0 30c4 14 12 22 24 30M100 60c10-8 16-14 20-22",
 ].join("");
+const SHADED_SLOPES =
+  "M62 21l10-4 6-8 12-3 4-6h14l-6 12 5 10-9 8-3 12-12 4-7 10-6-12-7-6 2-9zM62 21l-9 2-6 7-10 2 7-7 5-6zM14 0h14l-5 9 2 9-7 5-3-11z";
+const STREAM = "M116 0c-8 10 2 16-4 26s-6 14-4 24";
+const ROAD = "M0 18c12 2 14 20 30 28s32 12 48 9 20-14 42-16";
 const ROUTE = "M36 60c8-6 2-12 12-15s18-2 14-10-2-9 0-13";
 
 const OVERLAYS: Partial<Record<LayerChoice, ReactNode>> = {
   slope: (
     <>
       <Path
-        d="M38 24c8 2 12 9 24 8s16-12 22-12c4 14-8 30-24 29S36 36 38 24z"
+        d="M64 4l11 2 5 9 8 5-3 11 5 10-9 9-8-6-7 3-3-10 5-10-3-9 2-6zM36 26l9 2 3 8 7 6-4 10-9-5-2-9-6-4z"
         fill={SlopeColors.from30}
       />
       <Path
-        d="M44 31c6 2 10 5 19 4s13-7 18-9c0 10-9 20-21 19s-16-8-16-14z"
+        d="M70 10l6 7 7 5-3 9 5 9-5 4-6-5-5 2-1-5 4-9-3-8zM41 32l5 7 5 5-2 3-4-3z"
         fill={SlopeColors.from35}
       />
-      <Path
-        d="M52 36c8 2 17 0 25-5-3 7-9 12-16 11s-9-3-9-6z"
-        fill={SlopeColors.from40}
-      />
+      <Path d="M73 19l6 5-2 7 3 8-6-4 1-8z" fill={SlopeColors.from40} />
     </>
   ),
   skiRoutes: <Path d={ROUTE} stroke={accent} strokeWidth={3} />,
@@ -69,9 +70,13 @@ export function LayerPreview({ layer }: LayerPreviewProps): ReactNode {
       preserveAspectRatio="xMidYMid slice"
     >
       <Rect width={120} height={60} fill={ground} />
-      <Path d="M62 22l14-9L92 0h28v60H70l-6-18z" fill={line} />
+      <Path d={SHADED_SLOPES} fill={line} />
       <Path d="M0 38c10-4 14 6 22 8s10 8 12 14H0z" fill={FOREST} />
       <Path d="M96 60c0-8 12-14 24-13v13z" fill={water} />
+      <Path d={STREAM} fill="none" stroke={water} strokeWidth={1.5} />
+      <Path d={ROAD} fill="none" stroke={muted} strokeWidth={2.6} />
+      <Path d={ROAD} fill="none" stroke={card} strokeWidth={1.6} />
+      <Path d="M59 23l2.5-4.5 2.5 4.5z" fill={ink} />
       {layer !== "base" && (
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={CONTOURS} stroke={CONTOUR} strokeWidth={0.6} />

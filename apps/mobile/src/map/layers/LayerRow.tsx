@@ -33,7 +33,7 @@ export function LayerRow({
         title={t(`map.layers.${layer}`)}
         subtitle={note}
         leading={
-          <View className="h-[44px] w-[44px] overflow-hidden rounded-[12px] border border-line">
+          <View className="h-11 w-11 overflow-hidden rounded-[12px] border border-line">
             <LayerPreview layer={layer} />
           </View>
         }

@@ -7,13 +7,14 @@ import {
   spokenRegion,
   useBulletin,
 } from "../../bulletin";
-import { Icon, IconButton, IconTile, Text, Touchable } from "../../components";
+import { Icon, IconButton, IconTile, Touchable } from "../../components";
 import { useLocale } from "../../providers";
-import { FloatingCard, MAX_TEXT_SCALE } from "../surface/FloatingCard";
+import { FloatingCard } from "../surface/FloatingCard";
+import { MapText } from "../surface/MapText";
 import { TerrainFigures } from "./TerrainFigures";
 import { useTerrainAt } from "./useTerrainAt";
 
-const DANGER_ROW = "flex-1 flex-row items-center gap-[10px] py-[8px] pl-[12px]";
+const DANGER_ROW = "flex-1 flex-row items-center gap-2.5 py-2 pl-3";
 
 type DangerAtProps = { point: LatLon; onOpenRegion: (id: string) => void };
 
@@ -26,13 +27,9 @@ function DangerAt({ point, onOpenRegion }: DangerAtProps): ReactNode {
     return (
       <View className={DANGER_ROW}>
         <ForecastBadge rating={null} />
-        <Text
-          variant="note"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          className="flex-1"
-        >
+        <MapText variant="note" className="flex-1">
           {t("map.point.noRegion")}
-        </Text>
+        </MapText>
       </View>
     );
 
@@ -49,20 +46,15 @@ function DangerAt({ point, onOpenRegion }: DangerAtProps): ReactNode {
     >
       <ForecastBadge rating={rating} />
       <View className="shrink">
-        <Text
-          variant="strong"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
+        <MapText variant="strong" numberOfLines={2}>
           {regionName(region, locale)}
-        </Text>
-        <Text
+        </MapText>
+        <MapText
           variant={isOutdated ? "note" : "caption"}
           tone={isOutdated ? "ink" : "muted"}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {isOutdated ? `${t("bulletin.outdated.short")} · ${level}` : level}
-        </Text>
+        </MapText>
       </View>
       <Icon name="chevron-forward" size={18} tone="muted" />
     </Touchable>
@@ -85,7 +77,7 @@ export function PointCard({
   const answer = useTerrainAt(point);
   return (
     <FloatingCard>
-      <View className="flex-row items-center gap-[4px] border-b border-line py-[8px] pl-[12px] pr-[10px]">
+      <View className="flex-row items-center gap-1 border-b border-line py-2 pl-3 pr-2.5">
         <View aria-live="polite" className="flex-1">
           <TerrainFigures answer={answer} />
         </View>
@@ -101,7 +93,7 @@ export function PointCard({
         <Touchable
           aria-label={t("common.weatherHere")}
           onPress={() => onOpenWeather(point)}
-          className="justify-center px-[12px]"
+          className="justify-center px-3"
         >
           <IconTile name="partly-sunny-outline" />
         </Touchable>

@@ -1,9 +1,9 @@
 import { slopeClassOf, type FailureCause } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Skeleton, Text } from "../../components";
+import { Skeleton } from "../../components";
 import { useLocale } from "../../providers";
-import { MAX_TEXT_SCALE } from "../surface/FloatingCard";
+import { MapText } from "../surface/MapText";
 import type { TerrainAnswer } from "./useTerrainAt";
 
 const OFFLINE_CAUSES: FailureCause[] = ["unreachable", "timeout"];
@@ -12,9 +12,9 @@ type CaptionProps = { children: string };
 
 function Caption({ children }: CaptionProps): ReactNode {
   return (
-    <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+    <MapText variant="caption" tone="muted">
       {children}
-    </Text>
+    </MapText>
   );
 }
 
@@ -23,9 +23,7 @@ type FigureProps = { label: string; value: string };
 function Figure({ label, value }: FigureProps): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="title" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {value}
-      </Text>
+      <MapText variant="title">{value}</MapText>
       <Caption>{label}</Caption>
     </View>
   );
@@ -41,7 +39,7 @@ export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
     const { elevationM, slopeDeg, cellSizeM } = answer.reading;
     return (
       <>
-        <View className="flex-row flex-wrap gap-x-[20px]">
+        <View className="flex-row flex-wrap gap-x-5">
           <Figure
             label={t("map.point.elevation")}
             value={format.quantity("elevationM", elevationM)}
@@ -68,9 +66,7 @@ export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
     );
   return (
     <>
-      <Text variant="strong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {t("map.point.unavailable")}
-      </Text>
+      <MapText variant="strong">{t("map.point.unavailable")}</MapText>
       <Caption>
         {answer.status === "outside"
           ? t("map.point.outside")

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, IconButton, Text, Touchable } from "../../components";
+import { Icon, IconButton, Touchable } from "../../components";
 import { useNow, usePosition } from "../../hooks";
 import { usePositionStore } from "../../lib";
 import { useLocale } from "../../providers";
-import { FloatingCard, MAX_TEXT_SCALE } from "../surface/FloatingCard";
+import { FloatingCard } from "../surface/FloatingCard";
+import { MapNote } from "../surface/MapNote";
+import { MapText } from "../surface/MapText";
 import { fixAgeText, isOld } from "./fixAge";
 import type { Locating } from "./useLocate";
 
@@ -24,20 +26,14 @@ export function PositionHint({ locating }: PositionHintProps): ReactNode {
       <FloatingCard className="flex-row items-center">
         <Touchable
           onPress={() => void position.openSettings()}
-          className="min-h-[48px] flex-1 flex-row items-center gap-[8px] py-[8px] pl-[12px]"
+          className="min-h-12 flex-1 flex-row items-center gap-2 py-2 pl-3"
         >
           <Icon name="navigate-outline" size={20} />
           <View className="flex-1">
-            <Text variant="note" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-              {t(`map.position.${access}`)}
-            </Text>
-            <Text
-              variant="strong"
-              tone="accent"
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            >
+            <MapText variant="note">{t(`map.position.${access}`)}</MapText>
+            <MapText variant="strong" tone="accent">
               {t("map.position.openSettings")}
-            </Text>
+            </MapText>
           </View>
         </Touchable>
         <IconButton
@@ -52,20 +48,15 @@ export function PositionHint({ locating }: PositionHintProps): ReactNode {
 
   if (fix ? !isOld(fix, nowMs) : !locating.isWaitingForFix) return null;
   return (
-    <FloatingCard
-      role="status"
-      className="flex-row items-center gap-[8px] px-[12px] py-[10px]"
-    >
-      <Icon name="time-outline" size={20} />
-      <Text
-        variant="note"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        className="flex-1"
-      >
-        {fix
-          ? t("map.position.old", { when: fixAgeText(fix, nowMs, locale) })
-          : t("bulletin.mine.locating")}
-      </Text>
+    <FloatingCard className="px-3 py-2.5">
+      <MapNote
+        icon="time-outline"
+        text={
+          fix
+            ? t("map.position.old", { when: fixAgeText(fix, nowMs, locale) })
+            : t("bulletin.mine.locating")
+        }
+      />
     </FloatingCard>
   );
 }

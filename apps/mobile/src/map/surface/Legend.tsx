@@ -1,11 +1,13 @@
 import { SLOPE_CLASSES } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, Text, type IconName } from "../../components";
+import type { IconName } from "../../components";
 import { Palettes, SlopeColors } from "../../constants";
 import { useLocale } from "../../providers";
 import type { MapGap, SlopeGap } from "../plan/gaps";
-import { FloatingCard, MAX_TEXT_SCALE } from "./FloatingCard";
+import { FloatingCard } from "./FloatingCard";
+import { MapText } from "./MapText";
+import { MapNote } from "./MapNote";
 
 const SWATCHES = { under30: Palettes.light.card, ...SlopeColors };
 
@@ -29,35 +31,12 @@ function SlopeClasses(): ReactNode {
       {SLOPE_CLASSES.map((slopeClass) => (
         <View key={slopeClass} className="flex-row items-center gap-[5px]">
           <View
-            className="h-[14px] w-[14px] rounded-[4px] border border-black/20"
+            className="h-3.5 w-3.5 rounded-[4px] border border-black/20"
             style={{ backgroundColor: SWATCHES[slopeClass] }}
           />
-          <Text variant="note" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-            {t(`map.slopeClass.${slopeClass}`)}
-          </Text>
+          <MapText variant="note">{t(`map.slopeClass.${slopeClass}`)}</MapText>
         </View>
       ))}
-    </View>
-  );
-}
-
-type GapNoteProps = { gap: SlopeGap; text: string };
-
-function GapNote({ gap, text }: GapNoteProps): ReactNode {
-  return (
-    <View
-      role="status"
-      aria-live="polite"
-      className="flex-row items-center gap-[8px]"
-    >
-      <Icon name={GAP_ICONS[gap]} size={20} />
-      <Text
-        variant="note"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        className="flex-1"
-      >
-        {text}
-      </Text>
     </View>
   );
 }
@@ -79,23 +58,22 @@ export function Legend({
   const { t } = useLocale();
   if (!hasSlope && !hasRoutes && !mapGap && !slopeGap) return null;
   return (
-    <FloatingCard className="gap-[6px] px-[12px] py-[10px]">
+    <FloatingCard className="gap-1.5 px-3 py-2.5">
       {/* Zoomed out, the key would call the whole clear map "under 30°". */}
       {hasSlope && slopeGap !== "zoomedOut" && <SlopeClasses />}
       {mapGap && mapGap !== slopeGap && (
-        <GapNote gap={mapGap} text={t(`map.mapGap.${mapGap}`)} />
+        <MapNote icon={GAP_ICONS[mapGap]} text={t(`map.mapGap.${mapGap}`)} />
       )}
       {slopeGap && (
-        <GapNote gap={slopeGap} text={t(`map.slopeGap.${slopeGap}`)} />
+        <MapNote
+          icon={GAP_ICONS[slopeGap]}
+          text={t(`map.slopeGap.${slopeGap}`)}
+        />
       )}
       {hasRoutes && (
-        <Text
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
+        <MapText variant="caption" tone="muted">
           {t("map.routes.legend")}
-        </Text>
+        </MapText>
       )}
     </FloatingCard>
   );

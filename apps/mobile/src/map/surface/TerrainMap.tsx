@@ -64,9 +64,11 @@ function Surface({
   ...cameraOptions
 }: SurfaceProps): ReactNode {
   const sources = useMapSources(isPlain);
+  const [uncovered, onUncoveredLayout] = useSize();
   const { camera, target, zoomRange, followView } = useCamera(
     sources,
     size,
+    (uncovered ?? size).height,
     cameraOptions,
   );
   useReachCheck(camera, sources.layers);
@@ -101,12 +103,14 @@ function Surface({
         onCameraChange={followView}
         onLongPress={onLongPress}
       />
-      <PassThrough className="grow">{buttons}</PassThrough>
+      <PassThrough className="grow" onLayout={onUncoveredLayout}>
+        {buttons}
+      </PassThrough>
       <ScrollView
         tabIndex={cards ? 0 : undefined}
         alwaysBounceVertical={false}
         className="grow-0"
-        contentContainerClassName="gap-[8px] px-[16px] py-[8px]"
+        contentContainerClassName="gap-2 px-4 py-2"
       >
         {cards}
         <Legend

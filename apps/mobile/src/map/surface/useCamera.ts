@@ -1,5 +1,7 @@
 import {
   cameraFraming,
+  coordinateAt,
+  viewPointOf,
   type BBox,
   type LatLon,
   type MapCamera,
@@ -16,6 +18,7 @@ const WIDEST_CENTRING_ZOOM = 13;
 const FRAME_SHARE = { width: 0.85, height: 0.7 };
 /** A phone reports level 15 as 15.000001, which must not count as needing level 16. */
 const ZOOM_DECIMALS = 4;
+const CLEARANCE_PT = 24;
 
 export type CameraOptions = {
   /** Shown whole, at first and whenever its values change. */
@@ -24,6 +27,8 @@ export type CameraOptions = {
   reframeOn?: unknown;
   /** The map centres on it whenever it is a new object. */
   centre?: LatLon | null;
+  /** The map moves up if a card comes to cover this point. */
+  keptInSight?: LatLon | null;
   /** Without it, or a frame, the map opens where the Map tab was left. */
   initialCamera?: MapCamera;
   isInteractive?: boolean;
@@ -40,10 +45,12 @@ type CameraControl = {
 export function useCamera(
   sources: MapSources,
   size: ViewSize,
+  uncoveredHeight: number,
   {
     frame,
     reframeOn,
     centre,
+    keptInSight,
     initialCamera,
     isInteractive = true,
   }: CameraOptions,
@@ -92,6 +99,17 @@ export function useCamera(
       zoom: Math.max(zoom, WIDEST_CENTRING_ZOOM),
     }));
   }, [centre]);
+
+  const uncover = useEffectEvent((point: LatLon) => {
+    const { y } = viewPointOf(camera, size, point);
+    const hiddenBy = y + CLEARANCE_PT - uncoveredHeight;
+    if (hiddenBy <= 0 || y > size.height) return;
+    const newCentre = { x: size.width / 2, y: size.height / 2 + hiddenBy };
+    setWanted({ ...camera, ...coordinateAt(camera, size, newCentre) });
+  });
+  useEffect(() => {
+    if (keptInSight) uncover(keptInSight);
+  }, [keptInSight, uncoveredHeight]);
 
   function followView({ lat, lon, zoom }: MapCamera): void {
     if (!isInteractive) return;

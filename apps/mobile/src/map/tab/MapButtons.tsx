@@ -10,7 +10,7 @@ import {
 } from "../../components";
 import { FloatingShadow } from "../../constants";
 import { useLocale, useServices } from "../../providers";
-import { MAX_TEXT_SCALE } from "../surface/FloatingCard";
+import { MapText } from "../surface/MapText";
 import { PassThrough } from "../surface/PassThrough";
 
 type PillProps = {
@@ -26,17 +26,12 @@ function Pill({ icon, text, label, onPress }: PillProps): ReactNode {
       aria-label={label}
       onPress={() => onPress()}
       style={FloatingShadow}
-      className="min-h-[48px] max-w-full flex-row items-center gap-[8px] rounded-[24px] border border-line bg-card px-[16px] py-[4px]"
+      className="min-h-12 max-w-full flex-row items-center gap-2 rounded-[24px] border border-line bg-card px-4 py-1"
     >
       <Icon name={icon} tone="accent" />
-      <Text
-        variant="strong"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        className="shrink"
-      >
+      <MapText variant="strong" numberOfLines={2} className="shrink">
         {text}
-      </Text>
+      </MapText>
     </Touchable>
   );
 }
@@ -67,9 +62,9 @@ export function MapButtons({
     <>
       {/* The status bar's text follows the theme, and the tiles do not. */}
       <View className="bg-ground opacity-80" style={{ height: top }} />
-      <PassThrough className="flex-row items-start justify-end gap-[8px] px-[16px] pt-[12px]">
+      <PassThrough className="flex-row items-start justify-end gap-2 px-4 pt-3">
         {hasMap && (
-          <PassThrough className="flex-1 items-start gap-[8px]">
+          <PassThrough className="flex-1 items-start gap-2">
             <Pill
               icon="download-outline"
               text={t("map.download")}
@@ -85,7 +80,7 @@ export function MapButtons({
             )}
           </PassThrough>
         )}
-        <PassThrough className="gap-[8px]">
+        <PassThrough className="gap-2">
           {hasMap && (
             <>
               <IconButton
@@ -107,7 +102,7 @@ export function MapButtons({
             aria-label={t("map.emergency.title")}
             onPress={() => onEmergency()}
             style={FloatingShadow}
-            className="h-[48px] w-[48px] items-center justify-center rounded-full border border-line bg-card"
+            className="h-12 w-12 items-center justify-center rounded-full border border-line bg-card"
           >
             <Text variant="heading" allowFontScaling={false}>
               SOS

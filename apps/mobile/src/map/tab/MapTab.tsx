@@ -86,6 +86,7 @@ export function MapTab({
         frame={frame}
         reframeOn={reframeOn}
         centre={locating.centre}
+        keptInSight={point}
         circles={position.circles}
         lines={lines}
         markers={markers}
@@ -103,17 +104,16 @@ export function MapTab({
           />
         }
         cards={
-          <>
-            {point && (
-              <PointCard
-                point={point}
-                onOpenRegion={onOpenRegion}
-                onOpenWeather={onOpenWeather}
-                onClose={() => setPoint(null)}
-              />
-            )}
+          point ? (
+            <PointCard
+              point={point}
+              onOpenRegion={onOpenRegion}
+              onOpenWeather={onOpenWeather}
+              onClose={() => setPoint(null)}
+            />
+          ) : (
             <PositionHint locating={locating} />
-          </>
+          )
         }
       />
       {sheet === "layers" && (
