@@ -3,6 +3,8 @@ import * as v from "valibot";
 
 const GIVE_UP_AFTER_MS = 60 * SECOND_MS;
 const MAX_REPLY_BYTES = 16_000_000;
+/** Or the phone's own HTTP cache could answer, and pass for a successful check. */
+const UNCACHED = { "Cache-Control": "no-cache" };
 
 export type HttpOptions = { baseUrl: string; fetch?: typeof fetch };
 export type CallOptions = { signal?: AbortSignal };
@@ -16,6 +18,8 @@ type Reply = { status: number; etag: string | null; text: string };
 /** Every call validates its reply and rejects only with a `Failure`. */
 export type Http = {
   urlOf(path: string): string;
+  /** Resolves if the path is served now, without fetching it. */
+  head(path: string, options?: CallOptions): Promise<void>;
   get<Value>(
     path: string,
     schema: Schema<Value>,
@@ -119,6 +123,9 @@ export function createHttp({
 
   return {
     urlOf,
+    async head(path, options) {
+      await request(path, { method: "HEAD", headers: UNCACHED }, options);
+    },
     async get(path, schema, options) {
       return validate(await request(path, {}, options), schema);
     },
@@ -132,9 +139,9 @@ export function createHttp({
     },
     async getIfChanged(path, schema, convert, options) {
       const held = options?.held;
-      // Without no-cache, the phone's own HTTP cache could answer and pass for a successful check.
+
       const headers = {
-        "Cache-Control": "no-cache",
+        ...UNCACHED,
         ...(held?.etag && { "If-None-Match": held.etag }),
       };
       const reply = await request(path, { headers }, options);

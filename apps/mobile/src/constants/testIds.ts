@@ -3,6 +3,7 @@ export const TestIds = {
   dangerMap: "danger-map",
   hatching: "outdated-hatching",
   positionDot: "position-dot",
+  pressedPoint: "pressed-point",
   region: (id: string): string => `region-${id}`,
   terrainMap: "terrain-map",
   drawLayer: "draw-layer",
