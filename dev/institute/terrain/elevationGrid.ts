@@ -13,7 +13,7 @@ const NO_SLOPE = 255;
  */
 function steepestSlopesDeg(tile: Tile): Uint8Array {
   const { left, top, right } = boxOfTile(tile);
-  const steps = Math.max(2 ** (FINEST_ZOOM + 1 - tile.z), 4);
+  const steps = Math.max(2 ** (FINEST_ZOOM + 1 - tile.z), 2);
   const size = CELLS * steps + 1;
   const lattice = {
     first: { x: left, y: top },

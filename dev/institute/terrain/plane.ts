@@ -41,7 +41,7 @@ export function pixelSizeM(zoom: number): number {
 }
 
 export function distanceM(a: Point, b: Point): number {
-  return ((a.x - b.x) ** 2 + (a.y - b.y) ** 2) ** 0.5;
+  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 }
 
 export function boxOfTile({ z, x, y }: Tile): Box {
@@ -68,6 +68,13 @@ export function boxOfPoints(points: Point[]): Box {
     if (y > box.bottom) box.bottom = y;
   }
   return box;
+}
+
+export function boxOfBBox([west, south, east, north]: BBox): Box {
+  return boxOfPoints([
+    toPoint({ lat: south, lon: west }),
+    toPoint({ lat: north, lon: east }),
+  ]);
 }
 
 export function grown({ left, top, right, bottom }: Box, margin: number): Box {
@@ -106,16 +113,19 @@ export function thinnedOutside(
   line: Point[],
   { left, top, right, bottom }: Box,
 ): Point[] {
-  const sectors = line.map(
-    ({ x, y }) =>
-      (x < left ? 1 : x > right ? 2 : 0) + (y < top ? 3 : y > bottom ? 6 : 0),
-  );
-  return line.filter(
-    (_, at) =>
-      sectors[at] === 0 ||
-      sectors[at] !== sectors[at - 1] ||
-      sectors[at] !== sectors[at + 1],
-  );
+  const sectorOf = (point: Point | undefined): number =>
+    point
+      ? (point.x < left ? 1 : point.x > right ? 2 : 0) +
+        (point.y < top ? 3 : point.y > bottom ? 6 : 0)
+      : 0;
+  let [before, sector] = [0, sectorOf(line[0])];
+  return line.filter((_, at) => {
+    const after = sectorOf(line[at + 1]);
+    const matters = sector === 0 || sector !== before || sector !== after;
+    before = sector;
+    sector = after;
+    return matters;
+  });
 }
 
 /** The whole Alps. Its edges are those of tiles, so from zoom 9 on a tile is wholly inside or outside. */
@@ -126,12 +136,7 @@ export const COVERAGE: BBox = [
   tileYToLat(175, 9),
 ];
 
-export const MODEL_BOX = boxOfPoints(
-  toPoints([
-    [COVERAGE[0], COVERAGE[1]],
-    [COVERAGE[2], COVERAGE[3]],
-  ]),
-);
+export const MODEL_BOX = boxOfBBox(COVERAGE);
 
 export function isModelled(box: Box): boolean {
   return overlaps(grown(box, -1), MODEL_BOX);

@@ -1,6 +1,6 @@
 import { Palettes } from "@lavina/mobile/src/constants";
-import { rivers, winding } from "../land/courses";
-import { streamsIn } from "../land/drainage";
+import { FINEST_BEND_M, riverLinesIn, winding } from "../land/courses";
+import { SMALLEST_STREAM_KM2, streamsIn } from "../land/drainage";
 import { waters } from "../land/waters";
 import { lazy } from "../memo";
 import { boxOfPoints, overlaps, thinnedOutside, toPoints } from "../plane";
@@ -8,7 +8,7 @@ import { countries } from "../topoCoverage";
 import { strokeLines, surroundings, type Sheet } from "./sheet";
 
 const STREAM = "#74AEDD";
-const FIRST_RIVER_ZOOM = 6;
+const FIRST_RIVER_ZOOM = 7;
 const FIRST_STREAM_ZOOM = 10;
 
 const borders = lazy(() =>
@@ -19,12 +19,12 @@ const borders = lazy(() =>
 
 function drawStreams(sheet: Sheet): void {
   const near = surroundings(sheet, 4 + 200 / sheet.pixelM);
-  const leastKm2 = 4 * 3.5 ** (12 - sheet.zoom);
-  for (const { spots, box, catchmentKm2 } of streamsIn(near))
-    if (catchmentKm2 >= leastKm2 && overlaps(box, near))
+  const leastKm2 = SMALLEST_STREAM_KM2 * 2 ** Math.max(12 - sheet.zoom, 0);
+  for (const { spots, box, catchmentKm2 } of streamsIn(near, leastKm2))
+    if (overlaps(box, near))
       strokeLines(
         sheet,
-        [winding(spots, Math.max(4 * sheet.pixelM, 20), 0.09)],
+        [winding(spots, Math.max(4 * sheet.pixelM, FINEST_BEND_M), 0.09)],
         {
           color: STREAM,
           widthPx:
@@ -39,18 +39,15 @@ export function drawWater(sheet: Sheet): void {
   const near = surroundings(sheet, 4 + 200 / pixelM);
   if (zoom >= FIRST_STREAM_ZOOM) drawStreams(sheet);
   if (zoom >= FIRST_RIVER_ZOOM)
-    strokeLines(
-      sheet,
-      rivers()
-        .filter(({ box }) => overlaps(box, near))
-        .map(({ spots }) => winding(spots, Math.max(4 * pixelM, 20), 0.06)),
-      { color: STREAM, widthPx: 1.7 * 1.2 ** (zoom - 12) },
-    );
+    strokeLines(sheet, riverLinesIn(near, 4 * pixelM), {
+      color: STREAM,
+      widthPx: 1.7 * 1.2 ** (zoom - 12),
+    });
   pen.fillStyle = Palettes.light.water;
   for (const { rings } of waters()) {
     const outlines = rings
       .filter(({ box }) => overlaps(box, near))
-      .map(({ points }) => thinnedOutside(points, near));
+      .map(({ points }) => thinnedOutside(points(), near));
     if (outlines.length === 0) continue;
     strokeLines(sheet, outlines, {
       color: STREAM,

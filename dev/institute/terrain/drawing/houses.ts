@@ -1,10 +1,12 @@
 import { towns } from "../../geography/landmarks";
+import { riverLinesIn } from "../land/courses";
 import { FINEST_ZOOM } from "../land/pyramid";
 import { sampleSurface } from "../land/surface";
 import { createMemo } from "../memo";
 import {
   boxOfPoints,
   contains,
+  distanceM,
   grown,
   overlaps,
   toPoint,
@@ -15,10 +17,10 @@ import { trace, type Sheet } from "./sheet";
 
 const FIRST_ZOOM = 12;
 const PLOT_M = 42;
-const STEEPEST_PLOT = 0.3;
+const STEEPEST_PLOT = 0.2;
 
 const sites = towns.map((town) => {
-  const radiusM = 170 * 1.5 ** (12 - town.minZoom);
+  const radiusM = 220 * 1.45 ** (12 - town.minZoom);
   const centre = toPoint(town);
   return {
     name: town.name,
@@ -32,18 +34,21 @@ const villages = createMemo<Point[][]>(100);
 /** Outlines of houses on the gentle ground of a town, thinning out from its centre. */
 function housesAround(centre: Point, radiusM: number): Point[][] {
   const houses: Point[][] = [];
+  const banks = riverLinesIn(grown(boxOfPoints([centre]), radiusM), 0).flat();
   const plots = Math.floor(radiusM / PLOT_M);
   for (let row = -plots; row <= plots; row++)
     for (let column = -plots; column <= plots; column++) {
       const [chance = 0, east = 0, south = 0, size = 0] = [0, 1, 2, 3].map(
         (salt) => randomAt(column, row, (centre.x | 0) + salt),
       );
-      const x = centre.x + (column + 0.4 * east) * PLOT_M;
-      const y = centre.y + (row + 0.4 * south) * PLOT_M;
+      const x = centre.x + (column + 0.55 * east) * PLOT_M;
+      const y = centre.y + (row + 0.55 * south) * PLOT_M;
       if (
         chance >
         (1 - Math.hypot(column, row) / plots) * (1 + 0.7 * noiseAt(x, y, 350))
       )
+        continue;
+      if (banks.some((bank) => distanceM(bank, { x, y }) < 0.8 * PLOT_M))
         continue;
       const ground = sampleSurface(
         { first: { x, y }, stepM: 0, size: 1 },

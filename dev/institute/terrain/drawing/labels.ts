@@ -1,5 +1,5 @@
 import { Fonts, Palettes } from "@lavina/mobile/src/constants";
-import { GlobalFonts } from "@napi-rs/canvas";
+
 import { peaks, towns } from "../../geography/landmarks";
 import { pointOf } from "../land/surface";
 import { createMemo } from "../memo";
@@ -20,33 +20,18 @@ import {
   NAME_REACH_M,
   summitNear,
   summitsIn,
+  TOP_SEARCH_M,
 } from "../touring/summits";
-import { EDGE_M, INDEX_CONTOUR, TOPO_STYLE } from "./relief";
-import { surfaceOf, surroundings, toPixel, type Sheet } from "./sheet";
-
-/** One with a mark stands above its point; any other is centred on it. */
-type Label = {
-  text: string;
-  point: Point;
-  font: string;
-  sizePx: number;
-  color: string;
-  mark?: "town" | "peak";
-  angle?: number;
-};
+import { drawLabel, WIDEST_LABEL_PX, type Label } from "./lettering";
+import { EDGE_M, INDEX_CONTOUR } from "./relief";
+import { surfaceOf, surroundings, type Sheet } from "./sheet";
+import { TOPO_STYLE } from "./styles";
 
 const { ink } = Palettes.light;
 const CONTOUR_INK = "#7C6140";
-const HALO = "rgba(255, 255, 255, 0.82)";
-const WIDEST_LABEL_PX = 160;
+
 /** From here on, peaks' names move to generated summits, and towns have houses in place of a dot. */
 const DETAIL_ZOOM = 12;
-
-for (const font of [Fonts.medium, Fonts.semibold])
-  GlobalFonts.registerFromPath(
-    require.resolve(`@lavina/mobile/assets/fonts/${font}.ttf`),
-    font,
-  );
 
 const namesByZoom = createMemo<Label[]>(20);
 
@@ -91,52 +76,39 @@ function namesAt({ zoom, pixelM }: Sheet): Label[] {
   });
 }
 
+function hasFigures({ zoom, box }: Sheet): boolean {
+  return zoom >= DETAIL_ZOOM && overlaps(box, grown(MODEL_BOX, -EDGE_M));
+}
+
 function namesOn(sheet: Sheet): Label[] {
   const near = grown(surroundings(sheet, WIDEST_LABEL_PX), NAME_REACH_M);
   return namesAt(sheet)
     .filter(({ point }) => contains(near, point))
     .flatMap((label) => {
-      if (label.mark !== "peak" || sheet.zoom < DETAIL_ZOOM - 1) return label;
+      if (label.mark !== "peak" || sheet.zoom < DETAIL_ZOOM) return label;
       const summit = summitNear(label.point);
       return summit ? { ...label, point: exactTop(summit) } : [];
     });
 }
 
-function drawLabel(
-  sheet: Sheet,
-  { text, point, font, sizePx, color, mark, angle = 0 }: Label,
-  shiftPx = mark ? -0.5 * sizePx - 5 : 0,
-): void {
-  if (!contains(surroundings(sheet, WIDEST_LABEL_PX / 2), point)) return;
-  const { pen } = sheet;
-  const { x, y } = toPixel(sheet, point);
-  pen.save();
-  pen.translate(x, y);
-  pen.rotate(angle);
-  pen.font = `${sizePx}px "${font}"`;
-  pen.textAlign = "center";
-  pen.lineJoin = "round";
-  pen.lineWidth = 3;
-  pen.strokeStyle = HALO;
-  pen.fillStyle = color;
-  pen.beginPath();
-  if (mark === "town") pen.arc(0, 0, 2.4, 0, 2 * Math.PI);
-  if (mark === "peak") {
-    pen.moveTo(0, -3.6);
-    pen.lineTo(3.6, 2.6);
-    pen.lineTo(-3.6, 2.6);
-    pen.closePath();
-  }
-  pen.stroke();
-  pen.fill();
-  const baselinePx = shiftPx + 0.35 * sizePx;
-  pen.strokeText(text, 0, baselinePx);
-  pen.fillText(text, 0, baselinePx);
-  pen.restore();
+function spotHeightsOn(sheet: Sheet): Label[] {
+  if (!hasFigures(sheet)) return [];
+  return summitsIn(grown(surroundings(sheet, 30), TOP_SEARCH_M))
+    .map(exactTop)
+    .map((top) => ({
+      text: top.elevationM.toFixed(0),
+      point: top,
+      font: Fonts.medium,
+      sizePx: 11,
+      color: ink,
+      mark: "peak",
+      isBelow: true,
+    }));
 }
 
 export function drawNames(sheet: Sheet): void {
-  for (const label of namesOn(sheet)) drawLabel(sheet, label);
+  for (const label of [...spotHeightsOn(sheet), ...namesOn(sheet)])
+    drawLabel(sheet, label);
 }
 
 /** A figure on a strong contour line, well inside the tile and clear of the given points. */
@@ -175,29 +147,12 @@ function contourFigure(sheet: Sheet, taken: Point[]): Label | undefined {
   return undefined;
 }
 
-export function drawHeights(sheet: Sheet): void {
-  if (
-    sheet.zoom < DETAIL_ZOOM ||
-    !overlaps(sheet.box, grown(MODEL_BOX, -EDGE_M))
-  )
-    return;
-  const tops = summitsIn(grown(surroundings(sheet, 30), 200)).map(exactTop);
-  for (const top of tops)
-    drawLabel(
-      sheet,
-      {
-        text: top.elevationM.toFixed(0),
-        point: top,
-        font: Fonts.medium,
-        sizePx: 11,
-        color: ink,
-        mark: "peak",
-      },
-      11,
-    );
-  const figure = contourFigure(sheet, [
-    ...tops,
-    ...namesOn(sheet).map(({ point }) => point),
-  ]);
+export function drawContourFigure(sheet: Sheet): void {
+  if (!hasFigures(sheet)) return;
+  const taken = [...spotHeightsOn(sheet), ...namesOn(sheet)];
+  const figure = contourFigure(
+    sheet,
+    taken.map(({ point }) => point),
+  );
   if (figure) drawLabel(sheet, figure);
 }

@@ -1,16 +1,17 @@
 import { slopeClassOf, type TileLayer, type TopoCountry } from "@lavina/domain";
 import { Palettes, SlopeColors } from "@lavina/mobile/src/constants";
 import { slopesDegOf } from "../land/surface";
-import { isModelled, TILE_PX, type Tile } from "../plane";
+import { TILE_PX, type Tile } from "../plane";
 import { topoRingsAround } from "../topoCoverage";
 import { routesIn } from "../touring/network";
 import type { RouteKind } from "../touring/wayfinding";
 import { drawBorders, drawWater } from "./features";
 import { drawHouses } from "./houses";
-import { drawHeights, drawNames } from "./labels";
-import { BASE_STYLE, drawRelief, TOPO_STYLE } from "./relief";
+import { drawContourFigure, drawNames } from "./labels";
+import { drawRelief } from "./relief";
 import {
   drawPng,
+  HALO,
   keepInside,
   putPixels,
   strokeLines,
@@ -18,6 +19,7 @@ import {
   surroundings,
   type Sheet,
 } from "./sheet";
+import { BASE_STYLE, TOPO_STYLE } from "./styles";
 
 export type TileOrder = {
   layer: TileLayer;
@@ -25,8 +27,12 @@ export type TileOrder = {
   countries: TopoCountry[];
 };
 
-const SLOPE_ALPHA = "80";
-const SNOWSHOE_VIOLET = "#5B2C9F";
+const SLOPE_ALPHA = "84";
+/** Dashes are in line widths. */
+const ROUTE_STYLES = {
+  ski: { color: Palettes.light.accent, dash: [] },
+  snowshoe: { color: "#5B2C9F", dash: [1.8, 2.4] },
+};
 
 /** The RGBA bytes for each whole degree. */
 const PIXEL_BY_DEGREE = new Int32Array(90).map((_, degrees) => {
@@ -49,13 +55,12 @@ function drawTopo(sheet: Sheet, countries: TopoCountry[]): void {
   drawHouses(sheet, Palettes.light.muted);
   drawWater(sheet);
   drawBorders(sheet);
-  drawHeights(sheet);
+  drawContourFigure(sheet);
   drawNames(sheet);
   keepInside(sheet, topoRingsAround(surroundings(sheet, 2), countries));
 }
 
 function drawSlope(sheet: Sheet): void {
-  if (!isModelled(sheet.box)) return;
   const pixels = new DataView(new ArrayBuffer(4 * TILE_PX ** 2));
   const slopesDeg = slopesDegOf(surfaceOf(sheet));
   for (let at = 0; at < slopesDeg.length; at++)
@@ -63,23 +68,20 @@ function drawSlope(sheet: Sheet): void {
       4 * at,
       PIXEL_BY_DEGREE[Math.floor(slopesDeg[at] ?? 0)] ?? 0,
     );
-  putPixels(sheet, new Uint8ClampedArray(pixels.buffer));
+  putPixels(sheet, pixels.buffer);
 }
 
 function drawRoutes(sheet: Sheet, kind: RouteKind): void {
   const lines = routesIn(surroundings(sheet, 4), kind);
   const widthPx = Math.min(1.1 + 0.5 * (sheet.zoom - 10), 3.2);
-  const casing = { color: "rgba(255, 255, 255, 0.85)", widthPx: 1.8 * widthPx };
-  if (kind === "ski")
-    return strokeLines(sheet, lines, casing, {
-      color: Palettes.light.accent,
-      widthPx,
-    });
-  strokeLines(sheet, lines, casing, {
-    color: SNOWSHOE_VIOLET,
-    widthPx,
-    dashPx: [1.8 * widthPx, 2.4 * widthPx],
-  });
+  const { color, dash } = ROUTE_STYLES[kind];
+  const dashPx = dash.map((widths) => widths * widthPx);
+  strokeLines(
+    sheet,
+    lines,
+    { color: HALO, widthPx: 1.8 * widthPx, dashPx },
+    { color, widthPx, dashPx },
+  );
 }
 
 const PAINTERS: Record<

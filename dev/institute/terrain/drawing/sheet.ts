@@ -4,12 +4,14 @@ import {
   PngFilter,
   type SKRSContext2D,
 } from "@napi-rs/canvas";
+import { HILLSIDE_ZOOM } from "../land/hillsides";
 import { FINEST_ZOOM } from "../land/pyramid";
 import { latticeOver, sampleSurface, type Surface } from "../land/surface";
 import { createMemo } from "../memo";
 import {
   boxOfTile,
   grown,
+  isModelled,
   pixelSizeM,
   TILE_PX,
   type Box,
@@ -25,6 +27,11 @@ export type Sheet = {
   pixelM: number;
 };
 export type Stroke = { color: string; widthPx: number; dashPx?: number[] };
+
+export const HALO = "rgba(255, 255, 255, 0.85)";
+
+const ZEROS = new Float32Array(TILE_PX ** 2);
+const BLANK = { heightsM: ZEROS, risesEast: ZEROS, risesSouth: ZEROS };
 
 const canvas = createCanvas(TILE_PX, TILE_PX);
 const surfaces = createMemo<Surface>(40);
@@ -43,9 +50,13 @@ export function drawPng(
 
 /** The land under each pixel, shared by all layers of a tile. */
 export function surfaceOf({ zoom, box }: Sheet): Surface {
-  const modelZoom = Math.min(zoom + 1, FINEST_ZOOM);
+  const lattice = latticeOver(box, TILE_PX);
+  if (!isModelled(box)) return { ...lattice, ...BLANK };
+  // Cells as large as the pixels would smooth the steepest slopes away.
+  const modelZoom =
+    zoom < HILLSIDE_ZOOM ? zoom : Math.min(zoom + 1, FINEST_ZOOM);
   return surfaces(`${zoom}/${box.left}/${box.top}/${modelZoom}`, () =>
-    sampleSurface(latticeOver(box, TILE_PX), modelZoom),
+    sampleSurface(lattice, modelZoom),
   );
 }
 
@@ -58,8 +69,12 @@ export function toPixel({ box, pixelM }: Sheet, { x, y }: Point): Point {
   return { x: (x - box.left) / pixelM, y: (y - box.top) / pixelM };
 }
 
-export function putPixels({ pen }: Sheet, rgba: Uint8ClampedArray): void {
-  pen.putImageData(new ImageData(rgba, TILE_PX, TILE_PX), 0, 0);
+export function putPixels({ pen }: Sheet, rgba: ArrayBuffer): void {
+  pen.putImageData(
+    new ImageData(new Uint8ClampedArray(rgba), TILE_PX, TILE_PX),
+    0,
+    0,
+  );
 }
 
 export function trace(sheet: Sheet, lines: Point[][]): void {

@@ -14,7 +14,10 @@ export type Spot = Point & { elevationM: number };
 /** A stretch of river or shore from which the land rises. */
 export type Course = { spots: Spot[]; box: Box; floorWidthM: number };
 
+const { max } = Math;
+
 const RIVER_STEP_M = 600;
+export const FINEST_BEND_M = 40;
 const SPOTS_PER_COURSE = 12;
 
 export function spotAt({ x, y }: Point, elevationM: number): Spot {
@@ -50,20 +53,20 @@ export function midway(
 
 /** A winding line through the spots, in steps of at most `stepM`. */
 export function winding(spots: Spot[], stepM: number, sway: number): Spot[] {
-  const finer = spots.flatMap((from, index) => {
+  const finer: Spot[] = [];
+  spots.forEach((from, index) => {
     const to = spots[index + 1];
-    return to && distanceM(from, to) > stepM
-      ? [
+    finer.push(from);
+    if (to && distanceM(from, to) > stepM)
+      finer.push(
+        midway(
+          spots[max(index - 1, 0)] ?? from,
           from,
-          midway(
-            spots[index - 1] ?? from,
-            from,
-            to,
-            spots[index + 2] ?? to,
-            sway,
-          ),
-        ]
-      : [from];
+          to,
+          spots[index + 2] ?? to,
+          sway,
+        ),
+      );
   });
   return finer.length > spots.length ? winding(finer, stepM, sway) : spots;
 }
@@ -78,11 +81,37 @@ export function coursesAlong(line: Spot[], floorWidthM: number): Course[] {
   return courses;
 }
 
+/** Those whose floor touches the box. */
+export function coursesNear(
+  lists: Course[][],
+  { left, top, right, bottom }: Box,
+): Course[] {
+  return lists.flatMap((courses) =>
+    courses.filter(
+      ({ box, floorWidthM }) =>
+        max(
+          left - box.right,
+          box.left - right,
+          top - box.bottom,
+          box.top - bottom,
+        ) <
+        floorWidthM / 2,
+    ),
+  );
+}
+
+/** The rivers as they are drawn, with bends too small to shape the land. */
+export function riverLinesIn(box: Box, stepM: number): Point[][] {
+  return coursesNear([rivers()], box).map(({ spots }) =>
+    winding(spots, max(stepM, FINEST_BEND_M), 0.1),
+  );
+}
+
 export const rivers = lazy(() =>
   valleys.flatMap(({ course, floorWidthM }) => {
     const spots = course.map((landmark) =>
       spotAt(toPoint(landmark), landmark.elevationM),
     );
-    return coursesAlong(winding(spots, RIVER_STEP_M, 0.08), floorWidthM);
+    return coursesAlong(winding(spots, RIVER_STEP_M, 0.11), floorWidthM);
   }),
 );

@@ -1,4 +1,3 @@
-import TinyQueue from "tinyqueue";
 import { peaks } from "../../geography/landmarks";
 import { lazy } from "../memo";
 import {
@@ -23,16 +22,20 @@ export type Stream = Course & { catchmentKm2: number };
 const { ceil, floor, max, min, sqrt } = Math;
 const { left, top, right, bottom } = MODEL_BOX;
 
+export const SMALLEST_STREAM_KM2 = 4;
+export const WIDEST_STREAM_FLOOR_M = 600;
+
 const STEP_M = 1250;
 const COLUMNS = ceil((right - left) / STEP_M);
 const ROWS = ceil((bottom - top) / STEP_M);
 const NODES = COLUMNS * ROWS;
 const NONE = -1;
 const SEED = 10;
-/** A node carries a stream once this many drain through it. */
-const STREAM_NODES = 3;
-/** A mouth that lies this much lower gets a head start of one average step. */
-const HEAD_START_M = 500;
+/** A mouth that lies this much higher starts to grow one turn later. */
+const TURN_M = 50;
+const SLOWEST_STEP_TURNS = 27;
+const PEAK_STEP_TURNS = 200;
+const NODE_KM2 = (STEP_M / 1000) ** 2;
 const PEAK_CLEARANCE_M = 1500;
 
 function nodesIn(box: Box): number[] {
@@ -76,41 +79,37 @@ function grow(mouths: Map<number, Spot>): {
   downstream: Int32Array;
   order: number[];
 } {
-  const resistance = new Float32Array(NODES).map(
-    (_, node) => 0.1 + 2.7 * randomAt(node, 2, SEED) ** 2,
-  );
+  const delays = new Uint8Array(NODES);
+  for (let node = 0; node < NODES; node++)
+    delays[node] = 1 + SLOWEST_STEP_TURNS * randomAt(node, 2, SEED) ** 2;
   for (const peak of peaks.map(toPoint))
     for (const node of nodesIn(grown(boxOfPoints([peak]), PEAK_CLEARANCE_M)))
       if (distanceM(scattered(node), peak) < PEAK_CLEARANCE_M)
-        resistance[node] = 20;
+        delays[node] = PEAK_STEP_TURNS;
 
   const downstream = new Int32Array(NODES).fill(NONE);
-  const costs = new Float32Array(NODES).fill(NONE);
-  for (const [node, { elevationM }] of mouths)
-    costs[node] = elevationM / HEAD_START_M;
-  const front = new TinyQueue(
-    [...mouths.keys()],
-    (a, b) => (costs[a] ?? 0) - (costs[b] ?? 0),
-  );
-  const order: number[] = [];
-  for (let node = front.pop(); node !== undefined; node = front.pop()) {
-    const column = node % COLUMNS;
-    for (let south = -1; south <= 1; south++)
-      for (
-        let east = column > 0 ? -1 : 0;
-        east <= (column < COLUMNS - 1 ? 1 : 0);
-        east++
-      ) {
-        const next = node + south * COLUMNS + east;
-        if (next < 0 || next >= NODES || costs[next] !== NONE) continue;
-        costs[next] =
-          (costs[node] ?? 0) +
-          (resistance[next] ?? 0) * sqrt(east * east + south * south);
-        downstream[next] = node;
-        order.push(next);
-        front.push(next);
-      }
+  const isReached = new Uint8Array(NODES);
+  const turns: number[][] = [];
+  for (const [node, { elevationM }] of mouths) {
+    isReached[node] = 1;
+    (turns[floor(elevationM / TURN_M)] ??= []).push(node);
   }
+  const order: number[] = [];
+  for (let turn = 0; turn < turns.length; turn++)
+    for (const node of turns[turn] ?? []) {
+      const column = node % COLUMNS;
+      const lastEast = column < COLUMNS - 1 ? 1 : 0;
+      for (let south = -1; south <= 1; south++)
+        for (let east = column > 0 ? -1 : 0; east <= lastEast; east++) {
+          const next = node + south * COLUMNS + east;
+          if (next < 0 || next >= NODES || isReached[next]) continue;
+          const delay = (delays[next] ?? 0) * sqrt(east * east + south * south);
+          isReached[next] = 1;
+          downstream[next] = node;
+          order.push(next);
+          (turns[turn + ceil(delay)] ??= []).push(next);
+        }
+    }
   return { downstream, order };
 }
 
@@ -136,7 +135,7 @@ function spotOf(node: number): Spot {
   if (known) return known;
   const below = spotOf(downstream[node] ?? NONE);
   const point = scattered(node);
-  const headroomM = max(0.88 * crestAt(point.x, point.y) - below.elevationM, 0);
+  const headroomM = max(0.82 * crestAt(point.x, point.y) - below.elevationM, 0);
   const share = (distanceM(point, below) / 2300) * (drained[node] ?? 1) ** -0.6;
   const spot = {
     x: point.x,
@@ -147,14 +146,14 @@ function spotOf(node: number): Spot {
   return spot;
 }
 
-/** The streams that may touch the box. */
-export function streamsIn(box: Box): Stream[] {
+/** The streams that may touch the box and drain at least that area. */
+export function streamsIn(box: Box, leastKm2: number): Stream[] {
   const { downstream, drained, mainSource } = network();
   const streams: Stream[] = [];
   for (const node of nodesIn(grown(box, 2 * STEP_M))) {
     const below = downstream[node] ?? NONE;
-    const count = drained[node] ?? 0;
-    if (below === NONE || count < STREAM_NODES) continue;
+    const catchmentKm2 = (drained[node] ?? 0) * NODE_KM2;
+    if (below === NONE || catchmentKm2 < leastKm2) continue;
     const further = downstream[below] ?? NONE;
     const from = spotOf(node);
     const to = spotOf(below);
@@ -166,11 +165,11 @@ export function streamsIn(box: Box): Stream[] {
       0.08,
     );
     const spots = [from, bend, to];
-    const catchmentKm2 = count * (STEP_M / 1000) ** 2;
+
     streams.push({
       spots,
       box: boxOfPoints(spots),
-      floorWidthM: min(16 * sqrt(catchmentKm2), 600),
+      floorWidthM: min(16 * sqrt(catchmentKm2), WIDEST_STREAM_FLOOR_M),
       catchmentKm2,
     });
   }

@@ -1,7 +1,8 @@
+import { pixelSizeM } from "../plane";
 import { randomAt } from "../random";
 import { emptyPatch, padded, type Patch } from "./patch";
 
-const { cos, floor, max, PI, sqrt } = Math;
+const { cos, floor, max, min, PI, sqrt } = Math;
 
 export type Erosion = {
   /** From one gully to the next, in cells. */
@@ -10,6 +11,8 @@ export type Erosion = {
   depth: number;
   /** How far slopes wear back, in cells. It sharpens ridges. */
   retreat: number;
+  /** Ground that rises less than this, in metres per metre, stays smoother. */
+  roughFrom: number;
 };
 
 const TURN = 1024;
@@ -24,10 +27,11 @@ const COSINES = Float32Array.from({ length: TURN }, (_, step) =>
  */
 export function eroded(
   source: Patch,
-  { spacing, depth, retreat }: Erosion,
+  { spacing, depth, retreat, roughFrom }: Erosion,
 ): Patch {
   const patch = emptyPatch(padded(source, -1));
   const { zoom, column, row, size, heightsM, ruggedness } = patch;
+  const roughRiseM = roughFrom * pixelSizeM(zoom);
   const before = source.heightsM;
   const firstColumn = floor(column / spacing);
   const firstRow = floor(row / spacing);
@@ -83,12 +87,13 @@ export function eroded(
       const wave = sqrt(strength + real) - sqrt(strength - real);
 
       const rugged = source.ruggedness[at] ?? 0;
+      const cutM = (riseM * min(riseM / roughRiseM, 1) * spacing * depth) / 5;
+      const bulgeM = (dropWest + dropEast + dropNorth + dropSouth) / 4;
       const fallM = sqrt(
         max(dropWest, dropEast, 0) ** 2 + max(dropNorth, dropSouth, 0) ** 2,
       );
       heightsM[line * size + cell] =
-        heightM +
-        rugged * ((wave * riseM * spacing * depth) / 5 - fallM * retreat);
+        heightM + rugged * (wave * cutM - fallM * retreat + bulgeM);
       ruggedness[line * size + cell] = rugged;
     }
   }

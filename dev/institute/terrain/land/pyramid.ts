@@ -1,6 +1,6 @@
 import { createMemo } from "../memo";
 import { eroded, type Erosion } from "./erosion";
-import { hillsides } from "./hillsides";
+import { HILLSIDE_ZOOM, hillsides } from "./hillsides";
 import { emptyPatch, padded, type Patch, type Window } from "./patch";
 import { flood } from "./waters";
 
@@ -10,13 +10,13 @@ const { floor, max, min } = Math;
 
 /** Cells of 13 m. */
 export const FINEST_ZOOM = 13;
-const HILLSIDE_ZOOM = 10;
+
 const BLOCK_CELLS = 64;
-const EROSION: Record<number, Erosion[]> = {
-  10: [{ spacing: 11, depth: 0.75, retreat: 0 }],
-  11: [{ spacing: 10, depth: 0.55, retreat: 0.6 }],
-  12: [{ spacing: 9, depth: 0.42, retreat: 0.6 }],
-  13: [{ spacing: 7, depth: 0.3, retreat: 0.6 }],
+const EROSION: Record<number, Erosion> = {
+  10: { spacing: 11, depth: 0.85, retreat: 0.5, roughFrom: 0.01 },
+  11: { spacing: 10, depth: 0.55, retreat: 0.9, roughFrom: 0.2 },
+  12: { spacing: 9, depth: 0.36, retreat: 0.9, roughFrom: 0.6 },
+  13: { spacing: 8, depth: 0.24, retreat: 0.8, roughFrom: 0.8 },
 };
 
 /** 32 KB each. */
@@ -61,9 +61,11 @@ function doubled(window: Window): Patch {
 }
 
 function makeBlock(window: Window): Patch {
-  const passes = EROSION[window.zoom] ?? [];
+  const erosion = EROSION[window.zoom];
   const shape = window.zoom > HILLSIDE_ZOOM ? doubled : hillsides;
-  const block = passes.reduce(eroded, shape(padded(window, passes.length)));
+  const block = erosion
+    ? eroded(shape(padded(window, 1)), erosion)
+    : shape(window);
   flood(block);
   return block;
 }

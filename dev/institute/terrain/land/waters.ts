@@ -1,20 +1,23 @@
-import type { Position } from "@lavina/domain";
-import simplify from "simplify-js";
-import lakeData from "../../geography/lakes.json";
 import {
-  areasOf,
-  readAtlas,
-  shapeOf,
-  swiss,
-  type Area,
-} from "../../geography/swiss";
+  bboxOfPositions,
+  type MultiPolygon,
+  type Position,
+} from "@lavina/domain";
+import simplify from "simplify-js";
+import { feature } from "topojson-client";
+import lakeData from "../../geography/lakes.json";
+import { areasOf, readAtlas, shapeOf, swiss } from "../../geography/swiss";
 import { lazy } from "../memo";
 import {
   boxOfPoints,
+  contains,
   distanceM,
   MODEL_BOX,
   overlaps,
   pixelSizeM,
+  grown,
+  thinnedOutside,
+  boxOfBBox,
   toPoint,
   toPoints,
   type Box,
@@ -24,16 +27,13 @@ import { noiseAt } from "../random";
 import { coursesAlong, spotAt, winding } from "./courses";
 import { boxOfWindow, type Patch } from "./patch";
 
-type Ring = { points: Point[]; box: Box };
+type Ring = { box: Box; points: () => Point[] };
 /** Water is where a point lies inside an odd number of the rings. */
-type Water = {
-  levelM: number;
-  rings: Ring[];
-  box: Box;
-  edges: [Point, Point][];
-};
+type Water = { levelM: number; rings: Ring[] };
 
+const AROUND_MODEL = grown(MODEL_BOX, 10_000);
 const SHORE_WIDTH_M = 300;
+const ANTARCTIC_LAT = -60;
 const WHOLE_WORLD: Position[] = [
   [-180, 85.1],
   [180, 85.1],
@@ -42,20 +42,14 @@ const WHOLE_WORLD: Position[] = [
   [-180, 85.1],
 ];
 
-function waterOf(levelM: number, outlines: Point[][]): Water {
-  const edges: Water["edges"] = [];
-  for (const points of outlines)
-    points.forEach((from, index) => {
-      const to = points[index + 1] ?? from;
-      const isNorth = from.y < MODEL_BOX.top && to.y < MODEL_BOX.top;
-      const isSouth = from.y > MODEL_BOX.bottom && to.y > MODEL_BOX.bottom;
-      if (!isNorth && !isSouth) edges.push([from, to]);
-    });
-  const rings = outlines.map((points) => ({
-    points,
-    box: boxOfPoints(points),
-  }));
-  return { levelM, rings, edges, box: boxOfPoints(outlines.flat()) };
+function lakeOf(levelM: number, outlines: Point[][]): Water {
+  return {
+    levelM,
+    rings: outlines.map((points) => ({
+      box: boxOfPoints(points),
+      points: () => points,
+    })),
+  };
 }
 
 function outlineAround(axis: Point[], widthM: number): Point[] {
@@ -81,19 +75,24 @@ function outlineAround(axis: Point[], widthM: number): Point[] {
 
 /** A coast that crosses the date line runs on eastward, instead of back across the map. */
 function unwrapped(ring: Position[]): Position[] {
-  const crosses =
-    ring.some(([lon]) => lon > 170) && ring.some(([lon]) => lon < -170);
-  return crosses
+  const [west, , east] = bboxOfPositions(ring);
+  return east - west > 340
     ? ring.map(([lon, lat]) => [lon < -160 ? lon + 360 : lon, lat])
     : ring;
 }
 
 function sea(): Water {
   const atlas = readAtlas<"land">(require.resolve("world-atlas/land-50m.json"));
-  const coasts = shapeOf(atlas, atlas.objects.land.geometries as Area[])
-    .coordinates.flat()
-    .filter((ring) => ring.every(([, lat]) => lat > -60));
-  return waterOf(0, [WHOLE_WORLD, ...coasts.map(unwrapped)].map(toPoints));
+  const coasts = feature(atlas, atlas.objects.land)
+    .features.flatMap(({ geometry }) =>
+      (geometry as MultiPolygon).coordinates.flat(),
+    )
+    .filter((ring) => ring.every((position) => position[1] > ANTARCTIC_LAT));
+  const rings = [WHOLE_WORLD, ...coasts.map(unwrapped)].map((ring) => ({
+    box: boxOfBBox(bboxOfPositions(ring)),
+    points: lazy(() => toPoints(ring)),
+  }));
+  return { levelM: 0, rings };
 }
 
 export const waters = lazy((): Water[] => {
@@ -107,13 +106,13 @@ export const waters = lazy((): Water[] => {
   return [
     sea(),
     ...areasOf("lakes").map((lake) =>
-      waterOf(
+      lakeOf(
         levelsM[String(lake.id)] ?? 0,
         shapeOf(swiss, [lake]).coordinates.flat().map(rounded),
       ),
     ),
     ...lakeData.sketched.map(({ levelM, widthM, axis }) =>
-      waterOf(levelM, [
+      lakeOf(levelM, [
         outlineAround(
           axis.map(([lat = 0, lon = 0]) => toPoint({ lat, lon })),
           widthM,
@@ -123,22 +122,30 @@ export const waters = lazy((): Water[] => {
   ];
 });
 
+const modelledWaters = lazy(() =>
+  waters().map(({ levelM, rings }) => {
+    const outlines = rings
+      .filter(({ box }) => overlaps(box, AROUND_MODEL))
+      .map(({ points }) => thinnedOutside(points(), AROUND_MODEL));
+    const edges = outlines.flatMap((points) =>
+      points.map((a, index) => ({ a, b: points[index + 1] ?? a })),
+    );
+    return { levelM, outlines, edges, box: boxOfPoints(outlines.flat()) };
+  }),
+);
+
 export const shores = lazy(() =>
-  waters().flatMap(({ rings, levelM }) =>
-    rings
-      .filter(
-        ({ box, points }) =>
-          overlaps(box, MODEL_BOX) && points.length > WHOLE_WORLD.length,
-      )
-      .flatMap(({ points }) =>
+  modelledWaters().flatMap(({ outlines, levelM }) =>
+    outlines
+      .flatMap((points) =>
         coursesAlong(
-          simplify(points, SHORE_WIDTH_M / 6).map((point) =>
+          simplify(points, SHORE_WIDTH_M / 3).map((point) =>
             spotAt(point, levelM),
           ),
           SHORE_WIDTH_M,
         ),
       )
-      .filter(({ box }) => overlaps(box, MODEL_BOX)),
+      .filter(({ spots }) => spots.some((spot) => contains(MODEL_BOX, spot))),
   ),
 );
 
@@ -147,17 +154,17 @@ export function flood(patch: Patch): void {
   const { zoom, column, row, size, heightsM, ruggedness } = patch;
   const cellM = pixelSizeM(zoom);
   const box = boxOfWindow(patch);
-  for (const water of waters()) {
+  for (const water of modelledWaters()) {
     if (!overlaps(water.box, box)) continue;
     const edges = water.edges.filter(
-      ({ 0: a, 1: b }) =>
+      ({ a, b }) =>
         (a.y > box.top || b.y > box.top) &&
         (a.y < box.bottom || b.y < box.bottom),
     );
     for (let line = 0; line < size; line++) {
       const y = (row + line + 0.5) * cellM;
       const crossings: number[] = [];
-      for (const { 0: a, 1: b } of edges) {
+      for (const { a, b } of edges) {
         if (a.y > y === b.y > y) continue;
         const x = a.x + ((b.x - a.x) * (y - a.y)) / (b.y - a.y);
         crossings.push(

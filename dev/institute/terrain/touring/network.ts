@@ -15,7 +15,7 @@ import {
   type Point,
   type Tile,
 } from "../plane";
-import { DISTRICT_ZOOM, summitOf } from "./summits";
+import { DISTRICT_ZOOM, exactTop, summitOf } from "./summits";
 import { survey, wayTo, type RouteKind } from "./wayfinding";
 
 /** Where a route will lie is known before the costly search for its line. */
@@ -25,11 +25,12 @@ const LONGEST_APPROACH_M = 4000;
 const DETOUR_M = 700;
 const LOWEST_SKI_SUMMIT_M = 1500;
 const LEAST_SKI_CLIMB_M = 450;
-const SNOWSHOE_REACH_M = 2000;
-const SNOWSHOE_STARTS_M = { from: 900, to: 2000 };
+const SNOWSHOE_REACH_M = 1700;
+const SNOWSHOE_STARTS_M = { from: 900, to: 1850 };
+const MOST_SNOWSHOE_CLIMB_M = 550;
 const LEAST_SNOWSHOE_DISTANCE_M = 900;
 /** Metres of height that one more metre of way must be worth. */
-const WORTHWHILE = { approach: 0.14, snowshoe: 0.035 };
+const WORTHWHILE = { approach: 0.14, snowshoe: 0.05 };
 const TRAILHEAD_CATCHMENT_KM2 = 15;
 
 const plans = createMemo<Plan | null>(20_000);
@@ -37,11 +38,9 @@ const plans = createMemo<Plan | null>(20_000);
 function trailheadsIn(box: Box): Spot[] {
   return [
     ...rivers().filter((river) => overlaps(river.box, box)),
-    ...streamsIn(box).filter(
-      ({ catchmentKm2 }) => catchmentKm2 > TRAILHEAD_CATCHMENT_KM2,
-    ),
+    ...streamsIn(box, TRAILHEAD_CATCHMENT_KM2),
   ]
-    .flatMap(({ spots }) => spots.filter((_, index) => index % 4 === 0))
+    .flatMap(({ spots }) => spots.filter((_, index) => index % 4 === 2))
     .filter((spot) => contains(box, spot));
 }
 
@@ -64,10 +63,11 @@ function planSki(district: Tile): Plan | null {
   if (!start || summit.elevationM - start.elevationM < LEAST_SKI_CLIMB_M)
     return null;
   const box = grown(boxOfPoints([start, summit]), DETOUR_M);
-  return {
-    box,
-    line: lazy(() => wayTo(survey(box, "ski", start, summit), summit)),
-  };
+  const line = lazy(() => {
+    const top = exactTop(summit);
+    return wayTo(survey(box, "ski", start, top), top);
+  });
+  return { box, line };
 }
 
 /** From the district's valley to the highest ground that a gentle walk reaches. */
@@ -82,12 +82,16 @@ function planSnowshoe(district: Tile): Plan | null {
   const line = lazy(() => {
     const ways = survey(box, "snowshoe", start);
     const { surface, efforts } = ways;
-    const best = least(
-      [...efforts.keys()],
-      (at) =>
-        WORTHWHILE.snowshoe * (efforts[at] ?? 0) - (surface.heightsM[at] ?? 0),
+    const worth = efforts.map(
+      (effort, at) =>
+        Math.min(
+          surface.heightsM[at] ?? 0,
+          start.elevationM + MOST_SNOWSHOE_CLIMB_M,
+        ) -
+        WORTHWHILE.snowshoe * effort,
     );
-    const goal = pointOf(surface, best ?? 0);
+    const best = worth.reduce((a, b) => (a > b ? a : b));
+    const goal = pointOf(surface, worth.indexOf(best));
     return distanceM(start, goal) < LEAST_SNOWSHOE_DISTANCE_M
       ? []
       : wayTo(ways, goal);

@@ -22,6 +22,7 @@ const SEARCH_ZOOM = 10;
 /** A summit is the highest point this far around. */
 const DOMINANCE_M = 4.5 * pixelSizeM(SEARCH_ZOOM);
 export const NAME_REACH_M = 2200;
+export const TOP_SEARCH_M = pixelSizeM(SEARCH_ZOOM);
 
 const summits = createMemo<Spot | null>(20_000);
 
@@ -54,10 +55,7 @@ export function summitsIn(box: Box): Spot[] {
 
 /** The very top, with the elevation that a long-press gives there. */
 export function exactTop(summit: Point): Spot {
-  return highestIn(
-    grown(boxOfPoints([summit]), pixelSizeM(SEARCH_ZOOM)),
-    FINEST_ZOOM,
-  );
+  return highestIn(grown(boxOfPoints([summit]), TOP_SEARCH_M), FINEST_ZOOM);
 }
 
 /** The generated summit that stands nearest to a real peak. */
