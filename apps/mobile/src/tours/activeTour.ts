@@ -13,6 +13,13 @@ export function useIsActive({ id }: Tour): boolean {
   return useStore(useToursStore().activeId, (activeId) => activeId === id);
 }
 
+/** Makes the tour active, and opens the map once that is stored. */
+export function useShowOnMap({ id }: Tour, openMap: () => void): () => void {
+  const { activeId } = useToursStore();
+  return () =>
+    void activeId.update(() => id).then((isStored) => isStored && openMap());
+}
+
 export function useActiveTourRegionIds(): string[] | undefined {
   return useActiveTour()?.crossing?.regionIds;
 }

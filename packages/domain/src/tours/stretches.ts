@@ -112,7 +112,15 @@ function toCrux({ segment, start, end, fromM }: Span<RatedSample>): Crux {
   };
 }
 
-/** Every steep stretch, in the order that it is reached. */
+/** Every steep stretch: the critical ones first, then by steepness, then by length. */
 export function cruxesOf(segments: RatedSample[][]): Crux[] {
-  return spansWhere(segments, isSteep, CRUX_GAP_M).map(toCrux);
+  return spansWhere(segments, isSteep, CRUX_GAP_M)
+    .map(toCrux)
+    .sort(
+      (a, b) =>
+        Number(b.isCritical) - Number(a.isCritical) ||
+        STEEPEST_FIRST.indexOf(a.steepest) -
+          STEEPEST_FIRST.indexOf(b.steepest) ||
+        b.steepM - a.steepM,
+    );
 }

@@ -1,0 +1,94 @@
+import {
+  CHECK_STEPS,
+  type CheckItem,
+  type CheckStep,
+  type Tour,
+} from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import {
+  Banner,
+  Flanked,
+  Icon,
+  RowGroup,
+  Segmented,
+  Text,
+  Touchable,
+} from "../../components";
+import { useLocale } from "../../providers";
+import { useChecklist } from "../hooks";
+import { useToursStore } from "../store";
+
+type StepPickerProps = { step: CheckStep; onChange: (step: CheckStep) => void };
+
+export function StepPicker({ step, onChange }: StepPickerProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Segmented
+      label={t("tours.check.stepLabel")}
+      options={CHECK_STEPS.map((value) => ({
+        value,
+        label: t(`tours.check.step.${value}`),
+      }))}
+      value={step}
+      onChange={onChange}
+    />
+  );
+}
+
+type ClearedBannerProps = { tour: Tour };
+
+export function ClearedBanner({ tour }: ClearedBannerProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    useChecklist(tour).wasCleared && (
+      <Banner
+        icon="refresh"
+        title={t("tours.check.cleared.title")}
+        body={t("tours.check.cleared.body")}
+      />
+    )
+  );
+}
+
+type CheckRowProps = { tour: Tour; item: CheckItem };
+
+export function CheckRow({ tour, item }: CheckRowProps): ReactNode {
+  const { t } = useLocale();
+  const store = useToursStore();
+  const isTicked = useChecklist(tour).ticked.includes(item);
+  const box = (
+    <View
+      className={`mx-2 h-7 w-7 items-center justify-center rounded-lg border-2 ${isTicked ? "border-accent bg-accent" : "border-muted"}`}
+    >
+      {isTicked && <Icon name="checkmark-sharp" size={20} tone="card" />}
+    </View>
+  );
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isTicked}
+      onPress={() => void store.toggle(tour.id, item)}
+      className="px-3.5 py-3"
+    >
+      <Flanked leading={box}>
+        <Text variant="label">{t(`tours.check.item.${item}.title`)}</Text>
+        <Text variant="caption" tone="muted">
+          {t(`tours.check.item.${item}.hint`)}
+        </Text>
+      </Flanked>
+    </Touchable>
+  );
+}
+
+type CheckRowsProps = { tour: Tour; items: readonly CheckItem[] };
+
+export function CheckRows({ tour, items }: CheckRowsProps): ReactNode {
+  return (
+    <RowGroup>
+      {items.map((item) => (
+        <CheckRow key={item} tour={tour} item={item} />
+      ))}
+    </RowGroup>
+  );
+}

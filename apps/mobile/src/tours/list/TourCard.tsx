@@ -1,0 +1,109 @@
+import {
+  dangerOnTheWay,
+  headlineRating,
+  type DangerOnTheWay,
+  type Tour,
+} from "@lavina/domain";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { ForecastBadge, spokenRating, useBulletin } from "../../bulletin";
+import { Card, Flanked, Icon, Text, Touchable } from "../../components";
+import { useLocale } from "../../providers";
+import { useIsActive } from "../activeTour";
+import { useToursStore } from "../store";
+import { heightText } from "../wording";
+import { TrackShape } from "./TrackShape";
+
+/** Null without a bulletin, and while the tour's regions are not known under today's borders. */
+function useDangerOnTheWay({ crossing }: Tour): DangerOnTheWay | null {
+  const { survey } = useToursStore();
+  const { issue, regionById } = useBulletin();
+  return issue && crossing && crossing.bordersId === survey.bordersId()
+    ? dangerOnTheWay(crossing, regionById)
+    : null;
+}
+
+type TourCardProps = { tour: Tour; onOpen: (tourId: string) => void };
+
+export const TourCard = memo(function TourCard({
+  tour,
+  onOpen,
+}: TourCardProps): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { freshness } = useBulletin();
+  const isActive = useIsActive(tour);
+  const danger = useDangerOnTheWay(tour);
+  const rating = danger?.highest ? headlineRating(danger.highest) : null;
+
+  const activity = t(`tours.activity.${tour.activity}`);
+  const distance = format.distance(tour.distanceM);
+  const ascent = heightText(tour, "ascentM", locale);
+  const outdated = freshness === "outdated" && t("bulletin.outdated.short");
+  const noLevel = t(`tours.card.${danger ? "noBulletin" : "levelUnknown"}`);
+  const highest = (level: string): string => t("tours.card.highest", { level });
+  const gap = rating && danger?.hasGap && t("tours.card.partlyNoBulletin");
+  const levelLine = [
+    outdated,
+    rating ? highest(t(`bulletin.level.${rating.level}`)) : noLevel,
+  ];
+  const sentence = [
+    tour.name,
+    isActive && t("tours.active.label"),
+    activity,
+    distance,
+    tour.heights && `${t("tours.stats.ascent")} ${ascent}`,
+    outdated,
+    rating ? highest(spokenRating(rating, locale)) : noLevel,
+    gap,
+  ];
+
+  return (
+    <Touchable
+      aria-label={sentence.filter(Boolean).join(", ")}
+      onPress={() => onOpen(tour.id)}
+      className="mb-3"
+    >
+      <Card>
+        <View className="p-3">
+          <Flanked
+            leading={<TrackShape outline={tour.outline} />}
+            trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
+          >
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text variant="note" tone="muted">
+                {activity}
+              </Text>
+              {isActive && (
+                <View className="max-w-full rounded-xl bg-accent px-2">
+                  <Text variant="note" tone="card">
+                    {t("tours.active.label")}
+                  </Text>
+                </View>
+              )}
+            </View>
+            <Text variant="heading" numberOfLines={3}>
+              {tour.name}
+            </Text>
+            <View className="flex-row flex-wrap gap-x-4 pt-1">
+              <View className="flex-row items-center gap-1.5">
+                <Icon name="swap-horizontal" size={16} tone="muted" />
+                <Text variant="strong">{distance}</Text>
+              </View>
+              <View className="flex-row items-center gap-1.5">
+                <Icon name="trending-up" size={16} tone="muted" />
+                <Text variant="strong">{ascent}</Text>
+              </View>
+            </View>
+          </Flanked>
+        </View>
+        <View className="border-t border-line px-3 py-2.5">
+          <Flanked leading={<ForecastBadge rating={rating} size={36} />}>
+            <Text variant="note">{levelLine.filter(Boolean).join(" · ")}</Text>
+            {gap ? <Text variant="caption">{gap}</Text> : null}
+          </Flanked>
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
