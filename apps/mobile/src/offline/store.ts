@@ -9,7 +9,7 @@ import {
   type TileCatalogue,
   type Wallet,
 } from "@lavina/domain";
-import { onWake, stopAll, type Stop, type StoreContext } from "../lib";
+import { stopAll, type Stop, type StoreContext } from "../lib";
 import type { MapStore } from "../map";
 import { requiredContext } from "../providers";
 import type { SettingsStore } from "../settings";
@@ -22,6 +22,7 @@ import {
 import { shareHeldTiles } from "./heldTiles";
 
 const ANSWER_WITHIN_MS = 10 * SECOND_MS;
+const RETRY_FAILED_WRITE_MS = 30 * SECOND_MS;
 
 export type DownloadRefusal =
   OrderRefusal | { reason: "noConnection"; cause: FailureCause };
@@ -93,11 +94,11 @@ export function createOfflineStore(
       wallet.update((last) => changeArea(last, areaId, { name })),
     start() {
       void work();
+      const timer = setInterval(() => void work(), RETRY_FAILED_WRITE_MS);
       return stopAll(
         shareHeldTiles(wallet, tileFiles, map.setHeldTiles),
         wallet.subscribe(announceEnds),
-        // Takes up what a failed write has stopped.
-        onWake(connectivity, () => void work()),
+        () => clearInterval(timer),
       );
     },
   };

@@ -18,20 +18,13 @@ import type { FileRequest, TileFiles } from "../../providers";
 import { fillTemplate, gridPath, layerPath, slopeFirst } from "./paths";
 
 export const TILES_AT_ONCE = 8;
-
-/** A file may take `stallMs`. A tile is retried once after each pause. */
-type Patience = { stallMs: number; pausesMs: number[] };
-
-const PATIENCE: Patience = {
-  stallMs: 20 * SECOND_MS,
-  pausesMs: [0.5 * SECOND_MS, 2 * SECOND_MS],
-};
+const STALLED_AFTER_MS = 20 * SECOND_MS;
+const PAUSES_BEFORE_RETRY_MS = [0.5 * SECOND_MS, 2 * SECOND_MS];
 
 export type TileSource = {
   tileFiles: TileFiles;
   layerUrlTemplate(layer: TileLayer): string;
   gridUrl(tile: Tile): string;
-  patience?: Patience;
 };
 
 type Batch = {
@@ -73,13 +66,13 @@ async function pause(timeMs: number, signal: AbortSignal): Promise<void> {
 }
 
 async function fetchFile(
-  { tileFiles, patience = PATIENCE }: TileSource,
+  tileFiles: TileFiles,
   request: Request,
   signal: AbortSignal,
 ): Promise<number> {
   if (signal.aborted) throw new Failure("cancelled");
   const connection = new AbortController();
-  const callOff = onTimeOrAbort(patience.stallMs, signal, () =>
+  const callOff = onTimeOrAbort(STALLED_AFTER_MS, signal, () =>
     connection.abort(),
   );
   try {
@@ -94,15 +87,15 @@ async function fetchFile(
 
 /** A retry goes on from the file that failed. */
 async function fetchTile(
-  source: TileSource,
+  tileFiles: TileFiles,
   requests: Request[],
   signal: AbortSignal,
 ): Promise<number> {
-  const pausesMs = [...(source.patience ?? PATIENCE).pausesMs];
+  const pausesMs = [...PAUSES_BEFORE_RETRY_MS];
   let bytes = 0;
   for (let request = requests.shift(); request;) {
     try {
-      bytes += await fetchFile(source, request, signal);
+      bytes += await fetchFile(tileFiles, request, signal);
       request = requests.shift();
     } catch (error) {
       const pauseMs = pausesMs.shift();
@@ -153,7 +146,7 @@ export async function fetchBatch(
     async (tile) => {
       try {
         const tileBytes = await fetchTile(
-          source,
+          source.tileFiles,
           requestsFor(source, tile, batch),
           work.signal,
         );

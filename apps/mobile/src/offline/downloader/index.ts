@@ -37,7 +37,7 @@ export function createDownloader(
     if (!(await wallet.restore())) return false;
     const lost = await findLostFiles(wallet.getState(), source.tileFiles);
     return wallet.update((last) =>
-      forgetFiles(endInterrupted(last, now()), lost),
+      endInterrupted(forgetFiles(last, lost), now()),
     );
   }
 

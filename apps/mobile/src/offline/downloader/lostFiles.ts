@@ -2,6 +2,7 @@ import {
   collectTiles,
   filesHeld,
   filesOf,
+  filesOutside,
   filesToFetch,
   firstBatch,
   layersHeldAt,
@@ -9,7 +10,6 @@ import {
   NO_TILES,
   runsOf,
   uniteFiles,
-  type Area,
   type MapFiles,
   type Tile,
   type TileSet,
@@ -47,27 +47,26 @@ export async function findLostFiles(
       .filter((layer) => layer !== "topo")
       .map((layer) => layerPath(layer, tile));
 
-  async function lostFrom(area: Area): Promise<MapFiles> {
-    const held = filesHeld(wallet, filesOf(area));
-    // A kill can fall between the removal of an old file and the arrival of the new one.
-    const replaced = listTiles(
-      filesHeld(wallet, firstBatch(filesToFetch(wallet, area))).tiles,
-    );
+  // A kill can fall between an old file's removal and the new one's arrival, so these are all checked.
+  const beingReplaced = filesHeld(
+    wallet,
+    uniteFiles(
+      wallet.areas.map((area) => firstBatch(filesToFetch(wallet, area))),
+    ),
+  );
+  const broken: Tile[] = [];
+  for (const tile of listTiles(beingReplaced.tiles)) {
+    if (!(await areThere(pathsOf(tile)))) broken.push(tile);
+  }
+
+  const lost = [{ tiles: collectTiles(broken), grids: NO_TILES }];
+  for (const area of wallet.areas) {
+    const held = filesOutside(filesHeld(wallet, filesOf(area)), beingReplaced);
     const samples = [
       ...firstAndLast(held.tiles).flatMap(pathsOf),
       ...firstAndLast(held.grids).map(gridPath),
     ];
-    if (!(await areThere(samples))) return held;
-    const areWhole = await Promise.all(
-      replaced.map((tile) => areThere(pathsOf(tile))),
-    );
-    return {
-      tiles: collectTiles(replaced.filter((_, index) => !areWhole[index])),
-      grids: NO_TILES,
-    };
+    if (!(await areThere(samples))) lost.push(held);
   }
-
-  const lost: MapFiles[] = [];
-  for (const area of wallet.areas) lost.push(await lostFrom(area));
   return uniteFiles(lost);
 }

@@ -1,0 +1,208 @@
+import {
+  balanceOf,
+  changeArea,
+  creditPurchase,
+  endDownload,
+  filesOf,
+  queueDownload,
+  recordFetched,
+} from "@lavina/domain";
+import { block, offlinePhone } from "../../../../../test/support/offline";
+import { catalogueOf } from "../../../../../test/support/tileFiles";
+
+jest.useFakeTimers({
+  doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
+});
+
+let phone;
+const sales = () =>
+  phone.switches.getState().storeSales.map(({ state }) => state);
+const notices = () => phone.notices.getState().map(({ key }) => key);
+const unreachable = () => Promise.reject(new Error("No signal"));
+
+beforeEach(async () => {
+  jest.clearAllTimers();
+  phone = await offlinePhone().launch();
+});
+
+it("credits only after the institute's confirmation, and finishes only after that", async () => {
+  const steps = [];
+  phone.confirmPurchase = async () =>
+    steps.push(["confirm", phone.balance(), ...sales()]) > 0;
+  phone.onWalletChange = () =>
+    steps.push(["write", phone.balance(), ...sales()]);
+  await Promise.all([phone.shop.buy("tiles4000"), phone.shop.buy("tiles4000")]);
+  expect(steps).toEqual([
+    ["write", 0, "paid"],
+    ["confirm", 0, "paid"],
+    ["write", 4000, "paid"],
+  ]);
+  expect(sales()).toEqual(["finished"]);
+});
+
+it("ignores a duplicate transaction, and Restore says that it found nothing", async () => {
+  phone.switches.setState({ storeRepeats: true });
+  await phone.shop.buy("tiles500");
+  expect(await phone.shop.restore()).toEqual({ found: "nothing" });
+  await phone.launch();
+  expect([phone.balance(), phone.wallet().purchases.length]).toEqual([500, 1]);
+});
+
+it.each([
+  ["cancelled", []],
+  ["refused", ["shop.failure.refused"]],
+  ["unavailable", ["shop.failure.unavailable"]],
+])("changes nothing when the store says %s", async (storeOutcome, told) => {
+  phone.switches.setState({ storeOutcome });
+  await phone.shop.buy("tiles500");
+  expect([phone.keyValueStore.rows.size, notices()]).toEqual([0, told]);
+});
+
+it("neither credits nor finishes a purchase that the institute rejects", async () => {
+  phone.confirmPurchase = async () => false;
+  await phone.shop.buy("tiles500");
+  expect([
+    phone.balance(),
+    phone.wallet().purchases,
+    sales(),
+    notices(),
+  ]).toEqual([0, [], ["paid"], ["shop.failure.rejected"]]);
+  expect(await phone.shop.restore()).toEqual({ found: "rejected" });
+});
+
+it.each([
+  ["paid", 500, 1],
+  ["refused", 0, 0],
+])(
+  "waits for a pending purchase across a restart, until it is %s",
+  async (storeOutcome, balance, count) => {
+    phone.switches.setState({ storeOutcome: "pending" });
+    await phone.shop.buy("tiles500");
+    await phone.launch();
+    expect(phone.wallet().purchases).toMatchObject([
+      { isPending: true, verified: false },
+    ]);
+    expect(await phone.shop.restore()).toEqual({ found: "waiting" });
+    phone.switches.setState({ storeOutcome });
+    await phone.wait();
+    expect([phone.balance(), phone.wallet().purchases.length]).toEqual([
+      balance,
+      count,
+    ]);
+  },
+);
+
+it.each([
+  ["by itself", () => phone.wait(30)],
+  ["at the next launch", () => phone.launch()],
+  [
+    "by Restore",
+    async () =>
+      expect(await phone.shop.restore()).toEqual({
+        found: "credited",
+        tiles: 500,
+      }),
+  ],
+])("credits a paid but unconfirmed purchase %s", async (_, later) => {
+  phone.confirmPurchase = unreachable;
+  await phone.shop.buy("tiles500");
+  expect(phone.wallet().purchases).toMatchObject([
+    { isPending: false, verified: false },
+  ]);
+  phone.confirmPurchase = async () => true;
+  await later();
+  expect([phone.balance(), sales()]).toEqual([500, ["finished"]]);
+});
+
+it.each([1, 2, 3])(
+  "credits once when the app is killed after step %i",
+  async (steps) => {
+    phone.killAfter = steps;
+    void phone.shop.buy("tiles500");
+    await phone.wait();
+    expect(phone.isDead()).toBe(true);
+    await phone.launch();
+    expect([phone.balance(), sales()]).toEqual([500, ["finished"]]);
+  },
+);
+
+it("leaves a purchase with the store while the ledger cannot be written", async () => {
+  phone.keyValueStore.failsToWrite = true;
+  await phone.shop.buy("tiles500");
+  expect([phone.balance(), sales()]).toEqual([0, ["paid"]]);
+  phone.keyValueStore.failsToWrite = false;
+  await phone.launch();
+  expect(phone.balance()).toBe(500);
+});
+
+it("sells nothing and overwrites nothing while the ledger cannot be read", async () => {
+  await phone.shop.buy("tiles500");
+  phone.keyValueStore.failsToRead = true;
+  await phone.launch();
+  await phone.shop.buy("tiles4000");
+  phone.keyValueStore.failsToRead = false;
+  await phone.launch();
+  expect([phone.balance(), sales()]).toEqual([500, ["finished"]]);
+});
+
+it("keeps a damaged wallet aside", async () => {
+  phone.keyValueStore.rows.set(
+    "lavina/wallet",
+    '{"format":1,"data":{"ledger":[',
+  );
+  await phone.launch();
+  expect([...phone.keyValueStore.rows.keys()]).toEqual([
+    expect.stringMatching(/^damaged\/lavina\/wallet/),
+  ]);
+  expect(notices()).toEqual(["common.failure.keptAside"]);
+});
+
+it("stores 50 of the largest areas and years of history in one row", async () => {
+  const at = "2027-01-07T12:00:00.000Z";
+  let wallet = phone.wallet();
+  for (let sale = 0; sale < 250; sale++)
+    wallet = creditPurchase(
+      wallet,
+      {
+        storeTransactionId: `${sale}`.padEnd(190, "x"),
+        productId: "tiles4000",
+        isPending: false,
+      },
+      at,
+    );
+  let spent = 0;
+  for (let index = 0; index < 50; index++) {
+    const order = {
+      plan: block(160 * index, 0, 120, 120, 16),
+      name: "Grosser Ärger ".repeat(8),
+      catalogue: catalogueOf(2),
+    };
+    for (let attempt = 0; attempt < 26; attempt++) {
+      wallet = queueDownload(wallet, order, at);
+      wallet = endDownload(
+        wallet,
+        wallet.areas.at(-1).id,
+        { status: "cancelled" },
+        at,
+      );
+    }
+    wallet = queueDownload(wallet, order, at);
+    spent -= wallet.ledger.at(-1).delta;
+    const { id } = wallet.areas.at(-1);
+    wallet = recordFetched(
+      changeArea(wallet, id, { status: "downloading" }),
+      id,
+      filesOf(order.plan),
+      2e9,
+    );
+    wallet = endDownload(wallet, id, { status: "complete" }, at);
+  }
+  expect(wallet.ledger.length).toBeGreaterThan(2000);
+  expect(wallet.ledger[0].refId).toBe("earlier");
+  expect(balanceOf(wallet)).toBe(250 * 4000 - spent);
+
+  expect(await phone.shop.wallet.update(() => wallet)).toBe(true);
+  phone.disk.has = () => true;
+  await phone.launch();
+  expect(phone.wallet()).toEqual(wallet);
+});

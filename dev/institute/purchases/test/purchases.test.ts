@@ -1,0 +1,67 @@
+import { createInstituteClient } from "@lavina/institute";
+import { startInstitute } from "../..";
+import { receiptFor } from "../receipt";
+
+const SALE = {
+  store: "google",
+  storeTransactionId: "sale-1",
+  productId: "tiles500",
+  receipt: receiptFor("sale-1", "tiles500"),
+};
+
+let institute;
+let client;
+beforeAll(async () => {
+  institute = await startInstitute();
+  client = createInstituteClient({ baseUrl: institute.url });
+});
+afterAll(() => institute.close());
+afterEach(() => {
+  institute.switches.fault = "none";
+  jest.useRealTimers();
+});
+
+it("confirms a receipt only for the pack that it was given for", async () => {
+  expect(await client.confirmPurchase(SALE)).toBe(true);
+  expect(
+    await client.confirmPurchase({ ...SALE, productId: "tiles4000" }),
+  ).toBe(false);
+});
+
+it.each([
+  ["reset", "unreachable"],
+  ["notFound", "notFound"],
+  ["busy", "busy"],
+  ["error", "serverError"],
+  ["loginPage", "badReply"],
+  ["truncated", "badReply"],
+  ["wrongShape", "badReply"],
+  ["huge", "badReply"],
+])("takes the fault %s for no verdict", async (fault, reason) => {
+  institute.switches.fault = fault;
+  await expect(client.confirmPurchase(SALE)).rejects.toMatchObject({ reason });
+});
+
+it("takes silence for no verdict", async () => {
+  jest.useFakeTimers();
+  const answer = createInstituteClient({
+    baseUrl: institute.url,
+    fetch: () => new Promise(() => {}),
+  }).confirmPurchase(SALE);
+  jest.runAllTimers();
+  await expect(answer).rejects.toMatchObject({ reason: "timeout" });
+});
+
+it("does not accept the confirmation of another transaction", async () => {
+  const fetch = async () =>
+    Response.json({
+      ...SALE,
+      storeTransactionId: "sale-2",
+      status: "confirmed",
+    });
+  await expect(
+    createInstituteClient({ baseUrl: institute.url, fetch }).confirmPurchase(
+      SALE,
+    ),
+  ).rejects.toMatchObject({ reason: "badReply" });
+});

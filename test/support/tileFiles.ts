@@ -1,0 +1,56 @@
+import { Failure, tileXToLon, tileYToLat } from "@lavina/domain";
+
+export const IMAGE = Uint8Array.from(
+  Buffer.from("89504e470d0a1a0a0000000049454e44ae426082", "hex"),
+);
+
+/** Elevation 2000 m plus the row, and a slope of half the column. The first cell has no data. */
+export const GRID = (() => {
+  const bytes = Buffer.alloc(4 + 3 * 128 * 128);
+  bytes.write("LVG1");
+  for (let cell = 0; cell < 128 * 128; cell++) {
+    bytes.writeInt16LE(cell === 0 ? -32768 : 2000 + (cell >> 7), 4 + 2 * cell);
+    bytes[4 + 2 * 128 * 128 + cell] = cell === 0 ? 255 : (cell % 128) >> 1;
+  }
+  return Uint8Array.from(bytes);
+})();
+
+export function catalogueOf(layerVersion) {
+  const ids = [
+    "base",
+    "topo",
+    "slope",
+    ...(layerVersion > 1 ? ["skiRoutes", "snowshoeRoutes"] : []),
+  ];
+  return {
+    layerVersion,
+    layers: ids.map((id) => ({ id, typicalBytes: 20_000 })),
+  };
+}
+
+/** The box around a block of tiles. */
+export function bboxOfBlock(zoom, x, y, width, height) {
+  return [
+    tileXToLon(x + 0.25, zoom),
+    tileYToLat(y + height - 0.25, zoom),
+    tileXToLon(x + width - 0.25, zoom),
+    tileYToLat(y + 0.25, zoom),
+  ];
+}
+
+/** The tile folder in a Map. `serve(url, signal)` gives a reply's bytes, or throws. */
+export function memoryTileFiles(disk, serve) {
+  return {
+    urlOf: (path) => `file:///tiles/${path}`,
+    async download({ url, path, isWhole }, signal) {
+      const bytes = await serve(url, signal);
+      if (!isWhole(bytes)) throw new Failure("badReply");
+      disk.set(path, bytes);
+      return bytes.length;
+    },
+    read: async (path) => disk.get(path) ?? null,
+    exists: async (path) => disk.has(path),
+    remove: async (paths) => paths.forEach((path) => disk.delete(path)),
+    getFreeBytes: () => 64e9,
+  };
+}
