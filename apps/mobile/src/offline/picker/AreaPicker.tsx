@@ -89,7 +89,7 @@ export function AreaPicker(callbacks: AreaPickerProps): ReactNode {
           />
         )}
         <View
-          className="absolute bottom-8 max-w-[92%] self-center rounded-[14px] bg-card"
+          className="absolute top-2 max-w-[92%] self-center rounded-[14px] bg-card"
           style={FloatingShadow}
         >
           <Segmented
@@ -103,7 +103,7 @@ export function AreaPicker(callbacks: AreaPickerProps): ReactNode {
           />
         </View>
         {order.refusal && (
-          <View className="pointer-events-none absolute inset-x-3 top-3">
+          <View className="pointer-events-none absolute inset-x-3 bottom-8">
             <RefusalBanner refusal={order.refusal} />
           </View>
         )}

@@ -52,7 +52,7 @@ export function PickerPanel({
   );
 
   return (
-    <View className="-mt-4 max-h-[62%] rounded-t-2xl bg-ground pb-3">
+    <View className="max-h-[62%] border-t border-line bg-ground pb-3">
       <ScrollView contentContainerClassName="gap-2 px-4 pb-2 pt-1.5">
         <Touchable
           aria-label={t("offline.areas.renameNamed", { name })}

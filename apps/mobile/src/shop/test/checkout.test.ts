@@ -1,14 +1,6 @@
-import {
-  balanceOf,
-  changeArea,
-  creditPurchase,
-  endDownload,
-  filesOf,
-  queueDownload,
-  recordFetched,
-} from "@lavina/domain";
+import { balanceOf, sizeOf } from "@lavina/domain";
 import { block, offlinePhone } from "../../../../../test/support/offline";
-import { catalogueOf } from "../../../../../test/support/tileFiles";
+import { walletWith } from "../../../../../test/support/wallet";
 
 jest.useFakeTimers({
   doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
@@ -158,48 +150,19 @@ it("keeps a damaged wallet aside", async () => {
 });
 
 it("stores 50 of the largest areas and years of history in one row", async () => {
-  const at = "2027-01-07T12:00:00.000Z";
-  let wallet = phone.wallet();
-  for (let sale = 0; sale < 250; sale++)
-    wallet = creditPurchase(
-      wallet,
-      {
-        storeTransactionId: `${sale}`.padEnd(190, "x"),
-        productId: "tiles4000",
-        isPending: false,
-      },
-      at,
-    );
-  let spent = 0;
-  for (let index = 0; index < 50; index++) {
-    const order = {
-      plan: block(160 * index, 0, 120, 120, 16),
-      name: "Grosser Ärger ".repeat(8),
-      catalogue: catalogueOf(2),
-    };
-    for (let attempt = 0; attempt < 26; attempt++) {
-      wallet = queueDownload(wallet, order, at);
-      wallet = endDownload(
-        wallet,
-        wallet.areas.at(-1).id,
-        { status: "cancelled" },
-        at,
-      );
-    }
-    wallet = queueDownload(wallet, order, at);
-    spent -= wallet.ledger.at(-1).delta;
-    const { id } = wallet.areas.at(-1);
-    wallet = recordFetched(
-      changeArea(wallet, id, { status: "downloading" }),
-      id,
-      filesOf(order.plan),
-      2e9,
-    );
-    wallet = endDownload(wallet, id, { status: "complete" }, at);
-  }
+  const plans = Array.from({ length: 50 }, (_, index) =>
+    block(192 * index, 0, 120, 120, 16),
+  );
+  const wallet = walletWith({
+    plans,
+    cancelsPerArea: 26,
+    name: "Grosser Ärger ".repeat(8),
+  });
   expect(wallet.ledger.length).toBeGreaterThan(2000);
   expect(wallet.ledger[0].refId).toBe("earlier");
-  expect(balanceOf(wallet)).toBe(250 * 4000 - spent);
+  expect(balanceOf(wallet)).toBe(
+    wallet.purchases.length * 4000 - 50 * sizeOf(plans[0].tiles),
+  );
 
   expect(await phone.shop.wallet.update(() => wallet)).toBe(true);
   phone.disk.has = () => true;
