@@ -27,7 +27,13 @@ const shared = {
   modulePathIgnorePatterns: ["<rootDir>/(dev|apps/mobile)/dist"],
 };
 
-const appBabel = require("./apps/mobile/babel.config");
+const asOnPhone = [
+  "babel-jest",
+  {
+    ...require("./apps/mobile/babel.config"),
+    caller: { name: "metro", bundler: "metro", platform: "ios" },
+  },
+];
 
 module.exports = {
   testTimeout: 60_000,
@@ -54,15 +60,7 @@ module.exports = {
       resolver: "react-native-worklets/jest/resolver",
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
-      transform: {
-        "\\.[jt]sx?$": [
-          "babel-jest",
-          {
-            ...appBabel,
-            caller: { name: "metro", bundler: "metro", platform: "ios" },
-          },
-        ],
-      },
+      transform: { "\\.[jt]sx?$": asOnPhone, "\\.mjs$": asOnPhone },
     },
   ],
 };

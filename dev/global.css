@@ -8,7 +8,7 @@
 }
 
 /* As on a phone: text may be narrower than its longest word, and titles grow only so far. */
-:where([dir="auto"]) {
+:where([dir="auto"]:not([aria-hidden])) {
   min-width: 0;
 }
 body .text-3xl {

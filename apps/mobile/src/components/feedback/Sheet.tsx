@@ -58,7 +58,7 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScreenBody>{children}</ScreenBody>
+          <ScreenBody key={title}>{children}</ScreenBody>
         </View>
       </KeyboardAvoidingView>
     </Modal>
