@@ -1,5 +1,11 @@
 import type { ReactNode } from "react";
-import { ListRow, RowGroup, ScreenBody, TabScreen } from "../components";
+import {
+  ListRow,
+  RowGroup,
+  ScreenBody,
+  Section,
+  TabScreen,
+} from "../components";
 import type { TabProps } from "../navigation/routes";
 import { useOfflineUsage } from "../offline";
 import { useLocale } from "../providers";
@@ -13,51 +19,57 @@ export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
   return (
     <TabScreen title={t("common.tabs.more")}>
       <ScreenBody>
-        <Preferences />
-        <RowGroup>
-          <ListRow
-            icon="download-outline"
-            title={t("more.areas.title")}
-            subtitle={
-              areaCount === 0
-                ? t("more.areas.none")
-                : t("more.areas.count", {
-                    count: areaCount,
-                    size: format.bytes(bytes),
-                  })
-            }
-            onPress={() => navigation.navigate("OfflineAreas")}
-          />
-          <ListRow
-            icon="bag-handle-outline"
-            title={t("more.shop.title")}
-            subtitle={t("more.shop.balance", {
-              count: balance,
-              tiles: format.number(balance),
-            })}
-            onPress={() => navigation.navigate("Shop")}
-          />
-          <ListRow
-            icon="pie-chart-outline"
-            title={t("more.storage.title")}
-            subtitle={t("more.storage.hint")}
-            onPress={() => navigation.navigate("Storage")}
-          />
-        </RowGroup>
-        <RowGroup>
-          <ListRow
-            icon="alert-circle-outline"
-            title={t("more.disclaimer.title")}
-            subtitle={t("more.disclaimer.hint")}
-            onPress={() => navigation.navigate("Disclaimer")}
-          />
-          <ListRow
-            icon="information-circle-outline"
-            title={t("more.about.title")}
-            subtitle={t("more.about.hint")}
-            onPress={() => navigation.navigate("About")}
-          />
-        </RowGroup>
+        <Section title={t("more.group.settings")}>
+          <Preferences />
+        </Section>
+        <Section title={t("more.group.offline")}>
+          <RowGroup>
+            <ListRow
+              icon="download-outline"
+              title={t("more.areas.title")}
+              subtitle={
+                areaCount === 0
+                  ? t("more.areas.none")
+                  : t("more.areas.count", {
+                      count: areaCount,
+                      size: format.bytes(bytes),
+                    })
+              }
+              onPress={() => navigation.navigate("OfflineAreas")}
+            />
+            <ListRow
+              icon="bag-handle-outline"
+              title={t("more.shop.title")}
+              subtitle={t("more.shop.balance", {
+                count: balance,
+                tiles: format.number(balance),
+              })}
+              onPress={() => navigation.navigate("Shop")}
+            />
+            <ListRow
+              icon="pie-chart-outline"
+              title={t("more.storage.title")}
+              subtitle={t("more.storage.hint")}
+              onPress={() => navigation.navigate("Storage")}
+            />
+          </RowGroup>
+        </Section>
+        <Section title={t("more.group.information")}>
+          <RowGroup>
+            <ListRow
+              icon="alert-circle-outline"
+              title={t("more.disclaimer.title")}
+              subtitle={t("more.disclaimer.hint")}
+              onPress={() => navigation.navigate("Disclaimer")}
+            />
+            <ListRow
+              icon="information-circle-outline"
+              title={t("more.about.title")}
+              subtitle={t("more.about.hint")}
+              onPress={() => navigation.navigate("About")}
+            />
+          </RowGroup>
+        </Section>
       </ScreenBody>
     </TabScreen>
   );

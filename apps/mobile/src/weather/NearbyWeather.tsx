@@ -1,15 +1,10 @@
-import { lonShrink, METRES_PER_DEGREE_LAT, type LatLon } from "@lavina/domain";
+import { geodesicM, type LatLon } from "@lavina/domain";
 import { useEffect, useState, type ReactNode } from "react";
 import { ListRow, RowGroup } from "../components";
 import { useLocale } from "../providers";
 import { useWeatherStore, type KeptWeather, type WeatherPlace } from "./store";
 
 const NEARBY_M = 15_000;
-
-function metresBetween(a: LatLon, b: LatLon): number {
-  const degrees = Math.hypot(a.lat - b.lat, (a.lon - b.lon) * lonShrink(a.lat));
-  return degrees * METRES_PER_DEGREE_LAT;
-}
 
 type NearbyWeatherProps = {
   point: LatLon;
@@ -29,7 +24,7 @@ export function NearbyWeather({
   const [nearest] = kept
     .map(({ place, snapshot }) => ({
       place,
-      distanceM: metresBetween(point, snapshot),
+      distanceM: geodesicM(point, snapshot),
     }))
     .sort((a, b) => a.distanceM - b.distanceM);
   if (!nearest || nearest.distanceM > NEARBY_M) return null;

@@ -100,6 +100,7 @@ export function createWeatherStore(
       remoteFor(rowId).getState().held?.fetchedAtMs ?? 0;
     const oldest = recent
       .filter((rowId) => rowId !== newRowId)
+      .filter((rowId) => !remoteFor(rowId).getState().isRefreshing)
       .sort((a, b) => fetchedAtMs(a) - fetchedAtMs(b))
       .slice(0, recent.length - MAX_RECENT_PLACES);
     await Promise.all(oldest.map((rowId) => remoteFor(rowId).clear()));

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Text } from "../../components";
 import { useNow, useSize } from "../../hooks";
-import { useLocale } from "../../providers";
+import { useIsCramped, useLocale } from "../../providers";
 import { formatMeasure, MEASURES } from "../measures";
 import { spokenSummary } from "../spokenSummary";
 import { ChartCursor } from "./ChartCursor";
@@ -29,6 +29,7 @@ export function ChartCard({
   const locale = useLocale();
   const { t, format } = locale;
   const nowMs = useNow();
+  const isCramped = useIsCramped();
   const [size, onLayout] = useSize();
   const plot = useMemo(
     () => size && plotOf(measure, hourly[measure], size.width, format),
@@ -53,9 +54,9 @@ export function ChartCard({
         accessible
         role="group"
         aria-label={`${title}: ${reading}`}
-        className="flex-row items-start gap-2 px-3.5 pt-2.5"
+        className={`px-3.5 pt-2.5 ${isCramped ? "" : "flex-row justify-between gap-2"}`}
       >
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+        <View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
           <Text variant="strong">{title}</Text>
           <Text variant="caption" tone="muted">
             {measure === "snowfallCm" ? t("weather.perHour", { unit }) : unit}

@@ -2,7 +2,7 @@ import { HOUR_MS, WEATHER_HOURS } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton, Text } from "../../components";
-import { useLocale } from "../../providers";
+import { useIsCramped, useLocale } from "../../providers";
 import type { TimeAxis } from "./timeAxis";
 
 type HourStepperProps = {
@@ -18,26 +18,32 @@ export function HourStepper({
   onPickHour,
 }: HourStepperProps): ReactNode {
   const { t, format } = useLocale();
+  const isCramped = useIsCramped();
   const timeMs = axis.startMs + hour * HOUR_MS;
   const isPast = hour < axis.pastHours;
   const isNow = axis.now !== null && hour === Math.floor(axis.now);
   return (
     <View className="flex-row items-center bg-ground pl-0.5">
-      {/* One line, or the charts would jump under the finger. */}
-      <Text
+      <View
+        accessible
         aria-live="polite"
-        variant="label"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.25}
-        className="flex-1"
+        className={`flex-1 ${isCramped ? "" : "flex-row items-baseline gap-2"}`}
       >
-        {`${format.weekday(timeMs)} ${format.clock(timeMs)}`}
-        {(isPast || isNow) && (
-          <Text variant="caption" tone="muted">
-            {` · ${t(isPast ? "weather.past" : "weather.now")}`}
-          </Text>
-        )}
-      </Text>
+        <Text variant="heading">
+          {`${format.weekday(timeMs)} ${format.clock(timeMs)}`}
+        </Text>
+        {/* Always one line, or the charts would jump under the finger. */}
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {isPast || isNow
+            ? t(isPast ? "weather.past" : "weather.now")
+            : "\u00A0"}
+        </Text>
+      </View>
       <IconButton
         icon="caret-back"
         label={t("weather.hourEarlier")}

@@ -1,0 +1,108 @@
+import fc from "fast-check";
+import { hourlyWeather, WEATHER_START_MS } from "../../../test/support/weather";
+import {
+  countPastHours,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  nightsBetween,
+  summariseComing,
+  weatherPoint,
+} from "../src";
+
+const after = (hours) => WEATHER_START_MS + hours * HOUR_MS;
+
+it.each([
+  [-5, 0],
+  [0.99, 0],
+  [1, 1],
+  [71.99, 71],
+  [500, 72],
+])("%d hours after the start, %d are past", (hours, past) => {
+  expect(countPastHours(hourlyWeather(), after(hours))).toBe(past);
+});
+
+it("leaves a storm that is over out of the summary", () => {
+  const hourly = hourlyWeather({
+    windKmh: (hour) => ({ 9: 120, 30: 45 })[hour] ?? 10,
+  });
+  expect(summariseComing(hourly, "windKmh", after(9.5)).highest.value).toBe(
+    120,
+  );
+  expect(summariseComing(hourly, "windKmh", after(10)).highest).toEqual({
+    time: "2027-01-08T14:00:00.000Z",
+    value: 45,
+  });
+  expect(summariseComing(hourly, "snowfallCm", after(10)).total).toBe(62);
+  expect(summariseComing(hourly, "snowfallCm", after(72))).toBeNull();
+});
+
+it("never takes a missing hour for zero", () => {
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(fc.nat(71), { maxLength: 72, size: "max" }),
+      fc.nat(71),
+      (missing, past) => {
+        const hourly = hourlyWeather({
+          tempC: (hour) => (missing.includes(hour) ? null : 7),
+        });
+        const summary = summariseComing(hourly, "tempC", after(past));
+        const missingHours = missing.filter((hour) => hour >= past).length;
+        if (missingHours === 72 - past) expect(summary).toBeNull();
+        else
+          expect(summary).toMatchObject({ lowest: { value: 7 }, missingHours });
+      },
+    ),
+    { seed: 4 },
+  );
+});
+
+it("gives points a few metres apart the same id", () => {
+  expect(weatherPoint({ lat: 46.80012, lon: 9.83049 })).toEqual(
+    weatherPoint({ lat: 46.79991, lon: 9.83021 }),
+  );
+});
+
+it.each([
+  ["2026-12-21T16:38+01:00", "2026-12-22T08:11+01:00"],
+  ["2027-06-21T21:26+02:00", "2027-06-22T05:29+02:00"],
+])("finds Zurich’s night from %s to %s", (sunset, sunrise) => {
+  const fromMs = Date.parse(sunset) - 3 * HOUR_MS;
+  const nights = nightsBetween(
+    { lat: 47.377, lon: 8.54 },
+    fromMs,
+    fromMs + DAY_MS,
+  );
+  expect(nights).toHaveLength(1);
+  expect(Math.abs(nights[0].sunsetMs - Date.parse(sunset))).toBeLessThan(
+    3 * MINUTE_MS,
+  );
+  expect(Math.abs(nights[0].sunriseMs - Date.parse(sunrise))).toBeLessThan(
+    3 * MINUTE_MS,
+  );
+});
+
+it("finds three nights’ darkness in any 72 Alpine hours, and none outside them", () => {
+  fc.assert(
+    fc.property(fc.nat(24 * 365), (start) => {
+      const nights = nightsBetween(
+        { lat: 46.8, lon: 9.8 },
+        after(start),
+        after(start + 72),
+      );
+      const edges = [
+        after(start),
+        ...nights.flatMap((night) => [night.sunsetMs, night.sunriseMs]),
+        after(start + 72),
+      ];
+      expect(edges).toEqual([...edges].sort((a, b) => a - b));
+      const darkMs = nights.reduce(
+        (sum, night) => sum + night.sunriseMs - night.sunsetMs,
+        0,
+      );
+      expect(darkMs / 3 / HOUR_MS).toBeGreaterThan(8);
+      expect(darkMs / 3 / HOUR_MS).toBeLessThan(15.6);
+    }),
+    { seed: 4 },
+  );
+});

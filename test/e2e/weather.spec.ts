@@ -1,0 +1,134 @@
+import { expect, test } from "../support/browser";
+
+const chart = (page, title) =>
+  page.getByRole("img", { name: new RegExp(`^${title}\\.`) });
+const figure = (page, label) =>
+  page.getByRole("group", { name: new RegExp(`^${label}:`) });
+
+async function openDavos(app, page, switches = {}) {
+  await app.launch(switches);
+  await page.getByTestId("region-CH-1085").click();
+  await app.button("Weather here").click();
+}
+const weatherReply = (page) =>
+  page
+    .waitForResponse(
+      (reply) =>
+        reply.url().includes("/v1/weather?") &&
+        reply.request().method() === "GET",
+    )
+    .then((reply) => reply.json());
+
+test.beforeEach(({ app }) => app.setTime("2027-01-07T08:02:00Z"));
+
+test("weather names its place and elevation, and one cursor reads all four charts", async ({
+  app,
+  page,
+}) => {
+  const [{ elevationM, hourly }] = await Promise.all([
+    weatherReply(page),
+    openDavos(app, page),
+  ]);
+  await expect(app.text("Weather · Davos")).toBeVisible();
+  await expect(app.text(`Forecast for ${elevationM} m`)).toBeVisible();
+  await expect(figure(page, "Strongest wind")).toContainText(
+    `${Math.round(Math.max(...hourly.windKmh))} km/h`,
+  );
+  await expect(app.text("Thu 09:00")).toBeVisible();
+
+  await chart(page, "Snowfall").click({ position: { x: 119, y: 40 } });
+  await expect(app.text("Fri 03:00")).toBeVisible();
+  await app.button("One hour later").click();
+  await expect(app.text("Fri 04:00")).toBeVisible();
+  for (const [label, reading] of [
+    ["Temperature", `${Math.round(Math.abs(hourly.tempC[19]))} °C`],
+    ["Snowfall", `${hourly.snowfallCm[19].toFixed(1)} cm`],
+    ["Snow depth", `${Math.round(hourly.snowDepthM[19] * 100)} cm`],
+    ["Wind", `${Math.round(hourly.windKmh[19])} km/h`],
+  ])
+    await expect(figure(page, label)).toContainText(reading);
+  await expect(chart(page, "Wind")).toHaveAccessibleName(
+    /, strongest today at \d\d:00\.$/,
+  );
+  expect(await app.accessibilityFaults()).toEqual([]);
+});
+
+test("a pinned region’s weather is there after a restart in airplane mode, and ages", async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await page.getByTestId("region-CH-1085").click();
+  const [{ hourly }] = await Promise.all([
+    weatherReply(page),
+    app.button("Add to my regions").click(),
+  ]);
+  await page.waitForFunction(
+    () => localStorage["lavina/weather/region/CH-1085"],
+  );
+
+  await app.setTime("2027-01-09T05:10:00Z");
+  await openDavos(app, page, { airplaneMode: true });
+  await expect(app.text("In the next 27 hours")).toBeVisible();
+  await expect(
+    app.text("Offline – showing data from Thu 7 Jan, 09:0"),
+  ).toBeVisible();
+  await expect(figure(page, "Snow expected")).toHaveText(/^0\scm/);
+  await expect(figure(page, "Strongest wind")).toContainText(
+    `${Math.round(Math.max(...hourly.windKmh.slice(45)))} km/h`,
+  );
+  await app.button("One hour earlier").click();
+  await expect(app.text("Sat 05:00Past")).toBeVisible();
+
+  await app.setInForeground(false);
+  await app.setTime("2027-01-10T08:00:00Z");
+  await app.setInForeground(true);
+  await expect(page.getByRole("alert")).toContainText("Outdated forecast");
+  await expect(figure(page, "Snow expected")).toBeHidden();
+});
+
+test("a failure offers Retry, and missing hours are gaps rather than zeros", async ({
+  app,
+  page,
+}) => {
+  await openDavos(app, page, { fault: "loginPage", faultPath: "weather" });
+  await expect(app.text("The weather could not be loaded")).toBeVisible();
+  await app.set({ fault: "none", weather: "missingHours" });
+  await app.button("Retry").click();
+  await expect(app.text("Some hours have no data")).toBeVisible();
+  await expect(figure(page, "Snow expected")).toContainText("≥");
+  await chart(page, "Temperature").click({ position: { x: 102, y: 40 } });
+  await expect(page.getByRole("group", { name: /: No data$/ })).toHaveCount(4);
+});
+
+test.describe("on a small phone", () => {
+  test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
+
+  test("a sideways drag moves the cursor, and a drag up scrolls the page", async ({
+    app,
+    page,
+  }) => {
+    await openDavos(app, page);
+    const top = async () => (await chart(page, "Temperature").boundingBox()).y;
+    await chart(page, "Temperature").locator("svg").waitFor();
+    const y = (await top()) + 40;
+    const device = await page.context().newCDPSession(page);
+    async function drag(fingerAt) {
+      for (let step = 0; step <= 11; step++) {
+        await device.send("Input.dispatchTouchEvent", {
+          type: { 0: "touchStart", 11: "touchEnd" }[step] ?? "touchMove",
+          touchPoints: step < 11 ? [fingerAt(step)] : [],
+        });
+      }
+    }
+
+    await drag((step) => ({ x: 100 + step * 20, y }));
+    await expect(app.text("Sun 08:00")).toBeVisible();
+    await drag((step) => ({ x: 150, y: y - step * 25 }));
+    await expect.poll(top).toBeLessThan(y - 220);
+    await expect(app.text("Sun 08:00")).toBeInViewport();
+
+    await app.setTextScale(2);
+    await expect.poll(() => app.clippedTexts()).toEqual([]);
+  });
+});
