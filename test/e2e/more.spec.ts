@@ -32,7 +32,7 @@ test("a new language refetches the bulletin and is no change of it; offline, the
 
   await app.set({ airplaneMode: true });
   await app.openTab("Mehr");
-  await choose(app, page, "Sprache", "Wie das Telefon");
+  await choose(app, page, "Sprache", "Wie das Handy");
   await app.openTab("Bulletin");
   await expect(app.button(/^Davos, level 3/).first()).not.toContainText(
     /was|new/,
@@ -95,6 +95,7 @@ test("clearing asks first, then removes weather and articles and nothing else", 
 }) => {
   await pinDavos(app, page);
   await choose(app, page, "Appearance", "Light");
+  await page.waitForFunction(() => localStorage["lavina/articles"]);
   await app.launch({ airplaneMode: true });
   await app.openTab("More");
   await page.evaluate(() => {

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/browser";
+import { mapOn } from "../support/map";
 
 const chart = (page, title) =>
   page.getByRole("img", { name: new RegExp(`^${title}\\.`) });
@@ -99,6 +100,31 @@ test("a failure offers Retry, and missing hours are gaps rather than zeros", asy
   await expect(figure(page, "Snow expected")).toContainText("≥");
   await chart(page, "Temperature").click({ position: { x: 102, y: 40 } });
   await expect(page.getByRole("group", { name: /: No data$/ })).toHaveCount(4);
+});
+
+test("a long-press opens that point’s weather, and without signal the nearest kept one", async ({
+  app,
+  page,
+}) => {
+  const map = mapOn(page);
+  async function openAt(x, switches = {}) {
+    await app.launch(switches);
+    await app.openTab("Map");
+    await map.longPress(x, 300);
+    await app.button("Weather here").click();
+  }
+  await map.startAt({ lat: 46.8, lon: 9.83, zoom: 13 });
+  await openAt(150, { fault: "notFound", faultPath: "/tiles/" });
+  await expect(app.text("Weather · Davos")).toBeVisible();
+  const coordinates = await app
+    .text(/^46\.\d{3}°\sN, 9\.\d{3}°\sE$/)
+    .textContent();
+
+  await openAt(200, { airplaneMode: true });
+  await expect(app.text("The weather could not be loaded")).toBeVisible();
+  await app.button(/^Saved weather nearby.\d{3}\sm from this point/).click();
+  await expect(app.text(coordinates)).toBeVisible();
+  await expect(app.text("Offline – showing data from")).toBeVisible();
 });
 
 test.describe("on a small phone", () => {

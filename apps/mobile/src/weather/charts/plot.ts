@@ -20,7 +20,9 @@ export const FRAME = {
 
 const TICK_COUNT = 2.5;
 const BAR_GAP_HOURS = 0.12;
-const SHORTEST_BAR = 2;
+/** A dry hour keeps a stub, which tells it from a missing one. */
+const DRY_BAR = 1;
+const SHORTEST_BAR = 3;
 
 export type Plot = {
   /** From hours since the snapshot's start. */
@@ -54,8 +56,9 @@ function pathsOf(
   const { mark } = MEASURES[measure];
   if (mark === "bars") {
     const bars = heights.map((y, hour) => {
-      if (y === null || y === FRAME.bottom) return "";
-      const top = Math.min(y, FRAME.bottom - SHORTEST_BAR);
+      if (y === null) return "";
+      const least = y === FRAME.bottom ? DRY_BAR : SHORTEST_BAR;
+      const top = Math.min(y, FRAME.bottom - least);
       return `M${x(hour + BAR_GAP_HOURS)},${FRAME.bottom}V${top}H${x(hour + 1 - BAR_GAP_HOURS)}V${FRAME.bottom}Z`;
     });
     return { bars: bars.join("") };
