@@ -31,7 +31,7 @@ export function mapOn(page: Page) {
     longPress: (x: number, y: number) =>
       surface.locator(".map-view").click({ position: { x, y }, delay: 700 }),
 
-    /** A turn of the mouse wheel: about two levels. */
+    /** A turn of the mouse wheel: three to four levels. */
     async zoom(direction: "in" | "out") {
       await surface.locator(".map-view").hover();
       await page.mouse.wheel(0, direction === "in" ? -600 : 600);

@@ -17,7 +17,7 @@ import {
 import { requiredContext } from "../providers";
 import type { SettingsStore } from "../settings";
 import type { HeldTiles } from "./heldTiles";
-import { createReach, type Reach } from "./reach";
+import { createReach, type ReachStore } from "./reach";
 import {
   FIRST_VIEW,
   StoredMapView,
@@ -33,7 +33,7 @@ const StoredCatalogue: v.GenericSchema<
 export type MapStore = {
   catalogue: Remote<TileCatalogue>;
   view: Omit<Saved<MapView>, "update">;
-  reach: ReadonlyStore<Reach>;
+  reach: ReachStore;
   heldTiles: ReadonlyStore<HeldTiles | null>;
   setHeldTiles(held: HeldTiles): void;
   rememberCamera(camera: MapCamera): Promise<void>;
@@ -54,7 +54,10 @@ export function createMapStore(
       }),
   );
   const view = createSaved(storage.row("mapView", StoredMapView), FIRST_VIEW);
-  const reach = createReach(catalogue, connectivity);
+  const slopeProbe = createRemote(null, (_, signal) =>
+    institute.checkSlopeTile(FIRST_VIEW.camera, { signal }),
+  );
+  const reach = createReach(slopeProbe, catalogue, connectivity);
   const heldTiles = createStore<HeldTiles | null>(() => null);
   let canRememberCamera = true;
 

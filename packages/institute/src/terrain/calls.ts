@@ -1,7 +1,10 @@
 import {
+  latToTileY,
+  lonToTileX,
   TOPO_COUNTRIES,
   type Language,
   type LatLon,
+  type MapCamera,
   type TerrainReading,
   type TileCatalogue,
   type TileLayer,
@@ -35,6 +38,8 @@ export type TerrainCalls = {
   ): Promise<Tagged<TileCatalogue>>;
   /** Holds `{z}`, `{x}` and `{y}`. Only the topo layer depends on the countries. */
   tileUrlTemplate(layer: TileLayer, countries: readonly TopoCountry[]): string;
+  /** Resolves if the slope tile under this camera is being served, without fetching it. */
+  checkSlopeTile(camera: MapCamera, options?: CallOptions): Promise<void>;
   /** Null outside the elevation model. */
   getTerrainAt(
     point: LatLon,
@@ -56,6 +61,13 @@ export function terrainCalls(http: Http): TerrainCalls {
       const inOrder = TOPO_COUNTRIES.filter((code) => countries.includes(code));
       const query = layer === "topo" ? `?countries=${inOrder.join(",")}` : "";
       return http.urlOf(`/api/app/v1/tiles/${layer}/{z}/{x}/{y}.png${query}`);
+    },
+
+    checkSlopeTile({ lat, lon, zoom }, options) {
+      const z = Math.floor(zoom);
+      const x = Math.floor(lonToTileX(lon, z));
+      const y = Math.floor(latToTileY(lat, z));
+      return http.head(`/api/app/v1/tiles/slope/${z}/${x}/${y}.png`, options);
     },
 
     getTerrainAt: ({ lat, lon }, options) =>

@@ -8,7 +8,7 @@ const { accent, card, ground, ink, line, muted, water } = Palettes.light;
 /** As on the institute's tiles. */
 const CONTOUR = "#9C8468";
 const FOREST = "#D3E4CB";
-const SNOWSHOE_ROUTE = "#5B2C9E";
+const SNOWSHOE_ROUTE = "#5B2C9F";
 
 const CONTOURS = [
   "M55 20c4-5 12-4 13 1s-5 9-10 7-5-5-3-8z",

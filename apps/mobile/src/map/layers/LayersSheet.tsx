@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
-import { ConfirmSheet, ListRow, RowGroup, Sheet } from "../../components";
+import { Button, ListRow, RowGroup, Sheet, Text } from "../../components";
 import { useLocale } from "../../providers";
 import { useSettings, useSettingsStore } from "../../settings";
 import { zoomsOf } from "../plan/sources";
@@ -44,7 +44,28 @@ export function LayersSheet({
   async function acceptWarning(layer: RouteLayer): Promise<void> {
     if (await settings.change({ routeWarningAccepted: true }))
       await map.chooseLayer(layer, true);
+    setAwaitingWarning(null);
   }
+
+  // The warning takes over this sheet, since iOS cannot open one while another closes.
+  if (awaitingWarning)
+    return (
+      <Sheet
+        title={t("map.routes.warningTitle")}
+        onClose={() => setAwaitingWarning(null)}
+      >
+        <Text className="pb-2">{t("map.routes.warningBody")}</Text>
+        <Button
+          label={t("map.routes.accept")}
+          onPress={() => void acceptWarning(awaitingWarning)}
+        />
+        <Button
+          variant="secondary"
+          label={t("common.cancel")}
+          onPress={() => setAwaitingWarning(null)}
+        />
+      </Sheet>
+    );
 
   return (
     <Sheet title={t("map.layers.title")} onClose={onClose}>
@@ -84,16 +105,6 @@ export function LayersSheet({
           }}
         />
       </RowGroup>
-      {/* iOS opens a second sheet only from within the first. */}
-      {awaitingWarning && (
-        <ConfirmSheet
-          title={t("map.routes.warningTitle")}
-          body={t("map.routes.warningBody")}
-          confirmLabel={t("map.routes.accept")}
-          onConfirm={() => void acceptWarning(awaitingWarning)}
-          onClose={() => setAwaitingWarning(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -30,16 +30,18 @@ export function MapChoice({ isTopo, onChange }: MapChoiceProps): ReactNode {
             <View className="h-[68px]">
               <LayerPreview layer={map} />
             </View>
-            <View className="flex-row items-center flex-wrap gap-x-1.5 p-2">
-              <Icon
-                name={isChosen ? "radio-button-on" : "radio-button-off"}
-                size={20}
-                tone={isChosen ? "accent" : "muted"}
-              />
-              <Text variant="strong" className="shrink">
-                {t(`map.layers.${map}`)}
-              </Text>
-            </View>
+            <Text
+              variant="strong"
+              tone={isChosen ? "accent" : "ink"}
+              className="p-2 text-center"
+            >
+              {t(`map.layers.${map}`)}
+            </Text>
+            {isChosen && (
+              <View className="absolute right-2 top-2 h-6 w-6 items-center justify-center rounded-full bg-accent">
+                <Icon name="checkmark" size={18} tone="card" />
+              </View>
+            )}
           </Touchable>
         );
       })}

@@ -1,4 +1,4 @@
-import type { MapCamera, ViewSize } from "@lavina/domain";
+import type { MapCamera, TileCatalogue, ViewSize } from "@lavina/domain";
 import {
   DOWNLOAD_ZOOMS,
   zoomsOf,
@@ -7,7 +7,18 @@ import {
 } from "./sources";
 import { someTileInView } from "./tileGrid";
 
-const USUAL_ZOOMS: ZoomRange = { minZoom: 6, maxZoom: 16 };
+/** From the whole of the Alps to a single slope. */
+const USEFUL_ZOOMS: ZoomRange = { minZoom: 6, maxZoom: 16 };
+
+/** iOS draws nothing past a layer's last level, and slope must not vanish on zooming in. */
+function servedZooms(catalogue: TileCatalogue): ZoomRange {
+  const base = zoomsOf("base", catalogue) ?? USEFUL_ZOOMS;
+  const slope = zoomsOf("slope", catalogue) ?? base;
+  return {
+    minZoom: Math.max(base.minZoom, USEFUL_ZOOMS.minZoom),
+    maxZoom: Math.min(base.maxZoom, slope.maxZoom),
+  };
+}
 
 /** Offline, the zoom stops where the files around the camera do. */
 export function planZoomRange(
@@ -15,13 +26,7 @@ export function planZoomRange(
   camera: MapCamera,
   size: ViewSize,
 ): ZoomRange {
-  const { minZoom, maxZoom } =
-    (catalogue && zoomsOf("base", catalogue)) ?? USUAL_ZOOMS;
-  // iOS draws nothing past a layer's last level, and slope must not vanish on zooming in.
-  const served = {
-    minZoom,
-    maxZoom: Math.min(maxZoom, zoomsOf("slope", catalogue)?.maxZoom ?? maxZoom),
-  };
+  const served = catalogue ? servedZooms(catalogue) : USEFUL_ZOOMS;
   if (reach.status === "online" || !held) return served;
 
   const levels: number[] = [];

@@ -6,6 +6,8 @@ import { useLocale } from "../../providers";
 import { mapsInView } from "../plan/credit";
 import type { MapSources } from "../plan/sources";
 
+const SMALL_PRINT = { fontSize: 12, lineHeight: 14 };
+
 type CreditProps = { sources: MapSources; camera: MapCamera; size: ViewSize };
 
 /** The map's bottom strip. Its left end stays free for Google's logo, which must not be covered. */
@@ -32,16 +34,18 @@ export function Credit({ sources, camera, size }: CreditProps): ReactNode {
   return (
     <View className="pointer-events-none min-h-[26px] items-end justify-end pl-[76px]">
       {catalogue && (
-        <View className="rounded-tl-lg bg-card px-2 py-0.5">
-          <Text
-            variant="axis"
-            tone="muted"
-            allowFontScaling={false}
-            numberOfLines={3}
-            className="text-right"
-          >
-            {[...names, catalogue.credit].filter(Boolean).join(" · ")}
-          </Text>
+        <View className="rounded-tl-lg bg-card px-2 py-0.5 opacity-90">
+          {[names.join(" · "), catalogue.credit].map((line, index) => (
+            <Text
+              key={index}
+              variant="caption"
+              allowFontScaling={false}
+              style={SMALL_PRINT}
+              className="text-right"
+            >
+              {line}
+            </Text>
+          ))}
         </View>
       )}
     </View>

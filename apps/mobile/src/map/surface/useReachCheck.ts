@@ -1,21 +1,15 @@
-import { SECOND_MS } from "@lavina/domain";
+import type { MapCamera, TileLayer } from "@lavina/domain";
 import { useEffect } from "react";
-import { refreshIfOlder } from "../../lib";
+import { useIsInView } from "../../hooks";
 import { useMapStore } from "../store";
 
-const ANSWER_COUNTS_FOR_MS = 10 * SECOND_MS;
-
-/**
- * Makes sure that the institute has just answered whenever a map asks it for other tiles, and once
- * more soon after, in case the signal went while they were loading.
- */
-export function useReachCheck(camera: unknown, layers: unknown): void {
-  const { catalogue } = useMapStore();
-  useEffect(() => {
-    const check = (): void =>
-      void refreshIfOlder(catalogue, ANSWER_COUNTS_FOR_MS);
-    check();
-    const timer = setTimeout(check, ANSWER_COUNTS_FOR_MS + SECOND_MS);
-    return () => clearTimeout(timer);
-  }, [catalogue, camera, layers]);
+/** Keeps "online" meaning that the institute has just answered, for as long as the map is in view. */
+export function useReachCheck(camera: MapCamera, layers: TileLayer[]): void {
+  const { reach } = useMapStore();
+  const isInView = useIsInView();
+  useEffect(() => (isInView ? reach.watch() : undefined), [reach, isInView]);
+  useEffect(
+    () => (isInView ? reach.check() : undefined),
+    [reach, isInView, camera, layers],
+  );
 }

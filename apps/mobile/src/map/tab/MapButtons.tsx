@@ -13,6 +13,9 @@ import { useLocale, useServices } from "../../providers";
 import { MapText } from "../surface/MapText";
 import { PassThrough } from "../surface/PassThrough";
 
+/** It is the button's icon, so it keeps its size. */
+const SOS_TEXT = { fontSize: 17, lineHeight: 22 };
+
 type PillProps = {
   icon: IconName;
   text: string;
@@ -104,7 +107,7 @@ export function MapButtons({
             style={FloatingShadow}
             className="h-12 w-12 items-center justify-center rounded-full border border-line bg-card"
           >
-            <Text variant="heading" allowFontScaling={false}>
+            <Text variant="heading" allowFontScaling={false} style={SOS_TEXT}>
               SOS
             </Text>
           </Touchable>

@@ -2,6 +2,7 @@ import type { BBox, LatLon, Region } from "@lavina/domain";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { regionName } from "../../bulletin";
+import { TestIds } from "../../constants";
 import { useLocale, type MapLine, type MapMarker } from "../../providers";
 import { MapColors } from "../colors";
 import { LayersSheet } from "../layers/LayersSheet";
@@ -17,7 +18,7 @@ import { outlineOf } from "./outline";
 
 function pointMarker(point: LatLon): MapMarker {
   return {
-    id: "pressed-point",
+    id: TestIds.pressedPoint,
     point,
     color: MapColors.mark,
     ringColor: MapColors.halo,

@@ -1,0 +1,91 @@
+import { startInstitute } from "../../../dev/institute";
+import { terrainAt } from "../../../dev/institute/terrain/model";
+import { createInstituteClient } from "../src";
+
+const DAVOS = { lat: 46.765, lon: 9.85 };
+const answering = (body) =>
+  createInstituteClient({
+    baseUrl: "https://institute.test/",
+    fetch: async () => Response.json(body),
+  });
+
+let institute, client;
+beforeAll(async () => {
+  institute = await startInstitute();
+  client = createInstituteClient({ baseUrl: institute.url });
+});
+afterEach(() => (institute.switches.fault = "none"));
+afterAll(() => institute.close());
+
+it("reads the catalogue, and fetches it again only in another language", async () => {
+  const held = await client.getTileCatalogue("en");
+  expect(held.topoMaps).toMatchObject([
+    { country: "CH", scale: 25_000 },
+    { country: "FR", scale: 25_000 },
+    { country: "AT", scale: 50_000 },
+  ]);
+  expect(await client.getTileCatalogue("en", { held })).toBe(held);
+  expect((await client.getTileCatalogue("de", { held })).credit).not.toBe(
+    held.credit,
+  );
+});
+
+it("skips layers and countries that it does not know, but needs a base map", async () => {
+  const known = await client.getTileCatalogue("en");
+  const newer = {
+    ...known,
+    layers: [...known.layers, { ...known.layers[0], id: "wildlifeZones" }],
+    topoMaps: [...known.topoMaps, { ...known.topoMaps[0], country: "IT" }],
+  };
+  expect(await answering(newer).getTileCatalogue("en")).toEqual({
+    ...known,
+    etag: null,
+  });
+  await expect(
+    answering({ ...known, layers: known.layers.slice(1) }).getTileCatalogue(
+      "en",
+    ),
+  ).rejects.toMatchObject({ reason: "badReply" });
+});
+
+it("names the licensed countries for the topo layer only", () => {
+  const { tileUrlTemplate } = answering({});
+  expect(tileUrlTemplate("topo", ["AT", "CH"])).toBe(
+    "https://institute.test/api/app/v1/tiles/topo/{z}/{x}/{y}.png?countries=CH,AT",
+  );
+  expect(tileUrlTemplate("slope", ["CH"])).toBe(
+    "https://institute.test/api/app/v1/tiles/slope/{z}/{x}/{y}.png",
+  );
+});
+
+it("reads the terrain at a point, and nothing outside the model", async () => {
+  const { elevationM, slopeDeg } = terrainAt(DAVOS);
+  expect(await client.getTerrainAt(DAVOS)).toEqual({
+    elevationM: Math.round(elevationM),
+    slopeDeg: expect.closeTo(slopeDeg, 0),
+  });
+  expect(await client.getTerrainAt({ lat: 60, lon: 10 })).toBeNull();
+});
+
+it("never turns a missing or impossible slope into a flat one", async () => {
+  const read = (slopeDeg) =>
+    answering({ elevationM: 2400, slopeDeg }).getTerrainAt(DAVOS);
+  expect(await read(null)).toBeNull();
+  for (const slopeDeg of [undefined, -9999, 255, "12"])
+    await expect(read(slopeDeg)).rejects.toMatchObject({ reason: "badReply" });
+});
+
+it.each([
+  ["reset", "unreachable"],
+  ["notFound", "notFound"],
+  ["busy", "busy"],
+  ["error", "serverError"],
+  ["loginPage", "badReply"],
+  ["truncated", "badReply"],
+  ["wrongShape", "badReply"],
+  ["huge", "badReply"],
+])("names the fault %s as %s", async (fault, reason) => {
+  institute.switches.fault = fault;
+  await expect(client.getTileCatalogue("en")).rejects.toMatchObject({ reason });
+  await expect(client.getTerrainAt(DAVOS)).rejects.toMatchObject({ reason });
+});
