@@ -13,11 +13,11 @@ const LAYERS: Record<
   TileLayer,
   { sinceVersion: number; minZoom: number; typicalBytes: number }
 > = {
-  base: { sinceVersion: 1, minZoom: 0, typicalBytes: 42_000 },
-  topo: { sinceVersion: 1, minZoom: 0, typicalBytes: 66_000 },
-  slope: { sinceVersion: 1, minZoom: 10, typicalBytes: 7000 },
-  skiRoutes: { sinceVersion: 2, minZoom: 10, typicalBytes: 3000 },
-  snowshoeRoutes: { sinceVersion: 2, minZoom: 10, typicalBytes: 3000 },
+  base: { sinceVersion: 1, minZoom: 0, typicalBytes: 38_000 },
+  topo: { sinceVersion: 1, minZoom: 0, typicalBytes: 55_000 },
+  slope: { sinceVersion: 1, minZoom: 10, typicalBytes: 6000 },
+  skiRoutes: { sinceVersion: 2, minZoom: 10, typicalBytes: 2000 },
+  snowshoeRoutes: { sinceVersion: 2, minZoom: 10, typicalBytes: 2000 },
 };
 const MAX_ZOOM = 16;
 

@@ -8,7 +8,10 @@ import type { Tile } from "./plane";
 
 type Bytes = Uint8Array<ArrayBuffer>;
 
-const THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 3);
+const NEAR_DAVOS: Tile = { z: 12, x: 2159, y: 1444 };
+
+/** Each builds the land for itself, so more would cost more than they gain. */
+const THREADS = availableParallelism() > 2 ? 2 : 1;
 
 /** One pool for each thread, because a position must go to the thread that already has its heights. */
 const pools = lazy(async () => {
@@ -21,7 +24,7 @@ const pools = lazy(async () => {
   );
 });
 
-/** About 40 KB each. */
+/** About 25 KB each. */
 const results = createMemo<Promise<Bytes>>(3000);
 
 function run(
@@ -36,6 +39,16 @@ function run(
 
 export const orderTile = (order: TileOrder): Promise<Bytes> =>
   run("drawTile", order, order.tile);
+
+/** Starts the threads ahead of the first map, which would otherwise wait a second or two for them. */
+export function warmUpTiles(): void {
+  for (let x = 0; x < THREADS; x++)
+    void orderTile({
+      layer: "base",
+      tile: { ...NEAR_DAVOS, x: NEAR_DAVOS.x + x },
+      countries: [],
+    });
+}
 
 export const orderGrid = (tile: Tile): Promise<Bytes> =>
   run("elevationGrid", tile, tile);

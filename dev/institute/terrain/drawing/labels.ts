@@ -1,5 +1,4 @@
 import { Fonts, Palettes } from "@lavina/mobile/src/constants";
-
 import { peaks, towns } from "../../geography/landmarks";
 import { pointOf } from "../land/surface";
 import { createMemo } from "../memo";

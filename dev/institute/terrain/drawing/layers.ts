@@ -1,7 +1,6 @@
-import { slopeClassOf, type TileLayer, type TopoCountry } from "@lavina/domain";
-import { Palettes, SlopeColors } from "@lavina/mobile/src/constants";
-import { slopesDegOf } from "../land/surface";
-import { TILE_PX, type Tile } from "../plane";
+import { type TileLayer, type TopoCountry } from "@lavina/domain";
+import { Palettes } from "@lavina/mobile/src/constants";
+import type { Tile } from "../plane";
 import { topoRingsAround } from "../topoCoverage";
 import { routesIn } from "../touring/network";
 import type { RouteKind } from "../touring/wayfinding";
@@ -13,12 +12,11 @@ import {
   drawPng,
   HALO,
   keepInside,
-  putPixels,
   strokeLines,
-  surfaceOf,
   surroundings,
   type Sheet,
 } from "./sheet";
+import { drawSlope } from "./slope";
 import { BASE_STYLE, TOPO_STYLE } from "./styles";
 
 export type TileOrder = {
@@ -27,20 +25,11 @@ export type TileOrder = {
   countries: TopoCountry[];
 };
 
-const SLOPE_ALPHA = "84";
 /** Dashes are in line widths. */
 const ROUTE_STYLES = {
   ski: { color: Palettes.light.accent, dash: [] },
   snowshoe: { color: "#5B2C9F", dash: [1.8, 2.4] },
 };
-
-/** The RGBA bytes for each whole degree. */
-const PIXEL_BY_DEGREE = new Int32Array(90).map((_, degrees) => {
-  const slopeClass = slopeClassOf(degrees);
-  return slopeClass === "under30"
-    ? 0
-    : parseInt(SlopeColors[slopeClass].slice(1) + SLOPE_ALPHA, 16);
-});
 
 function drawBase(sheet: Sheet): void {
   drawRelief(sheet, BASE_STYLE);
@@ -58,17 +47,6 @@ function drawTopo(sheet: Sheet, countries: TopoCountry[]): void {
   drawContourFigure(sheet);
   drawNames(sheet);
   keepInside(sheet, topoRingsAround(surroundings(sheet, 2), countries));
-}
-
-function drawSlope(sheet: Sheet): void {
-  const pixels = new DataView(new ArrayBuffer(4 * TILE_PX ** 2));
-  const slopesDeg = slopesDegOf(surfaceOf(sheet));
-  for (let at = 0; at < slopesDeg.length; at++)
-    pixels.setInt32(
-      4 * at,
-      PIXEL_BY_DEGREE[Math.floor(slopesDeg[at] ?? 0)] ?? 0,
-    );
-  putPixels(sheet, pixels.buffer);
 }
 
 function drawRoutes(sheet: Sheet, kind: RouteKind): void {

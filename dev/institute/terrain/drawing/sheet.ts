@@ -34,7 +34,7 @@ const ZEROS = new Float32Array(TILE_PX ** 2);
 const BLANK = { heightsM: ZEROS, risesEast: ZEROS, risesSouth: ZEROS };
 
 const canvas = createCanvas(TILE_PX, TILE_PX);
-const surfaces = createMemo<Surface>(40);
+const surfaces = createMemo<Surface>(24);
 
 export function drawPng(
   tile: Tile,
@@ -44,7 +44,7 @@ export function drawPng(
   pen.reset();
   draw({ pen, zoom: tile.z, box: boxOfTile(tile), pixelM: pixelSizeM(tile.z) });
   return new Uint8Array(
-    canvas.encodeSync("png", { compressionLevel: 1, filters: PngFilter.Up }),
+    canvas.encodeSync("png", { compressionLevel: 1, filters: PngFilter.None }),
   );
 }
 

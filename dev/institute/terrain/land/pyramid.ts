@@ -20,7 +20,7 @@ const EROSION: Record<number, Erosion> = {
 };
 
 /** 32 KB each. */
-const blocks = createMemo<Patch>(2000);
+const blocks = createMemo<Patch>(1200);
 
 function enlarge(
   coarse: Patch,
