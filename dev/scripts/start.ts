@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { startInstitute } from "../institute";
+import { warmUpTiles } from "../institute/terrain/workshop";
 import { runExpo } from "./expo";
 
 function readRecording(file: string | undefined): string | undefined {
@@ -25,6 +26,7 @@ async function main(): Promise<void> {
   };
   const institute = await startInstitute(Number(values.port) + 1);
   Object.assign(institute.recordings, recordings);
+  warmUpTiles();
   console.log(
     `Lavina:             http://localhost:${values.port}\nStand-in institute: ${institute.url}`,
   );
