@@ -20,7 +20,8 @@ const ENGADINE = { lat: 46.52, lon: 9.82 };
 const TURN_M = 30;
 const TURNS_RAD = [-0.4, -0.2, 0, 0.2, 0.4];
 const DROP_PER_TURN_M = 12;
-const MAX_TURNS = 90;
+const EASY_SLOPE_DEG = 26;
+const MAX_TURNS = 80;
 
 /** Of the nearest routes, the one that best fits a wish, whatever the landscape is like. */
 function ascent(
@@ -55,13 +56,16 @@ function traverse(wayUp: LatLon[]): LatLon[] {
         lon: from.lon + (stepDeg * Math.sin(bearing)) / lonShrink(from.lat),
       };
       const dropM = heightOf(from) - heightOf(point);
-      return {
-        bearing,
-        point,
-        dropM,
-        missM: Math.abs(dropM - DROP_PER_TURN_M),
-      };
-    }).reduce((best, other) => (other.missM < best.missM ? other : best));
+      const excessDeg = Math.max(
+        0,
+        (terrainAt(point)?.slopeDeg ?? 0) - EASY_SLOPE_DEG,
+      );
+      const misfit =
+        Math.abs(dropM - DROP_PER_TURN_M) +
+        2 * excessDeg +
+        6 * Math.abs(change);
+      return { bearing, point, dropM, misfit };
+    }).reduce((best, other) => (other.misfit < best.misfit ? other : best));
     if (next.dropM < -DROP_PER_TURN_M / 4) break;
     line.push((at = next.point));
     heading = next.bearing;
@@ -76,7 +80,7 @@ const PLANS = {
   },
   snowshoe: {
     name: "Tannenalp",
-    line: () => ascent(TOGGENBURG, "snowshoe", { lengthM: 3500, over30: 0 }),
+    line: () => ascent(TOGGENBURG, "snowshoe", { lengthM: 2600, over30: 0 }),
   },
   freeride: {
     name: "Piz Sumbriva descent",

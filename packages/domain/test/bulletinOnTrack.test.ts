@@ -156,6 +156,7 @@ describe("along a track", () => {
       steepM: 3,
       criticalM: 1,
       unknownM: 8,
+      unratedM: 0,
     });
   });
 
@@ -197,7 +198,9 @@ describe("along a track", () => {
       "unrated",
       "abroad",
     ]);
-    expect(legs.slice(-2)).toMatchObject([{ steepM: 10 }, { steepM: 10 }]);
+    expect(legs.slice(-2)).toMatchObject(
+      Array(2).fill({ steepM: 10, unratedM: 10 }),
+    );
   });
 
   const onTheWay = (fromLon, toLon, regions = ROW) =>

@@ -57,6 +57,7 @@ const StoredTerrain = heldSchema(
 /** Each tour has three rows of its own, so damage to one tour spares the others. */
 export type TourRows = {
   ids(): Promise<string[]>;
+  sampledIds(): Promise<string[]>;
   /** Writing null removes the row. */
   tour(id: string): Row<Tour | null>;
   track(id: string): Row<string>;
@@ -67,6 +68,7 @@ export type TourRows = {
 export function tourRows(storage: Storage): TourRows {
   return {
     ids: () => storage.ids("tours"),
+    sampledIds: () => storage.ids("tourTerrain"),
     tour(id) {
       const row = storage.row<Tour>("tours", StoredTour, id);
       return {

@@ -37,7 +37,7 @@ export type Survey = {
   crossing(track: TrackPoint[][]): Crossing | null;
   /** Finds the regions of tours that were imported without borders, or under other ones. */
   locateTours(): Promise<void>;
-  /** Asks about each tour whose slope is not known yet. */
+  /** Asks about each tour whose samples are not stored. */
   sampleTours(): Promise<void>;
 };
 
@@ -123,8 +123,10 @@ export function createSurvey(
 
     async sampleTours() {
       await shelf.restore();
+      const sampledIds = new Set(await rows.sampledIds().catch(() => []));
       for (const tour of shelf.getState().tours) {
-        if (tour.slopeShares || isTooLongToSample(tour)) continue;
+        const isComplete = tour.slopeShares && sampledIds.has(tour.id);
+        if (isComplete || isTooLongToSample(tour)) continue;
         const terrain = survey.terrainOf(tour.id);
         await refreshIfOlder(terrain, Infinity);
         const { held, failure } = terrain.getState();

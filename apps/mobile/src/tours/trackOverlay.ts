@@ -14,11 +14,11 @@ import type { Ground } from "./hooks";
 import { SLOPE_PAINTS, UNKNOWN_SLOPE_COLOR } from "./slopeBands";
 
 // The map is light in both themes.
-const { ink, accent, card } = Palettes.light;
-const HALO_COLOR = `${ink}80`;
+const { ink, muted, accent, card } = Palettes.light;
+
 const LINE_PT = 4.5;
 const CASING_PT = 7;
-const HALO_PT = 19;
+const HALO_PT = 15;
 
 /** Each line is a native view on a phone. */
 const MAX_LINES_PER_COLOR = 80;
@@ -55,7 +55,7 @@ export function trackOverlay(
     MAX_LINES_PER_COLOR,
   );
   const lines = [
-    draw(parts(critical), HALO_COLOR, HALO_PT),
+    draw(parts(critical), muted, HALO_PT),
     draw(whole, ink, CASING_PT),
     draw(whole, knowsSlope ? accent : UNKNOWN_SLOPE_COLOR, LINE_PT),
     ...(knowsSlope ? SLOPE_PAINTS : []).map(({ color, includes }) =>

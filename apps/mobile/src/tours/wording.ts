@@ -1,4 +1,5 @@
 import type { Tour, TrackLengths } from "@lavina/domain";
+import type { TranslationKey } from "../i18n";
 import type { Locale } from "../providers";
 
 const NO_FIGURE = "–";
@@ -16,15 +17,8 @@ export function heightText(
   return heights ? format.quantity("elevationM", heights[figure]) : NO_FIGURE;
 }
 
-type Knowledge = {
-  /** All of these lengths have a bulletin. */
-  isRated: boolean;
-  isSampled: boolean;
-};
-
 function steepText(
-  { steepM, criticalM, unknownM }: TrackLengths,
-  isRated: boolean,
+  { steepM, criticalM, unknownM, unratedM }: TrackLengths,
   locale: Locale,
 ): string {
   const { t } = locale;
@@ -34,21 +28,27 @@ function steepText(
     const critical = lengthText(criticalM, locale);
     return t("tours.onTrack.critical", { steep, critical });
   }
-  return t(`tours.onTrack.${isRated ? "noneCritical" : "steep"}`, { steep });
+  return t(`tours.onTrack.${unratedM > 0 ? "steep" : "noneCritical"}`, {
+    steep,
+  });
 }
 
 /** Says "nothing steep" and "not critical" only where slope and bulletin are known. */
 export function lengthsText(
   lengths: TrackLengths,
-  { isRated, isSampled }: Knowledge,
+  isSampled: boolean,
   locale: Locale,
 ): string {
-  const unknown =
-    lengths.unknownM > 0 &&
-    locale.t(`tours.onTrack.${isSampled ? "unknown" : "notYetKnown"}`, {
-      length: lengthText(lengths.unknownM, locale),
-    });
-  return [steepText(lengths, isRated, locale), unknown]
+  const gapText = (key: TranslationKey, lengthM: number): string =>
+    lengthM > 0 ? locale.t(key, { length: lengthText(lengthM, locale) }) : "";
+  return [
+    gapText("tours.onTrack.noBulletin", lengths.unratedM),
+    steepText(lengths, locale),
+    gapText(
+      `tours.onTrack.${isSampled ? "unknown" : "notYetKnown"}`,
+      lengths.unknownM,
+    ),
+  ]
     .filter(Boolean)
     .join(" ");
 }

@@ -14,15 +14,23 @@ import type { TrackSample } from "./types";
 /** A problem's edges are gradual, so it reaches this far, and one sector to either side. */
 export const NEAR_PROBLEM_M = 200;
 
-/** `isCritical`: over 30°, and in or near a problem's aspects and elevation. */
-export type RatedSample = TrackSample & { isCritical: boolean };
+export type RatedSample = TrackSample & {
+  /** A bulletin gives a level here. */
+  isRated: boolean;
+  /** Over 30°, and in or near a problem's aspects and elevation. */
+  isCritical: boolean;
+};
 
-/** Of `lengthM`, `steepM` is over 30° and `unknownM` of unknown slope. `criticalM` is part of `steepM`. */
 export type TrackLengths = {
   lengthM: number;
+  /** Over 30°. */
   steepM: number;
+  /** Part of `steepM`. */
   criticalM: number;
+  /** Of unknown slope. */
   unknownM: number;
+  /** Without a bulletin. */
+  unratedM: number;
 };
 
 /** All of a track that lies in one region, or in none. */
@@ -77,10 +85,17 @@ function addTo(lengths: TrackLengths, sample: RatedSample): void {
   lengths.lengthM += sample.lengthM;
   if (sample.slope === null) lengths.unknownM += sample.lengthM;
   if (isSteep(sample)) lengths.steepM += sample.lengthM;
+  if (!sample.isRated) lengths.unratedM += sample.lengthM;
   if (sample.isCritical) lengths.criticalM += sample.lengthM;
 }
 
-const NO_LENGTHS = { lengthM: 0, steepM: 0, criticalM: 0, unknownM: 0 };
+const NO_LENGTHS = {
+  lengthM: 0,
+  steepM: 0,
+  criticalM: 0,
+  unknownM: 0,
+  unratedM: 0,
+};
 
 /** Lays each region's own problems on its part of the track. Lengths, not a verdict. */
 export function bulletinOnTrack(
@@ -95,7 +110,7 @@ export function bulletinOnTrack(
       const region = regions[index] ?? null;
       const forecast = region?.forecast;
       const isCritical = forecast ? isCriticalUnder(sample, forecast) : false;
-      const ratedSample = { ...sample, isCritical };
+      const ratedSample = { ...sample, isRated: Boolean(forecast), isCritical };
       const leg = legs.get(region) ?? { ...NO_LENGTHS, region };
       legs.set(region, leg);
       addTo(leg, ratedSample);

@@ -87,6 +87,7 @@ export type Crux = {
   steepest: Exclude<SlopeClass, "under30">;
   aspects: Aspect[];
   elevation: { lowM: number; highM: number } | null;
+  isRated: boolean;
   isCritical: boolean;
 };
 
@@ -108,6 +109,7 @@ function toCrux({ segment, start, end, fromM }: Span<RatedSample>): Crux {
     ),
     elevation:
       lowM === undefined || highM === undefined ? null : { lowM, highM },
+    isRated: steep.every(({ isRated }) => isRated),
     isCritical: steep.some(({ isCritical }) => isCritical),
   };
 }

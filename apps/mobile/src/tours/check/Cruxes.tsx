@@ -33,6 +33,7 @@ function CruxRow({ crux, afterM }: CruxRowProps): ReactNode {
       .map((aspect) => t(`bulletin.compass.letters.${aspect}`))
       .join(", "),
     elevationText(crux, locale),
+    !crux.isRated && t("tours.crux.noBulletin"),
   ];
   // A wedge, not a square, so that it is not taken for a danger level.
   const wedge = (
@@ -61,7 +62,7 @@ function CruxRow({ crux, afterM }: CruxRowProps): ReactNode {
         {crux.isCritical && (
           <View className="mt-1 max-w-full self-start rounded-xl bg-ink px-2 py-px">
             <Text variant="note" tone="card">
-              {t(`tours.slope.${isOutdated ? "criticalOutdated" : "critical"}`)}
+              {t(`tours.crux.${isOutdated ? "criticalOutdated" : "critical"}`)}
             </Text>
           </View>
         )}
@@ -79,18 +80,14 @@ export function Cruxes({ tour, ground }: CruxesProps): ReactNode {
   const cruxes = useMemo(() => cruxesOf(segments), [segments]);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   // The stored line is a little shorter than a recording, whose length the profile shows.
-  const stretch = tour.distanceM / total.lengthM;
+  const scale = tour.distanceM / total.lengthM;
   return (
     <View className="py-1">
       <Text variant="caption" className="px-3.5 py-2">
-        {lengthsText(
-          { ...total, criticalM: 0 },
-          { isRated: false, isSampled },
-          locale,
-        )}
+        {lengthsText(total, isSampled, locale)}
       </Text>
       {cruxes.slice(0, shown).map((crux) => (
-        <CruxRow key={crux.fromM} crux={crux} afterM={crux.fromM * stretch} />
+        <CruxRow key={crux.fromM} crux={crux} afterM={crux.fromM * scale} />
       ))}
       {cruxes.length > shown && (
         <Button

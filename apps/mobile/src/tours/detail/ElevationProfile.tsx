@@ -24,7 +24,7 @@ import {
 const HEIGHT_PT = 104;
 const AXIS_PT = 34;
 /** Added to a colour in hex. */
-export const CRITICAL_ALPHA = "66";
+export const CRITICAL_ALPHA = "B3";
 
 type DrawingProps = { paths: ProfilePaths; width: number };
 
@@ -48,7 +48,7 @@ function Drawing({ paths, width }: DrawingProps): ReactNode {
       viewBox={`${-AXIS_PT} 0 ${width} ${HEIGHT_PT}`}
     >
       <Defs>
-        <Hatching id={`${id}old`} size={6} color={colors.ink} />
+        <Hatching id={`${id}old`} size={6} color={colors.card} />
         <ClipPath id={`${id}area`}>
           <Path d={paths.area} />
         </ClipPath>
@@ -75,7 +75,7 @@ function Drawing({ paths, width }: DrawingProps): ReactNode {
       <Path d={paths.area} fill={colors.tint} />
       {paths.criticalColumns !== "" && (
         <>
-          <Path {...critical} fill={colors.ink + CRITICAL_ALPHA} />
+          <Path {...critical} fill={colors.muted + CRITICAL_ALPHA} />
           {isOutdated && <Path {...critical} fill={`url(#${id}old)`} />}
         </>
       )}

@@ -2,6 +2,7 @@ import {
   MAX_SAMPLED_TRACK_M,
   type SlopeShares,
   type Tour,
+  type TrackLengths,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -33,9 +34,12 @@ function Key({ color, figure, label }: KeyProps): ReactNode {
   );
 }
 
-type SharesProps = { shares: SlopeShares; criticalM: number };
+type SharesProps = { shares: SlopeShares; lengths: TrackLengths };
 
-function Shares({ shares, criticalM }: SharesProps): ReactNode {
+function Shares({
+  shares,
+  lengths: { criticalM, unratedM },
+}: SharesProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const { colors } = useTheme();
@@ -59,12 +63,17 @@ function Shares({ shares, criticalM }: SharesProps): ReactNode {
       )}
       {criticalM > 0 && (
         <Key
-          color={colors.ink + CRITICAL_ALPHA}
+          color={colors.muted + CRITICAL_ALPHA}
           figure={lengthText(criticalM, locale)}
           label={t(
             `tours.slope.${isOutdated ? "criticalOutdated" : "critical"}`,
           )}
         />
+      )}
+      {criticalM > 0 && unratedM > 0 && (
+        <Text variant="caption" className="w-full">
+          {t("tours.card.partlyNoBulletin")}
+        </Text>
       )}
     </View>
   );
@@ -95,7 +104,7 @@ function SlopeKeys({ tour, ground }: SlopeCardProps): ReactNode {
   const shares = held?.value.slopeShares;
 
   if (shares && shares.unknown < 1)
-    return <Shares shares={shares} criticalM={ground.total.criticalM} />;
+    return <Shares shares={shares} lengths={ground.total} />;
   if (shares || isTooLongToSample(tour)) {
     const length = format.quantity("distanceM", MAX_SAMPLED_TRACK_M, 0);
     return (

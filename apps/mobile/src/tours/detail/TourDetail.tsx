@@ -83,7 +83,7 @@ export function TourDetail({
   if (loaded === "loading") {
     return (
       <ScreenBody>
-        <Skeleton heights={[230, 72, 190, 28, 160]} />
+        <Skeleton heights={[256, 72, 190, 28, 160]} />
       </ScreenBody>
     );
   }

@@ -17,7 +17,7 @@ export function TourMap({ tour, ground, onOpenMap }: TourMapProps): ReactNode {
     [ground],
   );
   return (
-    <Card className="h-[230px]">
+    <Card className="h-[256px]">
       <TerrainMap
         isPlain
         isInteractive={false}

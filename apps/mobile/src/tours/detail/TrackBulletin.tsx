@@ -13,7 +13,7 @@ import { ListRow, RowGroup, Text } from "../../components";
 import { useLocale } from "../../providers";
 import type { RatedGround } from "../hooks";
 import { MissingBulletinRow, useHasBulletin } from "../MissingBulletinRow";
-import { lengthsText, lengthText } from "../wording";
+import { lengthsText } from "../wording";
 
 type LegRowProps = {
   leg: RegionLeg;
@@ -36,13 +36,7 @@ export function LegRow({
     region && freshness === "outdated" && t("bulletin.outdated.short");
   const name = region ? regionName(region, locale) : t("tours.onTrack.outside");
   const level = rating && t(`bulletin.level.${rating.level}`);
-  const length = lengthText(leg.lengthM, locale);
-  const subtitle = [
-    !rating && t("tours.onTrack.noBulletin", { length }),
-    lengthsText(leg, { isRated: rating !== null, isSampled }, locale),
-  ]
-    .filter(Boolean)
-    .join(" ");
+  const subtitle = lengthsText(leg, isSampled, locale);
   return (
     <ListRow
       leading={<ForecastBadge rating={rating} />}
@@ -68,7 +62,7 @@ export function TrackBulletin({
   const locale = useLocale();
   const { t, format } = locale;
   const hasBulletin = useHasBulletin();
-  const isRated = legs.every(({ region }) => region?.forecast);
+
   return (
     <View className="gap-3">
       <BulletinStatus />
@@ -87,7 +81,7 @@ export function TrackBulletin({
           <ListRow
             icon="analytics-outline"
             title={t("tours.onTrack.whole")}
-            subtitle={lengthsText(total, { isRated, isSampled }, locale)}
+            subtitle={lengthsText(total, isSampled, locale)}
           />
         )}
         {hasBulletin && (

@@ -54,6 +54,7 @@ export function ShareCodeSheet({
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="go"
+        blurOnSubmit={false}
         maxLength={MAX_TEXT_LENGTH}
         label={t("tours.code.field")}
         value={text}

@@ -7,7 +7,14 @@ import {
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { ForecastBadge, spokenRating, useBulletin } from "../../bulletin";
-import { Card, Flanked, Icon, Text, Touchable } from "../../components";
+import {
+  Card,
+  Flanked,
+  Icon,
+  Text,
+  Touchable,
+  type IconName,
+} from "../../components";
 import { useLocale } from "../../providers";
 import { useIsActive } from "../activeTour";
 import { useToursStore } from "../store";
@@ -21,6 +28,17 @@ function useDangerOnTheWay({ crossing }: Tour): DangerOnTheWay | null {
   return issue && crossing && crossing.bordersId === survey.bordersId()
     ? dangerOnTheWay(crossing, regionById)
     : null;
+}
+
+type FigureProps = { icon: IconName; text: string };
+
+function Figure({ icon, text }: FigureProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={16} tone="muted" />
+      <Text variant="strong">{text}</Text>
+    </View>
+  );
 }
 
 type TourCardProps = { tour: Tour; onOpen: (tourId: string) => void };
@@ -39,6 +57,8 @@ export const TourCard = memo(function TourCard({
   const activity = t(`tours.activity.${tour.activity}`);
   const distance = format.distance(tour.distanceM);
   const ascent = heightText(tour, "ascentM", locale);
+  const descent = heightText(tour, "descentM", locale);
+  const isDownhill = tour.activity === "freeride" && tour.heights !== null;
   const outdated = freshness === "outdated" && t("bulletin.outdated.short");
   const noLevel = t(`tours.card.${danger ? "noBulletin" : "levelUnknown"}`);
   const highest = (level: string): string => t("tours.card.highest", { level });
@@ -53,6 +73,7 @@ export const TourCard = memo(function TourCard({
     activity,
     distance,
     tour.heights && `${t("tours.stats.ascent")} ${ascent}`,
+    isDownhill && `${t("tours.stats.descent")} ${descent}`,
     outdated,
     rating ? highest(spokenRating(rating, locale)) : noLevel,
     gap,
@@ -85,15 +106,10 @@ export const TourCard = memo(function TourCard({
             <Text variant="heading" numberOfLines={3}>
               {tour.name}
             </Text>
-            <View className="flex-row flex-wrap gap-x-4 pt-1">
-              <View className="flex-row items-center gap-1.5">
-                <Icon name="swap-horizontal" size={16} tone="muted" />
-                <Text variant="strong">{distance}</Text>
-              </View>
-              <View className="flex-row items-center gap-1.5">
-                <Icon name="trending-up" size={16} tone="muted" />
-                <Text variant="strong">{ascent}</Text>
-              </View>
+            <View className="flex-row flex-wrap gap-x-3 pt-1">
+              <Figure icon="swap-horizontal" text={distance} />
+              <Figure icon="arrow-up" text={ascent} />
+              {isDownhill && <Figure icon="arrow-down" text={descent} />}
             </View>
           </Flanked>
         </View>

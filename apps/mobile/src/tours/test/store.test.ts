@@ -392,6 +392,7 @@ describe("when storage fails", () => {
       counts.add(restarted.tours().length);
       for (const { id, slopeShares } of restarted.tours()) {
         expect(slopeShares).not.toBeNull();
+        expect(rows.has(`lavina/tourTerrain/${id}`)).toBe(true);
         expect(await restarted.store.survey.readTrack(id)).not.toBeNull();
       }
     }

@@ -2,10 +2,17 @@ import { createFormatter, createTranslate } from "../../i18n";
 import { lengthsText } from "../wording";
 
 const t = createTranslate("en");
-const say = (lengths, knowledge = {}) =>
+const say = (lengths, isSampled = true) =>
   lengthsText(
-    { lengthM: 4000, steepM: 0, criticalM: 0, unknownM: 0, ...lengths },
-    { isRated: true, isSampled: true, ...knowledge },
+    {
+      lengthM: 4000,
+      steepM: 0,
+      criticalM: 0,
+      unknownM: 0,
+      unratedM: 0,
+      ...lengths,
+    },
+    isSampled,
     { t, format: createFormatter("en", "metric", t) },
   ).replaceAll("\u00A0", " ");
 
@@ -22,11 +29,11 @@ it("follows each “none” with a caution", () => {
 
 it("does not say “nothing steep” while any slope is unknown", () => {
   expect(say({ unknownM: 20 })).toBe("Slope unknown on 20 m.");
-  expect(say({ unknownM: 4000 }, { isSampled: false })).toBe(
-    "Slope not yet known on 4.0 km.",
-  );
+  expect(say({ unknownM: 4000 }, false)).toBe("Slope not yet known on 4.0 km.");
 });
 
 it("does not say “not critical” where there is no bulletin", () => {
-  expect(say({ steepM: 50 }, { isRated: false })).toBe("50 m over 30°.");
+  expect(say({ steepM: 50, unratedM: 700 })).toBe(
+    "No bulletin for 700 m of the track. 50 m over 30°.",
+  );
 });
