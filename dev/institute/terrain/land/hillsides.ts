@@ -1,6 +1,6 @@
 import { peaks } from "../../geography/landmarks";
 import { lazy } from "../memo";
-import { contains, grown, overlaps, pixelSizeM, toPoint } from "../plane";
+import { contains, grown, pixelSizeM, toPoint } from "../plane";
 import { noiseAt } from "../random";
 import { coursesNear, rivers, type Spot } from "./courses";
 import { crestAt } from "./crest";

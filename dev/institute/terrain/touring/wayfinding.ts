@@ -7,7 +7,7 @@ import {
   slopesDegOf,
   type Surface,
 } from "../land/surface";
-import { pixelSizeM, type Box, type Point } from "../plane";
+import type { Box, Point } from "../plane";
 
 const { ceil, fround, max, sqrt } = Math;
 
