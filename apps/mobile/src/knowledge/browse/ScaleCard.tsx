@@ -21,8 +21,8 @@ function NightRange(): ReactNode {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#nightSky)" />
       </Svg>
-      <View className="aspect-[260/150] w-[72%] max-w-[260px]">
-        <Svg width="100%" height="100%" viewBox="0 0 260 150">
+      <View>
+        <Svg width={221} height={127.5} viewBox="0 0 260 150">
           <Path d="M0 151 103 52l30 25 57-73 71 80v67z" fill={dark.water} />
           <Path
             d="M190 4l71 80v67h-58l-20-62 6-41zM103 52l30 25-16 36-18-28z"
@@ -52,12 +52,13 @@ export function ScaleCard({
       style={{ backgroundColor: light.ink }}
     >
       <NightRange />
-      <View className="min-h-[176px] justify-between gap-6 p-4">
+      {/* The gap and the margin keep white text off the snow cap. */}
+      <View className="gap-[52px] p-4">
         <View>
           <Text variant="display" tone="white">
             {title}
           </Text>
-          <Text tone="white" className="opacity-90">
+          <Text tone="white" className="mr-[72px] opacity-90">
             {subtitle}
           </Text>
         </View>

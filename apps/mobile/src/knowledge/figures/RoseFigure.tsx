@@ -6,7 +6,7 @@ import { CompassRose, ElevationMountain } from "../../bulletin";
 import { Text } from "../../components";
 import { Palettes } from "../../constants";
 import { useSize } from "../../hooks";
-import { useLocale } from "../../providers";
+import { useIsCramped, useLocale } from "../../providers";
 import { Marker } from "../Marker";
 import { DRAWING_WIDTH, LegendRow, Pin } from "./drawing";
 
@@ -25,8 +25,8 @@ type Slope = {
 };
 
 const SLOPES: Slope[] = [
-  { letter: "A", aspect: "NE", elevationM: 2800, onMountain: { x: 56, y: 28 } },
-  { letter: "B", aspect: "S", elevationM: 2500, onMountain: { x: 44, y: 40 } },
+  { letter: "A", aspect: "NE", elevationM: 2800, onMountain: { x: 57, y: 29 } },
+  { letter: "B", aspect: "S", elevationM: 2500, onMountain: { x: 43, y: 40 } },
   { letter: "C", aspect: "NW", elevationM: 1600, onMountain: { x: 50, y: 64 } },
 ];
 
@@ -52,7 +52,9 @@ type PinnedProps = {
 
 function Pinned({ size, caption, spotOf, children }: PinnedProps): ReactNode {
   return (
-    <View className="flex-1 items-center gap-1">
+    <View
+      className={`grow items-center gap-1 ${useIsCramped() ? "w-full" : "w-[40%]"}`}
+    >
       <View aria-hidden>
         {children}
         <Svg
@@ -66,7 +68,7 @@ function Pinned({ size, caption, spotOf, children }: PinnedProps): ReactNode {
               key={slope.letter}
               {...spotOf(slope)}
               letter={slope.letter}
-              radius={6.5}
+              radius={7.4}
               colors={Palettes.light}
             />
           ))}
@@ -91,7 +93,7 @@ export function RoseFigure(): ReactNode {
     <>
       <View
         onLayout={onLayout}
-        className="flex-row border-b border-line pb-3"
+        className="flex-row flex-wrap border-b border-line pb-3"
         style={{ gap: GAP }}
       >
         <Pinned

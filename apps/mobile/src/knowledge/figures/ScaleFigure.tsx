@@ -1,6 +1,5 @@
 import { DANGER_LEVELS, type DangerLevel } from "@lavina/domain";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { LevelBadge } from "../../bulletin";
 import { DangerColors, Fonts } from "../../constants";

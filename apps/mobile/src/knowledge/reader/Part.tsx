@@ -2,6 +2,7 @@ import type { ArticlePart } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CallRow, Card, Flanked, Icon, RowGroup, Text } from "../../components";
+import { useIsCramped } from "../../providers";
 import { FIGURES } from "../figures";
 import { Marker } from "../Marker";
 import { ArticleText } from "./ArticleText";
@@ -29,9 +30,13 @@ function Callout({ kind, text }: CalloutProps): ReactNode {
   );
 }
 
-type ItemsProps = { items: string[]; markerAt: (index: number) => ReactNode };
+type ItemsProps = {
+  items: string[];
+  markerAt: (index: number) => ReactNode;
+  isStacked?: boolean;
+};
 
-function Items({ items, markerAt }: ItemsProps): ReactNode {
+function Items({ items, markerAt, isStacked = false }: ItemsProps): ReactNode {
   return (
     <View role="list" className="gap-2.5">
       {items.map((text, index) => (
@@ -39,10 +44,14 @@ function Items({ items, markerAt }: ItemsProps): ReactNode {
           key={index}
           accessible
           role="listitem"
-          className="flex-row items-start gap-3"
+          className={`items-start ${isStacked ? "gap-1" : "flex-row gap-3"}`}
         >
           {markerAt(index)}
-          <ArticleText variant="reading" text={text} className="flex-1" />
+          <ArticleText
+            variant="reading"
+            text={text}
+            className={isStacked ? "w-full" : "flex-1"}
+          />
         </View>
       ))}
     </View>
@@ -60,6 +69,7 @@ function bullet(): ReactNode {
 type PartProps = { part: ArticlePart };
 
 export function Part({ part }: PartProps): ReactNode {
+  const isCramped = useIsCramped();
   switch (part.kind) {
     case "lead":
       return <ArticleText variant="lead" text={part.text} />;
@@ -83,6 +93,7 @@ export function Part({ part }: PartProps): ReactNode {
       return (
         <Items
           items={part.items}
+          isStacked={isCramped}
           markerAt={(index) => <Marker label={`${part.firstNumber + index}`} />}
         />
       );
