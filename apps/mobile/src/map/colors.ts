@@ -6,7 +6,8 @@ const { accent, card, ink, muted } = Palettes.light;
 export const MapColors = {
   shade: `${ink}73`,
   halo: card,
-  mark: ink,
+  outline: ink,
+  pressed: accent,
   position: accent,
   accuracy: `${accent}33`,
   oldPosition: Palettes.dark.muted,

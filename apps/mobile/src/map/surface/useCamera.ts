@@ -15,10 +15,26 @@ import { useMapStore } from "../store";
 const CLOSEST_FRAMING_ZOOM = 15;
 const WIDEST_CENTRING_ZOOM = 13;
 /** The rest of the view is margin, where buttons and cards float. */
-const FRAME_SHARE = { width: 0.85, height: 0.7 };
+const FRAME_SHARE = { width: 0.85, height: 0.75 };
+const CREDIT_HEIGHT_PT = 32;
 /** A phone reports level 15 as 15.000001, which must not count as needing level 16. */
 const ZOOM_DECIMALS = 4;
 const CLEARANCE_PT = 24;
+
+/** Moves what the map shows up the screen. */
+function raised(camera: MapCamera, size: ViewSize, byPt: number): MapCamera {
+  const centre = { x: size.width / 2, y: size.height / 2 + byPt };
+  return { ...camera, ...coordinateAt(camera, size, centre) };
+}
+
+function framing(bbox: BBox, size: ViewSize): MapCamera {
+  const room = {
+    width: size.width * FRAME_SHARE.width,
+    height: (size.height - CREDIT_HEIGHT_PT) * FRAME_SHARE.height,
+  };
+  const centred = cameraFraming(bbox, room, CLOSEST_FRAMING_ZOOM);
+  return raised(centred, size, CREDIT_HEIGHT_PT / 2);
+}
 
 export type CameraOptions = {
   /** Shown whole, at first and whenever its values change. */
@@ -56,17 +72,8 @@ export function useCamera(
   }: CameraOptions,
 ): CameraControl {
   const { view } = useMapStore();
-  const framing = (bbox: BBox): MapCamera =>
-    cameraFraming(
-      bbox,
-      {
-        width: size.width * FRAME_SHARE.width,
-        height: size.height * FRAME_SHARE.height,
-      },
-      CLOSEST_FRAMING_ZOOM,
-    );
   const [wanted, setWanted] = useState(() =>
-    frame ? framing(frame) : (initialCamera ?? view.getState().camera),
+    frame ? framing(frame, size) : (initialCamera ?? view.getState().camera),
   );
 
   const range = planZoomRange(sources, wanted, size);
@@ -85,7 +92,7 @@ export function useCamera(
   if (camera !== reported && camera !== target) setTarget(camera);
 
   const showFrame = useEffectEvent(() => {
-    if (frame) setWanted(framing(frame));
+    if (frame) setWanted(framing(frame, size));
   });
   const frameValues = frame?.join();
   const fittedSize = isInteractive ? null : size;
@@ -103,9 +110,8 @@ export function useCamera(
   const uncover = useEffectEvent((point: LatLon) => {
     const { y } = viewPointOf(camera, size, point);
     const hiddenBy = y + CLEARANCE_PT - uncoveredHeight;
-    if (hiddenBy <= 0 || y > size.height) return;
-    const newCentre = { x: size.width / 2, y: size.height / 2 + hiddenBy };
-    setWanted({ ...camera, ...coordinateAt(camera, size, newCentre) });
+    if (hiddenBy > 0 && y <= size.height)
+      setWanted(raised(camera, size, hiddenBy));
   });
   useEffect(() => {
     if (keptInSight) uncover(keptInSight);

@@ -1,4 +1,12 @@
-import type { BBox, LatLon, Region } from "@lavina/domain";
+import {
+  bboxContains,
+  bboxInView,
+  type BBox,
+  type LatLon,
+  type MapCamera,
+  type Region,
+  type ViewSize,
+} from "@lavina/domain";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { regionName } from "../../bulletin";
@@ -7,6 +15,7 @@ import { useLocale, type MapLine, type MapMarker } from "../../providers";
 import { MapColors } from "../colors";
 import { LayersSheet } from "../layers/LayersSheet";
 import { PointCard } from "../point/PointCard";
+import { PressTip } from "../point/PressTip";
 import { EmergencySheet } from "../position/EmergencySheet";
 import { PositionHint } from "../position/PositionHint";
 import { useLocate } from "../position/useLocate";
@@ -20,8 +29,8 @@ function pointMarker(point: LatLon): MapMarker {
   return {
     id: TestIds.pressedPoint,
     point,
-    color: MapColors.mark,
-    ringColor: MapColors.halo,
+    color: MapColors.halo,
+    ringColor: MapColors.pressed,
   };
 }
 
@@ -63,6 +72,13 @@ export function MapTab({
     [store],
   );
 
+  // A card left open would pass for the slope and danger of the place now in view.
+  useEffect(() => setPoint(null), [reframeOn]);
+  function followCamera(camera: MapCamera, size: ViewSize): void {
+    if (point && !bboxContains(bboxInView(camera, size), point)) setPoint(null);
+    void store.rememberCamera(camera);
+  }
+
   const shownTour = useStore(store.view, ({ choices }) =>
     choices.tour ? tour : null,
   );
@@ -91,7 +107,7 @@ export function MapTab({
         circles={position.circles}
         lines={lines}
         markers={markers}
-        onCameraChange={(camera) => void store.rememberCamera(camera)}
+        onCameraChange={followCamera}
         onLongPress={setPoint}
         buttons={
           <MapButtons
@@ -113,7 +129,10 @@ export function MapTab({
               onClose={() => setPoint(null)}
             />
           ) : (
-            <PositionHint locating={locating} />
+            <>
+              <PositionHint locating={locating} />
+              <PressTip />
+            </>
           )
         }
       />

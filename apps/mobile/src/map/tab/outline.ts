@@ -9,6 +9,10 @@ export function outlineOf({ coordinates }: MultiPolygon): MapLine[] {
     .map((ring) => ring.map(([lon, lat]) => ({ lat, lon })));
   return [
     ...rings.map((points) => ({ points, color: MapColors.halo, widthPt: 7 })),
-    ...rings.map((points) => ({ points, color: MapColors.mark, widthPt: 3 })),
+    ...rings.map((points) => ({
+      points,
+      color: MapColors.outline,
+      widthPt: 3,
+    })),
   ];
 }

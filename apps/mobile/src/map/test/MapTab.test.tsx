@@ -1,6 +1,7 @@
 import { viewPointOf } from "@lavina/domain";
 import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { storeContext } from "../../../../../test/support/phone";
 import { BulletinProvider, createBulletinStore } from "../../bulletin";
 import {
@@ -131,6 +132,15 @@ describe("a long-press", () => {
     expect(screen.queryByText(/in cells of/)).toBeNull();
   });
 
+  it("closes once its point has left the view", async () => {
+    const { longPress, drag } = await openMap();
+    await longPress(DAVOS);
+    await drag({ lat: 46.77, lon: 9.85, zoom: 13 });
+    expect(screen.getByLabelText("Slope: 35–40°")).toBeVisible();
+    await drag({ lat: 46.02, lon: 7.75, zoom: 13 });
+    expect(screen.queryByLabelText(/^Slope:/)).toBeNull();
+  });
+
   it("fills in by itself when the signal returns", async () => {
     const { server, switches, longPress } = await openMap();
     const { replies } = server;
@@ -250,6 +260,32 @@ it("centres on the first fix only, and greys the dot when no more come", async (
   await pass(5 * 60_000);
   expect(shown.markers[0].color).not.toBe(freshColor);
   expect(screen.getByText(/^Last located 5 min ago/)).toBeVisible();
+});
+
+it("runs the GPS only after a tap, and not in the background", async () => {
+  const { location } = await openMap();
+  const stopGps = jest.fn();
+  location.watch = jest.fn(() => stopGps);
+  expect(await location.getAccess()).toBe("notAsked");
+  await press("Show my position");
+  expect(location.watch).toHaveBeenCalledTimes(1);
+
+  AppState.currentState = "background";
+  await doAndWait(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener()),
+  );
+  AppState.currentState = "active";
+  expect(stopGps).toHaveBeenCalledTimes(1);
+});
+
+it("says that location is switched off, again on a tap after the hint was closed", async () => {
+  const { switches } = await openMap();
+  switches.setState({ location: "off" });
+  await press("Show my position");
+  await press("Hide this hint");
+  expect(screen.queryByText(/^Location is switched off/)).toBeNull();
+  await press("Show my position");
+  expect(screen.getByText(/^Location is switched off/)).toBeVisible();
 });
 
 it("says that there is no map key, and still opens Emergency", async () => {
