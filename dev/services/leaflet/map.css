@@ -17,3 +17,8 @@
   border: 3px solid;
   border-radius: 50%;
 }
+
+/* Leaflet's own blending draws white seams between zoom levels. */
+.map-view.leaflet-container img.leaflet-tile {
+  mix-blend-mode: normal;
+}

@@ -63,6 +63,7 @@ function Surface({
   onLongPress,
   ...cameraOptions
 }: SurfaceProps): ReactNode {
+  const { isInteractive = true } = cameraOptions;
   const sources = useMapSources(isPlain);
   const [uncovered, onUncoveredLayout] = useSize();
   const { camera, target, zoomRange, followView } = useCamera(
@@ -94,7 +95,7 @@ function Surface({
       <Map
         camera={target}
         {...zoomRange}
-        isInteractive={cameraOptions.isInteractive ?? true}
+        isInteractive={isInteractive}
         tiles={tiles}
         rectangles={shade}
         circles={circles}
@@ -116,11 +117,17 @@ function Surface({
         <Legend
           hasSlope={sources.layers.includes("slope")}
           hasRoutes={sources.layers.some(isRouteLayer)}
-          mapGap={mapGap}
+          mapGap={isInteractive ? mapGap : null}
           slopeGap={isPlain ? null : slopeGap}
         />
       </ScrollView>
-      <Credit sources={sources} camera={camera} size={size} />
+      {/* A still map cannot be moved out from under a card, so it says this in its small print. */}
+      <Credit
+        sources={sources}
+        camera={camera}
+        size={size}
+        gap={isInteractive ? null : mapGap}
+      />
     </>
   );
 }
