@@ -120,7 +120,7 @@ export function SlopeFigure(): ReactNode {
               style={{ backgroundColor: FILLS[slopeClass] }}
             />
           }
-          title={t(`knowledge.slope.range.${slopeClass}`)}
+          title={t(`map.slopeClass.${slopeClass}`)}
           detail={t(`knowledge.slope.name.${slopeClass}`)}
         />
       ))}
