@@ -58,6 +58,9 @@ export function createBilling(switches: StoreApi<Switches>): Billing {
       return { tiles500: "CHF 5.00", tiles4000: "CHF 29.00" };
     },
     async purchase(productId) {
+      const { storeDelayMs } = switches.getState();
+      if (storeDelayMs > 0)
+        await new Promise((resolve) => setTimeout(resolve, storeDelayMs));
       const { storeOutcome, storeSales } = switches.getState();
       if (isOutOfReach()) return { failure: "unavailable" };
       if (storeOutcome === "cancelled" || storeOutcome === "refused")

@@ -15,6 +15,8 @@ type OfflineSwitches = {
   storeRepeats: boolean;
   /** The fake store's own books, which outlive a restart of the app. */
   storeSales: StoreSale[];
+  /** How long the payment sheet would be open. */
+  storeDelayMs: number;
   freeMegabytes: number;
   /** Added to each downloaded file. */
   fileDelayMs: number;
@@ -25,6 +27,7 @@ export const offline: SwitchSet<OfflineSwitches> = {
     storeOutcome: "paid",
     storeRepeats: false,
     storeSales: [],
+    storeDelayMs: 500,
     freeMegabytes: 32_000,
     fileDelayMs: 0,
   },

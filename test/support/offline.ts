@@ -37,7 +37,7 @@ export function block(x, y, width, height, zoom = 15) {
 export function offlinePhone() {
   let run;
   const phone = {
-    switches: createStore(() => DEFAULT_SWITCHES),
+    switches: createStore(() => ({ ...DEFAULT_SWITCHES, storeDelayMs: 0 })),
     keyValueStore: memoryStore(),
     disk: new Map(),
     requests: [],

@@ -94,7 +94,9 @@ export function createOfflineStore(
       wallet.update((last) => changeArea(last, areaId, { name })),
     start() {
       void work();
-      const timer = setInterval(() => void work(), RETRY_FAILED_WRITE_MS);
+      const timer = setInterval(() => {
+        if (wallet.getState().areas.some(isUnderWay)) void work();
+      }, RETRY_FAILED_WRITE_MS);
       return stopAll(
         shareHeldTiles(wallet, tileFiles, map.setHeldTiles),
         wallet.subscribe(announceEnds),

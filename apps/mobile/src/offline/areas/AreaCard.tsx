@@ -14,7 +14,7 @@ import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
 import { tilesText, type Shortfall } from "../../shop";
 import { AreaAction } from "./AreaAction";
-import { useOfflineArea, useProgress } from "./hooks";
+import { useHasJustSwapped, useOfflineArea, useProgress } from "./hooks";
 import { ProgressBar } from "./ProgressBar";
 import { Thumbnail } from "./Thumbnail";
 import { layersText, statusText } from "./wording";
@@ -49,6 +49,7 @@ export function AreaCard({
   const nowMs = useNow();
   const area = useOfflineArea(stored);
   const progress = useProgress(area);
+  const hasJustSwapped = useHasJustSwapped(isUnderWay(area));
   const { name } = area;
   const tone = area.status === "complete" && !area.isLost ? "accent" : "ink";
 
@@ -77,23 +78,32 @@ export function AreaCard({
             ].join(" · ")}
           </Text>
         </Flanked>
-        <Text variant="caption" tone="muted">
-          {layersText(area, locale)}
-        </Text>
-        {isUnderWay(area) ? (
-          <View className="-my-2 -mr-3.5 flex-row items-center">
-            <View className="flex-1">
-              <ProgressBar label={name} progress={progress} />
+
+        <View className="gap-2.5">
+          <Text variant="caption" tone="muted">
+            {layersText(area, locale)}
+          </Text>
+          {isUnderWay(area) ? (
+            <View className="-my-2 -mr-3.5 flex-row items-center">
+              <View className="flex-1">
+                <ProgressBar label={name} progress={progress} />
+              </View>
+              <Button
+                variant="plain"
+                label={t("common.cancel")}
+                onPress={onCancel}
+              />
             </View>
-            <Button
-              variant="plain"
-              label={t("common.cancel")}
-              onPress={onCancel}
+          ) : (
+            <AreaAction area={area} onShortfall={onShortfall} />
+          )}
+          {hasJustSwapped && (
+            <View
+              collapsable={false}
+              className="absolute -inset-2 -right-3.5"
             />
-          </View>
-        ) : (
-          <AreaAction area={area} onShortfall={onShortfall} />
-        )}
+          )}
+        </View>
       </View>
       <View className="flex-row flex-wrap items-center justify-end border-t border-line pr-1">
         <Button

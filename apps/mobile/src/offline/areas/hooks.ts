@@ -6,10 +6,12 @@ import {
   type BBox,
   type OfflineArea,
 } from "@lavina/domain";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useWallet } from "../../shop";
 import { useOfflineStore } from "../store";
+
+const DOUBLE_TAP_MS = 600;
 
 export function useOfflineArea(area: Area): OfflineArea {
   const wallet = useWallet((state) => state);
@@ -35,4 +37,14 @@ export function useOfflineUsage(): { areaCount: number; bytes: number } {
     () => ({ areaCount: wallet.areas.length, bytes: bytesOnPhone(wallet) }),
     [wallet],
   );
+}
+
+/** True for a moment after Cancel and Resume swap places, when a tap was meant for the other. */
+export function useHasJustSwapped(isUnderWay: boolean): boolean {
+  const [settled, setSettled] = useState(isUnderWay);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(isUnderWay), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isUnderWay]);
+  return settled !== isUnderWay;
 }
