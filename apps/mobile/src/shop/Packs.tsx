@@ -7,7 +7,7 @@ import {
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Banner, Button, Section, Text } from "../components";
+import { Banner, Button, Flanked, Section, Text } from "../components";
 import { useLocale } from "../providers";
 import { TileMosaic } from "./pictures";
 import { useBalance, useShopStore, useWallet } from "./store";
@@ -53,19 +53,16 @@ function PackCard({ productId, isSuggested }: PackCardProps): ReactNode {
     <View
       className={`gap-3 rounded-2xl bg-card ${isSuggested ? "border-2 border-accent p-[13px]" : "border border-line p-[14px]"}`}
     >
-      <View className="flex-row items-center gap-4">
-        <TileMosaic side={MOSAIC_SIDES[productId]} />
-        <View className="flex-1">
-          <Text variant="title">{tilesText(tiles, locale)}</Text>
-          <Text variant="caption" tone="muted">
-            {t("shop.covers", {
-              width: format.figure(format.convert("distanceM", sideM)),
-              height: format.quantity("distanceM", sideM, 0),
-              zoom: EXAMPLE_ZOOM,
-            })}
-          </Text>
-        </View>
-      </View>
+      <Flanked leading={<TileMosaic side={MOSAIC_SIDES[productId]} />}>
+        <Text variant="title">{tilesText(tiles, locale)}</Text>
+        <Text variant="caption" tone="muted">
+          {t("shop.covers", {
+            width: format.figure(format.convert("distanceM", sideM)),
+            height: format.quantity("distanceM", sideM, 0),
+            zoom: EXAMPLE_ZOOM,
+          })}
+        </Text>
+      </Flanked>
       <Button
         variant={isSuggested ? "primary" : "secondary"}
         label={price ? t("shop.buy", { price }) : t(noPrice)}

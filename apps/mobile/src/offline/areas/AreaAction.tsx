@@ -4,7 +4,7 @@ import { Button, Text } from "../../components";
 import { useLocale, type Locale } from "../../providers";
 import { tilesText, type Shortfall } from "../../shop";
 import { useCatalogue, useOrder } from "../order/hooks";
-import { RefusalBanner } from "../order/RefusalBanner";
+import { RefusalBanner } from "../order/Refusal";
 
 type Offer = { label: string; why?: string };
 
@@ -49,7 +49,7 @@ type AreaActionProps = {
 export function AreaAction({ area, onShortfall }: AreaActionProps): ReactNode {
   const locale = useLocale();
   const catalogue = useCatalogue();
-  const { place, isBusy, refusal } = useOrder({
+  const order = useOrder({
     plan: area,
     name: area.name,
     onShortfall,
@@ -64,13 +64,13 @@ export function AreaAction({ area, onShortfall }: AreaActionProps): ReactNode {
     offer && (
       <>
         {offer.why ? <Text variant="caption">{offer.why}</Text> : null}
-        {refusal && <RefusalBanner refusal={refusal} />}
+        <RefusalBanner order={order} />
         <Button
           variant="secondary"
           icon="download-outline"
           label={offer.label}
-          isBusy={isBusy}
-          onPress={place}
+          isBusy={order.isBusy}
+          onPress={order.place}
         />
       </>
     )

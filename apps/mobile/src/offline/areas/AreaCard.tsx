@@ -12,7 +12,7 @@ import {
 } from "../../components";
 import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
-import { tilesText, type Shortfall } from "../../shop";
+import type { Shortfall } from "../../shop";
 import { AreaAction } from "./AreaAction";
 import { useHasJustSwapped, useOfflineArea, useProgress } from "./hooks";
 import { ProgressBar } from "./ProgressBar";
@@ -73,7 +73,6 @@ export function AreaCard({
           <Text variant="caption" tone="muted">
             {[
               format.bytes(area.bytes),
-              tilesText(area.tileCount, locale),
               format.date(area.createdAt, nowMs),
             ].join(" · ")}
           </Text>

@@ -1,5 +1,6 @@
 import type { OfflineArea } from "@lavina/domain";
 import type { Locale } from "../../providers";
+import { tilesText } from "../../shop";
 
 export function statusText(
   area: OfflineArea,
@@ -11,10 +12,11 @@ export function statusText(
   });
 }
 
-export function layersText(
-  { layers, maxZoom }: OfflineArea,
-  { t }: Locale,
-): string {
-  const names = layers.map((layer) => t(`offline.layers.${layer}`)).join(", ");
-  return t("offline.areas.layers", { names, zoom: maxZoom });
+export function layersText(area: OfflineArea, locale: Locale): string {
+  const { t } = locale;
+  return t("offline.areas.layers", {
+    tiles: tilesText(area.tileCount, locale),
+    zoom: area.maxZoom,
+    names: area.layers.map((layer) => t(`offline.layers.${layer}`)).join(", "),
+  });
 }

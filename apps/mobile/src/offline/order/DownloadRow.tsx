@@ -13,7 +13,7 @@ import { useOfflineArea, useProgress } from "../areas/hooks";
 import { statusText } from "../areas/wording";
 import { useOrder, useQuote, type OrderOptions } from "./hooks";
 import { OrderButton, QuoteSummary } from "./QuoteSummary";
-import { RefusalBanner } from "./RefusalBanner";
+import { RefusalBanner } from "./Refusal";
 
 type QuoteSheetProps = OrderOptions & { title: string; onClose: () => void };
 
@@ -36,7 +36,7 @@ function QuoteSheet({
         })}
       </Text>
       <QuoteSummary plan={plan} quote={quote} />
-      {order.refusal && <RefusalBanner refusal={order.refusal} />}
+      <RefusalBanner order={order} />
       <OrderButton quote={quote} order={order} />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import {
   bboxContains,
+  MAX_AREA_TILES,
   type AreaPlan,
   type BBox,
   type Quote,
@@ -24,11 +25,19 @@ export function QuoteSummary({ plan, quote }: QuoteSummaryProps): ReactNode {
   const balance = useBalance();
   const catalogue = useCatalogue();
   const freeCount = quote.tileCount - quote.costTiles;
-  const lacksSlope =
-    catalogue !== null && !covers(catalogue.slopeCoverage, plan.bbox);
+
+  function warning(): string | null {
+    if (quote.tileCount > MAX_AREA_TILES)
+      return t("offline.quote.tooLarge", {
+        limit: format.number(MAX_AREA_TILES),
+      });
+    return catalogue && !covers(catalogue.slopeCoverage, plan.bbox)
+      ? t("offline.quote.noSlope")
+      : null;
+  }
+  const warned = warning();
 
   function note(): string {
-    if (lacksSlope) return t("offline.quote.noSlope");
     if (quote.isHeld) return t("offline.quote.allHeld");
     if (quote.costTiles === 0) return t("offline.quote.allPaid");
     if (freeCount === 0) return t("offline.quote.everyLayer");
@@ -54,11 +63,11 @@ export function QuoteSummary({ plan, quote }: QuoteSummaryProps): ReactNode {
         ]}
       />
       <Text
-        variant={lacksSlope ? "note" : "caption"}
-        tone={lacksSlope ? "ink" : "muted"}
+        variant={warned ? "note" : "caption"}
+        tone={warned ? "ink" : "muted"}
         className="px-0.5"
       >
-        {note()}
+        {warned ?? note()}
       </Text>
     </>
   );
@@ -82,7 +91,6 @@ export function OrderButton({ quote, order }: OrderButtonProps): ReactNode {
           : freeLabel
       }
       isBusy={order.isBusy}
-      isDisabled={order.refusal?.reason === "tooLarge"}
       onPress={order.place}
     />
   );

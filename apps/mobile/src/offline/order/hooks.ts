@@ -1,10 +1,8 @@
 import {
   quoteFor,
-  sizeRefusal,
   type AreaPlan,
   type Quote,
   type TileCatalogue,
-  type TileSet,
 } from "@lavina/domain";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "zustand";
@@ -43,6 +41,7 @@ export type Order = {
   place: () => void;
   isBusy: boolean;
   refusal: ShownRefusal | null;
+  dismiss: () => void;
 };
 
 /** The one way from a button to a download: for a rectangle, a corridor, Resume and re-download. */
@@ -54,10 +53,7 @@ export function useOrder({
 }: OrderOptions): Order {
   const store = useOfflineStore();
   const [isBusy, setBusy] = useState(false);
-  const [refused, setRefused] = useState<{
-    tiles: TileSet;
-    refusal: ShownRefusal;
-  } | null>(null);
+  const [refused, setRefused] = useState<ShownRefusal | null>(null);
 
   // The answer can take seconds, and must not navigate for a user who has moved on.
   const isInView = useIsInView();
@@ -73,8 +69,7 @@ export function useOrder({
     const refusal = await store
       .download(plan, name)
       .finally(() => setBusy(false));
-    if (refusal && refusal.reason !== "shortfall")
-      setRefused({ tiles: plan.tiles, refusal });
+    if (refusal && refusal.reason !== "shortfall") setRefused(refusal);
     else if (!isWatched.current) return;
     else if (refusal)
       onShortfall({ neededTiles: refusal.neededTiles, forName: name });
@@ -84,8 +79,7 @@ export function useOrder({
   return {
     place: () => void place(),
     isBusy,
-    refusal:
-      sizeRefusal(plan) ??
-      (refused?.tiles === plan.tiles ? refused.refusal : null),
+    refusal: refused,
+    dismiss: () => setRefused(null),
   };
 }

@@ -14,7 +14,7 @@ const HANDLE_SIZE = 48;
 const DRAW_SLOP = 12;
 // Map tiles are light in both themes.
 const { accent, ink, card } = Palettes.light;
-const SHADE = { backgroundColor: ink, opacity: 0.35 };
+const SHADE = { backgroundColor: ink, opacity: 0.3 };
 
 const CORNERS = {
   nw: [Math.min, Math.min],
@@ -75,7 +75,7 @@ function Handle({
       <View
         collapsable={false}
         testID={`${TestIds.drawLayer}-${corner}`}
-        className="absolute items-center justify-center"
+        className="absolute z-10 items-center justify-center"
         style={{
           width: HANDLE_SIZE,
           height: HANDLE_SIZE,

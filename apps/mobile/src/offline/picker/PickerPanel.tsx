@@ -53,7 +53,7 @@ export function PickerPanel({
 
   return (
     <View className="max-h-[62%] border-t border-line bg-ground pb-3">
-      <ScrollView contentContainerClassName="gap-2 px-4 pb-2 pt-1.5">
+      <ScrollView contentContainerClassName="gap-2 px-4 pt-1.5">
         <Touchable
           aria-label={t("offline.areas.renameNamed", { name })}
           onPress={() => setRenaming(true)}
@@ -84,7 +84,7 @@ export function PickerPanel({
         />
         <QuoteSummary plan={plan} quote={quote} />
       </ScrollView>
-      <View className="px-4">
+      <View className="px-4 pt-2">
         <OrderButton quote={quote} order={order} />
       </View>
       {isRenaming && (

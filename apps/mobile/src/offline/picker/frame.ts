@@ -16,11 +16,17 @@ export type Edges = {
   bottom: number;
 };
 
+/** Until the map has a size. */
+export const NO_FRAME: Frame = [
+  { x: 0, y: 0 },
+  { x: 0, y: 0 },
+];
+
 /** Keeps the handles whole, and within reach. */
-const MARGIN = 28;
+const MARGIN = 20;
 
 export function suggestedFrame({ width, height }: ViewSize): Frame {
-  const x = Math.round(width * 0.34);
+  const x = Math.round(Math.min(width, height) * 0.34);
   const y = Math.min(x, Math.round(height * 0.26));
   return [
     { x: -x, y: -y },
