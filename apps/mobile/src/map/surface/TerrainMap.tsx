@@ -10,6 +10,7 @@ import { ScrollView, View } from "react-native";
 import { TestIds } from "../../constants";
 import { useSize } from "../../hooks";
 import {
+  useLocale,
   useServices,
   type MapCircle,
   type MapLine,
@@ -26,6 +27,7 @@ import { Legend } from "./Legend";
 import { NoMapKey } from "./NoMapKey";
 import { PassThrough } from "./PassThrough";
 import { useCamera, type CameraOptions } from "./useCamera";
+import { useMapNames } from "./useMapNames";
 import { useReachCheck } from "./useReachCheck";
 
 const NONE: never[] = [];
@@ -63,6 +65,7 @@ function Surface({
   onLongPress,
   ...cameraOptions
 }: SurfaceProps): ReactNode {
+  const { t } = useLocale();
   const { isInteractive = true } = cameraOptions;
   const sources = useMapSources(isPlain);
   const [uncovered, onUncoveredLayout] = useSize();
@@ -72,6 +75,7 @@ function Surface({
     (uncovered ?? size).height,
     cameraOptions,
   );
+  const mapNames = useMapNames(sources, camera, size);
   useReachCheck(camera, sources.layers);
 
   const reportCamera = useEffectEvent(() => onCameraChange?.(camera, size));
@@ -121,12 +125,10 @@ function Surface({
           slopeGap={isPlain ? null : slopeGap}
         />
       </ScrollView>
-      {/* A still map cannot be moved out from under a card, so it says this in its small print. */}
+      {/* A still map cannot be moved out from under a card, so its gap goes into the small print. */}
       <Credit
-        sources={sources}
-        camera={camera}
-        size={size}
-        gap={isInteractive ? null : mapGap}
+        note={isInteractive ? mapNames : mapGap && t(`map.mapGap.${mapGap}`)}
+        credit={sources.catalogue?.credit}
       />
     </>
   );
