@@ -1,4 +1,4 @@
-import { blankSamples, type LatLon } from "@lavina/domain";
+import { blankSamples, sampledLengthM, type LatLon } from "@lavina/domain";
 import { terrainAt } from "../terrain/model";
 
 type WireTrackTerrain = {
@@ -22,13 +22,11 @@ export function trackTerrain(track: LatLon[][]): WireTrackTerrain {
       };
     }),
   );
-  const lengthOf = (samples: { lengthM: number }[]): number =>
-    samples.reduce((sum, { lengthM }) => sum + lengthM, 0);
   const all = segments.flat();
   const shareFrom = (degrees: number): number =>
-    lengthOf(
+    sampledLengthM([
       all.filter(({ slopeDeg }) => slopeDeg !== null && slopeDeg >= degrees),
-    ) / lengthOf(all);
+    ]) / sampledLengthM(segments);
 
   return {
     slopeShares: {

@@ -13,6 +13,7 @@ import {
   packSamples,
   packTrack,
   readShareCode,
+  scaledTo,
   simplifyLine,
   SLOPE_CLASSES,
   stretchesWhere,
@@ -181,6 +182,14 @@ describe("lines", () => {
     ).toBe(true);
     const [first, second] = elevationProfile(track, []);
     expect(second[0].atM).toBe(first.at(-1).atM);
+  });
+
+  it("gives a thinned recording its distance back, in samples and profile", () => {
+    const samples = scaledTo(blankSamples([climb()]), 2200);
+    expect(samples[0][0].lengthM * samples[0].length).toBeCloseTo(2200);
+    expect(elevationProfile([climb()], samples)[0].at(-1).atM).toBeCloseTo(
+      2200,
+    );
   });
 
   it("draws a long line with few points, and keeps a detour of 8 m", () => {

@@ -2,6 +2,7 @@ import {
   blankSamples,
   bulletinOnTrack,
   checklistUnder,
+  scaledTo,
   unpackSamples,
   type BulletinOnTrack,
   type Checklist,
@@ -43,7 +44,7 @@ type Loading<Value> = Value | "loading" | "lost";
 export function useGround(tour: Tour | null): Loading<Ground> {
   const { survey } = useToursStore();
   const { connectivity } = useServices();
-  const id = tour?.id ?? "";
+  const { id = "", distanceM = 0 } = tour ?? {};
   const terrain = survey.terrainOf(id);
   const packed = useStore(terrain, ({ held }) => held?.value.samples);
   const [read, setRead] = useState<{
@@ -74,8 +75,12 @@ export function useGround(tour: Tour | null): Loading<Ground> {
   return useMemo(() => {
     if (!track) return track === null ? "lost" : "loading";
     const samples = packed ? unpackSamples(packed) : blankSamples(track);
-    return { track, samples, isSampled: Boolean(packed) };
-  }, [track, packed]);
+    return {
+      track,
+      samples: scaledTo(samples, distanceM),
+      isSampled: Boolean(packed),
+    };
+  }, [track, packed, distanceM]);
 }
 
 /** A tour's ground with the current bulletin laid on it. */

@@ -106,3 +106,18 @@ export function blankSamples(segments: LatLon[][]): TrackSample[][] {
     SAMPLE_STEP_M * Math.max(1, trackLengthM(segments) / MAX_SAMPLED_TRACK_M);
   return segments.map((points) => sampleLine(points, stepM));
 }
+
+export function sampledLengthM(segments: TrackSample[][]): number {
+  return segments.flat().reduce((sumM, { lengthM }) => sumM + lengthM, 0);
+}
+
+/** Thinning takes the jitter out of a recording. This makes its lengths add up to its distance again. */
+export function scaledTo(
+  segments: TrackSample[][],
+  distanceM: number,
+): TrackSample[][] {
+  const scale = distanceM / sampledLengthM(segments);
+  return segments.map((samples) =>
+    samples.map((sample) => ({ ...sample, lengthM: sample.lengthM * scale })),
+  );
+}

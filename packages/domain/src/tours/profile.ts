@@ -1,15 +1,15 @@
 import type { TrackPoint } from "../gpx";
-import { stepLengthM } from "./line";
+import { sampledLengthM, stepLengthM, trackLengthM } from "./line";
 import type { TrackSample } from "./types";
 
 export type ProfilePoint = { atM: number; eleM: number };
 
-function ownProfile(track: TrackPoint[][]): ProfilePoint[][] {
+function ownProfile(track: TrackPoint[][], scale: number): ProfilePoint[][] {
   let atM = 0;
   return track.map((points) => {
     const profile: ProfilePoint[] = [];
     points.forEach((point, index) => {
-      atM += stepLengthM(points[index - 1] ?? point, point);
+      atM += scale * stepLengthM(points[index - 1] ?? point, point);
       if (point.eleM !== null) profile.push({ atM, eleM: point.eleM });
     });
     return profile;
@@ -41,6 +41,7 @@ export function elevationProfile(
   track: TrackPoint[][],
   samples: TrackSample[][],
 ): ProfilePoint[][] {
-  const own = ownProfile(track).filter((part) => part.length > 1);
+  const scale = sampledLengthM(samples) / trackLengthM(track);
+  const own = ownProfile(track, scale).filter((part) => part.length > 1);
   return own.length > 0 ? own : sampledProfile(samples);
 }

@@ -2,6 +2,7 @@ import { ASPECTS, type Aspect } from "../bulletin";
 import type { LatLon } from "../geo";
 import type { SlopeClass } from "../terrain";
 import { isSteep, type RatedSample } from "./bulletinOnTrack";
+import { sampledLengthM } from "./line";
 import type { TrackSample } from "./types";
 
 /** Steep pieces with less than this between them are one stretch to whoever plans. */
@@ -99,7 +100,7 @@ function toCrux({ segment, start, end, fromM }: Span<RatedSample>): Crux {
   const [lowM, highM] = [heightsM[0], heightsM.at(-1)];
   return {
     fromM,
-    steepM: steep.reduce((sum, { lengthM }) => sum + lengthM, 0),
+    steepM: sampledLengthM([steep]),
     steepest:
       STEEPEST_FIRST.find((steepness) =>
         steep.some(({ slope }) => slope === steepness),

@@ -1,5 +1,6 @@
 import {
   Failure,
+  sampledLengthM,
   trackLengthM,
   type LatLon,
   type SharedTour,
@@ -39,12 +40,10 @@ export function toursCalls(http: Http): ToursCalls {
         WireTrackTerrain,
         options,
       );
-      let sampledM = 0;
-      let unknownM = 0;
-      for (const { lengthM, slope } of segments.flat()) {
-        sampledM += lengthM;
-        if (slope === null) unknownM += lengthM;
-      }
+      const sampledM = sampledLengthM(segments);
+      const unknownM = sampledLengthM([
+        segments.flat().filter(({ slope }) => slope === null),
+      ]);
       // A reply that leaves out part of the track would hide that part's steep slopes.
       const lengthM = trackLengthM(track);
       const toleranceM = lengthM * LENGTH_TOLERANCE + LENGTH_TOLERANCE_M;

@@ -1,4 +1,4 @@
-import { cruxesOf, type Crux, type Tour } from "@lavina/domain";
+import { cruxesOf, type Crux } from "@lavina/domain";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -20,15 +20,17 @@ function elevationText({ elevation }: Crux, { format }: Locale): string {
   return elevation.lowM === elevation.highM ? high : `${low}–${high}`;
 }
 
-type CruxRowProps = { crux: Crux; afterM: number };
+type CruxRowProps = { crux: Crux };
 
-function CruxRow({ crux, afterM }: CruxRowProps): ReactNode {
+function CruxRow({ crux }: CruxRowProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const isOutdated = useBulletin().freshness === "outdated";
   const degrees = DEGREES[crux.steepest];
   const place = [
-    t("tours.crux.after", { distance: format.quantity("distanceM", afterM) }),
+    t("tours.crux.after", {
+      distance: format.quantity("distanceM", crux.fromM),
+    }),
     crux.aspects
       .map((aspect) => t(`bulletin.compass.letters.${aspect}`))
       .join(", "),
@@ -71,23 +73,22 @@ function CruxRow({ crux, afterM }: CruxRowProps): ReactNode {
   );
 }
 
-type CruxesProps = { tour: Tour; ground: RatedGround };
+type CruxesProps = { ground: RatedGround };
 
 /** The track's steep stretches, the most serious first. */
-export function Cruxes({ tour, ground }: CruxesProps): ReactNode {
+export function Cruxes({ ground }: CruxesProps): ReactNode {
   const locale = useLocale();
   const { segments, total, isSampled } = ground;
   const cruxes = useMemo(() => cruxesOf(segments), [segments]);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  // The stored line is a little shorter than a recording, whose length the profile shows.
-  const scale = tour.distanceM / total.lengthM;
+
   return (
     <View className="py-1">
       <Text variant="caption" className="px-3.5 py-2">
         {lengthsText(total, isSampled, locale)}
       </Text>
       {cruxes.slice(0, shown).map((crux) => (
-        <CruxRow key={crux.fromM} crux={crux} afterM={crux.fromM * scale} />
+        <CruxRow key={crux.fromM} crux={crux} />
       ))}
       {cruxes.length > shown && (
         <Button

@@ -99,7 +99,7 @@ function Terrain({ tour, ground, links }: StepProps): ReactNode {
       </RowGroup>
       <RowGroup>
         <CheckRow tour={tour} item={cruxes} />
-        {ground && <Cruxes tour={tour} ground={ground} />}
+        {ground && <Cruxes ground={ground} />}
       </RowGroup>
       <CheckRows tour={tour} items={others} />
     </>

@@ -10,25 +10,27 @@ import Svg, {
   Text as SvgText,
 } from "react-native-svg";
 import { Hatching, useBulletin, usePatternId } from "../../bulletin";
-import { Text } from "../../components";
 import { Fonts, FontSizes, Palettes } from "../../constants";
 import { useSize } from "../../hooks";
 import { useLocale, useTheme } from "../../providers";
 import type { RatedGround } from "../hooks";
 import {
   elevationRange,
+  INSET_PT,
   profilePaths,
   type ProfilePaths,
 } from "./profilePaths";
 
-const HEIGHT_PT = 104;
+const HEIGHT_PT = 122;
+const PLOT_HEIGHT_PT = 104;
+const DISTANCE_ANCHORS = ["start", "middle", "end"] as const;
 const AXIS_PT = 34;
 /** Added to a colour in hex. */
 export const CRITICAL_ALPHA = "B3";
 
-type DrawingProps = { paths: ProfilePaths; width: number };
+type DrawingProps = { paths: ProfilePaths; width: number; distanceM: number };
 
-function Drawing({ paths, width }: DrawingProps): ReactNode {
+function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
   const { format } = useLocale();
   const { colors } = useTheme();
   const isOutdated = useBulletin().freshness === "outdated";
@@ -40,6 +42,11 @@ function Drawing({ paths, width }: DrawingProps): ReactNode {
     strokeLinecap: "round",
     strokeLinejoin: "round",
   } as const;
+  const axis = {
+    fill: colors.muted,
+    fontFamily: Fonts.medium,
+    fontSize: FontSizes.xs[0],
+  };
   const critical = { d: paths.criticalColumns, clipPath: `url(#${id}area)` };
   return (
     <Svg
@@ -61,16 +68,21 @@ function Drawing({ paths, width }: DrawingProps): ReactNode {
       {paths.gridLines.map(({ y, figure }) => (
         <G key={figure}>
           <Line x1={0} x2={width} y1={y} y2={y} stroke={colors.line} />
-          <SvgText
-            x={-AXIS_PT}
-            y={y + 4}
-            fill={colors.muted}
-            fontFamily={Fonts.medium}
-            fontSize={FontSizes.xs[0]}
-          >
+          <SvgText x={-AXIS_PT} y={y + 4} {...axis}>
             {format.figure(figure)}
           </SvgText>
         </G>
+      ))}
+      {DISTANCE_ANCHORS.map((anchor, halves) => (
+        <SvgText
+          {...axis}
+          key={anchor}
+          textAnchor={anchor}
+          x={INSET_PT + ((width - AXIS_PT - 2 * INSET_PT) * halves) / 2}
+          y={HEIGHT_PT - 4}
+        >
+          {format.quantity("distanceM", (distanceM * halves) / 2)}
+        </SvgText>
       ))}
       <Path d={paths.area} fill={colors.tint} />
       {paths.criticalColumns !== "" && (
@@ -112,7 +124,7 @@ export function ElevationProfile({
       profilePaths(
         parts,
         ground,
-        { width: size.width - AXIS_PT, height: HEIGHT_PT },
+        { width: size.width - AXIS_PT, height: PLOT_HEIGHT_PT },
         (eleM) => format.convert("elevationM", eleM),
       ),
     [parts, ground, size, format],
@@ -123,24 +135,16 @@ export function ElevationProfile({
     <View
       accessible
       role="img"
+      onLayout={onLayout}
+      style={{ height: HEIGHT_PT }}
       aria-label={t("tours.profile", {
         low: format.quantity("elevationM", lowM),
         high: format.quantity("elevationM", highM),
       })}
     >
-      <View onLayout={onLayout} style={{ height: HEIGHT_PT }}>
-        {size && paths && <Drawing paths={paths} width={size.width} />}
-      </View>
-      <View
-        className="flex-row justify-between"
-        style={{ marginLeft: AXIS_PT }}
-      >
-        {[0, 0.5, 1].map((share) => (
-          <Text key={share} variant="axis" tone="muted" className="px-1">
-            {format.quantity("distanceM", tour.distanceM * share)}
-          </Text>
-        ))}
-      </View>
+      {size && paths && (
+        <Drawing paths={paths} width={size.width} distanceM={tour.distanceM} />
+      )}
     </View>
   );
 }

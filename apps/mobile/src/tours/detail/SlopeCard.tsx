@@ -45,7 +45,7 @@ function Shares({
   const { colors } = useTheme();
   const isOutdated = useBulletin().freshness === "outdated";
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
       {STEEP_BANDS.map(({ share, color, degrees }) => (
         <Key
           key={share}

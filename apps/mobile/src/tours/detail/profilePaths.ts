@@ -10,7 +10,7 @@ import type { RatedGround } from "../hooks";
 import { SLOPE_PAINTS } from "../slopeBands";
 
 /** Room for the line's own width. */
-const INSET_PT = 4;
+export const INSET_PT = 4;
 /** A flat walk must not be stretched into a mountain. */
 const MIN_SPAN_M = 200;
 const MIN_STRETCH_PT = 2.5;

@@ -37,6 +37,14 @@ export function ImportButtons({
 
   return (
     <View className="gap-3">
+      {error && (
+        <Banner
+          isUrgent
+          icon="alert-circle"
+          title={t("tours.import.failed")}
+          body={t(error)}
+        />
+      )}
       <View className={`gap-2 ${isMainAction ? "" : "flex-row flex-wrap"}`}>
         <Button
           className="max-w-full grow"
@@ -54,14 +62,7 @@ export function ImportButtons({
           onPress={() => void importGpx()}
         />
       </View>
-      {error && (
-        <Banner
-          isUrgent
-          icon="alert-circle"
-          title={t("tours.import.failed")}
-          body={t(error)}
-        />
-      )}
+
       {asksForCode && (
         <ShareCodeSheet
           onImported={onImported}
