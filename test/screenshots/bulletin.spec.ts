@@ -1,0 +1,89 @@
+import { NEXT_MORNING, test } from "./walk";
+
+const REVISED = { revisedAtMs: Date.parse("2027-01-07T08:30:00Z") };
+
+test("bulletin", async ({ app, page, walk }) => {
+  await walk.launch();
+  await page.getByTestId("region-CH-1085").waitFor();
+  await walk.stop("first-launch");
+  await walk.tap("bulletin.map.expand");
+  await walk.stop("full-screen", "bulletin.map.title");
+  await walk.tap("common.back", "bulletin.search.title");
+  await page.getByRole("textbox").fill("val");
+  await walk.stop("search");
+  await page.getByRole("textbox").fill("Chamonix");
+  await walk.stop("search-empty", "bulletin.search.noMatch");
+  await walk.tap("common.back");
+
+  for (const name of ["Andermatt", "Zermatt"]) {
+    await walk.openRegion(name);
+    await walk.tap("bulletin.mine.pin", "common.back");
+  }
+  await walk.launch({ wasAskedForLocation: true });
+  await page.getByTestId("position-dot").waitFor();
+  await walk.stop("my-regions");
+  await app.openRegion("Davos");
+  await walk.stop("region", "bulletin.section.trend");
+  for (const [title, button] of [
+    ["level", "bulletin.levelNumber"],
+    ["subdivision", "bulletin.subdivision.plus"],
+    ["problem", "bulletin.problem.wind_slab"],
+  ]) {
+    await walk.tap(button);
+    await walk.stop(`explain-${title}`, "explain.meaning");
+    await walk.tap("common.close");
+  }
+
+  await app.setTime(NEXT_MORNING);
+  await walk.launch({ airplaneMode: true });
+  await walk.stop("outdated", "common.offline");
+  await app.openRegion("Davos");
+  await walk.stop("region-outdated", "bulletin.section.problems");
+});
+
+test("bulletin-days", async ({ app, page, walk }) => {
+  await walk.launch({ fault: "hang" });
+  await page.getByRole("progressbar").first().waitFor();
+  await walk.stop("loading");
+  await walk.launch({ fault: "error" });
+  await walk.stop("failed", "bulletin.failed");
+  await walk.launch({ fault: "none", bulletin: "offSeason" });
+  await walk.stop("off-season", "bulletin.offSeason.title");
+
+  await walk.launch({ bulletin: "spring" });
+  await walk.openRegion("Chasseral");
+  await walk.stop("region-unrated", "bulletin.unratedBody.noRating");
+  await walk.tap("bulletin.mine.pin", "common.back");
+  await walk.openRegion("Andermatt");
+  await walk.stop("region-spring", "bulletin.section.problems");
+  await walk.tap("bulletin.mine.pin", "common.back");
+  await walk.pick("bulletin.period.earlier");
+  await walk.stop("spring", "bulletin.periodHint.earlier");
+
+  await walk.launch({ bulletin: "level5", ...REVISED });
+  await walk.stop("level-5", "bulletin.change.was");
+  await app.openRegion("Andermatt");
+  await walk.stop("region-level-5", "bulletin.change.since");
+});
+
+test("weather", async ({ app, walk }) => {
+  async function openWeather(switches) {
+    await walk.launch(switches);
+    await walk.openRegion("Davos");
+    await walk.tap("common.weatherHere");
+  }
+  await openWeather({ fault: "hang", faultPath: "weather" });
+  await walk.stop("loading");
+  await openWeather({ fault: "loginPage" });
+  await walk.stop("failed", "weather.failed");
+  await app.set({ fault: "none", weather: "missingHours" });
+  await walk.tap("common.retry");
+  await walk.stop("missing-hours", "weather.gaps.title");
+  await app.set({ weather: "complete" });
+  await walk.tap("weather.refresh");
+  await app.text(walk.words("weather.gaps.title")).waitFor({ state: "hidden" });
+  await walk.stop("forecast");
+  await app.setTime("2027-01-11T05:00:00Z");
+  await openWeather({ airplaneMode: true });
+  await walk.stop("outdated", "weather.outdated.title");
+});

@@ -1,0 +1,58 @@
+import { SAMPLE_CODES } from "../../dev/institute/tours/codes";
+import { climb, gpx } from "../support/tours";
+import { importGpx } from "../support/toursInBrowser";
+import { NEXT_MORNING, test } from "./walk";
+
+const LONG_NAME = "Piz Grialetsch – Scalettahorn – Chüealphorn";
+
+async function submitCode(page, code) {
+  await page.getByRole("textbox").fill(code);
+  await page.getByRole("textbox").press("Enter");
+}
+
+test("tours", async ({ app, page, walk }) => {
+  await walk.launch();
+  await walk.openTab("tours");
+  await walk.stop("empty", "tours.empty.title");
+  await importGpx(app, page, gpx({ segments: [climb({ points: 1 })] }));
+  await walk.stop("file-refused", "tours.import.failed");
+  await walk.tap("tours.import.enterCode");
+  await submitCode(page, "SKI-0000");
+  await walk.stop("wrong-code", "tours.code.unknown");
+  await submitCode(page, SAMPLE_CODES.skiTour);
+  await walk.stop("tour", "tours.onTrack.critical");
+  await walk.tap("tours.corridor");
+  await walk.stop("corridor", "offline.quote.confirm");
+  await walk.tap("common.close", "tours.delete.action");
+  await walk.stop("delete", "tours.delete.title");
+  await walk.tap("common.cancel", "tours.check.title");
+
+  await page.getByRole("checkbox").first().click();
+  await walk.stop("check-conditions");
+  await walk.tap("tours.check.next");
+  await walk.stop("check-terrain", "tours.crux.title");
+  await walk.tap("tours.check.next");
+  await walk.stop("check-people", "tours.check.finish");
+  await walk.tap("tours.check.finish", "common.showOnMap");
+  await walk.stop("on-the-map", "map.download");
+
+  await app.setTime(NEXT_MORNING);
+  await walk.launch({ airplaneMode: true });
+  await walk.openTab("tours");
+  const abroad = climb({ from: { lat: 47, lon: 10.8 } });
+  const file = gpx({ name: LONG_NAME, segments: [climb(), abroad] });
+  await importGpx(app, page, file);
+  await walk.stop("tour-offline", "tours.slope.whenOnline");
+  await walk.tap("common.back");
+  await walk.stop("list-outdated");
+  await walk.launch({ airplaneMode: false });
+  await walk.openTab("tours");
+  await walk.tap("tours.import.code");
+  await submitCode(page, SAMPLE_CODES.snowshoe);
+  await walk.see("tours.beforeYouGo");
+  await walk.tap("common.back");
+  await walk.stop("list");
+  await app.text(walk.words("tours.active.label")).click();
+  await walk.tap("tours.check.title");
+  await walk.stop("check-cleared", "tours.check.cleared.title");
+});
