@@ -111,7 +111,8 @@ function drive(page: Page, institute: Institute) {
 
     /** What axe finds serious or critical on the screen in view. */
     async accessibilityFaults() {
-      await page.evaluate(axe.source);
+      if (!(await page.evaluate(() => "axe" in window)))
+        await page.evaluate(axe.source);
       // Rows are spoken as a sentence ("north-west to east") on purpose, not as printed ("NW to E").
       const rules = { "label-content-name-mismatch": { enabled: false } };
       const { violations } = await page.evaluate(
