@@ -1,5 +1,6 @@
 /** Only for what has no role or label to be found by. */
 export const TestIds = {
+  chequer: "level-5-chequer",
   dangerMap: "danger-map",
   hatching: "outdated-hatching",
   positionDot: "position-dot",

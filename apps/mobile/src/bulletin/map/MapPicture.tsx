@@ -1,18 +1,16 @@
 import { ratingDuring, type Period } from "@lavina/domain";
 import { useMemo, type ReactNode } from "react";
-import Svg, { Defs, G, Path } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 import { useStore } from "zustand";
 import { DangerColors, Palettes, TestIds } from "../../constants";
 import type { Size } from "../../hooks";
 import { useTheme } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
-import { Chequer, Hatching, usePatternId } from "../symbols/patterns";
 import type { Camera } from "./camera";
 import type { FittedMap } from "./fittedMap";
 import { MapLabels } from "./MapLabels";
+import { MapPatterns } from "./MapPatterns";
 import type { ShadedRegion } from "./placeLabels";
-
-const PATTERN_SIZE = 8;
 
 type MapPictureProps = {
   map: FittedMap;
@@ -28,12 +26,11 @@ export function MapPicture({
   period,
 }: MapPictureProps): ReactNode {
   const { colors } = useTheme();
-  const { regionById, freshness } = useBulletin();
+  const { regionById } = useBulletin();
   const lakes = useStore(
     useBulletinStore().lakes,
     (state) => state.held?.value.lakes,
   );
-  const id = usePatternId();
 
   const regions = useMemo(
     () =>
@@ -51,26 +48,28 @@ export function MapPicture({
         .sort((a, b) => (a.level ?? 0) - (b.level ?? 0)),
     [map, regionById, period],
   );
-  const regionPaths = useMemo(() => {
-    const fills = { ...DangerColors, 5: `url(#${id}five)` };
-    return regions.map(({ id: regionId, path, level }) => (
-      <Path
-        key={regionId}
-        testID={TestIds.region(regionId)}
-        d={path}
-        fillRule="evenodd"
-        fill={level ? fills[level] : colors.unrated}
-        stroke={level ? Palettes.light.ink : colors.muted}
-        strokeOpacity={0.3}
-      />
-    ));
-  }, [regions, colors, id]);
+  const regionPaths = useMemo(
+    () =>
+      regions.map(({ id, path, level }) => (
+        <Path
+          key={id}
+          testID={TestIds.region(id)}
+          d={path}
+          fillRule="evenodd"
+          fill={level ? DangerColors[level] : colors.unrated}
+          stroke={level ? Palettes.light.ink : colors.muted}
+          strokeOpacity={0.3}
+        />
+      )),
+    [regions, colors],
+  );
   const lakesPath = useMemo(
-    () => lakes?.map(map.pathOf).join(""),
+    () => lakes?.map((lake) => map.pathOf(lake)).join(""),
     [lakes, map],
   );
 
   const { width, height } = view;
+  const transform = `translate(${camera.x} ${camera.y}) scale(${camera.zoom})`;
   return (
     <Svg
       aria-hidden
@@ -78,35 +77,23 @@ export function MapPicture({
       height={height}
       viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
     >
-      <Defs>
-        <Chequer id={`${id}five`} size={PATTERN_SIZE / camera.zoom} />
-        <Hatching
-          id={`${id}old`}
-          size={PATTERN_SIZE / camera.zoom}
-          color={Palettes.light.ink}
-        />
-      </Defs>
       <G
-        transform={`translate(${camera.x} ${camera.y}) scale(${camera.zoom})`}
+        transform={transform}
         strokeWidth={0.5 / Math.sqrt(camera.zoom)}
         strokeLinejoin="round"
       >
         {regionPaths}
-        <G pointerEvents="none">
-          {freshness === "outdated" && (
-            <Path
-              testID={TestIds.hatching}
-              d={regions
-                .map((region) => (region.level ? region.path : ""))
-                .join("")}
-              fillRule="evenodd"
-              fill={`url(#${id}old)`}
-            />
-          )}
-          {lakesPath ? (
-            <Path d={lakesPath} fillRule="evenodd" fill={colors.water} />
-          ) : null}
-        </G>
+      </G>
+      <G pointerEvents="none">
+        <MapPatterns map={map} regions={regions} camera={camera} />
+        {lakesPath ? (
+          <Path
+            d={lakesPath}
+            transform={transform}
+            fillRule="evenodd"
+            fill={colors.water}
+          />
+        ) : null}
       </G>
       <MapLabels map={map} regions={regions} camera={camera} view={view} />
     </Svg>

@@ -8,13 +8,14 @@ import {
   type RegionShape,
 } from "@lavina/domain";
 import type { Size } from "../../hooks";
-import type { Point } from "./camera";
+import { toView, WHOLE_COUNTRY, type Camera, type Point } from "./camera";
 
 const MARGIN = 6;
 
 /** `anchor` is where a label has most room, and `clearance` how far the nearest border is from it. */
 export type Outline = {
   id: string;
+  polygon: MultiPolygon;
   path: string;
   anchor: Point;
   clearance: number;
@@ -26,7 +27,7 @@ export type FittedMap = {
   outlines: Outline[];
   project: (place: LatLon) => Point;
   unproject: (point: Point) => LatLon;
-  pathOf: (shape: MultiPolygon) => string;
+  pathOf: (shape: MultiPolygon, camera?: Camera) => string;
 };
 
 export function fitMap(shapes: RegionShape[], view: Size): FittedMap {
@@ -47,12 +48,12 @@ export function fitMap(shapes: RegionShape[], view: Size): FittedMap {
   });
   const vertex = ({ x, y }: Point): string =>
     `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
-  const pathOf = (shape: MultiPolygon): string =>
+  const pathOf = (shape: MultiPolygon, camera = WHOLE_COUNTRY): string =>
     shape.coordinates
       .flat()
       .map(
         (ring) =>
-          `M${ring.map(([lon, lat]) => vertex(project({ lat, lon }))).join("L")}z`,
+          `M${ring.map(([lon, lat]) => vertex(toView(project({ lat, lon }), camera))).join("L")}z`,
       )
       .join("");
 
@@ -62,6 +63,7 @@ export function fitMap(shapes: RegionShape[], view: Size): FittedMap {
       const inner = innerPoint(polygon);
       return {
         id,
+        polygon,
         path: pathOf(polygon),
         anchor: project(inner),
         clearance: (inner.clearanceM / METRES_PER_DEGREE_LAT) * perLat,
