@@ -24,7 +24,8 @@ export function joinRegions(
       id,
       polygon: null,
       forecast: null,
-      unratedReason: "noRating",
+      // Without a bulletin, nobody knows whether the region is rated.
+      unratedReason: issue ? "noRating" : "unreadable",
       ...known,
       ...facts,
       name: name || (known?.name ?? ""),

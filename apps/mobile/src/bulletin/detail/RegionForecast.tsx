@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Banner, Card, EmptyState, Section } from "../../components";
 import { useLocale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
+import { BulletinGate } from "../status/BulletinGate";
 import { BulletinStatus, IssueTimes } from "../status/BulletinStatus";
 import { SourceCredit } from "../status/SourceCredit";
 import { ChangeNote } from "./ChangeNote";
@@ -77,13 +78,15 @@ export function RegionForecast({
       {forecast ? (
         <LevelCard forecast={forecast} onExplain={setTopic} />
       ) : (
-        <Card>
-          <EmptyState
-            icon="help"
-            title={t(`bulletin.unrated.${region.unratedReason}`)}
-            body={t(`bulletin.unratedBody.${region.unratedReason}`)}
-          />
-        </Card>
+        <BulletinGate>
+          <Card>
+            <EmptyState
+              icon="help"
+              title={t(`bulletin.unrated.${region.unratedReason}`)}
+              body={t(`bulletin.unratedBody.${region.unratedReason}`)}
+            />
+          </Card>
+        </BulletinGate>
       )}
       <ChangeNote region={region} />
       {actions}
