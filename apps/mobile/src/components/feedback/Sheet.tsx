@@ -6,6 +6,7 @@ import { useLocale } from "../../providers";
 import { IconButton } from "../forms";
 import { ScreenBody } from "../layout";
 import { Text } from "../media";
+import { ToastHost } from "./ToastHost";
 
 type SheetProps = {
   title: string;
@@ -61,6 +62,7 @@ export function Sheet({
           <ScreenBody key={title}>{children}</ScreenBody>
         </View>
       </KeyboardAvoidingView>
+      <ToastHost edge="top" />
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useId, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStore } from "zustand";
+import { createStore, useStore } from "zustand";
 import { FloatingShadow } from "../../constants";
 import { useNotices } from "../../lib";
 import { useLocale } from "../../providers";
@@ -9,14 +9,31 @@ import { Text } from "../media";
 
 const NOTICE_MS = 2000;
 const READING_MS_PER_CHARACTER = 40;
-const TAB_BAR_CLEARANCE = 72;
+/** At the bottom, this clears the tab bar. */
+const CLEARANCE = { top: 8, bottom: 72 };
 
-export function ToastHost(): ReactNode {
+const hostIds = createStore<string[]>(() => []);
+
+/** A sheet covers the whole app, so it brings a host of its own, and only the newest host shows. */
+function useIsFrontmost(): boolean {
+  const id = useId();
+  useEffect(() => {
+    hostIds.setState((ids) => [id, ...ids], true);
+    return () =>
+      hostIds.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useStore(hostIds, (ids) => ids[0] === id);
+}
+
+type ToastHostProps = { edge?: "top" | "bottom" };
+
+export function ToastHost({ edge = "bottom" }: ToastHostProps): ReactNode {
   const { t } = useLocale();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const notices = useNotices();
+  const isFrontmost = useIsFrontmost();
   const notice = useStore(notices, (queue) => queue[0]);
-  const text = notice && t(notice.key, notice.values);
+  const text = isFrontmost && notice && t(notice.key, notice.values);
 
   useEffect(() => {
     if (!text) return;
@@ -33,7 +50,7 @@ export function ToastHost(): ReactNode {
     <View
       role="status"
       className="pointer-events-none absolute left-4 right-4 rounded-2xl bg-ink px-4 py-3"
-      style={[FloatingShadow, { bottom: bottom + TAB_BAR_CLEARANCE }]}
+      style={[FloatingShadow, { [edge]: insets[edge] + CLEARANCE[edge] }]}
     >
       <Text tone="card">{text}</Text>
     </View>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import {
-  Banner,
   Icon,
   ListRow,
   RowGroup,
@@ -10,7 +9,6 @@ import {
   Touchable,
   type IconName,
 } from "../../components";
-import { useLocale } from "../../providers";
 
 type Choice<Value> = {
   value: Value;
@@ -25,7 +23,7 @@ type ChoiceRowProps<Value> = {
   title: string;
   choices: Choice<Value>[];
   value: Value;
-  /** Resolves to whether the choice was saved. If not, the sheet stays open and says so. */
+  /** Resolves to whether the choice was saved. If not, the sheet stays open. */
   onChoose: (value: Value) => Promise<boolean>;
 };
 
@@ -37,11 +35,10 @@ export function ChoiceRow<Value extends string>({
   value,
   onChoose,
 }: ChoiceRowProps<Value>): ReactNode {
-  const { t } = useLocale();
-  const [sheet, setSheet] = useState<"closed" | "open" | "failed">("closed");
+  const [isOpen, setOpen] = useState(false);
 
   async function choose(choice: Value): Promise<void> {
-    setSheet((await onChoose(choice)) ? "closed" : "failed");
+    if (await onChoose(choice)) setOpen(false);
   }
 
   return (
@@ -50,13 +47,10 @@ export function ChoiceRow<Value extends string>({
         icon={icon}
         title={title}
         subtitle={choices.find((choice) => choice.value === value)?.label}
-        onPress={() => setSheet("open")}
+        onPress={() => setOpen(true)}
       />
-      {sheet !== "closed" && (
-        <Sheet title={title} onClose={() => setSheet("closed")}>
-          {sheet === "failed" && (
-            <Banner icon="alert-circle" title={t("common.failure.notSaved")} />
-          )}
+      {isOpen && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={title}>
             <RowGroup>
               {choices.map((choice) => {
