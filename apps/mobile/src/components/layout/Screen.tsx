@@ -8,7 +8,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FontSizes } from "../../constants";
-import { useLocale } from "../../providers";
+import { useIsCramped, useLocale } from "../../providers";
 import { IconButton } from "../forms";
 import { Text } from "../media";
 
@@ -16,6 +16,13 @@ const [TITLE_SIZE] = FontSizes["3xl"];
 /** Keeps the longest title on one line beside two buttons. */
 const LONGEST_TITLE_EMS = 8.3;
 const BUTTONS_WIDTH = 144;
+const [fontSize, lineHeight] = FontSizes["2xl"];
+/** As large as it gets while the longest word still fits between the buttons. */
+const CRAMPED_TITLE = {
+  variant: "title",
+  allowFontScaling: false,
+  style: { fontSize, lineHeight },
+} as const;
 
 type ScreenProps = { title: string; actions?: ReactNode; children: ReactNode };
 
@@ -59,6 +66,7 @@ export function DetailScreen({
 }: ScreenProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View
@@ -74,9 +82,10 @@ export function DetailScreen({
         <Text
           role="heading"
           variant="label"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.5}
           className="flex-1 text-center"
+          {...(isCramped && CRAMPED_TITLE)}
         >
           {title}
         </Text>
