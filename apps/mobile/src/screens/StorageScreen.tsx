@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 import { DetailScreen, ScreenBody } from "../components";
 import { useKnowledgeStore } from "../knowledge";
 import { useOfflineUsage } from "../offline";
@@ -9,11 +10,17 @@ import { useWeatherStore } from "../weather";
 export function StorageScreen(): ReactNode {
   const { t } = useLocale();
   const { bytes } = useOfflineUsage();
-  const clearable = [useWeatherStore(), useKnowledgeStore()];
+  const knowledge = useKnowledgeStore();
+  const articles = useStore(knowledge.library, (state) => state.held);
+  const clearable = [useWeatherStore(), knowledge];
   return (
     <DetailScreen title={t("more.storage.title")}>
       <ScreenBody>
-        <StorageReport tileFileBytes={bytes} clearable={clearable} />
+        <StorageReport
+          tileFileBytes={bytes}
+          articlesFetchedAtMs={articles?.fetchedAtMs}
+          clearable={clearable}
+        />
       </ScreenBody>
     </DetailScreen>
   );

@@ -14,12 +14,15 @@ import { UsageCard } from "./UsageCard";
 
 type StorageReportProps = {
   tileFileBytes: number;
+  /** Cleared articles come back by themselves, and are then measured again. */
+  articlesFetchedAtMs: number | undefined;
   /** The stores whose data the institute can send again. */
   clearable: { clear(): Promise<void> }[];
 };
 
 export function StorageReport({
   tileFileBytes,
+  articlesFetchedAtMs,
   clearable,
 }: StorageReportProps): ReactNode {
   const { t } = useLocale();
@@ -32,7 +35,7 @@ export function StorageReport({
     () => settings.measureUsage().then(setUsage, () => setUsage("unreadable")),
     [settings],
   );
-  useEffect(() => void measure(), [measure]);
+  useEffect(() => void measure(), [measure, articlesFetchedAtMs]);
 
   async function clear(): Promise<void> {
     const outcomes = await Promise.allSettled(
