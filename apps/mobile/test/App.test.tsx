@@ -1,0 +1,304 @@
+import { act, screen } from "@testing-library/react-native";
+import { BackgroundTaskResult } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+import { readFileSync } from "node:fs";
+import { Modal } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import catalogue from "../../../dev/institute/articles/catalogue.json";
+import { readMarkdown } from "../../../dev/institute/articles/markdown";
+import {
+  bulletin,
+  feature,
+  problem,
+  rating,
+} from "../../../test/support/caaml";
+import {
+  controlAppState,
+  layOut,
+  mountApp,
+  phoneServices,
+  press,
+  strayTexts,
+} from "../../../test/support/nativeApp";
+import { registerBackgroundRefresh } from "../src/device/backgroundRefresh";
+import { stopTheClock } from "../src/map/test/fixtures";
+import { refreshForOffline, storesFor } from "../src/stores";
+
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => undefined,
+}));
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated"),
+  __esModule: true,
+  useReducedMotion: jest.fn(),
+}));
+
+const HIDDEN_TOO = { includeHiddenElements: true };
+const ARTICLES = catalogue.map((entry) => {
+  const file = `${__dirname}/../../../dev/institute/articles/content/en/${entry.id}.md`;
+  return { ...entry, lang: "en", ...readMarkdown(readFileSync(file, "utf8")) };
+});
+const hours = (valueAt) =>
+  Array.from({ length: 72 }, (_, hour) => valueAt(hour));
+const WEATHER = {
+  elevationM: 2400,
+  hourly: {
+    time: hours((hour) =>
+      new Date(Date.UTC(2027, 0, 7, 4 + hour)).toISOString(),
+    ),
+    tempC: hours((hour) => (hour % 24) - 15),
+    snowfallCm: hours((hour) => (hour === 9 ? null : 1)),
+    snowDepthM: hours(() => 1.2),
+    windKmh: hours(() => 0),
+  },
+};
+
+const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+let replies, setAppState, complaints;
+
+/** Hochtal's level, issued now. */
+function publish(level) {
+  const issue = bulletin({
+    publicationTime: new Date().toISOString(),
+    dangerRatings: [rating(level)],
+    avalancheProblems: [problem("wind_slab", level, { aspects: ["N"] })],
+  });
+  replies["/caaml/"] = () => Response.json({ bulletins: [issue] });
+}
+
+async function fetch(url) {
+  const part = Object.keys(replies).find((key) => url.includes(key));
+  return part ? replies[part](url) : Response.error();
+}
+
+async function launch(options = {}) {
+  const services = phoneServices({ fetch, ...options });
+  await mountApp(services);
+  await pass();
+  await layOut();
+  return services;
+}
+
+async function open(name, role = "button") {
+  await press(name, role);
+  await pass(100);
+  await layOut();
+  expect(strayTexts()).toEqual([]);
+}
+
+stopTheClock();
+beforeEach(() => {
+  replies = {
+    "/warningregion/": () =>
+      Response.json({
+        features: [feature({ id: "CH-1111", name: "Hochtal" })],
+      }),
+    "/weather": () => Response.json(WEATHER),
+    "/articles/en/": (url) =>
+      Response.json(ARTICLES.find(({ id }) => url.includes(`/${id}`))),
+    "/articles/en": () => Response.json({ articles: catalogue }),
+  };
+  publish(2);
+  setAppState = controlAppState();
+  useReducedMotion.mockReturnValue(false);
+  complaints = [];
+  for (const kind of ["error", "warn"])
+    jest
+      .spyOn(console, kind)
+      .mockImplementation((...parts) => complaints.push(parts.join(" ")));
+});
+afterEach(() => expect(complaints).toEqual([]));
+
+it("opens every tab, a region and its weather", async () => {
+  await launch();
+  expect(screen.getByTestId("region-CH-1111", HIDDEN_TOO)).toBeTruthy();
+  await open(/^Hochtal, level 2, Moderate, Wind slab, north/);
+  expect(screen.getByText("About wind_slab.")).toBeVisible();
+  await open("Weather here");
+  expect(screen.getByText("Forecast for 2400 m")).toBeVisible();
+  await open("Back");
+  await open("Back");
+
+  await open("Map", "tab");
+  expect(screen.getByRole("button", { name: "Download area" })).toBeVisible();
+  await open("Tours", "tab");
+  expect(screen.getByText("No tours yet")).toBeVisible();
+  await open("Knowledge", "tab");
+  expect(screen.getByText("Saved for offline reading")).toBeVisible();
+  await open("More", "tab");
+  for (const name of [
+    /^Offline areas/i,
+    /shop/i,
+    /^Storage/,
+    /^Disclaimer/,
+    /^About/,
+  ]) {
+    await open(name);
+    expect(screen.getAllByRole("heading")[0]).toHaveTextContent(name);
+    await open("Back");
+  }
+});
+
+it("keeps the other screens working when one crashes", async () => {
+  let isBroken = true;
+  function Map() {
+    if (isBroken) throw new Error("The map view crashed");
+  }
+  await launch({ mapView: { Map } });
+  await open("Map", "tab");
+  expect(screen.getByText("This screen stopped working")).toBeVisible();
+  expect(complaints.splice(0)).toEqual([
+    expect.stringContaining("The map view crashed"),
+  ]);
+
+  await open("Bulletin", "tab");
+  await open(/^Hochtal, level 2/);
+  expect(screen.getByText("Level 2 of 5", { exact: false })).toBeVisible();
+  await open("Back");
+  await open("Map", "tab");
+  isBroken = false;
+  await open("Retry");
+  expect(screen.getByRole("button", { name: "Download area" })).toBeVisible();
+});
+
+it.each([
+  ["closed", () => screen.unmount()],
+  ["in the background", () => setAppState("background")],
+])(
+  "does not count a bulletin as seen that was fetched while the app was %s",
+  async (state, leave) => {
+    const first = await launch();
+    await pass(2000);
+    await leave();
+
+    const { keyValueStore } = first;
+    const services =
+      state === "closed" ? phoneServices({ fetch, keyValueStore }) : first;
+    registerBackgroundRefresh(() => refreshForOffline(storesFor(services)));
+    const [, task] = defineTask.mock.lastCall;
+    for (const level of [3, 4]) {
+      publish(level);
+      expect(await act(task)).toBe(BackgroundTaskResult.Success);
+      await pass(5000);
+    }
+    replies = {};
+    expect(await act(task)).toBe(BackgroundTaskResult.Failed);
+
+    await (state === "closed"
+      ? launch({ keyValueStore })
+      : setAppState("active"));
+    await pass(5000);
+    expect(
+      screen.getByRole("button", { name: /^Hochtal, level 4.*was 2$/ }),
+    ).toBeVisible();
+  },
+);
+
+it("shows the stored bulletin at once, says offline after 10 s, and takes the slow answer", async () => {
+  const { keyValueStore } = await launch();
+  screen.unmount();
+  await pass(60_000);
+  publish(3);
+  const reply = replies["/caaml/"];
+  replies["/caaml/"] = () =>
+    new Promise((resolve) => setTimeout(() => resolve(reply()), 40_000));
+
+  await launch({ keyValueStore });
+  await pass(9_999);
+  expect(
+    screen.getByRole("button", { name: /^Hochtal, level 2/ }),
+  ).toBeVisible();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+  await pass(1);
+  expect(
+    screen.getByText(/^Offline – showing data from Thu 7 Jan, 07:30/),
+  ).toBeVisible();
+  await pass(30_000);
+  expect(
+    screen.getByRole("button", { name: /^Hochtal, level 3/ }),
+  ).toBeVisible();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+it("does not call a region unrated when the bulletin failed to load", async () => {
+  delete replies["/caaml/"];
+  const map = {};
+  await launch({ mapView: { Map: (props) => void Object.assign(map, props) } });
+  await open("Map", "tab");
+  await act(async () => map.onLongPress({ lat: 46.8, lon: 8.2 }));
+  await open("Hochtal, Level unknown");
+  expect(screen.getByText("The bulletin could not be loaded")).toBeVisible();
+  publish(4);
+  await open("Retry");
+  expect(screen.getByRole("button", { name: "level 4, High" })).toBeVisible();
+});
+
+it("keeps the map's chequer and hatching out of any scaling, which phones draw wrongly", async () => {
+  publish(5);
+  jest.setSystemTime(Date.parse("2027-01-07T16:00:00Z"));
+  await launch();
+  const pathOf = (testId) => screen.getByTestId(testId, HIDDEN_TOO).props.d;
+  const startX = (testId) => parseFloat(pathOf(testId).slice(1));
+  await open("Zoom in");
+  await open("Zoom in");
+
+  expect(startX("level-5-chequer")).toBeCloseTo(
+    4 * startX("region-CH-1111"),
+    1,
+  );
+  const parts = screen
+    .getByTestId("danger-map")
+    .findAll(({ type }) => typeof type === "string");
+  const patterned = parts.filter(({ props }) => props.fill?.brushRef);
+  expect(patterned.map(({ props }) => props.d)).toEqual(
+    Array(2).fill(pathOf("level-5-chequer")),
+  );
+  const patterns = parts.filter(({ type }) => type === "RNSVGPattern");
+  expect(patterns.map(({ props }) => props.width)).toEqual([8, 8, 8]);
+});
+
+it.each([
+  [false, "default", "fade"],
+  [true, "none", "none"],
+])(
+  "with reduced motion %s, screens open with %s and sheets with %s",
+  async (isReduced, ofScreens, ofSheets) => {
+    useReducedMotion.mockReturnValue(isReduced);
+    await launch();
+    await open(/^Hochtal/);
+    await open("level 2, Moderate");
+    const top = screen.root.findAllByType("RNSScreen").at(-1);
+    expect(top.props.stackAnimation).toBe(ofScreens);
+    expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe(ofSheets);
+  },
+);
+
+it("shows a toast once: over an open sheet, and on after that closes", async () => {
+  const { keyValueStore } = await launch();
+  await open("More", "tab");
+  await open(/^Units/);
+  keyValueStore.failsToWrite = true;
+  await open(/^Imperial/, "radio");
+  const toast = () => screen.queryByText(/could not be saved/);
+  expect(screen.root.findByType("Modal")).toContainElement(toast());
+  await open("Close");
+  expect(toast()).toBeVisible();
+  await pass(6000);
+  expect(toast()).toBeNull();
+});
+
+it("measures cleared articles again once they are back", async () => {
+  await launch();
+  await open("More", "tab");
+  await open(/^Storage/);
+  const list = replies["/articles/en"];
+  delete replies["/articles/en"];
+  await open("Clear weather and articles");
+  await open("Clear");
+  expect(screen.getByLabelText("Articles: 0 KB")).toBeVisible();
+  replies["/articles/en"] = list;
+  await pass(15_000);
+  expect(screen.getByLabelText(/^Articles: \d\d\sKB/)).toBeVisible();
+});
