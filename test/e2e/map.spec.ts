@@ -1,0 +1,214 @@
+import { coordinateAt, slopeClassOf } from "@lavina/domain";
+import strings from "../../apps/mobile/src/i18n/locales/en/map.json";
+import { FIRST_VIEW } from "../../apps/mobile/src/map/view";
+import { terrainAt } from "../../dev/institute/terrain/model";
+import { expect, test } from "../support/browser";
+import { downloadsOn, SMALL_AREA } from "../support/downloads";
+import { mapOn } from "../support/map";
+
+test("Acceptance 8: ski routes stay hidden until the warning is accepted", async ({
+  app,
+  page,
+}) => {
+  const map = mapOn(page);
+  const skiRoutes = page.getByRole("switch", { name: "Ski routes" });
+  await app.launch();
+  await app.openTab("Map");
+  await app.button("Layers").click();
+  await skiRoutes.click();
+  await expect(app.text("Routes are not for navigation")).toBeVisible();
+  await app.button("Cancel").click();
+  await expect(skiRoutes).not.toBeChecked();
+  await expect(map.serverTiles("slope").first()).toBeVisible();
+  expect(app.institute.requests.join()).not.toContain("skiRoutes");
+
+  await skiRoutes.click();
+  await app.button("I understand").click();
+  await expect(skiRoutes).toBeChecked();
+  await expect(map.serverTiles("skiRoutes").first()).toBeVisible();
+  expect(await app.accessibilityFaults()).toEqual([]);
+  await app.button("Close").click();
+  await expect(
+    app.text("Indicative direction only, not for navigation."),
+  ).toBeVisible();
+});
+
+test("Acceptance 10: with location denied, the map works with no dot and a settings hint", async ({
+  app,
+  page,
+}) => {
+  const dot = mapOn(page).surface.getByTestId("position-dot");
+  const hint = app.button(/can’t use your location.*Open settings/);
+  await app.launch({ location: "denied" });
+  await app.openTab("Map");
+  await expect(mapOn(page).serverTiles("topo").first()).toBeVisible();
+  await expect(hint).toBeVisible();
+  await expect(dot).toHaveCount(0);
+  expect(await app.accessibilityFaults()).toEqual([]);
+
+  const settingsOpened = page
+    .waitForEvent("dialog")
+    .then((dialog) => dialog.dismiss());
+  await hint.click();
+  await settingsOpened;
+  await app.setInForeground(false);
+  await app.set({ location: "allowed", wasAskedForLocation: true });
+  await app.setInForeground(true);
+  await expect(dot).toBeVisible();
+  await expect(hint).toHaveCount(0);
+});
+
+test("a long-press shows the model's elevation and slope, and leads to danger and weather", async ({
+  app,
+  page,
+}) => {
+  const map = mapOn(page);
+  await app.launch();
+  await app.openTab("Map");
+  const asked = page.waitForRequest("**/elevation?*");
+  await map.longPress(120, 600);
+  const query = new URL((await asked).url()).searchParams;
+  const point = {
+    lat: Number(query.get("lat")),
+    lon: Number(query.get("lon")),
+  };
+  const pressed = coordinateAt(
+    FIRST_VIEW.camera,
+    await map.surface.boundingBox(),
+    { x: 120, y: 600 },
+  );
+  expect(point).toEqual({
+    lat: expect.closeTo(pressed.lat, 3),
+    lon: expect.closeTo(pressed.lon, 3),
+  });
+
+  const { elevationM, slopeDeg } = terrainAt(point);
+  const elevation = page.getByLabel(`Elevation: ${Math.round(elevationM)} m`);
+  await expect(elevation).toBeVisible();
+  await expect(
+    page.getByLabel(`Slope: ${strings.slopeClass[slopeClassOf(slopeDeg)]}`),
+  ).toBeVisible();
+  const dot = await page.getByTestId("pressed-point").boundingBox();
+  expect(dot.y + dot.height).toBeLessThan((await elevation.boundingBox()).y);
+  expect(await app.accessibilityFaults()).toEqual([]);
+
+  await app.openRegion("Davos");
+  await expect(app.text("Avalanche problems")).toBeVisible();
+  await app.button("Back").click();
+  await app.button("Weather here").click();
+  await expect(app.text("Temperature").first()).toBeVisible();
+});
+
+test("a long-press marks the level of an outdated bulletin", async ({
+  app,
+  page,
+}) => {
+  await app.launch({ bulletin: "expired" });
+  await app.openTab("Map");
+  await mapOn(page).longPress(195, 390);
+  await expect(mapOn(page).surface).toContainText("DavosOutdated · ");
+});
+
+test("zoomed out, the map says that slope is missing, and it reopens as it was left", async ({
+  app,
+  page,
+}) => {
+  const map = mapOn(page);
+  const notice = app.text("Slope angle is not shown at this scale.");
+  await map.startAt({ zoom: 10 });
+  await app.launch();
+  await app.openTab("Map");
+  await expect(page.getByRole("group", { name: "Slope angle" })).toHaveText(
+    "<30°30–35°35–40°>40°",
+  );
+  await map.zoom("out");
+  await expect(notice).toBeVisible();
+  await app.button("Layers").click();
+  await page.getByRole("radio", { name: "Base map" }).click();
+  await expect(app.text("Swiss topo")).toHaveCount(0);
+
+  await app.launch();
+  await app.openTab("Map");
+  await expect(notice).toBeVisible();
+  await expect(map.serverTiles("base").first()).toBeVisible();
+  await expect(map.serverTiles("topo")).toHaveCount(0);
+});
+
+test("when only slope tiles fail, the map is shaded until they are back", async ({
+  app,
+  page,
+}) => {
+  const map = mapOn(page);
+  await app.launch({ fault: "error", faultPath: "/slope/" });
+  await app.openTab("Map");
+  await expect(
+    app.text("Slope angle may be missing in the shaded part."),
+  ).toBeVisible();
+  await expect(map.shade).toHaveCount(1);
+
+  await app.set({ fault: "none" });
+  await app.setInForeground(false);
+  await app.setInForeground(true);
+  await expect(map.shade).toHaveCount(0);
+  await expect(map.serverTiles("slope").first()).toBeVisible();
+});
+
+test("on one bar of signal an area keeps its slope, and offline the zoom stops at its files", async ({
+  app,
+  page,
+}) => {
+  const map = mapOn(page);
+  const downloads = downloadsOn(app, page);
+  await downloads.launch();
+  await downloads.draw(SMALL_AREA);
+  await downloads.buyAndConfirm();
+  await expect(downloads.area("Davos")).toContainText("On this phone", {
+    timeout: 60_000,
+  });
+
+  // The institute still answers, but no tile gets through.
+  await page.route("**/*.png*", (route) =>
+    route.request().resourceType() === "image"
+      ? route.abort()
+      : route.continue(),
+  );
+  await app.launch();
+  await app.openTab("Map");
+  await expect(map.fileTiles("slope").first()).toBeVisible();
+
+  await app.set({ airplaneMode: true });
+  await expect(app.text("The shaded part is not downloaded")).toBeVisible();
+  await expect(map.shade.filter({ visible: true }).first()).toBeVisible();
+  await map.zoom("out");
+  await expect(map.fileTiles("slope/10").first()).toBeVisible();
+});
+
+test("Show on map frames and outlines a region", async ({ app, page }) => {
+  const map = mapOn(page);
+  await app.launch();
+  await app.button("Find a region").click();
+  await page.getByRole("textbox").fill("Zermatt");
+  await app.openRegion("Zermatt");
+  await app.button("Show on map").click();
+  await expect(map.lines.last()).toBeInViewport({ ratio: 1 });
+  const { width, height } = await map.lines.last().boundingBox();
+  expect(Math.max(width, height)).toBeGreaterThan(300);
+  await app.button("Remove the outline of Zermatt").click();
+  await expect(map.lines).toHaveCount(0);
+});
+
+test("Emergency gives coordinates, their age and three numbers on a phone that was never online", async ({
+  app,
+  page,
+}) => {
+  await app.launch({ airplaneMode: true, fixAgeMinutes: 12 });
+  await app.openTab("Map");
+  await app.button("Emergency").click();
+  await app.button("Show my coordinates").click();
+  await expect(page.getByRole("dialog")).toContainText(
+    /46\.76500°\sN\s+9\.85000°\sE.*Last located 1[23] min ago/,
+  );
+  for (const number of ["1414", "144", "112"])
+    await expect(app.button(new RegExp(`^Call ${number},`))).toBeVisible();
+  expect(await app.accessibilityFaults()).toEqual([]);
+});
