@@ -17,6 +17,13 @@ async function openTours(app, switches = NO_TILES) {
   await app.openTab("Tours");
 }
 
+async function importSteepTourInTheEvening(app, page) {
+  await steepenGround(page);
+  await app.setTime("2027-01-06T18:00:00Z");
+  await openTours(app);
+  await importGpx(app, page);
+}
+
 const storedTours = (page) =>
   page.evaluate(() =>
     Object.keys(localStorage).filter((key) => key.startsWith("lavina/tour")),
@@ -125,10 +132,7 @@ test("the bulletin on the track follows a new issue, works offline and turns out
   app,
   page,
 }) => {
-  await steepenGround(page);
-  await app.setTime("2027-01-06T18:00:00Z");
-  await openTours(app);
-  await importGpx(app, page);
+  await importSteepTourInTheEvening(app, page);
   await expect(app.button(/^Davos, level 3 plus/)).toContainText(
     "500 m over 30°, of which 200 m in or near",
   );
@@ -180,10 +184,7 @@ test("the planning check keeps its ticks, until a new bulletin clears the condit
   app,
   page,
 }) => {
-  await steepenGround(page);
-  await app.setTime("2027-01-06T18:00:00Z");
-  await openTours(app);
-  await importGpx(app, page);
+  await importSteepTourInTheEvening(app, page);
   await app.button(/^Planning check/).click();
   await expect(app.button(/^Davos, level 3 plus/)).toBeVisible();
   await box(page, "Weather checked").click();
