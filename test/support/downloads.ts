@@ -1,6 +1,6 @@
 import { tileXToLon, tileYToLat, viewPointOf } from "@lavina/domain";
 import type { Page } from "@playwright/test";
-import { expect, type App } from "./browser";
+import type { App } from "./browser";
 import { mapOn } from "./map";
 import { bboxOfBlock } from "./tileFiles";
 

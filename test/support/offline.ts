@@ -150,6 +150,7 @@ function startApp(phone) {
     phone.confirmPurchase(transaction);
 
   phone.getCatalogue = async () => catalogueOf(phone.layerVersion);
+  phone.billing = context.billing;
   phone.notices = context.notices;
   phone.shop = createShopStore(context);
   phone.offline = createOfflineStore(context, {

@@ -1,5 +1,5 @@
 import { isUnderWay, type Area, type AreaStatus } from "@lavina/domain";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import {
   Button,
@@ -13,6 +13,7 @@ import {
 import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
 import type { Shortfall } from "../../shop";
+import { useOfflineStore } from "../store";
 import { AreaAction } from "./AreaAction";
 import { useHasJustSwapped, useOfflineArea, useProgress } from "./hooks";
 import { ProgressBar } from "./ProgressBar";
@@ -29,23 +30,23 @@ const STATUS_ICONS: Record<AreaStatus, IconName> = {
 
 type AreaCardProps = {
   area: Area;
-  onShowOnMap: () => void;
-  onCancel: () => void;
-  onRename: () => void;
-  onDelete: () => void;
+  onShowOnMap: (areaId: string) => void;
+  onRename: (area: Area) => void;
+  onDelete: (area: Area) => void;
   onShortfall: (shortfall: Shortfall) => void;
 };
 
-export function AreaCard({
+/** Memoised, so that a batch of one download renders no other card. */
+export const AreaCard = memo(function AreaCard({
   area: stored,
   onShowOnMap,
-  onCancel,
   onRename,
   onDelete,
   onShortfall,
 }: AreaCardProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
+  const store = useOfflineStore();
   const nowMs = useNow();
   const area = useOfflineArea(stored);
   const progress = useProgress(area);
@@ -90,7 +91,7 @@ export function AreaCard({
               <Button
                 variant="plain"
                 label={t("common.cancel")}
-                onPress={onCancel}
+                onPress={() => void store.cancel(area.id)}
               />
             </View>
           ) : (
@@ -109,23 +110,23 @@ export function AreaCard({
           variant="plain"
           icon="map-outline"
           label={t("common.showOnMap")}
-          onPress={onShowOnMap}
+          onPress={() => onShowOnMap(area.id)}
           className="mr-auto max-w-full"
         />
         <View className="flex-row">
           <IconButton
             icon="pencil-outline"
             label={t("offline.areas.renameNamed", { name })}
-            onPress={onRename}
+            onPress={() => onRename(area)}
           />
           <IconButton
             icon="trash-outline"
             tone="ink"
             label={t("offline.areas.deleteNamed", { name })}
-            onPress={onDelete}
+            onPress={() => onDelete(area)}
           />
         </View>
       </View>
     </Card>
   );
-}
+});

@@ -84,10 +84,9 @@ export function AreaList({
         renderItem={({ item: area }) => (
           <AreaCard
             area={area}
-            onShowOnMap={() => onShowOnMap(area.id)}
-            onCancel={() => void store.cancel(area.id)}
-            onRename={() => setRenaming(area)}
-            onDelete={() => setDeleting(area)}
+            onShowOnMap={onShowOnMap}
+            onRename={setRenaming}
+            onDelete={setDeleting}
             onShortfall={onShortfall}
           />
         )}

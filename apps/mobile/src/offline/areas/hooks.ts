@@ -8,14 +8,14 @@ import {
 } from "@lavina/domain";
 import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { useWallet } from "../../shop";
 import { useOfflineStore } from "../store";
 
 const DOUBLE_TAP_MS = 600;
 
 export function useOfflineArea(area: Area): OfflineArea {
-  const wallet = useWallet((state) => state);
-  return useMemo(() => describeArea(wallet, area), [wallet, area]);
+  return useWallet(useShallow((wallet) => describeArea(wallet, area)));
 }
 
 /** From 0 to 1, in whole percent and rounded down, so that only a finished area shows 100 %. */

@@ -39,7 +39,6 @@ type AreaPickerProps = Pick<OrderOptions, "onShortfall" | "onStarted">;
 
 /** The rectangle keeps its place on the screen, and the map can be moved beneath it. */
 export function AreaPicker(callbacks: AreaPickerProps): ReactNode {
-  const { t } = useLocale();
   const { mapView } = useServices();
   const remembered = useMapStore().view.getState().camera;
   const [{ camera, size }, setView] = useState<{

@@ -12,6 +12,9 @@ jest.useFakeTimers({
   doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
 });
 
+// Jest maps the stack of every staged failure, which would take most of the time.
+beforeAll(() => void jest.replaceProperty(Error, "stackTraceLimit", 0));
+
 const upTo = (max, min = 0) => fc.integer({ min, max });
 const keysOf = (tiles) =>
   listTiles(tiles).map(({ z, x, y }) => `${z}/${x}/${y}`);

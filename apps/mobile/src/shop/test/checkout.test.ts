@@ -118,6 +118,22 @@ it.each([1, 2, 3])(
   },
 );
 
+it("waits for a parent's approval until it comes, or for a day", async () => {
+  const { purchase } = phone.billing;
+  phone.billing.purchase = async () => ({ failure: "deferred" });
+  await phone.shop.buy("tiles500");
+  await phone.shop.buy("tiles4000");
+  await purchase("tiles500");
+  await phone.launch();
+  expect(phone.wallet().purchases).toMatchObject([
+    { tiles: 4000, verified: false },
+    { tiles: 500, verified: true },
+  ]);
+  jest.setSystemTime(Date.now() + 25 * 3_600_000);
+  await phone.wait(30);
+  expect([phone.wallet().purchases.length, phone.balance()]).toEqual([1, 500]);
+});
+
 it("leaves a purchase with the store while the ledger cannot be written", async () => {
   phone.keyValueStore.failsToWrite = true;
   await phone.shop.buy("tiles500");
