@@ -127,7 +127,10 @@ export function createHttp({
       await request(path, { method: "HEAD", headers: UNCACHED }, options);
     },
     async get(path, schema, options) {
-      return validate(await request(path, {}, options), schema);
+      return validate(
+        await request(path, { headers: UNCACHED }, options),
+        schema,
+      );
     },
     async post(path, body, schema, options) {
       const init = {
@@ -139,7 +142,6 @@ export function createHttp({
     },
     async getIfChanged(path, schema, convert, options) {
       const held = options?.held;
-
       const headers = {
         ...UNCACHED,
         ...(held?.etag && { "If-None-Match": held.etag }),

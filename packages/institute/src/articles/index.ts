@@ -65,11 +65,9 @@ export type ArticlesCalls = {
 export function articlesCalls(http: Http): ArticlesCalls {
   return {
     async listArticles(lang, options) {
-      // Unlike `get`, this is never answered by the phone's own HTTP cache.
-      const { articles } = await http.getIfChanged(
+      const { articles } = await http.get(
         `/api/app/v1/articles/${lang}`,
         WireList,
-        (list, etag) => ({ ...list, etag }),
         options,
       );
       return articles;

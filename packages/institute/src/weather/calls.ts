@@ -16,11 +16,9 @@ export function weatherCalls(http: Http): WeatherCalls {
     async getWeather(point, options) {
       const { id, lat, lon } = weatherPoint(point);
       const fetchedAt = isoTime(Date.now());
-      // Unlike a plain GET, this one cannot be answered by the phone's own HTTP cache.
-      const { elevationM, hourly } = await http.getIfChanged(
+      const { elevationM, hourly } = await http.get(
         `/api/app/v1/weather?lat=${lat}&lon=${lon}`,
         WireWeather,
-        (weather, etag) => ({ ...weather, etag }),
         options,
       );
       return { id, lat, lon, elevationM, fetchedAt, hourly };
