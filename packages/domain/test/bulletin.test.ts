@@ -71,13 +71,20 @@ describe("leading problems", () => {
     band: above && { above, below: null },
   });
 
-  it("keep the dry problem beside a higher wet one", () => {
-    const leading = leadingProblems([
-      problem("wet_snow", 3, ["S"]),
-      problem("wind_slab", 2, ["N"]),
-    ]);
-    expect(leading.map(({ type }) => type)).toEqual(["wind_slab", "wet_snow"]);
-  });
+  it.each([
+    [1, ["wind_slab", "wet_snow"]],
+    [2, ["wind_slab", "wet_snow"]],
+    [3, ["wet_snow", "wind_slab"]],
+  ])(
+    "keep a slab at 2 beside wet snow at %i, the higher first",
+    (wetLevel, types) => {
+      const leading = leadingProblems([
+        problem("wet_snow", wetLevel, ["S"]),
+        problem("wind_slab", 2, ["N"]),
+      ]);
+      expect(leading.map(({ type }) => type)).toEqual(types);
+    },
+  );
 
   it("cover the slopes of every problem at the same level", () => {
     const slab = problem("wind_slab", 3, ["E"], 2400);

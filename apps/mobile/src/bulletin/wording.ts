@@ -5,14 +5,17 @@ import {
   headlineRating,
   leadingProblems,
   ratingLabel,
+  swissDaysBetween,
   type Aspect,
   type DayCourse,
   type ElevationBand,
   type ElevationBound,
   type Freshness,
+  type IsoTime,
   type LeadingProblem,
   type Rating,
   type Region,
+  type RegionChange,
 } from "@lavina/domain";
 import type { Locale } from "../providers";
 
@@ -79,6 +82,21 @@ export function courseText(
     earlier: ratingLabel(earlier),
     later: ratingLabel(later),
   });
+}
+
+/** A bare "was 4" means yesterday, so an older level comes with its date. */
+export function changeText(
+  { since, was, moved }: RegionChange,
+  issuedAt: IsoTime,
+  { t, format }: Locale,
+): string {
+  if (!moved) return t("bulletin.change.newProblemChip");
+  if (!was) return t("bulletin.change.newlyRatedChip");
+  const level = moved === "level" ? was.level : ratingLabel(was);
+  const issuedMs = Date.parse(issuedAt);
+  return swissDaysBetween(Date.parse(since), issuedMs) > 1
+    ? t("bulletin.change.wasOn", { level, date: format.date(since, issuedMs) })
+    : t("bulletin.change.was", { level });
 }
 
 export function spokenRating(

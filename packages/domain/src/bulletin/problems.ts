@@ -55,11 +55,11 @@ function coveringZone(problems: AvalancheProblem[]): CoreZone {
   };
 }
 
-/** The leading dry problem, then the leading wet one, so that neither hides the other. */
+/** The leading dry and the leading wet problem, so that neither hides the other; the higher first. */
 export function leadingProblems(
   problems: AvalancheProblem[],
 ): LeadingProblem[] {
-  return [false, true].flatMap((wet) => {
+  const leading = [false, true].flatMap((wet) => {
     const ofKind = problems.filter((problem) => isWet(problem) === wet);
     const topLevel = Math.max(...ofKind.map(levelOf));
     const leaders = ofKind.filter((problem) => levelOf(problem) === topLevel);
@@ -67,6 +67,7 @@ export function leadingProblems(
       leaders.find((problem) => problem.period === "allDay") ?? leaders[0];
     return leader ? [{ ...leader, ...coveringZone(leaders), isWet: wet }] : [];
   });
+  return leading.sort((a, b) => levelOf(b) - levelOf(a));
 }
 
 /** The problem that a rating comes from; none if every problem is rated otherwise. */

@@ -5,7 +5,6 @@ import {
   ratingLabel,
   type LeadingProblem,
   type Region,
-  type RegionChange,
 } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
@@ -21,15 +20,13 @@ import { useBulletin } from "../BulletinProvider";
 import { useRegionChange } from "../changes";
 import { CompassRose } from "../symbols/CompassRose";
 import { ForecastBadge } from "../symbols/LevelBadge";
-import { bandText, courseText, regionName, spokenRegion } from "../wording";
-
-function changeText({ was, moved }: RegionChange, { t }: Locale): string {
-  if (!moved) return t("bulletin.change.newProblemChip");
-  if (!was) return t("bulletin.change.newlyRatedChip");
-  return t("bulletin.change.was", {
-    level: moved === "level" ? was.level : ratingLabel(was),
-  });
-}
+import {
+  bandText,
+  changeText,
+  courseText,
+  regionName,
+  spokenRegion,
+} from "../wording";
 
 type ChipProps = { text: string; icon: IconName | null; isStrong?: boolean };
 
@@ -74,7 +71,7 @@ type BesideRoseProps = {
 function BesideRose({ problem, children }: BesideRoseProps): ReactNode {
   const isCramped = useIsCramped();
   return (
-    <View className={isCramped ? "gap-1" : "flex-row items-center gap-2"}>
+    <View className={isCramped ? "gap-1" : "flex-row items-center gap-2 py-px"}>
       <View className={isCramped ? "" : "flex-1"}>{children}</View>
       {problem && <CompassRose aspects={problem.aspects} size={48} />}
     </View>
@@ -96,14 +93,18 @@ export const RegionRow = memo(function RegionRow({
 }: RegionRowProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { freshness } = useBulletin();
+  const { issue, freshness } = useBulletin();
   const change = useRegionChange(region);
+  const changed =
+    change &&
+    issue?.validity &&
+    changeText(change, issue.validity.issuedAt, locale);
   const { forecast } = region;
   const course = forecast && dayCourse(forecast);
   const [first, second] = leadingProblems(forecast?.problemDetails ?? []);
   const sentence = [
     spokenRegion(region, freshness, locale),
-    change && changeText(change, locale),
+    changed,
     isHere && t("bulletin.mine.here"),
   ];
 
@@ -135,13 +136,13 @@ export const RegionRow = memo(function RegionRow({
             {course && (
               <Chip icon="time-outline" text={courseText(course, locale)} />
             )}
-            {change && (
+            {changed ? (
               <Chip
                 isStrong
                 icon={change.direction && `arrow-${change.direction}`}
-                text={changeText(change, locale)}
+                text={changed}
               />
-            )}
+            ) : null}
           </View>
           <Text variant="caption" tone="muted">
             {firstLine.filter(Boolean).join(" · ")}
