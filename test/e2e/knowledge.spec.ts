@@ -189,6 +189,27 @@ test.describe("on a small, dark, German phone", () => {
     viewport: { width: 320, height: 568 },
   });
 
+  test("a screen's title stays whole at 200 % text", async ({ app, page }) => {
+    await app.launch();
+    await app.openTab("Wissen");
+    await app.setTextScale(2);
+    for (const name of ["Die Gefahrenskala", "Lawinenprobleme"]) {
+      await tap(app, name);
+      const title = page.getByRole("heading", { name, exact: true });
+      await expect
+        .poll(() =>
+          title.evaluate((text) =>
+            Math.max(
+              text.scrollWidth - text.clientWidth,
+              text.scrollHeight - text.clientHeight,
+            ),
+          ),
+        )
+        .toBeLessThan(2);
+      await tap(app, "Zurück");
+    }
+  });
+
   test("every figure fits and can be spoken", async ({ app, page }) => {
     await app.launch();
     await app.openTab("Wissen");

@@ -21,6 +21,7 @@ import {
   strayTexts,
 } from "../../../test/support/nativeApp";
 import { registerBackgroundRefresh } from "../src/device/backgroundRefresh";
+import { en } from "../src/i18n/locales/en";
 import { stopTheClock } from "../src/map/test/fixtures";
 import { refreshForOffline, storesFor } from "../src/stores";
 
@@ -141,6 +142,22 @@ it("opens every tab, a region and its weather", async () => {
   }
 });
 
+it("opens every article", async () => {
+  await launch();
+  await open("Knowledge", "tab");
+  for (const category of new Set(ARTICLES.map((entry) => entry.category))) {
+    await open(new RegExp(`^${en.knowledge.category[category]}`));
+    for (const { title } of ARTICLES.filter(
+      (entry) => entry.category === category,
+    )) {
+      await open(new RegExp(title));
+      expect(screen.getByRole("heading", { name: title })).toBeVisible();
+    }
+    await open("Back");
+    await open("Back");
+  }
+});
+
 it("keeps the other screens working when one crashes", async () => {
   let isBroken = true;
   function Map() {
@@ -196,6 +213,22 @@ it.each([
   },
 );
 
+it("dates the level that a change is from, when the user last looked days ago", async () => {
+  publish(4);
+  await launch();
+  await pass(2000);
+  for (const [time, level, chip] of [
+    ["2027-01-08T22:00:00Z", 3, "was 4"],
+    ["2027-01-10T07:00:00Z", 2, "was 3 on Fri 8 Jan"],
+  ]) {
+    jest.setSystemTime(Date.parse(time));
+    publish(level);
+    await open("Refresh");
+    await pass(2000);
+    expect(screen.getByText(chip)).toBeVisible();
+  }
+});
+
 it("shows the stored bulletin at once, says offline after 10 s, and takes the slow answer", async () => {
   const { keyValueStore } = await launch();
   screen.unmount();
@@ -220,6 +253,20 @@ it("shows the stored bulletin at once, says offline after 10 s, and takes the sl
     screen.getByRole("button", { name: /^Hochtal, level 3/ }),
   ).toBeVisible();
   expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+it("doubts the off season from the day after it was last confirmed", async () => {
+  replies["/caaml/"] = () => Response.json({ bulletins: [] });
+  await launch();
+  replies = {};
+  await open("Refresh");
+  expect(screen.getByText("No bulletin is being issued")).toBeVisible();
+  expect(screen.queryByText(/^A newer bulletin/)).toBeNull();
+  jest.setSystemTime(Date.parse("2027-01-08T05:00:00Z"));
+  await setAppState("active");
+  expect(
+    screen.getByText(/^A newer bulletin may exist since Thu 7 Jan, 07:30/),
+  ).toBeVisible();
 });
 
 it("does not call a region unrated when the bulletin failed to load", async () => {

@@ -49,7 +49,7 @@ function Course(course: DayCourse): ReactNode {
           {courseText(course, locale)}
         </Text>
       </View>
-      <Text tone="muted">{locale.t("bulletin.periodHint.later")}</Text>
+      <Text tone="muted">{locale.t("bulletin.courseHint")}</Text>
     </View>
   );
 }

@@ -43,7 +43,7 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
     <Touchable
       aria-label={spokenZone(zone, locale)}
       onPress={onPress}
-      className="flex-row flex-wrap gap-2 px-3 pb-3"
+      className="flex-row flex-wrap gap-2 px-3 pb-3 pt-1"
     >
       {parts.map(({ picture, text, isStated }) => (
         <View
@@ -51,7 +51,7 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
           className={`items-center ${isCramped ? "w-full" : "flex-1"}`}
         >
           {picture}
-          <Text variant="label" className="max-w-full pt-1 text-center">
+          <Text variant="label" className="max-w-full pt-2 text-center">
             {text.charAt(0).toUpperCase() + text.slice(1)}
           </Text>
           {!isStated && (

@@ -91,7 +91,7 @@ export function RegionForecast({
       <ChangeNote region={region} />
       {actions}
       {forecast && <Details forecast={forecast} onExplain={setTopic} />}
-      <IssueTimes />
+      <IssueTimes className="justify-center" />
       <SourceCredit />
       {topic && (
         <Explanation topic={topic} onClose={close}>

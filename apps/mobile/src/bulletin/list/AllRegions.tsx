@@ -24,7 +24,8 @@ export function AllRegions({
   const { colors } = useTheme();
   const store = useBulletinStore();
   const regions = useListedRegions();
-  const hasBulletin = useBulletin().freshness !== null;
+  const { issue, freshness } = useBulletin();
+  const hasBulletin = freshness !== null;
   const [isPulled, setPulled] = useState(false);
 
   const sections = useMemo(
@@ -49,7 +50,12 @@ export function AllRegions({
       sections={sections}
       initialNumToRender={4}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: 16,
+        paddingBottom: 24,
+      }}
+      ListHeaderComponentStyle={{ flexGrow: issue ? 0 : 1 }}
       refreshControl={
         <RefreshControl
           refreshing={isPulled}
@@ -58,7 +64,7 @@ export function AllRegions({
         />
       }
       ListHeaderComponent={
-        <View className="gap-3">
+        <View className="grow gap-3">
           {children}
           {sections.length > 0 && <Section title={t("bulletin.allRegions")} />}
         </View>
@@ -71,7 +77,7 @@ export function AllRegions({
           className="px-0.5 pb-1.5 pt-3"
         >
           {level
-            ? `${level} ${t(`bulletin.level.${level}`)}`
+            ? `${t(`bulletin.level.${level}`)} (${t("bulletin.levelNumber", { level })})`
             : t("bulletin.unrated.noRating")}{" "}
           · {t("bulletin.regionCount", { count: data.length })}
         </Text>

@@ -1,11 +1,15 @@
+import { swissDay } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Banner, OfflineStrip, Text } from "../../components";
 import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
 
-export function IssueTimes(): ReactNode {
+type IssueTimesProps = { className?: string };
+
+export function IssueTimes({ className = "" }: IssueTimesProps): ReactNode {
   const { t, format } = useLocale();
   const nowMs = useNow();
   const validity = useBulletin().issue?.validity;
@@ -20,7 +24,7 @@ export function IssueTimes(): ReactNode {
     ),
   ];
   return (
-    <View className="flex-row flex-wrap gap-x-3">
+    <View className={`flex-row flex-wrap gap-x-3 ${className}`}>
       {times.map((time) => (
         <Text key={time} variant="caption" tone="muted" className="shrink">
           {time}
@@ -30,11 +34,29 @@ export function IssueTimes(): ReactNode {
   );
 }
 
+type UpdateDueProps = { sinceMs: number };
+
+function UpdateDue({ sinceMs }: UpdateDueProps): ReactNode {
+  const { t, format } = useLocale();
+  const nowMs = useNow();
+  const time = format.zoned(format.since(sinceMs, nowMs), nowMs);
+  return <Banner icon="time" title={t("bulletin.updateDue", { time })} />;
+}
+
+/** "No bulletin" has no end of validity, but the season can start on any evening. */
+function OffSeasonBanner(): ReactNode {
+  const nowMs = useNow();
+  const { held, failure } = useStore(useBulletinStore().issue);
+  if (!held || !failure || swissDay(held.fetchedAtMs) === swissDay(nowMs))
+    return null;
+  return <UpdateDue sinceMs={held.fetchedAtMs} />;
+}
+
 function FreshnessBanner(): ReactNode {
   const { t, format } = useLocale();
   const nowMs = useNow();
   const { issue, freshness } = useBulletin();
-  if (!issue?.validity) return null;
+  if (!issue?.validity) return <OffSeasonBanner />;
   const { validFrom, validUntil, nextUpdate } = issue.validity;
 
   if (freshness === "outdated") {
@@ -48,16 +70,8 @@ function FreshnessBanner(): ReactNode {
       />
     );
   }
-  if (freshness === "updateDue" && nextUpdate) {
-    return (
-      <Banner
-        icon="time"
-        title={t("bulletin.updateDue", {
-          time: format.zoned(format.since(nextUpdate, nowMs), nowMs),
-        })}
-      />
-    );
-  }
+  if (freshness === "updateDue" && nextUpdate)
+    return <UpdateDue sinceMs={Date.parse(nextUpdate)} />;
   if (nowMs < Date.parse(validFrom)) {
     return (
       <Banner

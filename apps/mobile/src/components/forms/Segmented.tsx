@@ -33,9 +33,14 @@ export function Segmented<Value extends string | number>({
             className="min-h-[48px] grow p-[3px]"
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] px-2 ${isChosen ? "bg-card" : ""}`}
+              className={`grow items-center justify-center rounded-[11px] border px-2 ${isChosen ? "border-accent bg-card" : "border-transparent"}`}
             >
-              <Text variant={isChosen ? "strong" : "body"}>{option.label}</Text>
+              <Text
+                variant={isChosen ? "strong" : "body"}
+                tone={isChosen ? "accent" : "ink"}
+              >
+                {option.label}
+              </Text>
             </View>
           </Touchable>
         );
