@@ -30,7 +30,7 @@ it("reads the catalogue, and fetches it again only in another language", async (
   );
 });
 
-it("skips layers and countries that it does not know, but needs a base map", async () => {
+it("skips layers and countries that it does not know", async () => {
   const known = await client.getTileCatalogue("en");
   const newer = {
     ...known,
@@ -41,10 +41,23 @@ it("skips layers and countries that it does not know, but needs a base map", asy
     ...known,
     etag: null,
   });
+});
+
+it.each(["base", "slope"])(
+  "rejects a catalogue without the %s layer",
+  async (layerId) => {
+    const catalogue = await client.getTileCatalogue("en");
+    const layers = catalogue.layers.filter(({ id }) => id !== layerId);
+    await expect(
+      answering({ ...catalogue, layers }).getTileCatalogue("en"),
+    ).rejects.toMatchObject({ reason: "badReply" });
+  },
+);
+
+it("rejects a layerVersion that is not a safe integer", async () => {
+  const catalogue = await client.getTileCatalogue("en");
   await expect(
-    answering({ ...known, layers: known.layers.slice(1) }).getTileCatalogue(
-      "en",
-    ),
+    answering({ ...catalogue, layerVersion: 2 ** 53 }).getTileCatalogue("en"),
   ).rejects.toMatchObject({ reason: "badReply" });
 });
 

@@ -2,7 +2,6 @@ import { SECOND_MS } from "@lavina/domain";
 import { createStore } from "zustand";
 import {
   keepFresh,
-  refreshIfOlder,
   stopAll,
   type ReadonlyStore,
   type Remote,
@@ -10,11 +9,14 @@ import {
 } from "../lib";
 import type { Connectivity } from "../providers";
 
-const ANSWER_COUNTS_FOR_MS = 10 * SECOND_MS;
+const SLOW_PROBE_THRESHOLD_MS = 1.5 * SECOND_MS;
+const SECOND_PROBE_DELAY_MS = 11 * SECOND_MS;
 
 export type Reach = {
   /** "unanswered": the radio is up, but the institute's last answer failed or is overdue. */
   status: "online" | "unanswered" | "disconnected";
+  /** The probe has exceeded `SLOW_PROBE_THRESHOLD_MS`, so base tiles may render before slope tiles. */
+  isSlow: boolean;
   /** Rises when the institute is back after a failure, so that failed tiles are loaded again. */
   recoveries: number;
 };
@@ -36,9 +38,11 @@ export function createReach(
   const remotes = [probe, catalogue];
   const { setState, ...store } = createStore<Reach>(() => ({
     status: "online",
+    isSlow: false,
     recoveries: 0,
   }));
   let mayHaveLostTiles = false;
+  let slowTimer: ReturnType<typeof setTimeout> | undefined;
 
   function follow(): void {
     const failing = remotes
@@ -58,8 +62,18 @@ export function createReach(
     setState({ status, recoveries: last.recoveries + Number(hasRecovered) });
   }
 
+  function updateSlowTimer(isProbeRunning: boolean): void {
+    clearTimeout(slowTimer);
+    if (isProbeRunning)
+      slowTimer = setTimeout(
+        () => setState({ isSlow: true }),
+        SLOW_PROBE_THRESHOLD_MS,
+      );
+    else if (store.getState().isSlow) setState({ isSlow: false });
+  }
+
   function ask(): void {
-    void refreshIfOlder(probe, ANSWER_COUNTS_FOR_MS);
+    void probe.refresh();
     if (catalogue.getState().failure) void catalogue.refresh();
   }
 
@@ -70,12 +84,17 @@ export function createReach(
       return stopAll(
         connectivity.subscribe(follow),
         ...remotes.map((remote) => remote.subscribe(follow)),
+        probe.subscribe(({ isRefreshing }, previous) => {
+          if (isRefreshing !== previous.isRefreshing)
+            updateSlowTimer(isRefreshing);
+        }),
+        () => clearTimeout(slowTimer),
       );
     },
     watch: () => keepFresh(probe, connectivity),
     check() {
       ask();
-      const timer = setTimeout(ask, ANSWER_COUNTS_FOR_MS + SECOND_MS);
+      const timer = setTimeout(ask, SECOND_PROBE_DELAY_MS);
       return () => clearTimeout(timer);
     },
   };

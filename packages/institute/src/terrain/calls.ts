@@ -63,11 +63,11 @@ export function terrainCalls(http: Http): TerrainCalls {
       return http.urlOf(`/api/app/v1/tiles/${layer}/{z}/{x}/{y}.png${query}`);
     },
 
-    checkSlopeTile({ lat, lon, zoom }, options) {
+    async checkSlopeTile({ lat, lon, zoom }, options) {
       const z = Math.floor(zoom);
       const x = Math.floor(lonToTileX(lon, z));
       const y = Math.floor(latToTileY(lat, z));
-      return http.head(`/api/app/v1/tiles/slope/${z}/${x}/${y}.png`, options);
+      await http.head(`/api/app/v1/tiles/slope/${z}/${x}/${y}.png`, options);
     },
 
     getTerrainAt: ({ lat, lon }, options) =>

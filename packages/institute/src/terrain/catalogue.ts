@@ -4,8 +4,10 @@ import { WireShape } from "../geojson";
 import { readableItems } from "../wire";
 
 const DEEPEST_ZOOM = 22;
+/** Without the slope layer, a downloaded area would render steep terrain as flat. */
+const REQUIRED_LAYERS = ["base", "slope"];
 
-const Positive = v.pipe(v.number(), v.integer(), v.minValue(1));
+const Positive = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 const Zoom = v.pipe(
   v.number(),
   v.integer(),
@@ -30,7 +32,11 @@ export const WireTileCatalogue = v.object({
   credit: v.string(),
   layers: v.pipe(
     readableItems(WireLayer),
-    v.check((layers) => layers.some(({ id }) => id === "base")),
+    v.check((layers) =>
+      REQUIRED_LAYERS.every((required) =>
+        layers.some(({ id }) => id === required),
+      ),
+    ),
   ),
   topoMaps: readableItems(
     v.object({

@@ -106,15 +106,13 @@ function Dot({ marker, zIndex }: DotProps): ReactNode {
   );
 }
 
+/** The key omits the coordinate, since remounting a marker on each GPS fix makes it flicker. */
 export function Dots({ markers }: Pick<MapViewProps, "markers">): ReactNode {
-  return markers.map((marker, index) => {
-    const { id, point, color, ringColor } = marker;
-    return (
-      <Dot
-        key={[id, point.lat, point.lon, color, ringColor].join()}
-        marker={marker}
-        zIndex={index}
-      />
-    );
-  });
+  return markers.map((marker, index) => (
+    <Dot
+      key={[marker.id, marker.color, marker.ringColor].join()}
+      marker={marker}
+      zIndex={index}
+    />
+  ));
 }

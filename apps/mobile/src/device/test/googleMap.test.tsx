@@ -136,6 +136,18 @@ describe.each(["android", "ios"])("on %s", (os) => {
     expect(keptCount()).toBe(0);
   });
 
+  it("moves a marker without remounting it", () => {
+    const createMarkerProps = (lat) => ({
+      markers: [{ id: "dot", point: { lat, lon: 9 }, color: "blue" }],
+    });
+    const { becomeReady, update } = show(createMarkerProps(46));
+    becomeReady();
+    const dot = screen.getByTestId("dot");
+    update(createMarkerProps(47));
+    expect(screen.getByTestId("dot") === dot).toBe(true);
+    expect(dot.props.coordinate.latitude).toBe(47);
+  });
+
   it("stacks single-coloured lines in order, above polygons at 0", () => {
     const line = (color, widthPt) => ({
       points: [DAVOS, DAVOS],

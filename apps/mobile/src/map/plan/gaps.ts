@@ -11,7 +11,7 @@ import { rectanglesInView, someTileInView, type TileTest } from "./tileGrid";
 /** The shade reaches a screen beyond each edge, so that it is there while the map is dragged. */
 const SHADED_SCREENS = 3;
 
-/** Why a part of the view has no map at all. */
+/** Why a part of the view may have no map at all. */
 export type MapGap = "disconnected" | "unanswered" | "loading";
 
 /** Why a part of the view has no slope colour, whatever its steepness. */
@@ -28,7 +28,7 @@ export function mapGapIn(
 ): MapGap | null {
   if (!someTileInView(camera, size, isMissing(sources))) return null;
   if (sources.reach.status !== "online") return sources.reach.status;
-  return sources.catalogue ? null : "loading";
+  return sources.catalogue && !sources.reach.isSlow ? null : "loading";
 }
 
 export function slopeGapIn(

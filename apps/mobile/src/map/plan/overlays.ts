@@ -35,7 +35,7 @@ export function planOverlays(
 
     const isHeld: TileTest = (z, x, y) =>
       held?.layersAt(z, x, y).includes(layer) ?? false;
-    const overlay = (urlTemplate: string, revision: number): TileOverlay => ({
+    const overlay = (urlTemplate: string, revision: string): TileOverlay => ({
       key: `${urlTemplate}#${revision}`,
       urlTemplate,
       depth: STACK.length - index,
@@ -43,14 +43,18 @@ export function planOverlays(
       maxZoom: zooms.maxZoom,
     });
 
+    // Enabling topo during a download loads newer files, so the key must reload the slope layer too.
     if (source === "file")
       return held && someTileInView(camera, size, isHeld)
-        ? overlay(held.urlTemplate(layer), held.revision)
+        ? overlay(
+            held.urlTemplate(layer),
+            `${held.revision}/${layers.includes("topo")}`,
+          )
         : [];
     return catalogue &&
       reach.status !== "disconnected" &&
       someTileInView(camera, size, (z, x, y) => !isHeld(z, x, y))
-      ? overlay(serverTemplate(layer, countries), reach.recoveries)
+      ? overlay(serverTemplate(layer, countries), `${reach.recoveries}`)
       : [];
   });
 }

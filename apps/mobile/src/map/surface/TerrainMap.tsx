@@ -22,6 +22,7 @@ import { mapGapIn, planShade, slopeGapIn } from "../plan/gaps";
 import { planOverlays } from "../plan/overlays";
 import { useMapSources } from "../useMapSources";
 import { isRouteLayer } from "../view";
+import { CentreAction } from "./CentreAction";
 import { Credit } from "./Credit";
 import { Legend } from "./Legend";
 import { NoMapKey } from "./NoMapKey";
@@ -94,20 +95,31 @@ function Surface({
     [sources, camera, size],
   );
 
+  const map = (
+    <Map
+      camera={target}
+      {...zoomRange}
+      isInteractive={isInteractive}
+      tiles={tiles}
+      rectangles={shade}
+      circles={circles}
+      lines={lines}
+      markers={markers}
+      onCameraChange={followView}
+      onLongPress={onLongPress}
+    />
+  );
   return (
     <>
-      <Map
-        camera={target}
-        {...zoomRange}
-        isInteractive={isInteractive}
-        tiles={tiles}
-        rectangles={shade}
-        circles={circles}
-        lines={lines}
-        markers={markers}
-        onCameraChange={followView}
-        onLongPress={onLongPress}
-      />
+      {onLongPress ? (
+        <CentreAction
+          onActivate={() => onLongPress({ lat: camera.lat, lon: camera.lon })}
+        >
+          {map}
+        </CentreAction>
+      ) : (
+        map
+      )}
       <PassThrough className="grow" onLayout={onUncoveredLayout}>
         {buttons}
       </PassThrough>

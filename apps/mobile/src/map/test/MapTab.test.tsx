@@ -22,6 +22,7 @@ import {
   around,
   DAVOS,
   heldIn,
+  createPngResponse,
   PHONE,
   stopTheClock,
   tileServer,
@@ -132,6 +133,19 @@ describe("a long-press", () => {
     expect(screen.queryByText(/in cells of/)).toBeNull();
   });
 
+  it.each(["accessibilityAction", "accessibilityTap"])(
+    "is offered to a screen reader for the map's centre, by %s",
+    async (event) => {
+      const { server, drag } = await openMap();
+      await drag({ lat: 46.02, lon: 7.75, zoom: 13 });
+      await doAndWait(() => fireEvent(screen.getByLabelText("Map"), event));
+      expect(server.urls.join()).toContain(
+        "elevation?lat=46.02000&lon=7.75000",
+      );
+      expect(screen.getByLabelText("Slope: 35–40°")).toBeVisible();
+    },
+  );
+
   it("closes once its point has left the view", async () => {
     const { longPress, drag } = await openMap();
     await longPress(DAVOS);
@@ -212,6 +226,16 @@ it.each([
     expect(screen.getByText(credit)).toBeVisible();
   },
 );
+
+it("says that slope is still loading when latency rises between two moves", async () => {
+  const { server, drag } = await openMap();
+  server.replies["/slope/"] = after(6000, createPngResponse);
+  await drag({ lat: 46.02, lon: 7.75, zoom: 13 });
+  await pass(1500);
+  expect(screen.getByText("Loading the map and slope angle…")).toBeVisible();
+  await pass(4500);
+  expect(screen.queryByText(/^Loading/)).toBeNull();
+});
 
 it("keeps routes hidden if accepting the warning cannot be saved", async () => {
   const { shown, keyValueStore } = await openMap();

@@ -69,13 +69,16 @@ export function heldIn(
   };
 }
 
+export const createPngResponse = () =>
+  new Response(null, { headers: { "Content-Type": "image/png" } });
+
 /** An institute whose replies a test can replace, by a part of their path. */
 export function tileServer() {
   const server = {
     urls: [],
     replies: {
       "/catalogue": () => Response.json(CATALOGUE),
-      "/slope/": () => new Response(),
+      "/slope/": createPngResponse,
       "/elevation": () => Response.json({ elevationM: 2410, slopeDeg: 37 }),
     },
     async fetch(url) {

@@ -17,7 +17,7 @@ const WIDE_AREA = heldIn(around(DAVOS, 0.2));
 const SMALL_AREA = heldIn(around(DAVOS, 0.005), 14);
 
 function plan(
-  { status = "online", recoveries = 0, ...changes } = {},
+  { status = "online", isSlow = false, recoveries = 0, ...changes } = {},
   view = {},
 ) {
   const sources = {
@@ -25,7 +25,7 @@ function plan(
     countries: ["CH"],
     catalogue: CATALOGUE,
     held: null,
-    reach: { status, recoveries },
+    reach: { status, isSlow, recoveries },
     serverTemplate: (layer) => `https://institute.test/tiles/${layer}/`,
     ...changes,
   };
@@ -58,7 +58,7 @@ it("draws from the server where nothing is downloaded", () => {
 it.each(["online", "unanswered", "disconnected"])(
   "draws only from files inside an area when %s",
   (status) => {
-    expect(plan({ status, held: WIDE_AREA })).toMatchObject({
+    expect(plan({ status, isSlow: true, held: WIDE_AREA })).toMatchObject({
       stack: ["file base", "file topo", "file slope"],
       gap: null,
     });
@@ -107,11 +107,20 @@ it("reloads files after a download, and the server's tiles after an outage", () 
   );
 });
 
+it("reloads slope files when the topo layer is enabled", () => {
+  const getSlopeOverlayKey = (layers) =>
+    plan({ held: SMALL_AREA, layers }).keys.at(-1);
+  expect(getSlopeOverlayKey(["base", "topo", "slope"])).not.toBe(
+    getSlopeOverlayKey(["base", "slope"]),
+  );
+});
+
 it.each([
   ["zoomedOut", {}, { zoom: 9.9 }],
   ["notCovered", {}, { lon: 13.99 }],
   ["switchedOff", { layers: ["base"] }, {}],
   ["loading", { catalogue: null }, {}],
+  ["loading", { isSlow: true, held: SMALL_AREA }, {}],
   ["unanswered", { status: "unanswered", held: SMALL_AREA }, {}],
   ["disconnected", { status: "disconnected" }, {}],
 ])("says that slope is missing when %s", (gap, sources, view) => {
