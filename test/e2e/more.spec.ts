@@ -99,7 +99,7 @@ test("clearing asks first, then removes weather and articles and nothing else", 
   await app.launch({ airplaneMode: true });
   await app.openTab("More");
   await page.evaluate(() => {
-    for (const row of ["wallet", "tours", "tourTrack/a", "areaTiles/a"])
+    for (const row of ["wallet", "tours", "tourTrack/a"])
       localStorage[`lavina/${row}`] ??= "the user’s own";
   });
   const rows = () => page.evaluate(() => Object.entries(localStorage).sort());

@@ -22,6 +22,8 @@ export type Storage = {
   ): Row<Value>;
   /** The ids of the rows under a name. */
   ids(name: RowName): Promise<string[]>;
+  /** The ids of the rows under `name` that failed validation and have a `damaged/` backup. */
+  listDamagedIds(name: RowName): Promise<string[]>;
   bytesUsed(names: RowName[]): Promise<number>;
 };
 
@@ -111,6 +113,13 @@ export function createStorage(
           .map((key) => key.slice(keyOf(name, "").length))
           .filter(Boolean),
       ),
+    listDamagedIds: (name) =>
+      attempt("unreadable", async () => {
+        const prefix = `damaged/${keyOf(name, "")}`;
+        return (await store.getAllKeys())
+          .filter((key) => key.startsWith(prefix))
+          .map((key) => key.slice(prefix.length, key.lastIndexOf("/")));
+      }),
     bytesUsed: (names) =>
       attempt("unreadable", async () => {
         let bytes = 0;

@@ -14,7 +14,6 @@ export const StorageRows = {
   tileCatalogue: "fetched",
   mapView: "own",
   wallet: "own",
-  areaTiles: "own",
   tours: "own",
   tourTrack: "own",
   tourTerrain: "fetched",

@@ -47,6 +47,7 @@ export function useGround(tour: Tour | null): Loading<Ground> {
   const { id = "", distanceM = 0 } = tour ?? {};
   const terrain = survey.terrainOf(id);
   const packed = useStore(terrain, ({ held }) => held?.value.samples);
+  const trackRevision = useStore(survey.trackRevision);
   const [read, setRead] = useState<{
     id: string;
     track: TrackPoint[][] | null;
@@ -55,14 +56,14 @@ export function useGround(tour: Tour | null): Loading<Ground> {
 
   useEffect(() => {
     if (!id) return;
-    let isWanted = true;
+    let isCurrent = true;
     void Promise.all([survey.readTrack(id), terrain.restore()]).then(
-      ([track]) => isWanted && setRead({ id, track }),
+      ([track]) => isCurrent && setRead({ id, track }),
     );
     return () => {
-      isWanted = false;
+      isCurrent = false;
     };
-  }, [survey, terrain, id]);
+  }, [survey, terrain, id, trackRevision]);
 
   const isAsking = Boolean(
     tour && track && !packed && !isTooLongToSample(tour),

@@ -6,13 +6,13 @@ import {
   isoTime,
   MAX_GPX_BYTES,
   newTour,
-  packTrack,
   readGpx,
   readShareCode,
   type GpxTrack,
   type TourOrigin,
   type TrackPoint,
 } from "@lavina/domain";
+import type { LimitFunction } from "p-limit";
 import type { TranslationKey } from "../i18n";
 import type { StoreContext } from "../lib";
 import type { PickedFile } from "../providers";
@@ -43,8 +43,9 @@ export function createImporter(
   rows: TourRows,
   shelf: Shelf,
   survey: Survey,
+  runExclusively: LimitFunction,
 ): Importer {
-  async function add(
+  async function storeTour(
     segments: TrackPoint[][],
     origin: TourOrigin,
   ): Promise<ImportResult> {
@@ -54,17 +55,16 @@ export function createImporter(
     if (!(await shelf.put(id, (held) => held))) throw new Failure("unreadable");
     const isHeld = shelf.getState().tours.some((held) => held.id === id);
 
-    // The track goes first, so that no listed tour lacks one. This also mends a damaged track.
-    const trackRow = rows.track(id);
-    await trackRow.write(packTrack(track)).catch((error: unknown) => {
-      if (!isHeld) throw error;
-    });
+    // The track row is written first, so that no listed tour lacks one. An existing tour's track
+    // is replaced only if it is damaged, since the new file may have no elevations.
+    if (!isHeld || !(await rows.track(id).read()))
+      await survey.writeTrack(id, track);
     const isStored = await shelf.put(
       id,
       (held) => held ?? { ...tour, crossing: survey.crossing(track) },
     );
     if (!isStored) {
-      await trackRow.remove();
+      await rows.track(id).remove();
       throw new Failure("notSaved");
     }
 
@@ -80,7 +80,7 @@ export function createImporter(
         const file = await gpxPicker.pick();
         if (!file) return null;
         const track = await readFile(file);
-        const result = await add(track.segments, {
+        const result = await runExclusively(storeTour, track.segments, {
           name: track.name ?? file.name.replace(/(.)\.(gpx|xml)$/i, "$1"),
           activity: activityOf(track.activityType),
           source: "gpx",
@@ -100,7 +100,7 @@ export function createImporter(
       if (!code) return { error: "tours.code.malformed" };
       try {
         const shared = await institute.getSharedTour(code, { signal });
-        return await add(shared.segments, {
+        return await runExclusively(storeTour, shared.segments, {
           name: shared.name?.trim() || code,
           activity: shared.activity ?? "skiTour",
           source: "platformCode",

@@ -58,6 +58,8 @@ const StoredTerrain = heldSchema(
 export type TourRows = {
   ids(): Promise<string[]>;
   sampledIds(): Promise<string[]>;
+  /** Ids with a track or terrain row but no tour row, valid or damaged. */
+  listOrphanIds(): Promise<string[]>;
   /** Writing null removes the row. */
   tour(id: string): Row<Tour | null>;
   track(id: string): Row<string>;
@@ -69,6 +71,17 @@ export function tourRows(storage: Storage): TourRows {
   return {
     ids: () => storage.ids("tours"),
     sampledIds: () => storage.ids("tourTerrain"),
+    async listOrphanIds() {
+      const tourIds = new Set([
+        ...(await storage.ids("tours")),
+        ...(await storage.listDamagedIds("tours")),
+      ]);
+      const dependentIds = new Set([
+        ...(await storage.ids("tourTrack")),
+        ...(await storage.ids("tourTerrain")),
+      ]);
+      return [...dependentIds].filter((id) => !tourIds.has(id));
+    },
     tour(id) {
       const row = storage.row<Tour>("tours", StoredTour, id);
       return {

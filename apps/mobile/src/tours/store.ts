@@ -4,6 +4,7 @@ import {
   type CheckItem,
   type Tour,
 } from "@lavina/domain";
+import pLimit from "p-limit";
 import type { BulletinStore } from "../bulletin";
 import {
   createSaved,
@@ -44,6 +45,25 @@ export function createToursStore(
   const survey = createSurvey(context.institute, bulletin, rows, shelf);
   const activeId = createSaved(rows.activeId, null);
 
+  // An import writes its track before its tour row, so it must not overlap the orphan cleanup.
+  const runExclusively = pLimit(1);
+
+  async function removeDependentRows(id: string): Promise<void> {
+    // Cleared first, since the cleanup finds an interrupted deletion only by the other two rows.
+    await activeId.update((active) => (active === id ? null : active));
+    await Promise.allSettled([
+      survey.terrainOf(id).clear(),
+      rows.track(id).remove(),
+    ]);
+  }
+
+  /** Completes a deletion, or rolls back an import, that a process kill interrupted. */
+  async function removeOrphanRows(): Promise<void> {
+    await shelf.restore();
+    const orphanIds = await rows.listOrphanIds().catch(() => []);
+    for (const id of orphanIds) await removeDependentRows(id);
+  }
+
   function catchUp(): void {
     void activeId.restore();
     void survey.locateTours();
@@ -51,7 +71,7 @@ export function createToursStore(
   }
 
   return {
-    ...createImporter(context, rows, shelf, survey),
+    ...createImporter(context, rows, shelf, survey, runExclusively),
     shelf,
     survey,
     activeId,
@@ -70,16 +90,13 @@ export function createToursStore(
       }));
     },
 
-    async remove(id) {
-      // This one write deletes the tour and its checklist. What follows only frees space.
-      if (!(await shelf.put(id, () => null))) return false;
-      await Promise.allSettled([
-        activeId.update((active) => (active === id ? null : active)),
-        survey.terrainOf(id).clear(),
-        rows.track(id).remove(),
-      ]);
-      return true;
-    },
+    remove: (id) =>
+      runExclusively(async () => {
+        // This one write deletes the tour and its checklist. What follows only frees space.
+        if (!(await shelf.put(id, () => null))) return false;
+        await removeDependentRows(id);
+        return true;
+      }),
 
     async followIssue(issuedAt) {
       void survey.sampleTours();
@@ -95,6 +112,7 @@ export function createToursStore(
 
     start() {
       catchUp();
+      void runExclusively(removeOrphanRows);
       return stopAll(
         onWake(context.connectivity, catchUp),
         bulletin.index.subscribe(() => void survey.locateTours()),

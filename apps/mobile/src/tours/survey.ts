@@ -4,6 +4,7 @@ import {
   Failure,
   MAX_SAMPLED_TRACK_M,
   packSamples,
+  packTrack,
   unpackSamples,
   unpackTrack,
   withTerrain,
@@ -15,8 +16,14 @@ import {
 } from "@lavina/domain";
 import type { InstituteClient } from "@lavina/institute";
 import pLimit from "p-limit";
+import { createStore } from "zustand";
 import type { BulletinStore } from "../bulletin";
-import { createRemote, refreshIfOlder, type Remote } from "../lib";
+import {
+  createRemote,
+  refreshIfOlder,
+  type ReadonlyStore,
+  type Remote,
+} from "../lib";
 import type { PackedTerrain, TourRows } from "./rows";
 import type { Shelf } from "./shelf";
 
@@ -31,6 +38,9 @@ const INSTITUTE_IS_AWAY: (FailureCause | null)[] = [
 export type Survey = {
   /** Null if the track is lost or out of reach, which storage has told the user. */
   readTrack(id: string): Promise<TrackPoint[][] | null>;
+  writeTrack(id: string, track: TrackPoint[][]): Promise<void>;
+  /** Increments after each `writeTrack`, so that mounted screens reload a repaired track. */
+  trackRevision: ReadonlyStore<number>;
   terrainOf(id: string): Remote<PackedTerrain>;
   /** Null while no borders are held. */
   bordersId(): string | null;
@@ -54,6 +64,7 @@ export function createSurvey(
   const terrains = new Map<string, Remote<PackedTerrain>>();
   const bordersIds = new WeakMap<RegionShape[], string>();
   const oneLocatingAtATime = pLimit(1);
+  const trackRevision = createStore<number>(() => 0);
 
   const readTrack: Survey["readTrack"] = (id) =>
     rows
@@ -92,6 +103,11 @@ export function createSurvey(
 
   const survey: Survey = {
     readTrack,
+    async writeTrack(id, track) {
+      await rows.track(id).write(packTrack(track));
+      trackRevision.setState((revision) => revision + 1);
+    },
+    trackRevision,
     terrainOf: (id) => terrains.get(id) ?? createTerrain(id),
 
     bordersId() {

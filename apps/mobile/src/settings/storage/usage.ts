@@ -16,7 +16,6 @@ export type UsageKind = keyof Usage;
 export const USAGE_KINDS = Object.keys(NO_USAGE) as UsageKind[];
 
 const KIND_OF_ROW: Partial<Record<RowName, UsageKind>> = {
-  areaTiles: "maps",
   tours: "tours",
   tourTrack: "tours",
   tourTerrain: "tours",

@@ -97,6 +97,7 @@ function Terrain({ tour, ground, links }: StepProps): ReactNode {
           <CorridorRow tour={tour} track={ground.track} links={links} />
         )}
       </RowGroup>
+      <BulletinStatus />
       <RowGroup>
         <CheckRow tour={tour} item={cruxes} />
         {ground && <Cruxes ground={ground} />}

@@ -28,6 +28,9 @@ const AXIS_PT = 34;
 /** Added to a colour in hex. */
 export const CRITICAL_ALPHA = "B3";
 
+/** With the default "evenodd", Android caches a clip path and ignores later changes to it. */
+const CLIP_RULE = "nonzero";
+
 type DrawingProps = { paths: ProfilePaths; width: number; distanceM: number };
 
 function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
@@ -47,7 +50,11 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
     fontFamily: Fonts.medium,
     fontSize: FontSizes.xs[0],
   };
-  const critical = { d: paths.criticalColumns, clipPath: `url(#${id}area)` };
+  const critical = {
+    d: paths.criticalColumns,
+    clipPath: `url(#${id}area)`,
+    clipRule: CLIP_RULE,
+  } as const;
   return (
     <Svg
       width={width}
@@ -99,6 +106,7 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
           key={color}
           stroke={color}
           clipPath={`url(#${id}paint${index})`}
+          clipRule={CLIP_RULE}
         />
       ))}
     </Svg>

@@ -1,49 +1,15 @@
-import { MAX_GPX_BYTES, blankSamples } from "@lavina/domain";
-import {
-  bulletin as caaml,
-  feature,
-  square,
-} from "../../../../../test/support/caaml";
+import { MAX_GPX_BYTES } from "@lavina/domain";
+import { feature, square } from "../../../../../test/support/caaml";
 import { memoryStore, storeContext } from "../../../../../test/support/phone";
 import { climb, gpx } from "../../../../../test/support/tours";
 import { createBulletinStore } from "../../bulletin/store";
 import { createSettingsStore } from "../../settings/store";
 import { createToursStore } from "../store";
+import { createFakeInstitute } from "./fakeInstitute";
 
 const EVENING = "2027-01-06T16:00:00.000Z";
 const MORNING = "2027-01-07T07:00:00.000Z";
 const OTHER = gpx({ name: "Other", segments: [climb({ stepM: 50 })] });
-
-/** An institute to which all ground faces north at 36°. */
-function answer(url, { body }, borders) {
-  if (url.includes("caaml")) return Response.json({ bulletins: [caaml()] });
-  if (url.includes("warningregion"))
-    return Response.json({ features: borders });
-  if (url.endsWith("/tours/SKI1234")) {
-    const line = climb().map(({ lon, lat, eleM }) => [
-      lon,
-      Number(lat.toFixed(6)),
-      eleM,
-    ]);
-    return Response.json({
-      name: "Shared",
-      activity: "freeride",
-      segments: [line],
-    });
-  }
-  if (url.endsWith("/tours/EMPTY"))
-    return Response.json({ segments: [[[9, 46]]] });
-  if (!url.endsWith("track-terrain")) return new Response("", { status: 404 });
-  const track = JSON.parse(body).segments.map((line) =>
-    line.map(([lon, lat]) => ({ lat, lon })),
-  );
-  return Response.json({
-    slopeShares: { over30: 1, over35: 1, over40: 0 },
-    segments: blankSamples(track).map((samples) =>
-      samples.map(({ lon, lat, lengthM }) => [lon, lat, lengthM, 1500, 36, 0]),
-    ),
-  });
-}
 
 async function settle() {
   for (let turn = 0; turn < 10; turn++) await new Promise(setImmediate);
@@ -53,21 +19,12 @@ let stop;
 afterEach(() => stop());
 
 async function launch({ keyValueStore = memoryStore(), isOnline = true } = {}) {
-  const server = {
-    isOnline,
-    urls: [],
-    borders: [feature({ id: "CH-1111" }, square(9, 46, 1))],
-  };
+  const server = createFakeInstitute({ isOnline });
   const gpxPicker = {};
   const context = storeContext({
     keyValueStore,
     gpxPicker,
-    async fetch(url, init) {
-      server.urls.push(url);
-      await server.delay;
-      if (!server.isOnline) throw new Error("No signal");
-      return answer(url, init, server.borders);
-    },
+    fetch: server.fetch,
   });
   const bulletin = createBulletinStore(context, {
     settings: createSettingsStore(context),
@@ -167,6 +124,13 @@ describe("importing a file", () => {
       { name: "Mine", activity: "snowshoe", checklist: { ticked: ["route"] } },
     ]);
     expect(toasts()).toEqual(["tours.import.alreadyHeld"]);
+  });
+
+  it("keeps stored elevations when the same track is imported without any", async () => {
+    const { pick, store } = await launch();
+    const { tourId } = await pick();
+    await pick(gpx({ segments: [climb({ eleM: () => null })] }));
+    expect((await store.survey.readTrack(tourId))[0][0].eleM).toBe(2000);
   });
 
   it("falls back on the file's name, and says when a route was left out", async () => {
@@ -365,6 +329,14 @@ describe("when storage fails", () => {
     expect([...keyValueStore.rows.values()]).toContain("{damaged");
   });
 
+  it("orphan cleanup keeps the track of a damaged tour", async () => {
+    const { pick, keyValueStore } = await launch();
+    const { tourId } = await pick();
+    keyValueStore.rows.set(`lavina/tours/${tourId}`, "{damaged");
+    const { tourKeys } = await launch({ keyValueStore });
+    expect(tourKeys()).toContain(`lavina/tourTrack/${tourId}`);
+  });
+
   it("a damaged track is mended by importing the tour again", async () => {
     const { pick, store, keyValueStore } = await launch();
     const { tourId } = await pick();
@@ -374,7 +346,7 @@ describe("when storage fails", () => {
     expect((await store.survey.readTrack(tourId))[0]).toHaveLength(21);
   });
 
-  it("a kill after any write leaves a whole tour or none", async () => {
+  it("a kill after any write leaves a whole tour or nothing of it", async () => {
     const { pick, store, keyValueStore } = await launch();
     const snapshots = [];
     for (const method of ["setItem", "removeItem"]) {
@@ -384,18 +356,39 @@ describe("when storage fails", () => {
           () => void snapshots.push(new Map(keyValueStore.rows)),
         );
     }
-    await store.remove((await pick()).tourId);
+    const { tourId } = await pick();
+    await store.activeId.update(() => tourId);
+    await store.remove(tourId);
 
     const counts = new Set();
     for (const rows of snapshots) {
       const restarted = await launch({ keyValueStore: memoryStore(rows) });
-      counts.add(restarted.tours().length);
+      const tourCount = restarted.tours().length;
+      counts.add(tourCount);
+      expect(restarted.tourKeys()).toHaveLength(3 * tourCount);
+      if (tourCount === 0)
+        expect(restarted.store.activeId.getState()).toBeNull();
       for (const { id, slopeShares } of restarted.tours()) {
         expect(slopeShares).not.toBeNull();
-        expect(rows.has(`lavina/tourTerrain/${id}`)).toBe(true);
         expect(await restarted.store.survey.readTrack(id)).not.toBeNull();
       }
     }
     expect(counts).toEqual(new Set([0, 1]));
+  });
+
+  it("orphan cleanup keeps the track of an import in progress", async () => {
+    const { pick, store, keyValueStore } = await launch();
+    const { setItem } = keyValueStore;
+    keyValueStore.setItem = async (key, text) => {
+      if (key.includes("/tours/")) {
+        keyValueStore.setItem = setItem;
+        stop();
+        stop = store.start();
+        await settle();
+      }
+      return setItem(key, text);
+    };
+    const { tourId } = await pick();
+    expect(await store.survey.readTrack(tourId)).not.toBeNull();
   });
 });

@@ -1,0 +1,53 @@
+import { blankSamples } from "@lavina/domain";
+import { bulletin, feature, square } from "../../../../../test/support/caaml";
+import { climb } from "../../../../../test/support/tours";
+
+/** A fake server whose terrain samples all face north at 36°. Mutate its fields to change responses. */
+export function createFakeInstitute(fields = {}) {
+  const server = {
+    isOnline: true,
+    urls: [],
+    bulletin: bulletin(),
+    borders: [feature({ id: "CH-1111" }, square(9, 46, 1))],
+    async fetch(url, init) {
+      server.urls.push(url);
+      await server.delay;
+      if (!server.isOnline)
+        throw new Error("Network request failed: isOnline is false");
+      return createResponse(url, init, server);
+    },
+    ...fields,
+  };
+  return server;
+}
+
+function createResponse(url, { body }, server) {
+  if (url.includes("caaml"))
+    return Response.json({ bulletins: [server.bulletin] });
+  if (url.includes("warningregion"))
+    return Response.json({ features: server.borders });
+  if (url.endsWith("/tours/SKI1234")) {
+    const line = climb().map(({ lon, lat, eleM }) => [
+      lon,
+      Number(lat.toFixed(6)),
+      eleM,
+    ]);
+    return Response.json({
+      name: "Shared",
+      activity: "freeride",
+      segments: [line],
+    });
+  }
+  if (url.endsWith("/tours/EMPTY"))
+    return Response.json({ segments: [[[9, 46]]] });
+  if (!url.endsWith("track-terrain")) return new Response("", { status: 404 });
+  const track = JSON.parse(body).segments.map((line) =>
+    line.map(([lon, lat]) => ({ lat, lon })),
+  );
+  return Response.json({
+    slopeShares: { over30: 1, over35: 1, over40: 0 },
+    segments: blankSamples(track).map((samples) =>
+      samples.map(({ lon, lat, lengthM }) => [lon, lat, lengthM, 1500, 36, 0]),
+    ),
+  });
+}

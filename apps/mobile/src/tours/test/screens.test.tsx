@@ -1,0 +1,114 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { bulletin, problem } from "../../../../../test/support/caaml";
+import {
+  controlAppState,
+  layOut,
+  mountApp,
+  phoneServices,
+  press,
+  strayTexts,
+} from "../../../../../test/support/nativeApp";
+import { stopTheClock } from "../../map/test/fixtures";
+import { createFakeInstitute } from "./fakeInstitute";
+
+const NATIVE_NONZERO_CLIP_RULE = 1;
+
+const advanceTimers = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function pressControl(name, role = "button") {
+  await press(name, role);
+  await advanceTimers(100);
+  await layOut();
+  expect(strayTexts()).toEqual([]);
+}
+
+async function launchApp(options) {
+  const services = phoneServices({
+    fetch: createFakeInstitute().fetch,
+    ...options,
+  });
+  const setAppState = controlAppState();
+  await mountApp(services);
+  await advanceTimers(0);
+  return { ...services, setAppState };
+}
+
+async function importTour() {
+  await pressControl("Tours", "tab");
+  await pressControl(/share code/i);
+  fireEvent.changeText(screen.getByLabelText("Code or link"), "ski 1234");
+  await pressControl("Import tour");
+}
+
+stopTheClock();
+
+it("shows the critical length of an imported tour", async () => {
+  await launchApp();
+  await importTour();
+  expect(screen.getByText(/^2\.0\skm over 30°, of which 2\.0/)).toBeVisible();
+});
+
+it("clips the profile with the nonzero rule, which Android does not cache", async () => {
+  await launchApp();
+  await importTour();
+  const clipRules = screen.root
+    .findAll(({ type, props }) => type === "RNSVGPath" && props.clipPath)
+    .map(({ props }) => props.clipRule);
+  expect(new Set(clipRules)).toEqual(new Set([NATIVE_NONZERO_CLIP_RULE]));
+});
+
+it("shows the planning check's progress on the tour", async () => {
+  await launchApp();
+  await importTour();
+  await pressControl(/^Planning check/);
+  await pressControl(/Bulletin read/, "checkbox");
+  for (const name of [/^Next/, /^Next/, "Back to the tour"])
+    await pressControl(name);
+  expect(screen.getByText("1 of 16 done")).toBeVisible();
+});
+
+it("returns to the empty list after deleting the only tour", async () => {
+  await launchApp();
+  await importTour();
+  await pressControl(/Delete tour/);
+  await pressControl("Delete");
+  expect(screen.getByText("No tours yet")).toBeVisible();
+});
+
+it("marks the terrain step as outdated even if no stretch is critical", async () => {
+  const avalancheProblems = [problem("wind_slab", 3, { aspects: ["S"] })];
+  const server = createFakeInstitute({
+    bulletin: bulletin({ avalancheProblems }),
+  });
+  const { setAppState } = await launchApp({ fetch: server.fetch });
+  await importTour();
+  await pressControl(/^Planning check/);
+  await pressControl("Next: Terrain");
+  expect(screen.getByText(/at other aspects or elevations/)).toBeVisible();
+  expect(screen.queryByText(/Outdated/)).toBeNull();
+
+  await setAppState("background");
+  jest.setSystemTime(Date.parse("2027-01-08T05:00:00Z"));
+  await setAppState("active");
+  await advanceTimers(100);
+  expect(screen.getByText(/Outdated/)).toBeVisible();
+});
+
+it("draws the active tour again after an import repairs its track", async () => {
+  const { keyValueStore } = await launchApp();
+  await importTour();
+  await pressControl(/^Show on map/);
+  screen.unmount();
+  const trackKey = [...keyValueStore.rows.keys()].find((key) =>
+    key.includes("tourTrack"),
+  );
+  keyValueStore.rows.set(trackKey, "{damaged");
+
+  const MockMap = jest.fn(() => null);
+  await launchApp({ keyValueStore, mapView: { Map: MockMap } });
+  await pressControl("Map", "tab");
+  expect(MockMap.mock.lastCall[0].lines).toEqual([]);
+  await importTour();
+  await pressControl(/^Show on map/);
+  expect(screen.UNSAFE_getByType(MockMap).props.lines).not.toEqual([]);
+});
