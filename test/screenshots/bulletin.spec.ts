@@ -26,7 +26,7 @@ test("bulletin", async ({ app, page, walk }) => {
   await walk.stop("region", "bulletin.section.trend");
   for (const [title, button] of [
     ["level", "bulletin.levelNumber"],
-    ["subdivision", "bulletin.subdivision.plus"],
+    ["subdivision", "bulletin.level.3"],
     ["problem", "bulletin.problem.wind_slab"],
   ]) {
     await walk.tap(button);

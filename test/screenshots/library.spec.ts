@@ -8,7 +8,7 @@ const ARTICLES = {
   rescue: [0, 1, 2],
 };
 
-test("knowledge", async ({ app, page, walk }) => {
+test("knowledge", async ({ app, walk }) => {
   await walk.launch({ fault: "hang", faultPath: "articles" });
   await walk.openTab("knowledge");
   await walk.stop("loading");

@@ -59,7 +59,7 @@ test("areas", async ({ app, page, walk }) => {
     await walk.openTab("more");
     await walk.tap("offline.areas.title");
   }
-  await openAreas({ layerVersion: 1, fileDelayMs: 60_000 });
+  await openAreas({ layerVersion: 1, fileDelayMs: 1000 });
   await walk.stop("empty", "offline.areas.empty.title");
   await walk.tap("offline.picker.title");
   await walk.stop("download", "offline.quote.confirm");

@@ -16,6 +16,14 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   timeout: 600_000,
   webServer: base.webServer && { ...base.webServer, cwd: "../.." },
+  use: {
+    ...base.use,
+    launchOptions: {
+      ...base.use.launchOptions,
+      // Phones don't snap letters to whole pixels, which changes where lines break.
+      args: [...base.use.launchOptions.args, "--font-render-hinting=none"],
+    },
+  },
   projects: [
     ...LANGUAGES.flatMap((lang) => [
       variant(lang, "390", { viewport: USUAL_PHONE }),
