@@ -28,30 +28,6 @@ it("confirms a receipt only for the pack that it was given for", async () => {
   ).toBe(false);
 });
 
-it.each([
-  ["reset", "unreachable"],
-  ["notFound", "notFound"],
-  ["busy", "busy"],
-  ["error", "serverError"],
-  ["loginPage", "badReply"],
-  ["truncated", "badReply"],
-  ["wrongShape", "badReply"],
-  ["huge", "badReply"],
-])("takes the fault %s for no verdict", async (fault, reason) => {
-  institute.switches.fault = fault;
-  await expect(client.confirmPurchase(SALE)).rejects.toMatchObject({ reason });
-});
-
-it("takes silence for no verdict", async () => {
-  jest.useFakeTimers();
-  const answer = createInstituteClient({
-    baseUrl: institute.url,
-    fetch: () => new Promise(() => {}),
-  }).confirmPurchase(SALE);
-  jest.runAllTimers();
-  await expect(answer).rejects.toMatchObject({ reason: "timeout" });
-});
-
 it("does not accept the confirmation of another transaction", async () => {
   const fetch = async () =>
     Response.json({

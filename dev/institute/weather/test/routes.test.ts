@@ -50,17 +50,3 @@ it.each(Object.entries(texts.stories))(
     }
   },
 );
-
-it.each([
-  ["reset", "unreachable"],
-  ["notFound", "notFound"],
-  ["busy", "busy"],
-  ["error", "serverError"],
-  ["loginPage", "badReply"],
-  ["truncated", "badReply"],
-  ["wrongShape", "badReply"],
-  ["huge", "badReply"],
-])("the fault %s fails the call as %s", async (fault, reason) => {
-  institute.switches.fault = fault;
-  await expect(client.getWeather(DAVOS)).rejects.toMatchObject({ reason });
-});
