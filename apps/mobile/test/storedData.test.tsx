@@ -1,0 +1,151 @@
+import {
+  balanceOf,
+  describeArea,
+  sampledLengthM,
+  unpackSamples,
+} from "@lavina/domain";
+import { act, screen } from "@testing-library/react-native";
+import {
+  controlAppState,
+  mountApp,
+  phoneServices,
+} from "../../../test/support/nativeApp";
+import { memoryStore } from "../../../test/support/phone";
+import { IMAGE, memoryTileFiles } from "../../../test/support/tileFiles";
+import { stopTheClock } from "../src/map/test/fixtures";
+import { storesFor } from "../src/stores";
+import fixture from "./storedData/1.0.0.json";
+
+const UNFINISHED_SALE = { id: "sale-2", productId: "tiles4000", state: "paid" };
+
+/** Launches the app offline, so that all state comes from the fixture. */
+async function launchWithFixture() {
+  const rows = new Map(Object.entries(fixture.rows));
+  const services = phoneServices({
+    keyValueStore: memoryStore(rows),
+    tileFiles: memoryTileFiles(
+      new Map(fixture.tilePaths.map((path) => [path, IMAGE])),
+    ),
+  });
+  services.switches.setState({ storeSales: [UNFINISHED_SALE] });
+  controlAppState();
+  await mountApp(services);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return { ...storesFor(services), rows };
+}
+
+stopTheClock();
+
+describe("data stored by release 1.0.0", () => {
+  it("has no row dropped or marked as damaged", async () => {
+    const { rows } = await launchWithFixture();
+    expect([...rows.keys()]).toEqual(Object.keys(fixture.rows));
+  });
+
+  it("restores the settings", async () => {
+    const { settings } = await launchWithFixture();
+    expect(settings.getState()).toMatchObject({
+      lang: "en",
+      units: "imperial",
+      appearance: "dark",
+      routeWarningAccepted: true,
+    });
+  });
+
+  it("restores the bulletin with its region shapes", async () => {
+    const { bulletin } = await launchWithFixture();
+    expect(
+      bulletin.index.getState().regionAt({ lat: 46.5, lon: 9.5 }).forecast,
+    ).toMatchObject({
+      dangerLevel: 3,
+      subdivision: "plus",
+      aspects: ["N", "NE"],
+      elevationMin: 2200,
+      validUntil: "2027-01-07T16:00:00.000Z",
+      outlook: [{ text: "No change." }],
+    });
+  });
+
+  it("restores the pinned regions", async () => {
+    const { bulletin } = await launchWithFixture();
+    expect(bulletin.pinned.getState()).toMatchObject([{ id: "CH-1111" }]);
+  });
+
+  it("shows the change since the previously seen issue", async () => {
+    await launchWithFixture();
+    expect(screen.getAllByText(/was 2/)[0]).toBeVisible();
+  });
+
+  it("restores the weather", async () => {
+    const { weather } = await launchWithFixture();
+    const [{ snapshot }] = await weather.kept();
+    expect(snapshot.hourly.snowfallCm.slice(8, 11)).toEqual([1, null, 1]);
+  });
+
+  it("restores the articles", async () => {
+    const { knowledge } = await launchWithFixture();
+    expect(knowledge.library.getState().held.value.articles).toMatchObject([
+      { title: "Wind slab" },
+    ]);
+  });
+
+  it("restores the map's camera and layers", async () => {
+    const { map } = await launchWithFixture();
+    expect(map.view.getState()).toMatchObject({
+      camera: { lat: 46.76, lon: 9.84, zoom: 14 },
+      choices: { skiRoutes: true },
+    });
+  });
+
+  it("restores the balance", async () => {
+    const { shop } = await launchWithFixture();
+    expect(balanceOf(shop.wallet.getState())).toBe(497);
+  });
+
+  it("restores confirmed and unconfirmed purchases", async () => {
+    const { shop } = await launchWithFixture();
+    expect(shop.wallet.getState().purchases).toMatchObject([
+      { storeTransactionId: "sale-1", verified: true },
+      { storeTransactionId: "sale-2", verified: false },
+    ]);
+  });
+
+  it("restores the offline areas", async () => {
+    const { shop } = await launchWithFixture();
+    const wallet = shop.wallet.getState();
+    expect(
+      wallet.areas.map((area) => describeArea(wallet, area)),
+    ).toMatchObject([
+      { name: "Hochtal", status: "complete", tileCount: 3, progress: 1 },
+      { name: "Seitental", status: "failed", tileCount: 3, progress: 0 },
+    ]);
+  });
+
+  it("restores the active tour with its checklist", async () => {
+    const { tours } = await launchWithFixture();
+    expect(tours.shelf.getState().tours).toMatchObject([
+      {
+        id: tours.activeId.getState(),
+        name: "Shared",
+        heights: { ascentM: 600 },
+        checklist: { ticked: ["bulletin"] },
+      },
+    ]);
+  });
+
+  it("decodes the tour's track", async () => {
+    const { tours } = await launchWithFixture();
+    const [points] = await tours.survey.readTrack(tours.activeId.getState());
+    expect(points).toHaveLength(21);
+    expect(points.at(-1)).toEqual({ lat: 46.77799, lon: 9.84, eleM: 2600 });
+  });
+
+  it("decodes the tour's terrain samples", async () => {
+    const { tours } = await launchWithFixture();
+    const terrain = tours.survey.terrainOf(tours.activeId.getState());
+    await terrain.restore();
+    const samples = unpackSamples(terrain.getState().held.value.samples);
+    expect(samples[0][0]).toMatchObject({ slope: "from35", aspect: "N" });
+    expect(sampledLengthM(samples)).toBeCloseTo(2000, -1);
+  });
+});
