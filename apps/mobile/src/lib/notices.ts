@@ -3,7 +3,10 @@ import type { TranslationKey } from "../i18n";
 import { requiredContext } from "../providers";
 import type { ReadonlyStore } from "./saved";
 
-type Notice = { key: TranslationKey; values?: Record<string, string | number> };
+export type Notice = {
+  key: TranslationKey;
+  values?: Record<string, string | number>;
+};
 
 /** Results and troubles, shown one after another as toasts. */
 export type Notices = ReadonlyStore<Notice[]> & {

@@ -3,8 +3,8 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStore, useStore } from "zustand";
 import { FloatingShadow } from "../../constants";
-import { useNotices } from "../../lib";
-import { useLocale } from "../../providers";
+import { useNotices, type Notice } from "../../lib";
+import { useLocale, type Locale } from "../../providers";
 import { Text } from "../media";
 
 const NOTICE_MS = 2000;
@@ -25,15 +25,22 @@ function useIsFrontmost(): boolean {
   return useStore(hostIds, (ids) => ids[0] === id);
 }
 
+/** Supplies `count` to the translation as `number` too, with thousands separators. */
+function formatNotice({ key, values }: Notice, { t, format }: Locale): string {
+  return typeof values?.count === "number"
+    ? t(key, { ...values, number: format.number(values.count) })
+    : t(key, values);
+}
+
 type ToastHostProps = { edge?: "top" | "bottom" };
 
 export function ToastHost({ edge = "bottom" }: ToastHostProps): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
   const insets = useSafeAreaInsets();
   const notices = useNotices();
   const isFrontmost = useIsFrontmost();
   const notice = useStore(notices, (queue) => queue[0]);
-  const text = isFrontmost && notice && t(notice.key, notice.values);
+  const text = isFrontmost && notice && formatNotice(notice, locale);
 
   useEffect(() => {
     if (!text) return;
