@@ -22,7 +22,7 @@ import {
 } from "../../../test/support/nativeApp";
 import { registerBackgroundRefresh } from "../src/device/backgroundRefresh";
 import { en } from "../src/i18n/locales/en";
-import { stopTheClock } from "../src/map/test/fixtures";
+import { after, stopTheClock } from "../src/map/test/fixtures";
 import { refreshForOffline, storesFor } from "../src/stores";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -280,6 +280,66 @@ it("does not call a region unrated when the bulletin failed to load", async () =
   publish(4);
   await open("Retry");
   expect(screen.getByRole("button", { name: "level 4, High" })).toBeVisible();
+});
+
+it("keeps a change chip when a slow refresh replaces the issue fetched in the background", async () => {
+  const services = await launch();
+  await pass(2000);
+  await setAppState("background");
+  publish(3);
+  await act(() => refreshForOffline(storesFor(services)));
+  await pass(5000);
+  publish(3);
+  replies["/caaml/"] = after(2000, replies["/caaml/"]);
+  await setAppState("active");
+  await pass(2000);
+  await pass(2000);
+  expect(screen.getByText("was 2")).toBeVisible();
+});
+
+it("says on the map's point card that an update is due", async () => {
+  const mapProps = {};
+  await launch({
+    mapView: { Map: (props) => void Object.assign(mapProps, props) },
+  });
+  replies = {};
+  jest.setSystemTime(Date.parse("2027-01-07T09:00:00Z"));
+  await setAppState("active");
+  await open("Map", "tab");
+  await act(async () => mapProps.onLongPress({ lat: 46.8, lon: 8.2 }));
+  expect(
+    screen.getByText(/^A newer bulletin may exist since 08:00/),
+  ).toBeVisible();
+});
+
+describe("the user's own region", () => {
+  const createLocation = (accuracyM) => ({
+    getAccess: async () => "granted",
+    watch(onFix) {
+      onFix({ lat: 46.5, lon: 8.5, accuracyM, atMs: Date.now() });
+      return () => undefined;
+    },
+  });
+
+  it("is unknown, not outside, while the shapes are missing", async () => {
+    delete replies["/warningregion/"];
+    await launch({ location: createLocation(20) });
+    expect(screen.getByText("Your region is not known yet")).toBeVisible();
+  });
+
+  it("appears once a retry has loaded the shapes", async () => {
+    const shapesReply = replies["/warningregion/"];
+    delete replies["/warningregion/"];
+    await launch({ location: createLocation(20) });
+    replies["/warningregion/"] = shapesReply;
+    await pass(30_000);
+    expect(screen.getByLabelText(/^Hochtal.*you are here$/)).toBeVisible();
+  });
+
+  it("is marked as approximate for a coarse fix", async () => {
+    await launch({ location: createLocation(5000) });
+    expect(screen.getByText("Your position is only approximate")).toBeVisible();
+  });
 });
 
 it("keeps the map's chequer and hatching out of any scaling, which phones draw wrongly", async () => {

@@ -37,7 +37,13 @@ describe.each([
   it("is due from the next update until a check succeeds", () => {
     expect(freshnessOf(validity, issuedMs, updateMs - 1)).toBe("current");
     expect(freshnessOf(validity, updateMs - 1, updateMs)).toBe("updateDue");
-    expect(freshnessOf(validity, updateMs, endMs - 1)).toBe("current");
+    expect(freshnessOf(validity, updateMs + 60_000, endMs - 1)).toBe("current");
+  });
+
+  it("ignores a check in the first minute, which can precede the publication", () => {
+    expect(freshnessOf(validity, updateMs + 59_999, endMs - 1)).toBe(
+      "updateDue",
+    );
   });
 
   it("is outdated from its end, however recently checked", () => {
@@ -100,10 +106,23 @@ describe("leading problems", () => {
 describe("changes", () => {
   const baseline = {
     issuedAt: "then",
-    regions: { a: { level: 3, subdivision: "minus", problems: ["wind_slab"] } },
+    regions: {
+      a: {
+        level: 3,
+        subdivision: "minus",
+        earlyLevel: 3,
+        problems: ["wind_slab"],
+      },
+      b: { level: 3, subdivision: null, earlyLevel: 2, problems: [] },
+    },
   };
   const change = (dangerLevel, subdivision, problems = ["wind_slab"]) =>
-    changeSince(baseline, "a", { dangerLevel, subdivision, problems });
+    changeSince(baseline, "a", {
+      dangerLevel,
+      subdivision,
+      problems,
+      ratings: [{ level: dangerLevel, subdivision, period: "allDay" }],
+    });
 
   it("tell a level, a subdivision and a new problem apart", () => {
     expect(change(3, "minus")).toBeNull();
@@ -118,6 +137,20 @@ describe("changes", () => {
     expect(change(3, null, ["wet_snow"])).toMatchObject({
       moved: null,
       newProblems: ["wet_snow"],
+    });
+  });
+
+  it("report a rise of the early level under a constant highest level", () => {
+    const forecast = {
+      dangerLevel: 3,
+      problems: [],
+      ratings: [{ level: 3, period: "allDay" }],
+    };
+    expect(changeSince(baseline, "b", forecast)).toMatchObject({
+      moved: "earlyLevel",
+      direction: "up",
+      was: { level: 2 },
+      now: { level: 3 },
     });
   });
 

@@ -1,7 +1,7 @@
 import { Failure, SECOND_MS, type FailureCause } from "@lavina/domain";
 import * as v from "valibot";
 
-const GIVE_UP_AFTER_MS = 60 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
 const MAX_REPLY_BYTES = 16_000_000;
 /** Or the phone's own HTTP cache could answer, and pass for a successful check. */
 const UNCACHED = { "Cache-Control": "no-cache" };
@@ -103,7 +103,7 @@ export function createHttp({
       stop = (reason) => reject(new Failure(reason));
     });
     const cancel = (): void => stop("cancelled");
-    const timer = setTimeout(() => stop("timeout"), GIVE_UP_AFTER_MS);
+    const timer = setTimeout(() => stop("timeout"), REQUEST_TIMEOUT_MS);
     signal?.addEventListener("abort", cancel);
     try {
       return await Promise.race([

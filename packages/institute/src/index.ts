@@ -1,6 +1,6 @@
 export * from "./bulletin";
 export * from "./client";
-export { causeOfStatus, type Tagged } from "./http";
+export { causeOfStatus, REQUEST_TIMEOUT_MS, type Tagged } from "./http";
 export * from "./articles";
 export * from "./grid";
 export * from "./purchases";

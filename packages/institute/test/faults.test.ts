@@ -1,8 +1,6 @@
 import { startInstitute } from "../../../dev/institute";
 import { climb, DAVOS } from "../../../test/support/tours";
-import { createInstituteClient } from "../src";
-
-const REQUEST_TIMEOUT_MS = 60_000;
+import { createInstituteClient, REQUEST_TIMEOUT_MS } from "../src";
 
 const CALL_ARGUMENTS = {
   getIssue: ["en"],

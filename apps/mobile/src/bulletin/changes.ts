@@ -5,11 +5,13 @@ import {
   type RegionChange,
 } from "@lavina/domain";
 import { useEffect } from "react";
+import { useStore } from "zustand";
 import { useIsInView } from "../hooks";
 import { useBulletin, useBulletinStore } from "./BulletinProvider";
 
 /** An issue that the launch's refresh replaces at once was on screen, but nobody read it. */
 const SEEN_AFTER_MS = 1000;
+const SEEN_DURING_REFRESH_AFTER_MS = 4000;
 
 export function useRegionChange({ id, forecast }: Region): RegionChange | null {
   const { baseline } = useBulletin();
@@ -18,16 +20,19 @@ export function useRegionChange({ id, forecast }: Region): RegionChange | null {
 
 /** Only a screen marks an issue as seen, so one fetched in the background never is. */
 export function useMarkSeen(): void {
-  const { seen } = useBulletinStore();
+  const { seen, issue: remoteIssue } = useBulletinStore();
+  const seenAfterMs = useStore(remoteIssue, ({ isRefreshing }) =>
+    isRefreshing ? SEEN_DURING_REFRESH_AFTER_MS : SEEN_AFTER_MS,
+  );
   const { issue } = useBulletin();
   const isInView = useIsInView();
   useEffect(() => {
     if (!issue || !isInView) return;
-    const delayMs = seen.getState().length === 0 ? 0 : SEEN_AFTER_MS;
+    const delayMs = seen.getState().length === 0 ? 0 : seenAfterMs;
     const timer = setTimeout(
       () => void seen.update((issues) => withSeen(issues, issue)),
       delayMs,
     );
     return () => clearTimeout(timer);
-  }, [seen, issue, isInView]);
+  }, [seen, issue, isInView, seenAfterMs]);
 }

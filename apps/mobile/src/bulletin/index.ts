@@ -9,7 +9,11 @@ export { RegionSearch } from "./list/RegionSearch";
 export { DangerOverview } from "./map/DangerOverview";
 export { useMyRegions } from "./myRegions";
 export { BulletinGate } from "./status/BulletinGate";
-export { BulletinStatus, IssueTimes } from "./status/BulletinStatus";
+export {
+  BulletinStatus,
+  IssueTimes,
+  useUpdateDueText,
+} from "./status/BulletinStatus";
 export { RefreshButton } from "./status/RefreshButton";
 export { createBulletinStore, type BulletinStore } from "./store";
 export { CompassRose } from "./symbols/CompassRose";

@@ -6,13 +6,14 @@ import {
 } from "@lavina/domain";
 import type { Lakes, RegionShapes, Tagged } from "@lavina/institute";
 import * as v from "valibot";
-import { heldSchema, type Held, type Row, type Storage } from "../lib";
 import {
-  packIssue,
-  StoredIssue,
-  StoredRating,
+  heldSchema,
   StoredTime,
-} from "./storedIssue";
+  type Held,
+  type Row,
+  type Storage,
+} from "../lib";
+import { packIssue, StoredIssue, StoredRating } from "./storedIssue";
 
 /** The name is kept for days on which no bulletin names the region. */
 export type PinnedRegion = { id: string; name: string };
@@ -49,6 +50,7 @@ const StoredDigest = v.object({
     v.string(),
     v.object({
       ...StoredRating.entries,
+      earlyLevel: StoredRating.entries.level,
       problems: v.array(v.picklist(PROBLEM_TYPES)),
     }),
   ),

@@ -127,9 +127,11 @@ export function createBulletinStore(
           void refreshShapes();
           if (!isRefreshing) void refreshIfOlder(lakes, SHAPES_MAX_AGE_MS);
         }),
+        // An empty response can be the gap between two issues, so it is retried like a late one.
         keepFresh(issue, connectivity, ({ validity }) =>
-          validity ? successorDueMs(validity) : Infinity,
+          validity ? successorDueMs(validity) : -Infinity,
         ),
+        keepFresh({ ...shapes, refresh: refreshShapes }, connectivity),
       ),
   };
 }

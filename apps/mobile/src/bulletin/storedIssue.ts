@@ -13,6 +13,7 @@ import {
 } from "@lavina/domain";
 import type { Tagged } from "@lavina/institute";
 import * as v from "valibot";
+import { StoredTime } from "../lib";
 
 type PackedIssue = { blocks: TextBlock[]; issue: Tagged<Issue<number[]>> };
 
@@ -54,7 +55,6 @@ function unpackIssue({ blocks, issue }: PackedIssue): Tagged<Issue> {
   );
 }
 
-export const StoredTime = v.pipe(v.string(), v.isoTimestamp());
 export const StoredRating = v.object({
   level: v.picklist(DANGER_LEVELS),
   subdivision: v.nullable(v.picklist(SUBDIVISIONS)),

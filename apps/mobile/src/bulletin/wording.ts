@@ -94,9 +94,16 @@ export function changeText(
   if (!was) return t("bulletin.change.newlyRatedChip");
   const level = moved === "level" ? was.level : ratingLabel(was);
   const issuedMs = Date.parse(issuedAt);
-  return swissDaysBetween(Date.parse(since), issuedMs) > 1
-    ? t("bulletin.change.wasOn", { level, date: format.date(since, issuedMs) })
-    : t("bulletin.change.was", { level });
+  const change =
+    swissDaysBetween(Date.parse(since), issuedMs) > 1
+      ? t("bulletin.change.wasOn", {
+          level,
+          date: format.date(since, issuedMs),
+        })
+      : t("bulletin.change.was", { level });
+  return moved === "earlyLevel"
+    ? t("bulletin.change.earlyChip", { change })
+    : change;
 }
 
 export function spokenRating(

@@ -1,4 +1,5 @@
 import { causeOf, SECOND_MS, type FailureCause } from "@lavina/domain";
+import { REQUEST_TIMEOUT_MS } from "@lavina/institute";
 import * as v from "valibot";
 import { createStore } from "zustand";
 import type { ReadonlyStore } from "./saved";
@@ -51,8 +52,11 @@ export function createRemote<Value>(
     failure: null,
   }));
   let restoring: Promise<void> | undefined;
-  let running: { done: Promise<void>; controller: AbortController } | null =
-    null;
+  let running: {
+    done: Promise<void>;
+    controller: AbortController;
+    startedAtMs: number;
+  } | null = null;
 
   async function restore(): Promise<void> {
     await (restoring ??= row?.read().then((held) => setState({ held })));
@@ -85,10 +89,13 @@ export function createRemote<Value>(
   }
 
   function refresh(): Promise<void> {
-    if (running) return running.done;
+    // The request's timeout timer pauses while Android sleeps, so the wall clock is checked too.
+    if (running && Date.now() - running.startedAtMs <= REQUEST_TIMEOUT_MS)
+      return running.done;
+    abandon();
     const controller = new AbortController();
     const done = run(controller.signal);
-    running = { done, controller };
+    running = { done, controller, startedAtMs: Date.now() };
     setState({ isRefreshing: true });
     return done;
   }

@@ -6,6 +6,8 @@ import { STORAGE_FORMAT, StorageRows, type RowName } from "./storageKeys";
 /** Android writes rows of over 2 MB without complaint, and then cannot read them. */
 export const MAX_ROW_BYTES = 1_000_000;
 
+export const StoredTime = v.pipe(v.string(), v.isoTimestamp());
+
 export type Row<Value> = {
   /** Null if absent or damaged. Rejects with "unreadable" if the user's own data is out of reach. */
   read(): Promise<Value | null>;

@@ -42,7 +42,7 @@ export function History(): ReactNode {
                   ? t(`shop.history.earlier.${reason}`)
                   : t(`shop.history.${reason}`, { name })
               }
-              subtitle={format.dateTime(at, nowMs)}
+              subtitle={format.zoned(format.dateTime(at, nowMs), nowMs)}
               trailing={
                 <Text variant="heading" tone={delta > 0 ? "accent" : "ink"}>
                   {(delta > 0 ? "+" : "") + format.number(delta)}

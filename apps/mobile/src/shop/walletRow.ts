@@ -8,10 +8,9 @@ import {
   type Wallet,
 } from "@lavina/domain";
 import * as v from "valibot";
-import type { Row, Storage } from "../lib";
+import { StoredTime, type Row, type Storage } from "../lib";
 
 const Integer = v.pipe(v.number(), v.safeInteger());
-const Time = v.pipe(v.string(), v.isoTimestamp());
 
 // A set is stored as the steps from each edge to the next, which take under half the space.
 function toSteps(set: TileSet): number[] {
@@ -44,7 +43,7 @@ const StoredWallet: v.GenericSchema<unknown, Wallet> = v.object({
       delta: Integer,
       reason: v.picklist(LEDGER_REASONS),
       refId: v.string(),
-      at: Time,
+      at: StoredTime,
       name: v.optional(v.string()),
     }),
   ),
@@ -54,7 +53,7 @@ const StoredWallet: v.GenericSchema<unknown, Wallet> = v.object({
       productId: v.picklist(PRODUCT_IDS),
       storeTransactionId: v.string(),
       tiles: Integer,
-      at: Time,
+      at: StoredTime,
       isPending: v.boolean(),
       verified: v.boolean(),
     }),
@@ -67,7 +66,7 @@ const StoredWallet: v.GenericSchema<unknown, Wallet> = v.object({
       bbox: v.tuple([v.number(), v.number(), v.number(), v.number()]),
       maxZoom: Integer,
       tiles: Tiles,
-      createdAt: Time,
+      createdAt: StoredTime,
       status: v.picklist(AREA_STATUSES),
       failure: v.fallback(v.nullable(v.picklist(FAILURE_CAUSES)), "unexpected"),
       charged: Tiles,

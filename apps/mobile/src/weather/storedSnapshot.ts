@@ -1,7 +1,7 @@
 import { WEATHER_HOURS, type WeatherSnapshot } from "@lavina/domain";
 import * as v from "valibot";
+import { StoredTime } from "../lib";
 
-const Time = v.pipe(v.string(), v.isoTimestamp());
 const Values = v.pipe(v.array(v.nullable(v.number())), v.length(WEATHER_HOURS));
 
 export const StoredSnapshot: v.GenericSchema<unknown, WeatherSnapshot> =
@@ -10,9 +10,9 @@ export const StoredSnapshot: v.GenericSchema<unknown, WeatherSnapshot> =
     lat: v.number(),
     lon: v.number(),
     elevationM: v.nullable(v.number()),
-    fetchedAt: Time,
+    fetchedAt: StoredTime,
     hourly: v.object({
-      time: v.pipe(v.array(Time), v.length(WEATHER_HOURS)),
+      time: v.pipe(v.array(StoredTime), v.length(WEATHER_HOURS)),
       tempC: Values,
       snowfallCm: Values,
       snowDepthM: Values,

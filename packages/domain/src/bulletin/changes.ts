@@ -1,11 +1,16 @@
 import type { IsoTime } from "../time";
-import { compareRatings, headlineRating } from "./levels";
+import { compareRatings, headlineRating, ratingDuring } from "./levels";
 import type { Forecast, Issue, ProblemType, Rating } from "./types";
+
+type RegionDigest = Rating & {
+  earlyLevel: Rating["level"];
+  problems: ProblemType[];
+};
 
 /** As much of an issue as a later one is compared with. */
 export type IssueDigest = {
   issuedAt: IsoTime;
-  regions: Record<string, Rating & { problems: ProblemType[] }>;
+  regions: Record<string, RegionDigest>;
 };
 
 /** The last two issues that the user saw, newest first. */
@@ -15,7 +20,10 @@ export type RegionChange = {
   since: IsoTime;
   /** Null if the region was not rated then. */
   was: Rating | null;
-  moved: "level" | "subdivision" | null;
+  /** Null if the region is not rated now. */
+  now: Rating | null;
+  /** With "earlyLevel", `was` and `now` are the levels at the start of the day. */
+  moved: "level" | "earlyLevel" | "subdivision" | null;
   direction: "up" | "down" | null;
   newProblems: ProblemType[];
 };
@@ -27,8 +35,12 @@ export function baselineFor(
 ): IssueDigest | null {
   const issuedAt = issue.validity?.issuedAt;
   return (
-    (issuedAt && seen.find((digest) => digest.issuedAt < issuedAt)) || null
+    (issuedAt && seen.find((digest) => digest.issuedAt !== issuedAt)) || null
   );
+}
+
+function getEarlyLevel(forecast: Forecast): Rating["level"] {
+  return ratingDuring(forecast, "earlier")?.level ?? forecast.dangerLevel;
 }
 
 export function withSeen(seen: SeenIssues, issue: Issue): SeenIssues {
@@ -37,7 +49,11 @@ export function withSeen(seen: SeenIssues, issue: Issue): SeenIssues {
   const regions = Object.fromEntries(
     issue.regions.map((forecast) => [
       forecast.id,
-      { ...headlineRating(forecast), problems: forecast.problems },
+      {
+        ...headlineRating(forecast),
+        earlyLevel: getEarlyLevel(forecast),
+        problems: forecast.problems,
+      },
     ]),
   );
   return [{ issuedAt: issue.validity.issuedAt, regions }, ...seen.slice(0, 1)];
@@ -59,22 +75,44 @@ export function changeSince(
   const was = before
     ? { level: before.level, subdivision: before.subdivision }
     : null;
+  const now = forecast && headlineRating(forecast);
   if (!before && !forecast) return null;
   if (!before || !forecast)
-    return { since, was, moved: "level", direction: null, newProblems: [] };
+    return {
+      since,
+      was,
+      now,
+      moved: "level",
+      direction: null,
+      newProblems: [],
+    };
 
-  const order = compareRatings(headlineRating(forecast), before);
   const newProblems = [...new Set(forecast.problems)].filter(
     (type) => namesADanger(type) && !before.problems.includes(type),
   );
+  const isSameLevel = forecast.dangerLevel === before.level;
+  const earlyLevel = getEarlyLevel(forecast);
+  // From "2, then 3" to 3 all day, the highest level is constant but the morning is more dangerous.
+  if (isSameLevel && earlyLevel !== before.earlyLevel)
+    return {
+      since,
+      was: { level: before.earlyLevel, subdivision: null },
+      now: { level: earlyLevel, subdivision: null },
+      moved: "earlyLevel",
+      direction: earlyLevel > before.earlyLevel ? "up" : "down",
+      newProblems,
+    };
+
+  const order = compareRatings(headlineRating(forecast), before);
   if (order === 0)
     return newProblems.length > 0
-      ? { since, was, moved: null, direction: null, newProblems }
+      ? { since, was, now, moved: null, direction: null, newProblems }
       : null;
   return {
     since,
     was,
-    moved: forecast.dangerLevel === before.level ? "subdivision" : "level",
+    now,
+    moved: isSameLevel ? "subdivision" : "level",
     direction: order > 0 ? "up" : "down",
     newProblems,
   };

@@ -1,4 +1,8 @@
+import { MINUTE_MS } from "../time";
 import type { Validity } from "./types";
+
+/** The refresh timer fires at `nextUpdate` itself, and can precede the publication by seconds. */
+const PUBLICATION_TOLERANCE_MS = MINUTE_MS;
 
 export type Freshness = "current" | "updateDue" | "outdated";
 
@@ -11,7 +15,8 @@ export function freshnessOf(
   if (nowMs >= Date.parse(validity.validUntil)) return "outdated";
   if (validity.nextUpdate === null) return "current";
   const nextUpdateMs = Date.parse(validity.nextUpdate);
-  return nowMs >= nextUpdateMs && checkedAtMs < nextUpdateMs
+  return nowMs >= nextUpdateMs &&
+    checkedAtMs < nextUpdateMs + PUBLICATION_TOLERANCE_MS
     ? "updateDue"
     : "current";
 }

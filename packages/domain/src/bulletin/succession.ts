@@ -13,15 +13,15 @@ export function mayReplace(held: Issue, reply: Issue, nowMs: number): boolean {
 
   // A misdated issue must not shut out every later one.
   if (Date.parse(held.validity.issuedAt) > nowMs + DAY_MS) return true;
+  // `validFrom` takes precedence: a late correction can have a later `issuedAt` than its successor.
+  if (reply.validity.validFrom > held.validity.validFrom)
+    return (
+      !heldIsValid ||
+      Date.parse(reply.validity.validFrom) <= nowMs + EARLY_PUBLICATION_MS
+    );
+
   if (reply.validity.issuedAt < held.validity.issuedAt) return false;
   if (!heldIsValid) return true;
-
-  const startsLater = reply.validity.validFrom > held.validity.validFrom;
-  if (
-    startsLater &&
-    Date.parse(reply.validity.validFrom) > nowMs + EARLY_PUBLICATION_MS
-  )
-    return false;
   return (
     reply.validity.issuedAt > held.validity.issuedAt ||
     countUnreadable(reply) <= countUnreadable(held)

@@ -1,4 +1,4 @@
-import { headlineRating, ratingLabel, type Region } from "@lavina/domain";
+import { ratingLabel, type Region } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { Banner } from "../../components";
 import { useNow } from "../../hooks";
@@ -13,10 +13,10 @@ export function ChangeNote({ region }: ChangeNoteProps): ReactNode {
   const change = useRegionChange(region);
   if (!change) return null;
 
-  const { since, was, moved, direction, newProblems } = change;
+  const { since, was, now, moved, direction, newProblems } = change;
   const levels = {
     was: was ? ratingLabel(was) : "",
-    now: region.forecast ? ratingLabel(headlineRating(region.forecast)) : "",
+    now: now ? ratingLabel(now) : "",
   };
   const lines = newProblems.map((type) =>
     t("bulletin.change.newProblem", { problem: t(`bulletin.problem.${type}`) }),
@@ -35,7 +35,7 @@ export function ChangeNote({ region }: ChangeNoteProps): ReactNode {
     <Banner
       icon={direction ? `arrow-${direction}-circle` : "swap-vertical"}
       title={t("bulletin.change.since", {
-        time: format.dateTime(since, nowMs),
+        time: format.zoned(format.dateTime(since, nowMs), nowMs),
       })}
       body={lines.join("\n")}
     />

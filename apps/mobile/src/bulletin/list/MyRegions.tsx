@@ -3,12 +3,18 @@ import { useState, type ReactNode } from "react";
 import { ListRow, RowGroup, Section } from "../../components";
 import { useGps, usePosition } from "../../hooks";
 import { usePositionStore } from "../../lib";
-import { useLocale } from "../../providers";
+import { useLocale, type Fix } from "../../providers";
+import { useBulletin } from "../BulletinProvider";
 import { useMyRegions, useRecentFix } from "../myRegions";
 import { RegionRow } from "./RegionRow";
 
 /** A region needs no steady GPS: one fix every so often spares the battery. */
 const RELOCATE_AFTER_MS = 5 * MINUTE_MS;
+const COARSE_ACCURACY_M = 500;
+
+function isCoarseFix(fix: Fix | null): boolean {
+  return (fix?.accuracyM ?? 0) > COARSE_ACCURACY_M;
+}
 
 /** Takes the place of the user's own region while that is unknown. */
 function LocationRow(): ReactNode {
@@ -16,15 +22,19 @@ function LocationRow(): ReactNode {
   const position = usePositionStore();
   const access = usePosition((state) => state.access);
   const fix = useRecentFix();
+  const hasShapes = useBulletin().regions.some(({ polygon }) => polygon);
   const [wasRefused, setRefused] = useState(false);
 
-  if (access === "granted")
+  if (access === "granted") {
+    const noRegionReason =
+      hasShapes && !isCoarseFix(fix) ? "outside" : "regionUnknown";
     return (
       <ListRow
         icon="navigate-outline"
-        title={t(fix ? "bulletin.mine.outside" : "bulletin.mine.locating")}
+        title={t(`bulletin.mine.${fix ? noRegionReason : "locating"}`)}
       />
     );
+  }
   if (wasRefused) {
     return (
       <ListRow
@@ -61,11 +71,19 @@ export function MyRegions({
 }: MyRegionsProps): ReactNode {
   const { t } = useLocale();
   const mine = useMyRegions(alsoIds);
-  useGps(useRecentFix(RELOCATE_AFTER_MS) === null);
+  const isCoarse = isCoarseFix(useRecentFix());
+  useGps(useRecentFix(RELOCATE_AFTER_MS) === null || isCoarse);
 
   return (
     <Section title={t("bulletin.mine.title")}>
       <RowGroup>
+        {isCoarse && mine[0]?.isHere && (
+          <ListRow
+            icon="navigate-outline"
+            title={t("bulletin.mine.coarseTitle")}
+            subtitle={t("bulletin.mine.coarseBody")}
+          />
+        )}
         {mine.map(({ region, isHere }) => (
           <RegionRow
             key={region.id}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { Banner, OfflineStrip, Text } from "../../components";
 import { useNow } from "../../hooks";
-import { useLocale } from "../../providers";
+import { useLocale, type Locale } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
 
 type IssueTimesProps = { className?: string };
@@ -34,13 +34,32 @@ export function IssueTimes({ className = "" }: IssueTimesProps): ReactNode {
   );
 }
 
+function formatUpdateDue(
+  sinceMs: number,
+  nowMs: number,
+  { t, format }: Locale,
+): string {
+  const time = format.zoned(format.since(sinceMs, nowMs), nowMs);
+  return t("bulletin.updateDue", { time });
+}
+
+/** The banner's text, for views too small for a banner. Null unless freshness is "updateDue". */
+export function useUpdateDueText(): string | null {
+  const locale = useLocale();
+  const nowMs = useNow();
+  const { issue, freshness } = useBulletin();
+  const nextUpdate = issue?.validity?.nextUpdate;
+  return freshness === "updateDue" && nextUpdate
+    ? formatUpdateDue(Date.parse(nextUpdate), nowMs, locale)
+    : null;
+}
+
 type UpdateDueProps = { sinceMs: number };
 
 function UpdateDue({ sinceMs }: UpdateDueProps): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
   const nowMs = useNow();
-  const time = format.zoned(format.since(sinceMs, nowMs), nowMs);
-  return <Banner icon="time" title={t("bulletin.updateDue", { time })} />;
+  return <Banner icon="time" title={formatUpdateDue(sinceMs, nowMs, locale)} />;
 }
 
 /** "No bulletin" has no end of validity, but the season can start on any evening. */

@@ -122,6 +122,40 @@ it("shows the stored bulletin at once, says offline after 10 s, and still takes 
   expect([app.level(), app.state().failure]).toEqual([4, null]);
 });
 
+it("retries after an empty response between two issues", async () => {
+  const app = await launch(issueOf());
+  app.server.reply = issueOf(MORNING);
+  await pass(15_000);
+  expect(app.level()).toBe(4);
+});
+
+it("accepts a successor that was published before the stored correction", async () => {
+  const app = await launch(
+    issueOf(bulletin({ publicationTime: "2027-01-07T15:40:00Z" })),
+  );
+  app.server.reply = issueOf(
+    bulletin({
+      publicationTime: "2027-01-07T15:26:00Z",
+      validTime: {
+        startTime: "2027-01-07T16:00:00Z",
+        endTime: "2027-01-08T16:00:00Z",
+      },
+      dangerRatings: [rating(4)],
+    }),
+  );
+  jest.setSystemTime(Date.parse("2027-01-08T05:00:00Z"));
+  await app.store.refresh();
+  expect(app.level()).toBe(4);
+});
+
+it("replaces a request whose timeout elapsed while the phone slept", async () => {
+  const app = await launch(() => new Promise(() => {}));
+  app.server.reply = issueOf(MORNING);
+  jest.setSystemTime(Date.now() + 600_000);
+  await app.store.refresh();
+  expect(app.level()).toBe(4);
+});
+
 it("drops a late reply in the previous language", async () => {
   const app = await launch((url) =>
     (url.includes("/de/")

@@ -6,10 +6,12 @@ import {
   regionName,
   spokenRegion,
   useBulletin,
+  useUpdateDueText,
 } from "../../bulletin";
 import { Icon, IconButton, IconTile, Touchable } from "../../components";
 import { useLocale } from "../../providers";
 import { FloatingCard } from "../surface/FloatingCard";
+import { MapNote } from "../surface/MapNote";
 import { MapText } from "../surface/MapText";
 import { TerrainFigures } from "./TerrainFigures";
 import { useTerrainAt } from "./useTerrainAt";
@@ -75,6 +77,7 @@ export function PointCard({
 }: PointCardProps): ReactNode {
   const { t } = useLocale();
   const answer = useTerrainAt(point);
+  const updateDueText = useUpdateDueText();
   return (
     <FloatingCard>
       <View className="flex-row items-center gap-1 border-b border-line py-2 pl-3 pr-2.5">
@@ -98,6 +101,11 @@ export function PointCard({
           <IconTile name="partly-sunny-outline" />
         </Touchable>
       </View>
+      {updateDueText && (
+        <View className="px-3 pb-2.5">
+          <MapNote icon="time" text={updateDueText} />
+        </View>
+      )}
     </FloatingCard>
   );
 }
