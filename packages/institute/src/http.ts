@@ -13,13 +13,18 @@ export type CallOptions = { signal?: AbortSignal };
 export type Tagged<Value> = Value & { etag: string | null };
 
 type Schema<Value> = v.GenericSchema<unknown, Value>;
-type Reply = { status: number; etag: string | null; text: string };
+type Reply = {
+  status: number;
+  etag: string | null;
+  contentType: string | null;
+  text: string;
+};
 
 /** Every call validates its reply and rejects only with a `Failure`. */
 export type Http = {
   urlOf(path: string): string;
-  /** Resolves if the path is served now, without fetching it. */
-  head(path: string, options?: CallOptions): Promise<void>;
+  /** Sends a HEAD request, and rejects with "badReply" unless the Content-Type is an image. */
+  checkImage(path: string, options?: CallOptions): Promise<void>;
   get<Value>(
     path: string,
     schema: Schema<Value>,
@@ -86,6 +91,7 @@ export function createHttp({
     return {
       status,
       etag: response.headers.get("ETag"),
+      contentType: response.headers.get("Content-Type"),
       text: response.ok ? await readLimited(response) : "",
     };
   }
@@ -123,8 +129,13 @@ export function createHttp({
 
   return {
     urlOf,
-    async head(path, options) {
-      await request(path, { method: "HEAD", headers: UNCACHED }, options);
+    async checkImage(path, options) {
+      const { contentType } = await request(
+        path,
+        { method: "HEAD", headers: UNCACHED },
+        options,
+      );
+      if (!contentType?.startsWith("image/")) throw new Failure("badReply");
     },
     async get(path, schema, options) {
       return validate(

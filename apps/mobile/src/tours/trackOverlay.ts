@@ -29,6 +29,7 @@ export type TrackOverlay = {
   lines: MapLine[];
   markers: MapMarker[];
   bbox: BBox;
+  hasUnknownSlope: boolean;
 };
 
 /** The track coloured by slope. Those of `rated` that are critical get a dark halo. */
@@ -72,5 +73,8 @@ export function trackOverlay(
     { id: "tour-end", point: points.at(-1), color: ink, ringColor: card },
     { id: "tour-start", point: points[0], color: card, ringColor: ink },
   ].flatMap(({ point, ...look }) => (point ? [{ ...look, point }] : []));
-  return { lines, markers, bbox: bboxOfPoints(points) };
+  const hasUnknownSlope = lines.some(
+    ({ color }) => color === UNKNOWN_SLOPE_COLOR,
+  );
+  return { lines, markers, bbox: bboxOfPoints(points), hasUnknownSlope };
 }

@@ -63,11 +63,14 @@ export function terrainCalls(http: Http): TerrainCalls {
       return http.urlOf(`/api/app/v1/tiles/${layer}/{z}/{x}/{y}.png${query}`);
     },
 
-    async checkSlopeTile({ lat, lon, zoom }, options) {
+    checkSlopeTile({ lat, lon, zoom }, options) {
       const z = Math.floor(zoom);
       const x = Math.floor(lonToTileX(lon, z));
       const y = Math.floor(latToTileY(lat, z));
-      await http.head(`/api/app/v1/tiles/slope/${z}/${x}/${y}.png`, options);
+      return http.checkImage(
+        `/api/app/v1/tiles/slope/${z}/${x}/${y}.png`,
+        options,
+      );
     },
 
     getTerrainAt: ({ lat, lon }, options) =>

@@ -39,16 +39,16 @@ export function slopeGapIn(
   const { layers, catalogue } = sources;
   const mapGap = mapGapIn(sources, camera, size);
   if (!layers.includes("slope")) return "switchedOff";
-  if (mapGap) return mapGap;
 
   const zooms = zoomsOf("slope", catalogue);
   if (!zooms) return "notCovered";
-  if (camera.zoom < zooms.minZoom) return "zoomedOut";
-  if (!catalogue) return null;
+  if (camera.zoom < zooms.minZoom) return mapGap ?? "zoomedOut";
+  if (!catalogue) return mapGap;
+  // "notCovered" takes precedence over `mapGap`, which explains only the shaded tiles.
   const [west, south, east, north] = bboxInView(camera, size);
   return bboxContains(catalogue.slopeCoverage, { lat: south, lon: west }) &&
     bboxContains(catalogue.slopeCoverage, { lat: north, lon: east })
-    ? null
+    ? mapGap
     : "notCovered";
 }
 

@@ -44,6 +44,7 @@ function SlopeClasses(): ReactNode {
 type LegendProps = {
   hasSlope: boolean;
   hasRoutes: boolean;
+  hasUnknownTrackSlope: boolean;
   mapGap: MapGap | null;
   slopeGap: SlopeGap | null;
 };
@@ -52,6 +53,7 @@ type LegendProps = {
 export function Legend({
   hasSlope,
   hasRoutes,
+  hasUnknownTrackSlope,
   mapGap,
   slopeGap,
 }: LegendProps): ReactNode {
@@ -69,6 +71,9 @@ export function Legend({
           icon={GAP_ICONS[slopeGap]}
           text={t(`map.slopeGap.${slopeGap}`)}
         />
+      )}
+      {hasUnknownTrackSlope && (
+        <MapNote icon="help-circle" text={t("map.unknownTrackSlope")} />
       )}
       {hasRoutes && (
         <MapText variant="caption" tone="muted">

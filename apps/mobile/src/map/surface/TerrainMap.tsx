@@ -39,6 +39,7 @@ type TerrainMapProps = CameraOptions & {
   circles?: MapCircle[];
   lines?: MapLine[];
   markers?: MapMarker[];
+  hasUnknownTrackSlope?: boolean;
   /** Float at the top. */
   buttons?: ReactNode;
   /** Float above the legend. */
@@ -60,6 +61,7 @@ function Surface({
   circles = NONE,
   lines = NONE,
   markers = NONE,
+  hasUnknownTrackSlope = false,
   buttons,
   cards,
   onCameraChange,
@@ -133,6 +135,7 @@ function Surface({
         <Legend
           hasSlope={sources.layers.includes("slope")}
           hasRoutes={sources.layers.some(isRouteLayer)}
+          hasUnknownTrackSlope={hasUnknownTrackSlope}
           mapGap={isInteractive ? mapGap : null}
           slopeGap={isPlain ? null : slopeGap}
         />

@@ -39,7 +39,12 @@ type MapTabProps = {
   /** A new value shows the same frame again. */
   reframeOn: unknown;
   outlined: Region | null;
-  tour: { name: string; lines: MapLine[]; markers: MapMarker[] } | null;
+  tour: {
+    name: string;
+    lines: MapLine[];
+    markers: MapMarker[];
+    hasUnknownSlope: boolean;
+  } | null;
   onClearOutline: () => void;
   onDownload: () => void;
   onOpenAreas: () => void;
@@ -107,6 +112,7 @@ export function MapTab({
         circles={position.circles}
         lines={lines}
         markers={markers}
+        hasUnknownTrackSlope={shownTour?.hasUnknownSlope}
         onCameraChange={followCamera}
         onLongPress={setPoint}
         buttons={

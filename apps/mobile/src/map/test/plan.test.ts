@@ -118,6 +118,7 @@ it("reloads slope files when the topo layer is enabled", () => {
 it.each([
   ["zoomedOut", {}, { zoom: 9.9 }],
   ["notCovered", {}, { lon: 13.99 }],
+  ["notCovered", { status: "disconnected" }, { lon: 13.99 }],
   ["switchedOff", { layers: ["base"] }, {}],
   ["loading", { catalogue: null }, {}],
   ["loading", { isSlow: true, held: SMALL_AREA }, {}],

@@ -112,3 +112,16 @@ it("draws the active tour again after an import repairs its track", async () => 
   await pressControl(/^Show on map/);
   expect(screen.UNSAFE_getByType(MockMap).props.lines).not.toEqual([]);
 });
+
+it("says on the map that the active tour's slope is unknown", async () => {
+  const server = createFakeInstitute();
+  await launchApp({
+    fetch: (url, init) =>
+      url.endsWith("track-terrain")
+        ? Response.error()
+        : server.fetch(url, init),
+  });
+  await importTour();
+  await pressControl(/^Show on map/);
+  expect(screen.getByText(/its slope is unknown/)).toBeVisible();
+});
