@@ -2,6 +2,7 @@ import {
   areaById,
   changeArea,
   isUnderWay,
+  quoteFor,
   SECOND_MS,
   sizeRefusal,
   type AreaPlan,
@@ -85,18 +86,18 @@ export function createOfflineStore(
     async download(plan, name) {
       const tooLarge = sizeRefusal(plan);
       if (tooLarge) return tooLarge;
+      // Deleting an area during the catalogue request can raise the cost that the user confirmed.
+      const { costTiles } = quoteFor(wallet.getState(), plan, null);
       const catalogue = await askForCatalogue();
       return typeof catalogue === "string"
         ? { reason: "noConnection", cause: catalogue }
-        : order({ plan, name, catalogue });
+        : order({ plan, name, catalogue }, costTiles);
     },
     rename: (areaId, name) =>
       wallet.update((last) => changeArea(last, areaId, { name })),
     start() {
       void work();
-      const timer = setInterval(() => {
-        if (wallet.getState().areas.some(isUnderWay)) void work();
-      }, RETRY_FAILED_WRITE_MS);
+      const timer = setInterval(() => void work(), RETRY_FAILED_WRITE_MS);
       return stopAll(
         shareHeldTiles(wallet, tileFiles, map.setHeldTiles),
         wallet.subscribe(announceEnds),

@@ -101,7 +101,9 @@ export function holdFiles(
   { layerVersion, layers }: Edition,
 ): Wallet {
   const same = wallet.held.find(
-    (edition) => edition.layerVersion === layerVersion,
+    (edition) =>
+      edition.layerVersion === layerVersion &&
+      edition.layers.join() === layers.join(),
   );
   const others = wallet.held
     .filter((edition) => edition !== same)

@@ -6,6 +6,7 @@ import {
   isoTime,
   isUnderWay,
   queueDownload,
+  quoteFor,
   refusalOf,
   type DownloadOrder,
   type Refusal,
@@ -16,11 +17,14 @@ import type { TileSource } from "./fetchBatch";
 import { findLostFiles } from "./lostFiles";
 import { createQueue, type Queue } from "./queue";
 
-export type OrderRefusal = Refusal | { reason: "notSaved" };
+export type OrderRefusal = Refusal | { reason: "notSaved" | "costIncreased" };
 
 export type Downloader = Queue & {
   /** Debits and queues in one write. Resolves to null, or to why nothing was changed. */
-  order(order: DownloadOrder): Promise<OrderRefusal | null>;
+  order(
+    order: DownloadOrder,
+    maxCostTiles: number,
+  ): Promise<OrderRefusal | null>;
   remove(areaId: string): Promise<boolean>;
 };
 
@@ -58,18 +62,22 @@ export function createDownloader(
     async work() {
       if (await isRecovered()) await queue.work();
     },
-    async order(order) {
+    async order(order, maxCostTiles) {
       if (!(await isRecovered())) return { reason: "notSaved" };
-      let refusal: Refusal | null = null;
+      let refusal: OrderRefusal | null = null;
       const isSaved = await wallet.update((last) => {
         const known = areaOfPlan(last, order.plan);
         if (known && isUnderWay(known)) return last;
-        refusal = refusalOf(
-          last,
-          order.plan,
-          order.catalogue,
-          source.tileFiles.getFreeBytes(),
-        );
+        const { costTiles } = quoteFor(last, order.plan, null);
+        refusal =
+          costTiles > maxCostTiles
+            ? { reason: "costIncreased" }
+            : refusalOf(
+                last,
+                order.plan,
+                order.catalogue,
+                source.tileFiles.getFreeBytes(),
+              );
         return refusal ? last : queueDownload(last, order, now());
       });
       if (!isSaved) return { reason: "notSaved" };

@@ -32,12 +32,16 @@ function useWording(
     };
   const cause =
     refusal.reason === "noConnection" ? refusal.cause : refusal.reason;
+  const causeText =
+    cause === "costIncreased"
+      ? t("offline.refusal.costIncreased")
+      : t(`common.failure.${cause}`);
   const unchanged = t("offline.refusal.unchanged", {
     tiles: tilesText(balance, locale),
   });
   return {
     title: t("offline.refusal.notStarted"),
-    body: `${t(`common.failure.${cause}`)} ${unchanged}`,
+    body: `${causeText} ${unchanged}`,
   };
 }
 
