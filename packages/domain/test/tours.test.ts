@@ -45,6 +45,14 @@ describe("share codes", () => {
     "https://tours.example/t/SKI-4821",
     "HTTPS://TOURS.EXAMPLE/T/SKI-4821/?LANG=DE#MAP",
     "tours.example/t/ski4821",
+    "SKI-4821.",
+    "« SKI-4821 »",
+    "*SKI-4821*",
+    "Code: SKI-4821",
+    "\u202ASKI\u2060-4821\u202C",
+    "“https://tours.example/t/SKI-4821”",
+    "https://tours.example/#/tour/SKI-4821",
+    "tours.example?code=SKI+4821",
     "https://tours.example/share?lang=de&code=SKI%204821",
     "Look at my tour: https://tours.example/t/SKI-4821. See you!",
   ])("finds the code in %j", (text) => {
@@ -60,6 +68,13 @@ describe("share codes", () => {
     "https://tours.example/",
     "A".repeat(33),
   ])("finds none in %j", (text) => expect(readShareCode(text)).toBeNull());
+});
+
+it("gives a track with a gap another id than the same points joined", () => {
+  const segments = [climb(), climb({ from: FAR_AWAY })];
+  expect(newTour(segments, ORIGIN).tour.id).not.toBe(
+    newTour([segments.flat()], ORIGIN).tour.id,
+  );
 });
 
 describe("packing", () => {

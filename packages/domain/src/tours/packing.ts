@@ -122,10 +122,15 @@ export function fingerprint(degrees: number[]): string {
     .join("");
 }
 
+/** Outside the range of any coordinate. */
+const SEGMENT_SEPARATOR_DEG = 360;
+
 /** The same line gets the same id, whatever its name, elevations or file. */
 export function trackId(segments: LatLon[][]): string {
   const degrees: number[] = [];
-  for (const points of segments)
+  for (const [index, points] of segments.entries()) {
+    if (index > 0) degrees.push(SEGMENT_SEPARATOR_DEG);
     for (const { lat, lon } of points) degrees.push(lat, lon);
+  }
   return fingerprint(degrees);
 }
