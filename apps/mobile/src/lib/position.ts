@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@lavina/domain";
 import { createStore } from "zustand";
 import {
   requiredContext,
@@ -7,6 +8,8 @@ import {
 } from "../providers";
 import type { Stop } from "./lifecycle";
 import type { ReadonlyStore } from "./saved";
+
+const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
 
 /** `access` is null until the system has been asked. */
 export type PositionState = { access: LocationAccess | null; fix: Fix | null };
@@ -35,17 +38,35 @@ export function createPositionStore(location: LocationService): PositionStore {
   const checkAccess = (): Promise<LocationAccess> =>
     adopt(location.getAccess());
 
+  function watchPosition(): Stop {
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    const subscribeToFixes = (): Stop =>
+      location.watch((fix) => setState({ fix }), handleError);
+    let unsubscribe = subscribeToFixes();
+
+    // iOS ends the location stream after an error, even if access is still granted.
+    function handleError(): void {
+      void checkAccess();
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(() => {
+        unsubscribe();
+        unsubscribe = subscribeToFixes();
+      }, RESUBSCRIBE_DELAY_MS);
+    }
+
+    return () => {
+      clearTimeout(retryTimer);
+      unsubscribe();
+    };
+  }
+
   return {
     ...store,
     checkAccess,
     requestAccess: () => adopt(location.requestAccess()),
     openSettings: () =>
       location.openSettings(store.getState().access ?? "denied"),
-    watch: () =>
-      location.watch(
-        (fix) => setState({ fix }),
-        () => void checkAccess(),
-      ),
+    watch: watchPosition,
   };
 }
 

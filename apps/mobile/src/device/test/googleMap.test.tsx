@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import { act, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { GoogleMap } from "../googleMap/GoogleMap";
 import { createMapView } from "../mapView";
 
+jest.mock("@react-navigation/native", () => ({ useIsFocused: jest.fn() }));
 jest.mock("expo-constants", () => ({ expoConfig: {} }));
 jest.mock("react-native-maps", () => ({
   __esModule: true,
@@ -58,7 +60,10 @@ function show(changes = {}) {
   };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  useIsFocused.mockReturnValue(true);
+});
 afterEach(() => jest.restoreAllMocks());
 
 describe.each(["android", "ios"])("on %s", (os) => {
@@ -136,6 +141,12 @@ describe.each(["android", "ios"])("on %s", (os) => {
     expect(keptCount()).toBe(0);
   });
 
+  it("unmounts the native view of an unfocused screen only on Android", () => {
+    useIsFocused.mockReturnValue(false);
+    show();
+    expect(screen.toJSON() === null).toBe(!isIos);
+  });
+
   it("moves a marker without remounting it", () => {
     const createMarkerProps = (lat) => ({
       markers: [{ id: "dot", point: { lat, lon: 9 }, color: "blue" }],
@@ -203,4 +214,20 @@ describe.each(["android", "ios"])("on %s", (os) => {
     });
     expect(screen.root).toHaveStyle({ pointerEvents: "none" });
   });
+});
+
+it("remounts on Android at the camera that the user panned to", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const expectedCamera = { center: { latitude: 46, longitude: 7 }, zoom: 12 };
+  const { native, becomeReady, update } = show();
+  becomeReady();
+  native.getCamera.mockResolvedValue(expectedCamera);
+  await act(async () => mapProps().onRegionChangeComplete());
+  for (const isFocused of [false, true]) {
+    useIsFocused.mockReturnValue(isFocused);
+    update();
+  }
+  becomeReady();
+  expect(mapProps().initialCamera).toMatchObject(expectedCamera);
+  expect(native.setCamera.mock.lastCall[0]).toMatchObject(expectedCamera);
 });
