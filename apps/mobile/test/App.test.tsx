@@ -122,13 +122,13 @@ it("opens every tab, a region and its weather", async () => {
   await open("Back");
   await open("Back");
 
-  await open("Map", "tab");
+  await open("Map");
   expect(screen.getByRole("button", { name: "Download area" })).toBeVisible();
-  await open("Tours", "tab");
+  await open("Tours");
   expect(screen.getByText("No tours yet")).toBeVisible();
-  await open("Knowledge", "tab");
+  await open("Knowledge");
   expect(screen.getByText("Saved for offline reading")).toBeVisible();
-  await open("More", "tab");
+  await open("More");
   for (const name of [
     /^Offline areas/i,
     /shop/i,
@@ -144,7 +144,7 @@ it("opens every tab, a region and its weather", async () => {
 
 it("opens every article", async () => {
   await launch();
-  await open("Knowledge", "tab");
+  await open("Knowledge");
   for (const category of new Set(ARTICLES.map((entry) => entry.category))) {
     await open(new RegExp(`^${en.knowledge.category[category]}`));
     for (const { title } of ARTICLES.filter(
@@ -164,17 +164,17 @@ it("keeps the other screens working when one crashes", async () => {
     if (isBroken) throw new Error("The map view crashed");
   }
   await launch({ mapView: { Map } });
-  await open("Map", "tab");
+  await open("Map");
   expect(screen.getByText("This screen stopped working")).toBeVisible();
   expect(complaints.splice(0)).toEqual([
     expect.stringContaining("The map view crashed"),
   ]);
 
-  await open("Bulletin", "tab");
+  await open("Bulletin");
   await open(/^Hochtal, level 2/);
   expect(screen.getByText("Level 2 of 5", { exact: false })).toBeVisible();
   await open("Back");
-  await open("Map", "tab");
+  await open("Map");
   isBroken = false;
   await open("Retry");
   expect(screen.getByRole("button", { name: "Download area" })).toBeVisible();
@@ -273,7 +273,7 @@ it("does not call a region unrated when the bulletin failed to load", async () =
   delete replies["/caaml/"];
   const map = {};
   await launch({ mapView: { Map: (props) => void Object.assign(map, props) } });
-  await open("Map", "tab");
+  await open("Map");
   await act(async () => map.onLongPress({ lat: 46.8, lon: 8.2 }));
   await open("Hochtal, Level unknown");
   expect(screen.getByText("The bulletin could not be loaded")).toBeVisible();
@@ -305,7 +305,7 @@ it("says on the map's point card that an update is due", async () => {
   replies = {};
   jest.setSystemTime(Date.parse("2027-01-07T09:00:00Z"));
   await setAppState("active");
-  await open("Map", "tab");
+  await open("Map");
   await act(async () => mapProps.onLongPress({ lat: 46.8, lon: 8.2 }));
   expect(
     screen.getByText(/^A newer bulletin may exist since 08:00/),
@@ -384,7 +384,7 @@ it.each([
 
 it("shows a toast once: over an open sheet, and on after that closes", async () => {
   const { keyValueStore } = await launch();
-  await open("More", "tab");
+  await open("More");
   await open(/^Units/);
   keyValueStore.failsToWrite = true;
   await open(/^Imperial/, "radio");
@@ -398,7 +398,7 @@ it("shows a toast once: over an open sheet, and on after that closes", async () 
 
 it("measures cleared articles again once they are back", async () => {
   await launch();
-  await open("More", "tab");
+  await open("More");
   await open(/^Storage/);
   const list = replies["/articles/en"];
   delete replies["/articles/en"];

@@ -1,3 +1,4 @@
+export * from "./useIosAnnouncement";
 export * from "./useIsInView";
 export * from "./useLaunch";
 export * from "./useNow";

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon, Text, Touchable } from "../components";
 import { FontSizes } from "../constants";
 import { useLocale } from "../providers";
@@ -13,6 +13,9 @@ const TABS = {
   Knowledge: { icon: "book", label: "common.tabs.knowledge" },
   More: { icon: "ellipsis-horizontal-circle", label: "common.tabs.more" },
 } as const;
+
+// iOS maps the role "tab" to no accessibility trait.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 // Five labels share the width, so they keep their size, as in the systems' own tab bars.
 const [fontSize, lineHeight] = FontSizes.xs;
@@ -36,7 +39,7 @@ export function TabBar({
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(label)}

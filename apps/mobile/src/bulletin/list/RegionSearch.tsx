@@ -1,6 +1,6 @@
 import { findByName } from "@lavina/domain";
 import { useState, type ReactNode } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, KeyboardAvoidingView, View } from "react-native";
 import { EmptyState, TextField } from "../../components";
 import { useLocale } from "../../providers";
 import { BulletinStatus } from "../status/BulletinStatus";
@@ -15,37 +15,38 @@ export function RegionSearch({ onOpenRegion }: RegionSearchProps): ReactNode {
   const [query, setQuery] = useState("");
   const matches = findByName(useListedRegions(), query);
   return (
-    <FlatList
-      data={matches}
-      automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-4 pb-6"
-      ListHeaderComponent={
-        <View className="gap-3 pb-3">
-          <TextField
-            autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
-            label={t("bulletin.search.field")}
-            value={query}
-            onChangeText={setQuery}
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <FlatList
+        data={matches}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-4 pb-6"
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <TextField
+              autoFocus
+              autoCorrect={false}
+              returnKeyType="search"
+              label={t("bulletin.search.field")}
+              value={query}
+              onChangeText={setQuery}
+            />
+            <BulletinStatus />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t("bulletin.search.noMatch")}
+            body={t("bulletin.search.hint")}
           />
-          <BulletinStatus />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          title={t("bulletin.search.noMatch")}
-          body={t("bulletin.search.hint")}
-        />
-      }
-      renderItem={({ item, index }) => (
-        <CardSlice index={index} count={matches.length}>
-          <RegionRow region={item} onOpen={onOpenRegion} />
-        </CardSlice>
-      )}
-    />
+        }
+        renderItem={({ item, index }) => (
+          <CardSlice index={index} count={matches.length}>
+            <RegionRow region={item} onOpen={onOpenRegion} />
+          </CardSlice>
+        )}
+      />
+    </KeyboardAvoidingView>
   );
 }

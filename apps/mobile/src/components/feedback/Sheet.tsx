@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "../../providers";
-import { IconButton } from "../forms";
+import { Button, IconButton } from "../forms";
 import { ScreenBody } from "../layout";
 import { Text } from "../media";
 import { ToastHost } from "./ToastHost";
@@ -11,7 +11,7 @@ import { ToastHost } from "./ToastHost";
 type SheetProps = {
   title: string;
   onClose: () => void;
-  /** While true, a stray tap beside the sheet does not close it. */
+  /** While true, the backdrop is disabled and Android's back button asks for confirmation. */
   hasUnsavedText?: boolean;
   children: ReactNode;
 };
@@ -26,6 +26,7 @@ export function Sheet({
   const { t } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   return (
     <Modal
       transparent
@@ -33,7 +34,11 @@ export function Sheet({
       navigationBarTranslucent
       aria-label={title}
       animationType={isMotionReduced ? "none" : "fade"}
-      onRequestClose={onClose}
+      onRequestClose={
+        hasUnsavedText
+          ? () => setConfirmingDiscard(!isConfirmingDiscard)
+          : onClose
+      }
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
         <Pressable
@@ -59,7 +64,24 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScreenBody key={title}>{children}</ScreenBody>
+          <ScreenBody key={title}>
+            {isConfirmingDiscard ? (
+              <>
+                <Text className="pb-2">{t("common.discard.question")}</Text>
+                <Button
+                  label={t("common.discard.keep")}
+                  onPress={() => setConfirmingDiscard(false)}
+                />
+                <Button
+                  variant="secondary"
+                  label={t("common.discard.confirm")}
+                  onPress={onClose}
+                />
+              </>
+            ) : (
+              children
+            )}
+          </ScreenBody>
         </View>
       </KeyboardAvoidingView>
       <ToastHost edge="top" />

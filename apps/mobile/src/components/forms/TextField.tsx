@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { useIosAnnouncement } from "../../hooks";
 import { useTheme } from "../../providers";
 import { Icon, Text } from "../media";
 
@@ -11,6 +12,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  useIosAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text aria-hidden variant="note" tone="muted">

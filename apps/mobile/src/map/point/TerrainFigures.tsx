@@ -2,7 +2,8 @@ import { slopeClassOf, type FailureCause } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Skeleton } from "../../components";
-import { useLocale } from "../../providers";
+import { useIosAnnouncement } from "../../hooks";
+import { useLocale, type Locale } from "../../providers";
 import { MapText } from "../surface/MapText";
 import type { TerrainAnswer } from "./useTerrainAt";
 
@@ -29,10 +30,22 @@ function Figure({ label, value }: FigureProps): ReactNode {
   );
 }
 
+function formatAnnouncement(
+  answer: TerrainAnswer,
+  { t, format }: Locale,
+): string | null {
+  if (answer.status === "loading") return null;
+  if (answer.status !== "known") return t("map.point.unavailable");
+  const { elevationM, slopeDeg } = answer.reading;
+  return `${format.quantity("elevationM", elevationM)}, ${t(`map.slopeClass.${slopeClassOf(slopeDeg)}`)}`;
+}
+
 type TerrainFiguresProps = { answer: TerrainAnswer };
 
 export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
+  useIosAnnouncement(formatAnnouncement(answer, locale));
   if (answer.status === "loading") return <Skeleton heights={[46]} />;
 
   if (answer.status === "known") {

@@ -1,6 +1,7 @@
 import { MAX_AREA_TILES, SPARE_BYTES } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { Banner, Button, Sheet, Text } from "../../components";
+import { useIosAnnouncement } from "../../hooks";
 import { useLocale } from "../../providers";
 import { tilesText, useBalance } from "../../shop";
 import type { Order, ShownRefusal } from "./hooks";
@@ -49,6 +50,7 @@ type RefusalProps = { order: Order };
 
 export function RefusalBanner({ order }: RefusalProps): ReactNode {
   const wording = useWording(order.refusal);
+  useIosAnnouncement(wording && `${wording.title}. ${wording.body}`);
   return (
     wording && <Banner isUrgent icon="alert-circle-outline" {...wording} />
   );

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Modal } from "react-native";
 import { bulletin, problem } from "../../../../../test/support/caaml";
 import {
   controlAppState,
@@ -33,10 +34,14 @@ async function launchApp(options) {
   return { ...services, setAppState };
 }
 
-async function importTour() {
-  await pressControl("Tours", "tab");
+async function enterShareCode(code) {
+  await pressControl("Tours");
   await pressControl(/share code/i);
-  fireEvent.changeText(screen.getByLabelText("Code or link"), "ski 1234");
+  fireEvent.changeText(screen.getByLabelText("Code or link"), code);
+}
+
+async function importTour() {
+  await enterShareCode("ski 1234");
   await pressControl("Import tour");
 }
 
@@ -106,7 +111,7 @@ it("draws the active tour again after an import repairs its track", async () => 
 
   const MockMap = jest.fn(() => null);
   await launchApp({ keyValueStore, mapView: { Map: MockMap } });
-  await pressControl("Map", "tab");
+  await pressControl("Map");
   expect(MockMap.mock.lastCall[0].lines).toEqual([]);
   await importTour();
   await pressControl(/^Show on map/);
@@ -124,4 +129,21 @@ it("says on the map that the active tour's slope is unknown", async () => {
   await importTour();
   await pressControl(/^Show on map/);
   expect(screen.getByText(/its slope is unknown/)).toBeVisible();
+});
+
+it("announces an unknown share code to VoiceOver", async () => {
+  await launchApp();
+  await enterShareCode("SKI-0000");
+  await pressControl("Import tour");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining("No tour has this code"),
+  );
+});
+
+it("asks before the back button discards a typed share code", async () => {
+  await launchApp();
+  await enterShareCode("SKI-12");
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+  await pressControl("Keep editing");
+  expect(screen.getByLabelText("Code or link")).toHaveDisplayValue("SKI-12");
 });

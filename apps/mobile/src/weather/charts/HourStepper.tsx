@@ -2,6 +2,7 @@ import { HOUR_MS, WEATHER_HOURS } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton, Text } from "../../components";
+import { useIosAnnouncement } from "../../hooks";
 import { useIsCramped, useLocale } from "../../providers";
 import type { TimeAxis } from "./timeAxis";
 
@@ -20,6 +21,8 @@ export function HourStepper({
   const { t, format } = useLocale();
   const isCramped = useIsCramped();
   const timeMs = axis.startMs + hour * HOUR_MS;
+  const timeText = `${format.weekday(timeMs)} ${format.clock(timeMs)}`;
+  useIosAnnouncement(timeText);
   const isPast = hour < axis.pastHours;
   const isNow = axis.now !== null && hour === Math.floor(axis.now);
   return (
@@ -29,9 +32,7 @@ export function HourStepper({
         aria-live="polite"
         className={`flex-1 ${isCramped ? "" : "flex-row items-baseline gap-2"}`}
       >
-        <Text variant="heading">
-          {`${format.weekday(timeMs)} ${format.clock(timeMs)}`}
-        </Text>
+        <Text variant="heading">{timeText}</Text>
         {/* Always one line, or the charts would jump under the finger. */}
         <Text
           variant="caption"
