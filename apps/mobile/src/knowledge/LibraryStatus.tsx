@@ -61,7 +61,7 @@ export function LibraryStatus(): ReactNode {
             label={t("common.retry")}
             isBusy={isRefreshing}
             onPress={() => void store.library.refresh()}
-            className="-mb-2 -mr-4"
+            className="-my-1 -mr-4"
           />
         )}
       </View>

@@ -47,6 +47,7 @@ export function AllRegions({
 
   return (
     <SectionList
+      tabIndex={0}
       sections={sections}
       initialNumToRender={4}
       stickySectionHeadersEnabled={false}

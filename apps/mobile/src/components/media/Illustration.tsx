@@ -1,18 +1,22 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { Palettes } from "../../constants";
 import { useTheme } from "../../providers";
 import { Icon, type IconName } from "./Icon";
+
+/** Below this window height, the full-size scene pushes the action buttons out of view. */
+const SHORT_WINDOW_PT = 640;
 
 type IllustrationProps = { icon: IconName };
 
 /** The mountain scene of empty and failed states, with a badge that names the subject. */
 export function Illustration({ icon }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
+  const scale = useWindowDimensions().height < SHORT_WINDOW_PT ? 0.65 : 1;
   return (
     <View aria-hidden className="items-center">
-      <Svg width={220} height={124} viewBox="0 0 220 124">
+      <Svg width={220 * scale} height={124 * scale} viewBox="0 0 220 124">
         <Path d="M14 122a96 110 0 0 1 192 0z" fill={colors.tint} />
         <Circle cx={164} cy={48} r={9} fill={Palettes.light.card} />
         <Path
