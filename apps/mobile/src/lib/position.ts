@@ -39,6 +39,7 @@ export function createPositionStore(location: LocationService): PositionStore {
     adopt(location.getAccess());
 
   function watchPosition(): Stop {
+    let isStopped = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     const subscribeToFixes = (): Stop =>
       location.watch((fix) => setState({ fix }), handleError);
@@ -46,6 +47,7 @@ export function createPositionStore(location: LocationService): PositionStore {
 
     // iOS ends the location stream after an error, even if access is still granted.
     function handleError(): void {
+      if (isStopped) return;
       void checkAccess();
       clearTimeout(retryTimer);
       retryTimer = setTimeout(() => {
@@ -55,6 +57,7 @@ export function createPositionStore(location: LocationService): PositionStore {
     }
 
     return () => {
+      isStopped = true;
       clearTimeout(retryTimer);
       unsubscribe();
     };

@@ -10,7 +10,7 @@ function startFailingWatch() {
   const stopWatch = createPositionStore(location).watch();
   const [, onError] = location.watch.mock.lastCall;
   onError();
-  return { location, stopWatch };
+  return { location, stopWatch, onError };
 }
 
 it("resubscribes 5 s after the location stream fails", () => {
@@ -22,6 +22,14 @@ it("resubscribes 5 s after the location stream fails", () => {
 it("does not resubscribe after the watch is stopped", () => {
   const { location, stopWatch } = startFailingWatch();
   stopWatch();
+  jest.advanceTimersByTime(5000);
+  expect(location.watch).toHaveBeenCalledTimes(1);
+});
+
+it("ignores an error that arrives after the watch is stopped", () => {
+  const { location, stopWatch, onError } = startFailingWatch();
+  stopWatch();
+  onError();
   jest.advanceTimersByTime(5000);
   expect(location.watch).toHaveBeenCalledTimes(1);
 });
