@@ -8,7 +8,8 @@ import {
   type Wallet,
 } from "@lavina/domain";
 import * as v from "valibot";
-import { StoredTime, type Row, type Storage } from "../lib";
+// Not "../lib", which imports React Native: the benchmarks load this file in Node.
+import { StoredTime, type Row, type Storage } from "../lib/storage";
 
 const Integer = v.pipe(v.number(), v.safeInteger());
 

@@ -18,9 +18,10 @@ export function lonShrink(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
-export function bboxOfPositions(positions: Position[]): BBox {
-  const box: BBox = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of positions) {
+function extendBBox(box: BBox, positions: Position[]): BBox {
+  for (const position of positions) {
+    const lon = position[0];
+    const lat = position[1];
     if (lon < box[0]) box[0] = lon;
     if (lat < box[1]) box[1] = lat;
     if (lon > box[2]) box[2] = lon;
@@ -29,8 +30,13 @@ export function bboxOfPositions(positions: Position[]): BBox {
   return box;
 }
 
+export function bboxOfPositions(positions: Position[]): BBox {
+  return extendBBox([Infinity, Infinity, -Infinity, -Infinity], positions);
+}
+
 export function bboxOfShape(shape: MultiPolygon): BBox {
-  return bboxOfPositions(shape.coordinates.flat(2));
+  const rings = shape.coordinates.flat();
+  return rings.reduce(extendBBox, bboxOfPositions([]));
 }
 
 export function bboxContains(box: BBox, { lat, lon }: LatLon): boolean {
