@@ -47,8 +47,10 @@ function ringContains(ring: Position[], lon: number, lat: number): boolean {
   let previous = ring[ring.length - 1];
   if (!previous) return false;
   let isInside = false;
+  let isNorth = previous[1] > lat;
   for (const next of ring) {
-    if (next[1] > lat !== previous[1] > lat) {
+    if (next[1] > lat !== isNorth) {
+      isNorth = !isNorth;
       const along = (lat - next[1]) / (previous[1] - next[1]);
       if (lon < next[0] + along * (previous[0] - next[0])) isInside = !isInside;
     }
