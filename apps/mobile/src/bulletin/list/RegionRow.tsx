@@ -8,13 +8,7 @@ import {
 } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import {
-  Flanked,
-  Icon,
-  Text,
-  Touchable,
-  type IconName,
-} from "../../components";
+import { Chip, Flanked, Icon, Text, Touchable } from "../../components";
 import { useIsCramped, useLocale, type Locale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
 import { useRegionChange } from "../changes";
@@ -27,22 +21,6 @@ import {
   regionName,
   spokenRegion,
 } from "../wording";
-
-type ChipProps = { text: string; icon: IconName | null; isStrong?: boolean };
-
-function Chip({ text, icon, isStrong = false }: ChipProps): ReactNode {
-  const tone = isStrong ? "card" : "ink";
-  return (
-    <View
-      className={`shrink flex-row items-center gap-1 rounded-xl px-2 py-px ${isStrong ? "bg-ink" : "bg-tint"}`}
-    >
-      {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="note" tone={tone} className="shrink">
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 function problemLine(
   problem: LeadingProblem,
@@ -138,7 +116,7 @@ export const RegionRow = memo(function RegionRow({
             )}
             {changed ? (
               <Chip
-                isStrong
+                variant="strong"
                 icon={change.direction && `arrow-${change.direction}`}
                 text={changed}
               />

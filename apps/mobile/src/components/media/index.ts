@@ -1,3 +1,4 @@
+export * from "./Chip";
 export * from "./Icon";
 export * from "./Illustration";
 export * from "./Text";

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useBulletin } from "../../bulletin";
-import { Button, Flanked, Text } from "../../components";
+import { Button, Chip, Flanked, Text } from "../../components";
 import { Palettes, SlopeColors } from "../../constants";
 import { useLocale, type Locale } from "../../providers";
 import type { RatedGround } from "../hooks";
@@ -62,11 +62,13 @@ function CruxRow({ crux }: CruxRowProps): ReactNode {
           {place.filter(Boolean).join(" · ")}
         </Text>
         {crux.isCritical && (
-          <View className="mt-1 max-w-full self-start rounded-xl bg-ink px-2 py-px">
-            <Text variant="note" tone="card">
-              {t(`tours.crux.${isOutdated ? "criticalOutdated" : "critical"}`)}
-            </Text>
-          </View>
+          <Chip
+            variant="strong"
+            className="mt-1 self-start"
+            text={t(
+              `tours.crux.${isOutdated ? "criticalOutdated" : "critical"}`,
+            )}
+          />
         )}
       </Flanked>
     </View>

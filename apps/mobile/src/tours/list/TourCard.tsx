@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { ForecastBadge, spokenRating, useBulletin } from "../../bulletin";
 import {
   Card,
+  Chip,
   Flanked,
   Icon,
   Text,
@@ -96,11 +97,7 @@ export const TourCard = memo(function TourCard({
                 {activity}
               </Text>
               {isActive && (
-                <View className="max-w-full rounded-xl bg-accent px-2">
-                  <Text variant="note" tone="card">
-                    {t("tours.active.label")}
-                  </Text>
-                </View>
+                <Chip variant="accent" text={t("tours.active.label")} />
               )}
             </View>
             <Text variant="heading" numberOfLines={3}>
