@@ -37,6 +37,8 @@ const asOnPhone = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores doubles the duration.
+  maxWorkers: "100%",
   projects: [
     {
       ...shared,

@@ -11,14 +11,13 @@ async function openDavos(app, page, switches = {}) {
   await page.getByTestId("region-CH-1085").click();
   await app.button("Weather here").click();
 }
-const weatherReply = (page) =>
-  page
-    .waitForResponse(
-      (reply) =>
-        reply.url().includes("/v1/weather?") &&
-        reply.request().method() === "GET",
-    )
-    .then((reply) => reply.json());
+
+/** Repeats the app's next weather request, since Chromium may discard a streamed response body. */
+async function fetchExpectedWeather(page) {
+  const request = await page.waitForRequest(/\/v1\/weather\?/);
+  const response = await fetch(request.url());
+  return response.json();
+}
 
 test.beforeEach(({ app }) => app.setTime("2027-01-07T08:02:00Z"));
 
@@ -27,7 +26,7 @@ test("weather names its place and elevation, and one cursor reads all four chart
   page,
 }) => {
   const [{ elevationM, hourly }] = await Promise.all([
-    weatherReply(page),
+    fetchExpectedWeather(page),
     openDavos(app, page),
   ]);
   await expect(app.text("Weather · Davos")).toBeVisible();
@@ -61,7 +60,7 @@ test("a pinned region’s weather is there after a restart in airplane mode, and
   await app.launch();
   await page.getByTestId("region-CH-1085").click();
   const [{ hourly }] = await Promise.all([
-    weatherReply(page),
+    fetchExpectedWeather(page),
     app.button("Add to my regions").click(),
   ]);
   await page.waitForFunction(
