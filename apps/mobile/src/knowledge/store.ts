@@ -43,13 +43,17 @@ export function createKnowledgeStore(
       () => hasFailedToSave.setState(false),
       () => hasFailedToSave.setState(true),
     );
-  const library = createRemote({ ...row, write }, (held, signal) =>
-    syncLibrary(
-      institute,
-      held?.articles ?? [],
-      settings.language.getState(),
-      signal,
-    ),
+  const library = createRemote(
+    { ...row, write },
+    (held, signal) =>
+      syncLibrary(
+        institute,
+        held?.articles ?? [],
+        settings.language.getState(),
+        signal,
+      ),
+    // A sync is many requests, each with its own timeout.
+    { maxRefreshMs: Infinity },
   );
 
   return {

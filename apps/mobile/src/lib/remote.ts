@@ -42,9 +42,11 @@ type Fetcher<Value> = (
   signal: AbortSignal,
 ) => Promise<Value>;
 
+/** A refresh that has run for longer than `maxRefreshMs` is replaced by the next, not joined. */
 export function createRemote<Value>(
   row: Row<Held<Value>> | null,
   fetchValue: Fetcher<Value>,
+  { maxRefreshMs = REQUEST_TIMEOUT_MS }: { maxRefreshMs?: number } = {},
 ): Remote<Value> {
   const { setState, ...store } = createStore<RemoteState<Value>>(() => ({
     held: null,
@@ -90,7 +92,7 @@ export function createRemote<Value>(
 
   function refresh(): Promise<void> {
     // The request's timeout timer pauses while Android sleeps, so the wall clock is checked too.
-    if (running && Date.now() - running.startedAtMs <= REQUEST_TIMEOUT_MS)
+    if (running && Date.now() - running.startedAtMs <= maxRefreshMs)
       return running.done;
     abandon();
     const controller = new AbortController();
