@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./test/support/chromium";
 
-const PORT = 8090;
+const PORT = Number(process.env.LAVINA_TEST_PORT ?? 8090);
 /** Set LAVINA_URL to test a running `npm run dev` instead of a fresh build. */
 const runningApp = process.env.LAVINA_URL;
 

@@ -7,5 +7,8 @@ import { refreshForOffline, storesFor } from "./src/stores";
 
 const services = createDeviceServices();
 
-registerBackgroundRefresh(() => refreshForOffline(storesFor(services)));
+registerBackgroundRefresh(
+  () => refreshForOffline(storesFor(services)),
+  services.logger,
+);
 registerRootComponent(() => createElement(App, { services }));

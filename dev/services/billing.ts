@@ -54,7 +54,8 @@ export function createBilling(switches: StoreApi<Switches>): Billing {
   return {
     getUnfinished,
     async getPrices() {
-      if (isOutOfReach()) throw new Failure("unreachable");
+      if (isOutOfReach())
+        throw new Failure("unreachable", "The fake store is unavailable");
       return { tiles500: "CHF 5.00", tiles4000: "CHF 29.00" };
     },
     async purchase(productId) {
@@ -74,7 +75,8 @@ export function createBilling(switches: StoreApi<Switches>): Billing {
       return transactionOf(sale);
     },
     async restore() {
-      if (isOutOfReach()) throw new Failure("unreachable");
+      if (isOutOfReach())
+        throw new Failure("unreachable", "The fake store is unavailable");
       return getUnfinished();
     },
     finish: async ({ storeTransactionId }) =>

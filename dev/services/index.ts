@@ -1,4 +1,5 @@
 import { createInstituteClient } from "@lavina/institute";
+import { createLogger } from "@lavina/mobile/src/lib";
 import type { Services } from "@lavina/mobile/src/providers";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { instituteUrl, switches } from "./browserSwitches";
@@ -8,6 +9,7 @@ import { createTileFiles } from "./tileFiles";
 import { createBilling } from "./billing";
 import { createGpxPicker } from "./gpxPicker";
 import { createLocation } from "./location";
+import { shareSheet } from "./shareSheet";
 
 export function createBrowserServices(): Services {
   return {
@@ -19,5 +21,7 @@ export function createBrowserServices(): Services {
     billing: createBilling(switches),
     gpxPicker: createGpxPicker(),
     location: createLocation(switches),
+    logger: createLogger(AsyncStorage),
+    shareSheet,
   };
 }

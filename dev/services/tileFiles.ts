@@ -1,5 +1,5 @@
 import { Failure } from "@lavina/domain";
-import { causeOfStatus } from "@lavina/institute";
+import { classifyStatus, describeFileRequest } from "@lavina/institute";
 import type { TileFiles } from "@lavina/mobile/src/providers";
 import { clear, createStore, delMany, get, set } from "idb-keyval";
 import type { StoreApi } from "zustand";
@@ -12,12 +12,19 @@ async function fetchBytes(
   url: string,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
+  const operation = describeFileRequest(url);
   try {
     const response = await fetch(url, { signal });
-    if (!response.ok) throw new Failure(causeOfStatus(response.status));
+    if (!response.ok)
+      throw new Failure(
+        classifyStatus(response.status),
+        `${operation}: status ${response.status}`,
+      );
     return new Uint8Array(await response.arrayBuffer());
   } catch (error) {
-    throw error instanceof Failure ? error : new Failure("unreachable", error);
+    throw error instanceof Failure
+      ? error
+      : new Failure("unreachable", `${operation}: connection failed`, error);
   }
 }
 
@@ -29,10 +36,15 @@ export function createTileFiles(switches: StoreApi<Switches>): TileFiles {
       const { fileDelayMs } = switches.getState();
       if (fileDelayMs > 0)
         await new Promise((resolve) => setTimeout(resolve, fileDelayMs));
+      const operation = describeFileRequest(url);
       const bytes = await fetchBytes(url, signal);
-      if (!isWhole(bytes)) throw new Failure("badReply");
+      if (!isWhole(bytes))
+        throw new Failure(
+          "badReply",
+          `${operation}: invalid or incomplete file`,
+        );
       await set(path, bytes, files).catch((error: unknown) => {
-        throw new Failure("notSaved", error);
+        throw new Failure("notSaved", `${operation}: file write failed`, error);
       });
       return bytes.length;
     },

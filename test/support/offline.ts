@@ -6,7 +6,7 @@ import {
 } from "@lavina/domain";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { createStore } from "zustand";
-import { createRemote } from "../../apps/mobile/src/lib";
+import { createQuery } from "../../apps/mobile/src/lib";
 import { createOfflineStore } from "../../apps/mobile/src/offline/store";
 import { createShopStore } from "../../apps/mobile/src/shop/store";
 import { createBilling } from "../../dev/services/billing";
@@ -152,12 +152,16 @@ function startApp(phone) {
   phone.getCatalogue = async () => catalogueOf(phone.layerVersion);
   phone.billing = context.billing;
   phone.notices = context.notices;
+  phone.logger = context.logger;
   phone.shop = createShopStore(context);
   phone.offline = createOfflineStore(context, {
     shop: phone.shop,
     settings: createStore(() => ({ licensedRegions: ["CH"] })),
     map: {
-      catalogue: createRemote(null, () => phone.getCatalogue()),
+      catalogue: createQuery({
+        logger: context.logger,
+        fetchValue: () => phone.getCatalogue(),
+      }),
       setHeldTiles: (held) => (phone.heldTiles = held),
     },
   });

@@ -1,6 +1,6 @@
 import { createInstituteClient } from "@lavina/institute";
 import { createStore } from "zustand";
-import { createNotices, createStorage } from "../../apps/mobile/src/lib";
+import { createLogger, createStoreContext } from "../../apps/mobile/src/lib";
 import { createConnectivity } from "../../dev/services/connectivity";
 import { createLocation } from "../../dev/services/location";
 import { DEFAULT_SWITCHES } from "../../dev/switches";
@@ -36,16 +36,13 @@ export function storeContext({
   ...services
 } = {}) {
   const switches = createStore(() => DEFAULT_SWITCHES);
-  const notices = createNotices();
   const offline = async () =>
     Promise.reject(new Error("No institute in this test"));
-  return {
+  return createStoreContext({
     switches,
-    notices,
     keyValueStore,
-    storage: createStorage(keyValueStore, (trouble) =>
-      notices.show(`common.failure.${trouble}`),
-    ),
+    logger: createLogger(memoryStore()),
+    shareSheet: { shareText: jest.fn(async () => undefined) },
     institute: createInstituteClient({
       baseUrl,
       fetch: fetch ?? (baseUrl.endsWith(".test") ? offline : undefined),
@@ -53,5 +50,5 @@ export function storeContext({
     connectivity: createConnectivity(switches),
     location: createLocation(switches),
     ...services,
-  };
+  });
 }

@@ -84,7 +84,7 @@ describe("data stored by release 1.0.0", () => {
 
   it("restores the articles", async () => {
     const { knowledge } = await launchWithFixture();
-    expect(knowledge.library.getState().held.value.articles).toMatchObject([
+    expect(knowledge.library.getState().cached.value.articles).toMatchObject([
       { title: "Wind slab" },
     ]);
   });
@@ -144,7 +144,7 @@ describe("data stored by release 1.0.0", () => {
     const { tours } = await launchWithFixture();
     const terrain = tours.survey.terrainOf(tours.activeId.getState());
     await terrain.restore();
-    const samples = unpackSamples(terrain.getState().held.value.samples);
+    const samples = unpackSamples(terrain.getState().cached.value.samples);
     expect(samples[0][0]).toMatchObject({ slope: "from35", aspect: "N" });
     expect(sampledLengthM(samples)).toBeCloseTo(2000, -1);
   });

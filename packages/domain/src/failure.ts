@@ -5,25 +5,27 @@ export const FAILURE_CAUSES = [
   "busy",
   "refused",
   "serverError",
+  "loginPage",
   "badReply",
   "cancelled",
   "notSaved",
   "unreadable",
+  "newerVersion",
   "unexpected",
 ] as const;
 export type FailureCause = (typeof FAILURE_CAUSES)[number];
 
-/** A failure that a screen can put into the user's words. */
+/** A screen translates `reason`. `message` is logged verbatim, so it must hold no user data. */
 export class Failure extends Error {
   readonly reason: FailureCause;
 
-  constructor(reason: FailureCause, cause?: unknown) {
-    super(reason, { cause });
+  constructor(reason: FailureCause, message: string, cause?: unknown) {
+    super(message, { cause });
     this.name = "Failure";
     this.reason = reason;
   }
 }
 
-export function causeOf(error: unknown): FailureCause {
+export function getFailureCause(error: unknown): FailureCause {
   return error instanceof Failure ? error.reason : "unexpected";
 }

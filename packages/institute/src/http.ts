@@ -1,10 +1,11 @@
 import { Failure, SECOND_MS, type FailureCause } from "@lavina/domain";
 import * as v from "valibot";
+import { runWithTimeout } from "./timeout";
+import { describeSchemaIssue } from "./wire";
 
 export const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
-const MAX_REPLY_BYTES = 16_000_000;
-/** Or the phone's own HTTP cache could answer, and pass for a successful check. */
-const UNCACHED = { "Cache-Control": "no-cache" };
+/** Otherwise the phone's HTTP cache could respond, and pass for a successful check. */
+const NO_CACHE_HEADERS = { "Cache-Control": "no-cache" };
 
 export type HttpOptions = { baseUrl: string; fetch?: typeof fetch };
 export type CallOptions = { signal?: AbortSignal };
@@ -12,155 +13,184 @@ export type CallOptions = { signal?: AbortSignal };
 /** A value with the ETag that makes its next fetch conditional. */
 export type Tagged<Value> = Value & { etag: string | null };
 
-type Schema<Value> = v.GenericSchema<unknown, Value>;
+type Route = {
+  /** Failure messages contain `path` as it is, so user data belongs in `params`. */
+  path: string;
+  /** Values for the `{placeholders}` in `path`. */
+  params?: Record<string, string | number>;
+  /** A larger response body is rejected while it is being read. */
+  maxBytes: number;
+};
+
+type Endpoint<Value> = Route & { schema: v.GenericSchema<unknown, Value> };
+
 type Reply = {
+  /** Method, path and status, for failure messages. */
+  summary: string;
   status: number;
-  etag: string | null;
-  contentType: string | null;
+  headers: Headers;
   text: string;
 };
 
-/** Every call validates its reply and rejects only with a `Failure`. */
+/** Every call validates its response and rejects only with a `Failure`. */
 export type Http = {
-  urlOf(path: string): string;
-  /** Sends a HEAD request, and rejects with "badReply" unless the Content-Type is an image. */
-  checkImage(path: string, options?: CallOptions): Promise<void>;
-  get<Value>(
-    path: string,
-    schema: Schema<Value>,
-    options?: CallOptions,
-  ): Promise<Value>;
+  getUrl(path: string): string;
+  /** Sends a HEAD request, and rejects unless the Content-Type is an image. */
+  checkImage(route: Route, options?: CallOptions): Promise<void>;
+  get<Value>(endpoint: Endpoint<Value>, options?: CallOptions): Promise<Value>;
   post<Value>(
-    path: string,
+    endpoint: Endpoint<Value>,
     body: unknown,
-    schema: Schema<Value>,
     options?: CallOptions,
   ): Promise<Value>;
-  /** Resolves to `held` itself when the server says that nothing has changed. */
+  /** Resolves to `cached` itself on status 304. */
   getIfChanged<Wire, Value extends Tagged<object>>(
-    path: string,
-    schema: Schema<Wire>,
+    endpoint: Endpoint<Wire>,
     convert: (wire: Wire, etag: string | null) => Value,
-    options?: CallOptions & { held?: Value | null },
+    options?: CallOptions & { cached?: Value | null },
   ): Promise<Value>;
 };
 
-export function causeOfStatus(status: number): FailureCause {
+export function classifyStatus(status: number): FailureCause {
   if (status === 404 || status === 410) return "notFound";
   if (status === 429 || status === 503) return "busy";
+  if (status === 511) return "loginPage";
   return status >= 500 ? "serverError" : "refused";
 }
 
-async function readLimited(response: Response): Promise<string> {
+/** A captive portal answers every request with its HTML page. */
+function classifyInvalidBody(headers: Headers): FailureCause {
+  return headers.get("Content-Type")?.includes("html")
+    ? "loginPage"
+    : "badReply";
+}
+
+/** Null if the body exceeds `maxBytes`. */
+async function readBody(
+  response: Response,
+  maxBytes: number,
+): Promise<string | null> {
   const reader = response.body?.getReader();
   if (!reader) return "";
   const decoder = new TextDecoder();
   let text = "";
-  let bytes = 0;
+  let byteCount = 0;
   for (
     let chunk = await reader.read();
     !chunk.done;
     chunk = await reader.read()
   ) {
-    bytes += chunk.value.length;
-    if (bytes > MAX_REPLY_BYTES) throw new Failure("badReply");
+    byteCount += chunk.value.length;
+    if (byteCount > maxBytes) return null;
     text += decoder.decode(chunk.value, { stream: true });
   }
   return text;
 }
 
-function validate<Value>(reply: Reply, schema: Schema<Value>): Value {
+function parseJson({ summary, headers, text }: Reply): unknown {
   try {
-    return v.parse(schema, JSON.parse(reply.text));
+    return JSON.parse(text);
   } catch (error) {
-    throw new Failure("badReply", error);
+    const message = `${summary}, body is not JSON`;
+    throw new Failure(classifyInvalidBody(headers), message, error);
   }
+}
+
+function validateReply<Value>(
+  reply: Reply,
+  { schema }: Endpoint<Value>,
+): Value {
+  // Without `abortEarly`, each invalid item of a large array allocates an issue.
+  const result = v.safeParse(schema, parseJson(reply), { abortEarly: true });
+  if (result.success) return result.output;
+  throw new Failure(
+    "badReply",
+    `${reply.summary}, ${describeSchemaIssue(result.issues[0])}`,
+    new v.ValiError(result.issues),
+  );
+}
+
+function fillPath({ path, params = {} }: Route): string {
+  return path.replace(/\{(\w+)\}/g, (_, name: string) =>
+    encodeURIComponent(params[name] ?? ""),
+  );
 }
 
 export function createHttp({
   baseUrl,
   fetch: send = fetch,
 }: HttpOptions): Http {
-  const urlOf = (path: string): string => baseUrl.replace(/\/+$/, "") + path;
+  const getUrl = (path: string): string => baseUrl.replace(/\/+$/, "") + path;
 
-  async function exchange(path: string, init: RequestInit): Promise<Reply> {
-    const response = await send(urlOf(path), init);
-    const { status } = response;
-    if (!response.ok && status !== 304)
-      throw new Failure(causeOfStatus(status));
-    return {
-      status,
-      etag: response.headers.get("ETag"),
-      contentType: response.headers.get("Content-Type"),
-      text: response.ok ? await readLimited(response) : "",
-    };
+  async function fetchReply(route: Route, init: RequestInit): Promise<Reply> {
+    const response = await send(getUrl(fillPath(route)), init);
+    const { status, headers } = response;
+    const summary = `${init.method} ${route.path}: status ${status}`;
+    if (status === 304) return { summary, status, headers, text: "" };
+    if (!response.ok) throw new Failure(classifyStatus(status), summary);
+    const text = await readBody(response, route.maxBytes);
+    if (text === null)
+      throw new Failure(
+        classifyInvalidBody(headers),
+        `${summary}, body exceeds ${route.maxBytes} bytes`,
+      );
+    return { summary, status, headers, text };
   }
 
-  // On phones an aborted fetch may resolve or never settle, so our own timer and signal decide.
-  async function request(
-    path: string,
+  async function sendRequest(
+    route: Route,
     init: RequestInit,
-    { signal }: CallOptions = {},
+    options?: CallOptions,
   ): Promise<Reply> {
-    if (signal?.aborted) throw new Failure("cancelled");
-    const connection = new AbortController();
-    let stop = (_reason: FailureCause): void => undefined;
-    const stopped = new Promise<never>((_, reject) => {
-      stop = (reason) => reject(new Failure(reason));
-    });
-    const cancel = (): void => stop("cancelled");
-    const timer = setTimeout(() => stop("timeout"), REQUEST_TIMEOUT_MS);
-    signal?.addEventListener("abort", cancel);
+    const operation = `${init.method} ${route.path}`;
     try {
-      return await Promise.race([
-        exchange(path, { ...init, signal: connection.signal }),
-        stopped,
-      ]);
+      return await runWithTimeout(
+        (signal) => fetchReply(route, { ...init, signal }),
+        { operation, timeoutMs: REQUEST_TIMEOUT_MS, signal: options?.signal },
+      );
     } catch (error) {
-      connection.abort();
       throw error instanceof Failure
         ? error
-        : new Failure("unreachable", error);
-    } finally {
-      clearTimeout(timer);
-      signal?.removeEventListener("abort", cancel);
+        : new Failure("unreachable", `${operation}: connection failed`, error);
     }
   }
 
   return {
-    urlOf,
-    async checkImage(path, options) {
-      const { contentType } = await request(
-        path,
-        { method: "HEAD", headers: UNCACHED },
-        options,
-      );
-      if (!contentType?.startsWith("image/")) throw new Failure("badReply");
+    getUrl,
+    async checkImage(route, options) {
+      const init = { method: "HEAD", headers: NO_CACHE_HEADERS };
+      const { summary, headers } = await sendRequest(route, init, options);
+      if (!headers.get("Content-Type")?.startsWith("image/"))
+        throw new Failure(
+          classifyInvalidBody(headers),
+          `${summary}, body is not an image`,
+        );
     },
-    async get(path, schema, options) {
-      return validate(
-        await request(path, { headers: UNCACHED }, options),
-        schema,
-      );
+    async get(endpoint, options) {
+      const init = { method: "GET", headers: NO_CACHE_HEADERS };
+      const reply = await sendRequest(endpoint, init, options);
+      return validateReply(reply, endpoint);
     },
-    async post(path, body, schema, options) {
+    async post(endpoint, body, options) {
       const init = {
         method: "POST",
         headers: { "Content-Type": "application/json" },
         body: JSON.stringify(body),
       };
-      return validate(await request(path, init, options), schema);
+      const reply = await sendRequest(endpoint, init, options);
+      return validateReply(reply, endpoint);
     },
-    async getIfChanged(path, schema, convert, options) {
-      const held = options?.held;
+    async getIfChanged(endpoint, convert, options) {
+      const cached = options?.cached;
       const headers = {
-        ...UNCACHED,
-        ...(held?.etag && { "If-None-Match": held.etag }),
+        ...NO_CACHE_HEADERS,
+        ...(cached?.etag && { "If-None-Match": cached.etag }),
       };
-      const reply = await request(path, { headers }, options);
-      return reply.status === 304 && held?.etag
-        ? held
-        : convert(validate(reply, schema), reply.etag);
+      const init = { method: "GET", headers };
+      const reply = await sendRequest(endpoint, init, options);
+      return reply.status === 304 && cached?.etag
+        ? cached
+        : convert(validateReply(reply, endpoint), reply.headers.get("ETag"));
     },
   };
 }

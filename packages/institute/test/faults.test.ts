@@ -23,7 +23,7 @@ const EXPECTED_REASON_BY_FAULT = {
   notFound: "notFound",
   busy: "busy",
   error: "serverError",
-  loginPage: "badReply",
+  loginPage: "loginPage",
   truncated: "badReply",
   wrongShape: "badReply",
   huge: "badReply",

@@ -11,10 +11,10 @@ afterEach(() => {
   institute.close();
 });
 
-it("answers an unchanged bulletin with the held one, but not in another language", async () => {
-  const held = await client.getIssue("en");
-  expect(await client.getIssue("en", { held })).toBe(held);
-  expect((await client.getIssue("fr", { held })).lang).toBe("fr");
+it("answers an unchanged bulletin with the cached one, but not in another language", async () => {
+  const cached = await client.getIssue("en");
+  expect(await client.getIssue("en", { cached })).toBe(cached);
+  expect((await client.getIssue("fr", { cached })).lang).toBe("fr");
 });
 
 it("gives up after 60 s, even on a fetch that ignores its signal", async () => {

@@ -18,15 +18,15 @@ afterEach(() => (institute.switches.fault = "none"));
 afterAll(() => institute.close());
 
 it("reads the catalogue, and fetches it again only in another language", async () => {
-  const held = await client.getTileCatalogue("en");
-  expect(held.topoMaps).toMatchObject([
+  const cached = await client.getTileCatalogue("en");
+  expect(cached.topoMaps).toMatchObject([
     { country: "CH", scale: 25_000 },
     { country: "FR", scale: 25_000 },
     { country: "AT", scale: 50_000 },
   ]);
-  expect(await client.getTileCatalogue("en", { held })).toBe(held);
-  expect((await client.getTileCatalogue("de", { held })).credit).not.toBe(
-    held.credit,
+  expect(await client.getTileCatalogue("en", { cached })).toBe(cached);
+  expect((await client.getTileCatalogue("de", { cached })).credit).not.toBe(
+    cached.credit,
   );
 });
 

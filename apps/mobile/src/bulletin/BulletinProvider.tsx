@@ -35,14 +35,14 @@ export function BulletinProvider({
 }: BulletinProviderProps): ReactNode {
   const nowMs = useNow();
   const index = useStore(store.index);
-  const held = useStore(store.issue, (state) => state.held);
-  const issue = held?.value ?? null;
+  const cached = useStore(store.issue, (state) => state.cached);
+  const issue = cached?.value ?? null;
   const baseline = useStore(
     store.seen,
     (seen) => issue && baselineFor(seen, issue),
   );
-  const freshness = held?.value.validity
-    ? freshnessOf(held.value.validity, held.fetchedAtMs, nowMs)
+  const freshness = cached?.value.validity
+    ? freshnessOf(cached.value.validity, cached.fetchedAtMs, nowMs)
     : null;
   const bulletin = useMemo(
     () => ({ ...index, issue, freshness, baseline }),

@@ -20,8 +20,8 @@ export function useRegionChange({ id, forecast }: Region): RegionChange | null {
 
 /** Only a screen marks an issue as seen, so one fetched in the background never is. */
 export function useMarkSeen(): void {
-  const { seen, issue: remoteIssue } = useBulletinStore();
-  const seenAfterMs = useStore(remoteIssue, ({ isRefreshing }) =>
+  const { seen, issue: issueQuery } = useBulletinStore();
+  const seenAfterMs = useStore(issueQuery, ({ isRefreshing }) =>
     isRefreshing ? SEEN_DURING_REFRESH_AFTER_MS : SEEN_AFTER_MS,
   );
   const { issue } = useBulletin();

@@ -1,42 +1,38 @@
-import {
-  PROBLEM_TYPES,
-  type Issue,
-  type MultiPolygon,
-  type SeenIssues,
-} from "@lavina/domain";
+import { PROBLEM_TYPES, type Issue, type SeenIssues } from "@lavina/domain";
 import type { Lakes, RegionShapes, Tagged } from "@lavina/institute";
 import * as v from "valibot";
 import {
-  heldSchema,
+  createCacheSchema,
+  defineRow,
+  dropInvalidItems,
+  mapRow,
+  resetInvalidFields,
+  StoredShape,
   StoredTime,
-  type Held,
+  type CacheEntry,
   type Row,
   type Storage,
 } from "../lib";
-import { packIssue, StoredIssue, StoredRating } from "./storedIssue";
+import {
+  packIssue,
+  StoredIssue,
+  StoredRating,
+  unpackIssue,
+  type PackedIssue,
+} from "./storedIssue";
 
 /** The name is kept for days on which no bulletin names the region. */
 export type PinnedRegion = { id: string; name: string };
 
 type BulletinRows = {
-  issue: Row<Held<Tagged<Issue>>>;
-  shapes: Row<Held<RegionShapes>>;
-  lakes: Row<Held<Lakes>>;
+  issue: Row<CacheEntry<Tagged<Issue>>>;
+  shapes: Row<CacheEntry<RegionShapes>>;
+  lakes: Row<CacheEntry<Lakes>>;
   pinned: Row<PinnedRegion[]>;
   seen: Row<SeenIssues>;
 };
 
 const etag = v.nullable(v.string());
-
-const StoredShape: v.GenericSchema<unknown, MultiPolygon> = v.object({
-  type: v.literal("MultiPolygon"),
-  coordinates: v.pipe(
-    v.array(
-      v.pipe(v.array(v.array(v.tuple([v.number(), v.number()]))), v.nonEmpty()),
-    ),
-    v.nonEmpty(),
-  ),
-});
 
 const StoredRegionShape = v.object({
   id: v.string(),
@@ -56,25 +52,56 @@ const StoredDigest = v.object({
   ),
 });
 
-export function bulletinRows(storage: Storage): BulletinRows {
-  const packed = storage.row("bulletin", v.unknown());
+const StoredPin = v.object({ id: v.string(), name: v.string() });
+
+const ISSUE_ROW = defineRow<CacheEntry<PackedIssue>>()({
+  name: "bulletin",
+  version: 1,
+  schema: createCacheSchema(StoredIssue),
+  notSavedNotice: "common.notSaved.bulletin",
+});
+
+const SHAPES_ROW = defineRow<CacheEntry<RegionShapes>>()({
+  name: "regionShapes",
+  version: 1,
+  schema: createCacheSchema(
+    v.object({ etag, shapes: v.array(StoredRegionShape) }),
+  ),
+  notSavedNotice: "common.notSaved.dangerMap",
+});
+
+const LAKES_ROW = defineRow<CacheEntry<Lakes>>()({
+  name: "lakes",
+  version: 1,
+  schema: createCacheSchema(v.object({ etag, lakes: v.array(StoredShape) })),
+  notSavedNotice: null,
+});
+
+const PINNED_ROW = defineRow<PinnedRegion[]>()({
+  name: "pinnedRegions",
+  version: 1,
+  schema: v.array(StoredPin),
+  salvageSchema: dropInvalidItems(
+    resetInvalidFields(StoredPin.entries, { name: "" }),
+  ),
+});
+
+const SEEN_ROW = defineRow<SeenIssues>()({
+  name: "seenIssues",
+  version: 1,
+  schema: v.array(StoredDigest),
+  notSavedNotice: null,
+});
+
+export function openBulletinRows(storage: Storage): BulletinRows {
   return {
-    issue: {
-      ...storage.row("bulletin", heldSchema(StoredIssue)),
-      write: (held) => packed.write({ ...held, value: packIssue(held.value) }),
-    },
-    shapes: storage.row(
-      "regionShapes",
-      heldSchema(v.object({ etag, shapes: v.array(StoredRegionShape) })),
-    ),
-    lakes: storage.row(
-      "lakes",
-      heldSchema(v.object({ etag, lakes: v.array(StoredShape) })),
-    ),
-    pinned: storage.row(
-      "pinnedRegions",
-      v.array(v.object({ id: v.string(), name: v.string() })),
-    ),
-    seen: storage.row("seenIssues", v.array(StoredDigest)),
+    issue: mapRow(storage.openRow(ISSUE_ROW), {
+      encode: (entry) => ({ ...entry, value: packIssue(entry.value) }),
+      decode: (entry) => ({ ...entry, value: unpackIssue(entry.value) }),
+    }),
+    shapes: storage.openRow(SHAPES_ROW),
+    lakes: storage.openRow(LAKES_ROW),
+    pinned: storage.openRow(PINNED_ROW),
+    seen: storage.openRow(SEEN_ROW),
   };
 }

@@ -13,19 +13,19 @@ import {
 import type { Lakes, RegionShapes, Tagged } from "@lavina/institute";
 import { createStore } from "zustand";
 import {
-  createRemote,
-  createSaved,
-  keepFresh,
+  createQuery,
+  createPersistedStore,
+  startAutoRefresh,
   refreshIfOlder,
   stopAll,
   type ReadonlyStore,
-  type Remote,
-  type Saved,
+  type Query,
+  type PersistedStore,
   type Stop,
   type StoreContext,
 } from "../lib";
 import type { SettingsStore } from "../settings";
-import { bulletinRows, type PinnedRegion } from "./rows";
+import { openBulletinRows, type PinnedRegion } from "./rows";
 
 const SHAPES_MAX_AGE_MS = 7 * DAY_MS;
 
@@ -36,15 +36,16 @@ export type RegionIndex = {
 };
 
 export type BulletinStore = {
-  issue: Remote<Tagged<Issue>>;
-  shapes: Remote<RegionShapes>;
-  lakes: Remote<Lakes>;
+  issue: Query<Tagged<Issue>>;
+  shapes: Query<RegionShapes>;
+  lakes: Query<Lakes>;
   /** Derived from the issue and the shapes. */
   index: ReadonlyStore<RegionIndex>;
-  pinned: Saved<PinnedRegion[]>;
-  seen: Saved<SeenIssues>;
+  pinned: PersistedStore<PinnedRegion[]>;
+  seen: PersistedStore<SeenIssues>;
   restore(): Promise<unknown>;
   refresh(): Promise<void>;
+  retry(): Promise<void>;
   /** Keeps the bulletin fresh until stopped. */
   start(): Stop;
 };
@@ -58,37 +59,44 @@ function indexRegions(regions: Region[]): RegionIndex {
 }
 
 export function createBulletinStore(
-  { institute, storage, connectivity }: StoreContext,
+  { institute, storage, connectivity, logger }: StoreContext,
   { settings }: { settings: SettingsStore },
 ): BulletinStore {
-  const rows = bulletinRows(storage);
-  const shapes = createRemote(rows.shapes, (held, signal) =>
-    institute.getRegionShapes({ held, signal }),
-  );
-  const lakes = createRemote(rows.lakes, (held, signal) =>
-    institute.getLakes({ held, signal }),
-  );
-  const issue = createRemote(rows.issue, async (held, signal) => {
-    const reply = await institute.getIssue(settings.language.getState(), {
-      held,
-      signal,
-    });
-    if (held && !mayReplace(held, reply, Date.now()))
-      throw new Failure("badReply");
-    return reply;
+  const rows = openBulletinRows(storage);
+  const shapes = createQuery({
+    row: rows.shapes,
+    logger,
+    fetchValue: (cached, signal) =>
+      institute.getRegionShapes({ cached, signal }),
   });
-  const pinned = createSaved(rows.pinned, []);
-  const seen = createSaved(rows.seen, []);
+  const lakes = createQuery({
+    row: rows.lakes,
+    logger,
+    fetchValue: (cached, signal) => institute.getLakes({ cached, signal }),
+  });
+  const issue = createQuery({
+    row: rows.issue,
+    logger,
+    async fetchValue(cached, signal) {
+      const lang = settings.language.getState();
+      const reply = await institute.getIssue(lang, { cached, signal });
+      if (cached && !mayReplace(cached, reply, Date.now()))
+        throw new Failure("badReply", "The issue precedes the cached one");
+      return reply;
+    },
+  });
+  const pinned = createPersistedStore(rows.pinned, []);
+  const seen = createPersistedStore(rows.seen, []);
 
   const index = createStore(() => indexRegions([]));
-  for (const source of [issue, shapes] as Remote<unknown>[]) {
-    source.subscribe(({ held }, previous) => {
-      if (held?.value === previous.held?.value) return;
+  for (const source of [issue, shapes] as Query<unknown>[]) {
+    source.subscribe(({ cached }, previous) => {
+      if (cached?.value === previous.cached?.value) return;
       index.setState(
         indexRegions(
           joinRegions(
-            issue.getState().held?.value ?? null,
-            shapes.getState().held?.value.shapes ?? [],
+            issue.getState().cached?.value ?? null,
+            shapes.getState().cached?.value.shapes ?? [],
           ),
         ),
       );
@@ -114,6 +122,7 @@ export function createBulletinStore(
         [issue, shapes, lakes, pinned, seen].map((part) => part.restore()),
       ),
     refresh: () => issue.refresh().then(refreshShapes),
+    retry: () => issue.retry().then(refreshShapes),
     start: () =>
       stopAll(
         settings.language.subscribe(() => void issue.restart()),
@@ -128,10 +137,10 @@ export function createBulletinStore(
           if (!isRefreshing) void refreshIfOlder(lakes, SHAPES_MAX_AGE_MS);
         }),
         // An empty response can be the gap between two issues, so it is retried like a late one.
-        keepFresh(issue, connectivity, ({ validity }) =>
+        startAutoRefresh(issue, connectivity, ({ validity }) =>
           validity ? successorDueMs(validity) : -Infinity,
         ),
-        keepFresh({ ...shapes, refresh: refreshShapes }, connectivity),
+        startAutoRefresh({ ...shapes, refresh: refreshShapes }, connectivity),
       ),
   };
 }

@@ -15,7 +15,10 @@ import type { Tagged } from "@lavina/institute";
 import * as v from "valibot";
 import { StoredTime } from "../lib";
 
-type PackedIssue = { blocks: TextBlock[]; issue: Tagged<Issue<number[]>> };
+export type PackedIssue = {
+  blocks: TextBlock[];
+  issue: Tagged<Issue<number[]>>;
+};
 
 function mapTexts<From, To>(
   issue: Tagged<Issue<From>>,
@@ -49,7 +52,7 @@ export function packIssue(issue: Tagged<Issue>): PackedIssue {
   return { blocks, issue: mapTexts(issue, (text) => text.map(placeOf)) };
 }
 
-function unpackIssue({ blocks, issue }: PackedIssue): Tagged<Issue> {
+export function unpackIssue({ blocks, issue }: PackedIssue): Tagged<Issue> {
   return mapTexts(issue, (places) =>
     places.flatMap((place) => blocks[place] ?? []),
   );
@@ -99,34 +102,31 @@ const StoredForecast = v.object({
   ),
 });
 
-export const StoredIssue = v.pipe(
-  v.object({
-    blocks: v.array(
-      v.object({ type: v.picklist(TEXT_BLOCK_TYPES), text: v.string() }),
+export const StoredIssue = v.object({
+  blocks: v.array(
+    v.object({ type: v.picklist(TEXT_BLOCK_TYPES), text: v.string() }),
+  ),
+  issue: v.object({
+    etag: v.nullable(v.string()),
+    lang: v.picklist(LANGUAGES),
+    source: v.nullable(
+      v.object({ name: v.string(), website: v.nullable(v.string()) }),
     ),
-    issue: v.object({
-      etag: v.nullable(v.string()),
-      lang: v.picklist(LANGUAGES),
-      source: v.nullable(
-        v.object({ name: v.string(), website: v.nullable(v.string()) }),
-      ),
-      validity: v.nullable(
-        v.object({
-          issuedAt: StoredTime,
-          validFrom: StoredTime,
-          validUntil: StoredTime,
-          nextUpdate: v.nullable(StoredTime),
-        }),
-      ),
-      regions: v.array(StoredForecast),
-      unrated: v.array(
-        v.object({
-          id: v.string(),
-          name: v.string(),
-          reason: v.picklist(UNRATED_REASONS),
-        }),
-      ),
-    }),
+    validity: v.nullable(
+      v.object({
+        issuedAt: StoredTime,
+        validFrom: StoredTime,
+        validUntil: StoredTime,
+        nextUpdate: v.nullable(StoredTime),
+      }),
+    ),
+    regions: v.array(StoredForecast),
+    unrated: v.array(
+      v.object({
+        id: v.string(),
+        name: v.string(),
+        reason: v.picklist(UNRATED_REASONS),
+      }),
+    ),
   }),
-  v.transform(unpackIssue),
-);
+});

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
+import type { Logger } from "../providers";
 
 const TASK_NAME = "refresh-bulletin";
 const INTERVAL_MINUTES = 30;
@@ -7,6 +8,7 @@ const INTERVAL_MINUTES = 30;
 /** Call at module level: the system starts the task without mounting the app. */
 export function registerBackgroundRefresh(
   refresh: () => Promise<boolean>,
+  logger: Logger,
 ): void {
   defineTask(TASK_NAME, async () =>
     (await refresh())
@@ -15,6 +17,6 @@ export function registerBackgroundRefresh(
   );
   registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES }).catch(
     (error: unknown) =>
-      console.warn("The system refused background refresh.", error),
+      logger.warn("Background task registration failed", error),
   );
 }

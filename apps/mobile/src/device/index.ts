@@ -1,5 +1,6 @@
 import { createInstituteClient } from "@lavina/institute";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createLogger } from "../lib";
 import type { Services } from "../providers";
 import { createConnectivity } from "./connectivity";
 import { createMapView } from "./mapView";
@@ -7,6 +8,7 @@ import { createTileFiles } from "./tileFiles";
 import { createBilling } from "./billing";
 import { createGpxPicker } from "./gpxPicker";
 import { location } from "./location";
+import { shareSheet } from "./shareSheet";
 
 export { registerBackgroundRefresh } from "./backgroundRefresh";
 
@@ -25,5 +27,7 @@ export function createDeviceServices(): Services {
     billing: createBilling(),
     tileFiles: createTileFiles(),
     mapView: createMapView(),
+    logger: createLogger(AsyncStorage),
+    shareSheet,
   };
 }

@@ -1,5 +1,5 @@
 import { Failure } from "@lavina/domain";
-import { causeOfStatus } from "@lavina/institute";
+import { classifyStatus, describeFileRequest } from "@lavina/institute";
 import { Directory, File, Paths } from "expo-file-system";
 import { deleteAsync } from "expo-file-system/legacy";
 import type { TileFiles } from "../providers";
@@ -8,12 +8,15 @@ import type { TileFiles } from "../providers";
 const MAX_FILE_BYTES = 4_000_000;
 
 // The library gives the status only in its message: "status: 404" on Android, "status 404" on iOS.
-function failureOf(error: unknown): Failure {
+function toDownloadFailure(operation: string, error: unknown): Failure {
   const status = /status:? (\d{3})\b/.exec(String(error))?.[1];
-  return new Failure(
-    status ? causeOfStatus(Number(status)) : "unreachable",
-    error,
-  );
+  return status
+    ? new Failure(
+        classifyStatus(Number(status)),
+        `${operation}: status ${status}`,
+        error,
+      )
+    : new Failure("unreachable", `${operation}: connection failed`, error);
 }
 
 export function createTileFiles(): TileFiles {
@@ -29,16 +32,21 @@ export function createTileFiles(): TileFiles {
       // Android writes straight into its target, so a file moves into place only once it is whole.
       const arriving = new File(Paths.cache, `tile-${arrivals++}.part`);
       const arrivingUri = arriving.uri;
+      const operation = describeFileRequest(url);
       try {
         await File.downloadFileAsync(url, arriving, {
           idempotent: true,
           signal,
         }).catch((error: unknown) => {
-          throw failureOf(error);
+          throw toDownloadFailure(operation, error);
         });
         const bytes =
           arriving.size <= MAX_FILE_BYTES ? await arriving.bytes() : null;
-        if (!bytes || !isWhole(bytes)) throw new Failure("badReply");
+        if (!bytes || !isWhole(bytes))
+          throw new Failure(
+            "badReply",
+            `${operation}: invalid or incomplete file`,
+          );
         const target = new File(root, path);
         target.parentDirectory.create({
           intermediates: true,
@@ -48,7 +56,9 @@ export function createTileFiles(): TileFiles {
         return bytes.length;
       } catch (error) {
         await deleteAsync(arrivingUri, { idempotent: true });
-        throw error instanceof Failure ? error : new Failure("notSaved", error);
+        throw error instanceof Failure
+          ? error
+          : new Failure("notSaved", `${operation}: file write failed`, error);
       }
     },
     async read(path) {

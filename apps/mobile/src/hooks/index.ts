@@ -4,4 +4,5 @@ export * from "./useLaunch";
 export * from "./useNow";
 export * from "./useOpenLink";
 export * from "./usePosition";
+export * from "./useShareText";
 export * from "./useSize";

@@ -5,7 +5,7 @@ import {
   Banner,
   Button,
   OfflineStrip,
-  RemotePlaceholder,
+  QueryPlaceholder,
   Text,
 } from "../components";
 import { useLocale } from "../providers";
@@ -13,22 +13,22 @@ import { useKnowledgeStore } from "./store";
 
 type LibraryGateProps = { skeleton: number[]; children: ReactNode };
 
-/** Shows its children once articles are held, with their age if the last sync failed. */
+/** Shows its children once articles are cached, with their age if the last sync failed. */
 export function LibraryGate({
   skeleton,
   children,
 }: LibraryGateProps): ReactNode {
   const { t } = useLocale();
   const { library } = useKnowledgeStore();
-  const isHeld = useStore(library, ({ held }) => held !== null);
-  return isHeld ? (
+  const isCached = useStore(library, ({ cached }) => cached !== null);
+  return isCached ? (
     <>
-      <OfflineStrip remote={library} />
+      <OfflineStrip query={library} />
       {children}
     </>
   ) : (
-    <RemotePlaceholder
-      remote={library}
+    <QueryPlaceholder
+      query={library}
       failedTitle={t("knowledge.failed")}
       skeleton={skeleton}
     />
@@ -39,11 +39,11 @@ export function LibraryGate({
 export function LibraryStatus(): ReactNode {
   const { t, lang } = useLocale();
   const store = useKnowledgeStore();
-  const { held, failure, isRefreshing } = useStore(store.library);
+  const { cached, failure, isBusy } = useStore(store.library);
   const hasFailedToSave = useStore(store.hasFailedToSave);
-  if (!held) return null;
+  if (!cached) return null;
 
-  const { articles, pendingCount } = held.value;
+  const { articles, pendingCount } = cached.value;
   const progress =
     pendingCount > 0
       ? t("knowledge.pending", { count: pendingCount })
@@ -59,8 +59,8 @@ export function LibraryStatus(): ReactNode {
           <Button
             variant="plain"
             label={t("common.retry")}
-            isBusy={isRefreshing}
-            onPress={() => void store.library.refresh()}
+            isBusy={isBusy}
+            onPress={() => void store.library.retry()}
             className="-my-1 -mr-4"
           />
         )}

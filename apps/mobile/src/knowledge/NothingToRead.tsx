@@ -9,7 +9,7 @@ type NothingToReadProps = { missing: "category" | "article" };
 export function NothingToRead({ missing }: NothingToReadProps): ReactNode {
   const { t } = useLocale();
   const { library } = useKnowledgeStore();
-  const isRefreshing = useStore(library, (state) => state.isRefreshing);
+  const isBusy = useStore(library, (state) => state.isBusy);
   return (
     <EmptyState
       icon="book-outline"
@@ -19,8 +19,8 @@ export function NothingToRead({ missing }: NothingToReadProps): ReactNode {
       <Button
         icon="refresh"
         label={t("knowledge.missing.check")}
-        isBusy={isRefreshing}
-        onPress={() => void library.refresh()}
+        isBusy={isBusy}
+        onPress={() => void library.retry()}
       />
     </EmptyState>
   );

@@ -1,28 +1,22 @@
 import type { Article, Library } from "@lavina/domain";
-import { ArticleSchema } from "@lavina/institute";
-import * as v from "valibot";
 import { createStore, useStore } from "zustand";
 import {
-  createRemote,
-  heldSchema,
-  keepFresh,
+  createQuery,
+  startAutoRefresh,
   stopAll,
-  type Held,
+  type CacheEntry,
   type ReadonlyStore,
-  type Remote,
+  type Query,
   type Stop,
   type StoreContext,
 } from "../lib";
 import { requiredContext } from "../providers";
 import type { SettingsStore } from "../settings";
+import { openLibraryRow } from "./rows";
 import { syncLibrary } from "./sync";
 
-const StoredLibrary = heldSchema<Library>(
-  v.object({ articles: v.array(ArticleSchema), pendingCount: v.number() }),
-);
-
 export type KnowledgeStore = {
-  library: Remote<Library>;
+  library: Query<Library>;
   /** True while the articles on screen would not outlive a restart. */
   hasFailedToSave: ReadonlyStore<boolean>;
   /** Keeps the articles in step with the institute and the language until stopped. */
@@ -32,29 +26,30 @@ export type KnowledgeStore = {
 };
 
 export function createKnowledgeStore(
-  { institute, storage, connectivity }: StoreContext,
+  context: StoreContext,
   { settings }: { settings: SettingsStore },
 ): KnowledgeStore {
-  // One row, so that a kill leaves either the old library or the new one.
-  const row = storage.row("articles", StoredLibrary);
+  const { storage, connectivity, logger } = context;
+  const row = openLibraryRow(storage);
   const hasFailedToSave = createStore<boolean>(() => false);
-  const write = (held: Held<Library>): Promise<void> =>
-    row.write(held).then(
+  const write = (cached: CacheEntry<Library>): Promise<void> =>
+    row.write(cached).then(
       () => hasFailedToSave.setState(false),
       () => hasFailedToSave.setState(true),
     );
-  const library = createRemote(
-    { ...row, write },
-    (held, signal) =>
+  const library = createQuery({
+    row: { ...row, write },
+    logger,
+    fetchValue: (cached, signal) =>
       syncLibrary(
-        institute,
-        held?.articles ?? [],
+        context,
+        cached?.articles ?? [],
         settings.language.getState(),
         signal,
       ),
     // A sync is many requests, each with its own timeout.
-    { maxRefreshMs: Infinity },
-  );
+    maxRefreshMs: Infinity,
+  });
 
   return {
     library,
@@ -62,7 +57,7 @@ export function createKnowledgeStore(
     start: () =>
       stopAll(
         settings.language.subscribe(() => void library.restart()),
-        keepFresh(library, connectivity, ({ pendingCount }) =>
+        startAutoRefresh(library, connectivity, ({ pendingCount }) =>
           pendingCount > 0 ? 0 : Infinity,
         ),
       ),
@@ -75,5 +70,5 @@ export const [KnowledgeProvider, useKnowledgeStore] =
 
 export function useArticles(): Article[] {
   const { library } = useKnowledgeStore();
-  return useStore(library, ({ held }) => held?.value.articles) ?? [];
+  return useStore(library, ({ cached }) => cached?.value.articles) ?? [];
 }

@@ -1,9 +1,10 @@
-export * from "./keepFresh";
+export * from "./autoRefresh";
+export * from "./cacheEntry";
 export * from "./lifecycle";
+export * from "./logger";
 export * from "./notices";
+export * from "./persistedStore";
 export * from "./position";
-export * from "./remote";
-export * from "./saved";
+export * from "./query";
 export * from "./storage";
-export * from "./storageKeys";
-export type * from "./storeContext";
+export * from "./storeContext";

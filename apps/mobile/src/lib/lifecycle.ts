@@ -22,10 +22,16 @@ export function onForeground(listener: () => void): Stop {
   );
 }
 
-/** The moments at which asking the institute again is worthwhile: foreground and reconnect. */
-export function onWake(connectivity: Connectivity, listener: () => void): Stop {
-  return stopAll(
-    onForeground(listener),
-    connectivity.subscribe(() => connectivity.isConnected() && listener()),
-  );
+export function onReconnect(
+  connectivity: Connectivity,
+  listener: () => void,
+): Stop {
+  return connectivity.subscribe(() => connectivity.isConnected() && listener());
+}
+
+export function onForegroundOrReconnect(
+  connectivity: Connectivity,
+  listener: () => void,
+): Stop {
+  return stopAll(onForeground(listener), onReconnect(connectivity, listener));
 }

@@ -1,14 +1,14 @@
 import { createStore } from "zustand";
 import type { TranslationKey } from "../i18n";
 import { requiredContext } from "../providers";
-import type { ReadonlyStore } from "./saved";
+import type { ReadonlyStore } from "./persistedStore";
 
 export type Notice = {
   key: TranslationKey;
   values?: Record<string, string | number>;
 };
 
-/** Results and troubles, shown one after another as toasts. */
+/** Results and errors, shown one after another as toasts. */
 export type Notices = ReadonlyStore<Notice[]> & {
   show(key: Notice["key"], values?: Notice["values"]): void;
   dismiss(): void;

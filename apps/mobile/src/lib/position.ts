@@ -7,7 +7,7 @@ import {
   type LocationService,
 } from "../providers";
 import type { Stop } from "./lifecycle";
-import type { ReadonlyStore } from "./saved";
+import type { ReadonlyStore } from "./persistedStore";
 
 const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
 

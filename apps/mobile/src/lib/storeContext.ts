@@ -1,6 +1,15 @@
 import type { Services } from "../providers";
-import type { Notices } from "./notices";
-import type { Storage } from "./storage";
+import { createNotices, type Notices } from "./notices";
+import { createStorage, type Storage } from "./storage";
 
-/** What every feature's store is made from. */
+/** The dependencies of every feature's store. */
 export type StoreContext = Services & { storage: Storage; notices: Notices };
+
+export function createStoreContext(services: Services): StoreContext {
+  const notices = createNotices();
+  const storage = createStorage(services.keyValueStore, (failure, notice) => {
+    services.logger.error("Storage failed", failure);
+    if (notice) notices.show(notice);
+  });
+  return { ...services, storage, notices };
+}

@@ -1,10 +1,10 @@
 import { SECOND_MS } from "@lavina/domain";
 import { createStore } from "zustand";
 import {
-  keepFresh,
+  startAutoRefresh,
   stopAll,
   type ReadonlyStore,
-  type Remote,
+  type Query,
   type Stop,
 } from "../lib";
 import type { Connectivity } from "../providers";
@@ -31,11 +31,11 @@ export type ReachStore = ReadonlyStore<Reach> & {
 
 /** A phone's map view never says that a tile failed, so `probe` asks for one in its place. */
 export function createReach(
-  probe: Remote<unknown>,
-  catalogue: Remote<unknown>,
+  probe: Query<unknown>,
+  catalogue: Query<unknown>,
   connectivity: Connectivity,
 ): ReachStore {
-  const remotes = [probe, catalogue];
+  const queries = [probe, catalogue];
   const { setState, ...store } = createStore<Reach>(() => ({
     status: "online",
     isSlow: false,
@@ -45,8 +45,8 @@ export function createReach(
   let slowTimer: ReturnType<typeof setTimeout> | undefined;
 
   function follow(): void {
-    const failing = remotes
-      .map((remote) => remote.getState())
+    const failing = queries
+      .map((query) => query.getState())
       .filter(({ failure }) => failure);
     const answered = failing.length > 0 ? "unanswered" : "online";
     const status = connectivity.isConnected() ? answered : "disconnected";
@@ -83,7 +83,7 @@ export function createReach(
       follow();
       return stopAll(
         connectivity.subscribe(follow),
-        ...remotes.map((remote) => remote.subscribe(follow)),
+        ...queries.map((query) => query.subscribe(follow)),
         probe.subscribe(({ isRefreshing }, previous) => {
           if (isRefreshing !== previous.isRefreshing)
             updateSlowTimer(isRefreshing);
@@ -91,7 +91,7 @@ export function createReach(
         () => clearTimeout(slowTimer),
       );
     },
-    watch: () => keepFresh(probe, connectivity),
+    watch: () => startAutoRefresh(probe, connectivity),
     check() {
       ask();
       const timer = setTimeout(ask, SECOND_PROBE_DELAY_MS);

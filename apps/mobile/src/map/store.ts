@@ -1,38 +1,31 @@
 import type { MapCamera, TileCatalogue } from "@lavina/domain";
-import { WireTileCatalogue, type Tagged } from "@lavina/institute";
-import * as v from "valibot";
 import { createStore } from "zustand";
 import {
-  createRemote,
-  createSaved,
-  heldSchema,
-  keepFresh,
+  createQuery,
+  createPersistedStore,
+  startAutoRefresh,
   stopAll,
   type ReadonlyStore,
-  type Remote,
-  type Saved,
+  type Query,
+  type PersistedStore,
   type Stop,
   type StoreContext,
 } from "../lib";
 import { requiredContext } from "../providers";
 import type { SettingsStore } from "../settings";
+import { CATALOGUE_ROW } from "./catalogueRow";
 import type { HeldTiles } from "./heldTiles";
 import { createReach, type ReachStore } from "./reach";
 import {
   FIRST_VIEW,
-  StoredMapView,
+  MAP_VIEW_ROW,
   type LayerChoice,
   type MapView,
 } from "./view";
 
-const StoredCatalogue: v.GenericSchema<
-  unknown,
-  Tagged<TileCatalogue>
-> = v.object({ ...WireTileCatalogue.entries, etag: v.nullable(v.string()) });
-
 export type MapStore = {
-  catalogue: Remote<TileCatalogue>;
-  view: Omit<Saved<MapView>, "update">;
+  catalogue: Query<TileCatalogue>;
+  view: Omit<PersistedStore<MapView>, "update">;
   reach: ReachStore;
   heldTiles: ReadonlyStore<HeldTiles | null>;
   setHeldTiles(held: HeldTiles): void;
@@ -42,21 +35,24 @@ export type MapStore = {
 };
 
 export function createMapStore(
-  { institute, storage, connectivity }: StoreContext,
+  { institute, storage, connectivity, logger }: StoreContext,
   { settings }: { settings: SettingsStore },
 ): MapStore {
-  const catalogue = createRemote(
-    storage.row("tileCatalogue", heldSchema(StoredCatalogue)),
-    (held, signal) =>
+  const catalogue = createQuery({
+    row: storage.openRow(CATALOGUE_ROW),
+    logger,
+    fetchValue: (cached, signal) =>
       institute.getTileCatalogue(settings.language.getState(), {
-        held,
+        cached,
         signal,
       }),
-  );
-  const view = createSaved(storage.row("mapView", StoredMapView), FIRST_VIEW);
-  const slopeProbe = createRemote(null, (_, signal) =>
-    institute.checkSlopeTile(FIRST_VIEW.camera, { signal }),
-  );
+  });
+  const view = createPersistedStore(storage.openRow(MAP_VIEW_ROW), FIRST_VIEW);
+  const slopeProbe = createQuery({
+    logger,
+    fetchValue: (_, signal) =>
+      institute.checkSlopeTile(FIRST_VIEW.camera, { signal }),
+  });
   const reach = createReach(slopeProbe, catalogue, connectivity);
   const heldTiles = createStore<HeldTiles | null>(() => null);
   let canRememberCamera = true;
@@ -82,7 +78,7 @@ export function createMapStore(
       void view.restore();
       return stopAll(
         reach.start(),
-        keepFresh(catalogue, connectivity),
+        startAutoRefresh(catalogue, connectivity),
         settings.language.subscribe(() => void catalogue.restart()),
       );
     },

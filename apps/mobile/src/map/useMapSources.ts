@@ -22,7 +22,7 @@ export function useMapSources(isPlain = false): MapSources {
   );
   const catalogue = useStore(
     store.catalogue,
-    ({ held }) => held?.value ?? null,
+    ({ cached }) => cached?.value ?? null,
   );
   const held = useStore(store.heldTiles);
   const reach = useStore(store.reach);

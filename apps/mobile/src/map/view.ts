@@ -5,6 +5,7 @@ import {
   type TileLayer,
 } from "@lavina/domain";
 import * as v from "valibot";
+import { defineRow, resetInvalidFields } from "../lib";
 
 export const ROUTE_LAYERS = ["skiRoutes", "snowshoeRoutes"] as const;
 export type RouteLayer = (typeof ROUTE_LAYERS)[number];
@@ -34,7 +35,7 @@ function within(limit: number): v.GenericSchema<unknown, number> {
   return v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 }
 
-export const StoredMapView: v.GenericSchema<unknown, MapView> = v.object({
+const StoredMapView = v.object({
   camera: v.object({ lat: within(90), lon: within(180), zoom: v.number() }),
   choices: v.object({
     topo: v.boolean(),
@@ -43,6 +44,13 @@ export const StoredMapView: v.GenericSchema<unknown, MapView> = v.object({
     snowshoeRoutes: v.boolean(),
     tour: v.boolean(),
   }),
+});
+
+export const MAP_VIEW_ROW = defineRow<MapView>()({
+  name: "mapView",
+  version: 1,
+  schema: StoredMapView,
+  salvageSchema: resetInvalidFields(StoredMapView.entries, FIRST_VIEW),
 });
 
 export function isRouteLayer(layer: string): layer is RouteLayer {

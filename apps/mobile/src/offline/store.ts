@@ -10,6 +10,7 @@ import {
   type TileCatalogue,
   type Wallet,
 } from "@lavina/domain";
+import { runWithTimeout } from "@lavina/institute";
 import { stopAll, type Stop, type StoreContext } from "../lib";
 import type { MapStore } from "../map";
 import { requiredContext } from "../providers";
@@ -36,7 +37,7 @@ export type OfflineStore = Pick<Downloader, "live" | "cancel" | "remove"> & {
 };
 
 export function createOfflineStore(
-  { institute, tileFiles, connectivity, notices }: StoreContext,
+  { institute, tileFiles, connectivity, logger, notices }: StoreContext,
   {
     settings,
     map,
@@ -46,6 +47,7 @@ export function createOfflineStore(
   const { wallet } = shop;
   const { order, work, ...downloader } = createDownloader(wallet, {
     tileFiles,
+    logger,
     layerUrlTemplate: (layer) =>
       institute.tileUrlTemplate(layer, settings.getState().licensedRegions),
     gridUrl: institute.gridUrl,
@@ -54,16 +56,17 @@ export function createOfflineStore(
   /** An answer proves the connection before any debit, and names today's layers. */
   async function askForCatalogue(): Promise<TileCatalogue | FailureCause> {
     if (!connectivity.isConnected()) return "unreachable";
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const isLate = await Promise.race([
-      map.catalogue.refresh(),
-      new Promise(
-        (resolve) => (timer = setTimeout(resolve, ANSWER_WITHIN_MS, true)),
-      ),
-    ]);
-    clearTimeout(timer);
-    const { held, failure } = map.catalogue.getState();
-    return isLate ? "timeout" : (failure ?? held?.value ?? "unreachable");
+    try {
+      await runWithTimeout(() => map.catalogue.retry(), {
+        operation: "Catalogue refresh",
+        timeoutMs: ANSWER_WITHIN_MS,
+      });
+    } catch (error) {
+      logger.warn("Download order failed", error);
+      return "timeout";
+    }
+    const { cached, failure } = map.catalogue.getState();
+    return failure ?? cached?.value ?? "unreachable";
   }
 
   function announceEnds(state: Wallet, previous: Wallet): void {

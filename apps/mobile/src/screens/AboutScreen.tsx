@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { SLF } from "../bulletin";
 import { DetailScreen, ScreenBody } from "../components";
 import { useLocale } from "../providers";
-import { AppIdentity, Credits, Licences } from "../settings";
+import { AppIdentity, Credits, Licences, ShareDiagnostics } from "../settings";
 
 export function AboutScreen(): ReactNode {
   const { t } = useLocale();
@@ -11,6 +11,7 @@ export function AboutScreen(): ReactNode {
       <ScreenBody>
         <AppIdentity />
         <Credits bulletinSource={SLF} />
+        <ShareDiagnostics />
         <Licences />
       </ScreenBody>
     </DetailScreen>

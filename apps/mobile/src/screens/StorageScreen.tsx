@@ -11,7 +11,7 @@ export function StorageScreen(): ReactNode {
   const { t } = useLocale();
   const { bytes } = useOfflineUsage();
   const knowledge = useKnowledgeStore();
-  const articles = useStore(knowledge.library, (state) => state.held);
+  const articles = useStore(knowledge.library, (state) => state.cached);
   const clearable = [useWeatherStore(), knowledge];
   return (
     <DetailScreen title={t("more.storage.title")}>

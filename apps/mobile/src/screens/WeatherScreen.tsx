@@ -11,8 +11,8 @@ export function WeatherScreen({
 }: StackProps<"Weather">): ReactNode {
   const { t } = useLocale();
   const name = usePlaceName(place);
-  const remote = useFreshWeather(place);
-  const isRefreshing = useStore(remote, (state) => state.isRefreshing);
+  const query = useFreshWeather(place);
+  const isBusy = useStore(query, (state) => state.isBusy);
   return (
     <DetailScreen
       title={name ? t("weather.titleAt", { name }) : t("weather.title")}
@@ -20,14 +20,14 @@ export function WeatherScreen({
         <IconButton
           icon="refresh"
           label={t("weather.refresh")}
-          isBusy={isRefreshing}
-          onPress={() => void remote.refresh()}
+          isBusy={isBusy}
+          onPress={() => void query.retry()}
         />
       }
     >
       <WeatherReport
         place={place}
-        remote={remote}
+        query={query}
         onOpenNearby={(nearby) => navigation.replace("Weather", nearby)}
       />
     </DetailScreen>

@@ -2,6 +2,7 @@ export * from "./about/AppIdentity";
 export * from "./about/Credits";
 export * from "./about/Disclaimer";
 export * from "./about/Licences";
+export * from "./about/ShareDiagnostics";
 export * from "./preferences/Preferences";
 export * from "./PreferencesProvider";
 export * from "./storage/StorageReport";

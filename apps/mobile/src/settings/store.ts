@@ -12,15 +12,17 @@ import { getLocales } from "expo-localization";
 import * as v from "valibot";
 import { createStore, useStore } from "zustand";
 import {
-  createSaved,
+  createPersistedStore,
+  defineRow,
+  resetInvalidFields,
   type ReadonlyStore,
-  type Saved,
+  type PersistedStore,
   type StoreContext,
 } from "../lib";
 import { requiredContext } from "../providers";
 import { measureUsage, type Usage } from "./storage/usage";
 
-const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
+const StoredSettings = v.object({
   lang: v.picklist(["system", ...LANGUAGES]),
   units: v.picklist(UNIT_SYSTEMS),
   appearance: v.picklist(APPEARANCES),
@@ -28,7 +30,14 @@ const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
   licensedRegions: v.array(v.picklist(TOPO_COUNTRIES)),
 });
 
-export type SettingsStore = Saved<Settings> & {
+const SETTINGS_ROW = defineRow<Settings>()({
+  name: "settings",
+  version: 1,
+  schema: StoredSettings,
+  salvageSchema: resetInvalidFields(StoredSettings.entries, DEFAULT_SETTINGS),
+});
+
+export type SettingsStore = PersistedStore<Settings> & {
   /** The language in use: the chosen one, else the system's, else English. */
   language: ReadonlyStore<Language>;
   change(changes: Partial<Settings>): Promise<boolean>;
@@ -43,8 +52,8 @@ function systemLanguage(): Language {
 }
 
 export function createSettingsStore({ storage }: StoreContext): SettingsStore {
-  const saved = createSaved(
-    storage.row("settings", StoredSettings),
+  const saved = createPersistedStore(
+    storage.openRow(SETTINGS_ROW),
     DEFAULT_SETTINGS,
   );
   const language = createStore<Language>(systemLanguage);

@@ -33,7 +33,7 @@ function PackCard({ productId, isSuggested }: PackCardProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const shop = useShopStore();
-  const { held, failure } = useStore(shop.prices);
+  const { cached, failure } = useStore(shop.prices);
   const buying = useStore(shop.buying);
   // Someone who has paid and sees no tiles yet must not pay again by mistake.
   const isAwaited = useWallet(({ purchases }) =>
@@ -44,10 +44,10 @@ function PackCard({ productId, isSuggested }: PackCardProps): ReactNode {
         !purchase.isPending,
     ),
   );
-  const price = held?.value[productId];
+  const price = cached?.value[productId];
   const tiles = PACK_TILES[productId];
   const sideM = coveredSideM(tiles);
-  const noPrice = held || failure ? "shop.notAvailable" : "shop.loadingPrice";
+  const noPrice = cached || failure ? "shop.notAvailable" : "shop.loadingPrice";
 
   return (
     <View
@@ -79,7 +79,7 @@ type PacksProps = { neededTiles?: number };
 export function Packs({ neededTiles }: PacksProps): ReactNode {
   const { t } = useLocale();
   const { prices } = useShopStore();
-  const { failure, isRefreshing } = useStore(prices);
+  const { failure, isBusy } = useStore(prices);
   useEffect(() => void prices.refresh(), [prices]);
 
   const balance = useBalance();
@@ -100,8 +100,8 @@ export function Packs({ neededTiles }: PacksProps): ReactNode {
             variant="secondary"
             icon="refresh"
             label={t("common.retry")}
-            isBusy={isRefreshing && failure !== "timeout"}
-            onPress={() => void prices.restart()}
+            isBusy={isBusy}
+            onPress={() => void prices.retry()}
           />
         </>
       )}

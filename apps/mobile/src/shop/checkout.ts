@@ -10,7 +10,8 @@ import {
   type StoreTransaction,
   type Wallet,
 } from "@lavina/domain";
-import type { Saved, StoreContext } from "../lib";
+import { createStore } from "zustand";
+import type { PersistedStore, ReadonlyStore, StoreContext } from "../lib";
 
 type Settlement = "credited" | "duplicate" | "waiting" | "rejected";
 
@@ -19,10 +20,12 @@ export type RestoreResult =
   | { found: "credited"; tiles: number };
 
 export type Checkout = {
+  /** Transactions that could not be written to the wallet. The store keeps them until they are. */
+  unrecorded: ReadonlyStore<StoreTransaction[]>;
   buy(productId: ProductId): Promise<void>;
   restore(): Promise<RestoreResult>;
   /** Settles what the store still holds, without a prompt. */
-  catchUp(): Promise<void>;
+  reconcileTransactions(): Promise<void>;
 };
 
 /**
@@ -30,24 +33,52 @@ export type Checkout = {
  * and only then finishing. The store keeps it until the last, so a kill at any point loses nothing.
  */
 export function createCheckout(
-  { billing, institute, notices }: StoreContext,
-  wallet: Saved<Wallet>,
+  { billing, institute, logger, notices }: StoreContext,
+  wallet: PersistedStore<Wallet>,
 ): Checkout {
   const settling = new Map<string, Promise<Settlement>>();
   /** These are left unfinished, so that the store can refund them, and not sent again unasked. */
   const rejectedIds = new Set<string>();
   const now = (): string => isoTime(Date.now());
 
+  const unrecorded = createStore<StoreTransaction[]>(() => []);
+
+  /** Resolves to null if `promise` rejects. */
+  function logRejection<Result>(
+    message: string,
+    promise: Promise<Result>,
+  ): Promise<Result | null> {
+    return promise.catch((error: unknown) => {
+      logger.warn(message, error);
+      return null;
+    });
+  }
+
+  async function recordTransaction(
+    transaction: StoreTransaction,
+  ): Promise<boolean> {
+    const isRecorded = await wallet.update((last) =>
+      noteWaiting(last, transaction, now()),
+    );
+    const others = unrecorded
+      .getState()
+      .filter(
+        (other) => other.storeTransactionId !== transaction.storeTransactionId,
+      );
+    unrecorded.setState(isRecorded ? others : [...others, transaction], true);
+    return isRecorded;
+  }
+
   async function credit(transaction: StoreTransaction): Promise<Settlement> {
     const id = transaction.storeTransactionId;
-    if (!(await wallet.update((last) => noteWaiting(last, transaction, now()))))
-      return "waiting";
+    if (!(await recordTransaction(transaction))) return "waiting";
     if (isCredited(wallet.getState(), id)) return "duplicate";
     if (transaction.isPending) return "waiting";
 
-    const isConfirmed = await institute
-      .confirmPurchase(transaction)
-      .catch(() => null);
+    const isConfirmed = await logRejection(
+      "Purchase confirmation failed",
+      institute.confirmPurchase(transaction),
+    );
     if (isConfirmed === null) return "waiting";
     if (!isConfirmed) {
       rejectedIds.add(id);
@@ -68,7 +99,7 @@ export function createCheckout(
     const settlement = await credit(transaction);
     // If this fails, the store hands the transaction in again, and it is finished as a duplicate.
     if (settlement === "credited" || settlement === "duplicate")
-      await billing.finish(transaction).catch(() => undefined);
+      await logRejection("Billing finish failed", billing.finish(transaction));
     return settlement;
   }
 
@@ -82,12 +113,28 @@ export function createCheckout(
     return settlement;
   }
 
-  async function catchUp(): Promise<void> {
+  async function reconcileTransactions(): Promise<void> {
     await wallet.restore();
     // A purchase made while the store is answering is not in its list, and has not lapsed.
     const before = wallet.getState().purchases;
-    const listed = await billing.getUnfinished().catch(() => null);
+    const unrecordedBefore = unrecorded.getState();
+    const listed = await logRejection(
+      "Billing query failed",
+      billing.getUnfinished(),
+    );
     if (!listed) return;
+    const listedIds = listed.map(
+      ({ storeTransactionId }) => storeTransactionId,
+    );
+    unrecorded.setState(
+      (current) =>
+        current.filter(
+          (transaction) =>
+            listedIds.includes(transaction.storeTransactionId) ||
+            !unrecordedBefore.includes(transaction),
+        ),
+      true,
+    );
     await wallet.update((last) =>
       last.purchases === before ? dropLapsed(last, listed, now()) : last,
     );
@@ -105,10 +152,14 @@ export function createCheckout(
   }
 
   return {
-    catchUp,
+    unrecorded,
+    reconcileTransactions,
     async buy(productId) {
-      // No money is taken while the ledger cannot be read.
-      if (!(await wallet.restore())) return;
+      // A copy forces a write, so that no payment is taken while the wallet cannot record it.
+      if (!(await wallet.update((last) => ({ ...last })))) {
+        notices.show("shop.failure.notWritable");
+        return;
+      }
       const result = await billing.purchase(productId);
       if (!("failure" in result)) {
         if ((await settle(result)) === "rejected")
@@ -118,11 +169,14 @@ export function createCheckout(
         await wallet.update((last) => noteWaiting(last, request, now()));
       } else if (result.failure !== "cancelled") {
         notices.show(`shop.failure.${result.failure}`);
-        if (result.failure === "unfinished") await catchUp();
+        if (result.failure === "unfinished") await reconcileTransactions();
       }
     },
     async restore() {
-      const listed = await billing.restore().catch(() => null);
+      const listed = await logRejection(
+        "Billing restore failed",
+        billing.restore(),
+      );
       if (!listed) return { found: "unavailable" };
       const settlements = await Promise.all(listed.map(settle));
       const tiles = listed

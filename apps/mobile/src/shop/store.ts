@@ -7,38 +7,39 @@ import {
 } from "@lavina/domain";
 import { createStore, useStore } from "zustand";
 import {
-  createRemote,
-  createSaved,
-  onWake,
+  createQuery,
+  createPersistedStore,
+  onForegroundOrReconnect,
   stopAll,
   type ReadonlyStore,
-  type Remote,
-  type Saved,
+  type Query,
+  type PersistedStore,
   type Stop,
   type StoreContext,
 } from "../lib";
 import { requiredContext, type Prices } from "../providers";
 import { createCheckout, type Checkout } from "./checkout";
-import { walletRow } from "./walletRow";
+import { openWalletRow } from "./walletRow";
 
-const ASK_AGAIN_WHILE_WAITING_MS = 30 * SECOND_MS;
+const RECONCILE_INTERVAL_MS = 30 * SECOND_MS;
 
 export type ShopStore = Checkout & {
   /** The ledger, the purchases and the areas. */
-  wallet: Saved<Wallet>;
-  prices: Remote<Prices>;
+  wallet: PersistedStore<Wallet>;
+  prices: Query<Prices>;
   /** The pack that is being bought. */
   buying: ReadonlyStore<ProductId | null>;
   start(): Stop;
 };
 
 export function createShopStore(context: StoreContext): ShopStore {
-  const { storage, billing, connectivity } = context;
-  const wallet = createSaved(walletRow(storage), EMPTY_WALLET);
+  const { storage, billing, connectivity, logger } = context;
+  const wallet = createPersistedStore(openWalletRow(storage), EMPTY_WALLET);
   const checkout = createCheckout(context, wallet);
-  const prices = createRemote(null, () => billing.getPrices());
+  const prices = createQuery({ logger, fetchValue: () => billing.getPrices() });
   const buying = createStore<ProductId | null>(() => null);
-  const catchUp = (): void => void checkout.catchUp();
+  const reconcileTransactions = (): void =>
+    void checkout.reconcileTransactions();
 
   return {
     ...checkout,
@@ -51,15 +52,17 @@ export function createShopStore(context: StoreContext): ShopStore {
       await checkout.buy(productId).finally(() => buying.setState(null, true));
     },
     start() {
-      catchUp();
+      reconcileTransactions();
       const timer = setInterval(() => {
-        if (wallet.getState().purchases.some(({ verified }) => !verified))
-          catchUp();
-      }, ASK_AGAIN_WHILE_WAITING_MS);
+        const isWaiting =
+          checkout.unrecorded.getState().length > 0 ||
+          wallet.getState().purchases.some(({ verified }) => !verified);
+        if (isWaiting) reconcileTransactions();
+      }, RECONCILE_INTERVAL_MS);
       return stopAll(
-        billing.subscribe(catchUp),
-        onWake(connectivity, () => {
-          catchUp();
+        billing.subscribe(reconcileTransactions),
+        onForegroundOrReconnect(connectivity, () => {
+          reconcileTransactions();
           if (prices.getState().failure) void prices.refresh();
         }),
         () => clearInterval(timer),

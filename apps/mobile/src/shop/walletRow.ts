@@ -1,109 +1,185 @@
 import {
   AREA_STATUSES,
+  EMPTY_WALLET,
   FAILURE_CAUSES,
+  isoTime,
   LEDGER_REASONS,
+  NO_TILES,
   PRODUCT_IDS,
+  repairWallet,
   TILE_LAYERS,
   type TileSet,
   type Wallet,
 } from "@lavina/domain";
 import * as v from "valibot";
 // Not "../lib", which imports React Native: the benchmarks load this file in Node.
-import { StoredTime, type Row, type Storage } from "../lib/storage";
+import {
+  defineRow,
+  dropInvalidItems,
+  mapRow,
+  resetInvalidFields,
+  StoredBBox,
+  StoredTime,
+  type Row,
+  type Storage,
+} from "../lib/storage";
 
-const Integer = v.pipe(v.number(), v.safeInteger());
-
-// A set is stored as the steps from each edge to the next, which take under half the space.
-function toSteps(set: TileSet): number[] {
-  return set.map((edge, index) => edge - (set[index - 1] ?? 0));
+// A set is stored as the deltas between its edges, which take under half the space.
+function encodeDeltas(tiles: TileSet): TileSet {
+  return tiles.map((edge, index) => edge - (tiles[index - 1] ?? 0));
 }
 
-const Tiles = v.pipe(
-  v.custom<number[]>(
-    (steps) =>
-      Array.isArray(steps) &&
-      steps.length % 2 === 0 &&
-      steps.every((step) => Number.isSafeInteger(step) && step > 0),
-  ),
-  v.transform((steps): TileSet => {
-    let edge = 0;
-    return steps.map((step) => (edge += step));
-  }),
+function decodeDeltas(deltas: TileSet): TileSet {
+  let edge = 0;
+  return deltas.map((delta) => (edge += delta));
+}
+
+function mapTileSets(
+  wallet: Wallet,
+  convert: (tiles: TileSet) => TileSet,
+): Wallet {
+  return {
+    ...wallet,
+    areas: wallet.areas.map((area) => ({
+      ...area,
+      tiles: convert(area.tiles),
+      charged: convert(area.charged),
+    })),
+    paidTiles: convert(wallet.paidTiles),
+    held: wallet.held.map((edition) => ({
+      ...edition,
+      tiles: convert(edition.tiles),
+    })),
+    heldGrids: convert(wallet.heldGrids),
+    litter: {
+      tiles: convert(wallet.litter.tiles),
+      grids: convert(wallet.litter.grids),
+    },
+  };
+}
+
+const encodeWallet = (wallet: Wallet): Wallet =>
+  mapTileSets(wallet, encodeDeltas);
+const decodeWallet = (wallet: Wallet): Wallet =>
+  mapTileSets(wallet, decodeDeltas);
+
+const Integer = v.pipe(v.number(), v.safeInteger());
+const Layer = v.picklist(TILE_LAYERS);
+const Deltas = v.custom<TileSet>(
+  (deltas) =>
+    Array.isArray(deltas) &&
+    deltas.length % 2 === 0 &&
+    deltas.every((delta) => Number.isSafeInteger(delta) && delta > 0),
 );
 
-const edition = {
-  layerVersion: Integer,
-  layers: v.array(v.picklist(TILE_LAYERS)),
-};
-
-const StoredWallet: v.GenericSchema<unknown, Wallet> = v.object({
-  nextId: Integer,
-  ledger: v.array(
-    v.object({
-      id: v.string(),
-      delta: Integer,
-      reason: v.picklist(LEDGER_REASONS),
-      refId: v.string(),
-      at: StoredTime,
-      name: v.optional(v.string()),
-    }),
-  ),
-  purchases: v.array(
-    v.object({
-      id: v.string(),
-      productId: v.picklist(PRODUCT_IDS),
-      storeTransactionId: v.string(),
-      tiles: Integer,
-      at: StoredTime,
-      isPending: v.boolean(),
-      verified: v.boolean(),
-    }),
-  ),
-  areas: v.array(
-    v.object({
-      ...edition,
-      id: v.string(),
-      name: v.string(),
-      bbox: v.tuple([v.number(), v.number(), v.number(), v.number()]),
-      maxZoom: Integer,
-      tiles: Tiles,
-      createdAt: StoredTime,
-      status: v.picklist(AREA_STATUSES),
-      failure: v.fallback(v.nullable(v.picklist(FAILURE_CAUSES)), "unexpected"),
-      charged: Tiles,
-      estimatedBytes: v.number(),
-      fetchedCount: Integer,
-      fetchedBytes: Integer,
-    }),
-  ),
-  paidTiles: Tiles,
-  held: v.array(v.object({ ...edition, tiles: Tiles })),
-  heldGrids: Tiles,
-  litter: v.object({ tiles: Tiles, grids: Tiles }),
+const StoredLedgerEntry = v.object({
+  id: v.string(),
+  delta: Integer,
+  reason: v.picklist(LEDGER_REASONS),
+  refId: v.string(),
+  at: StoredTime,
+  name: v.optional(v.string()),
 });
 
-export function walletRow(storage: Storage): Row<Wallet> {
-  const row = storage.row("wallet", StoredWallet);
-  return {
-    ...row,
-    write: (wallet) =>
-      row.write({
-        ...wallet,
-        areas: wallet.areas.map((area) => ({
-          ...area,
-          tiles: toSteps(area.tiles),
-          charged: toSteps(area.charged),
-        })),
-        paidTiles: toSteps(wallet.paidTiles),
-        held: wallet.held.map((held) => ({
-          ...held,
-          tiles: toSteps(held.tiles),
-        })),
-        heldGrids: toSteps(wallet.heldGrids),
-        litter: {
-          tiles: toSteps(wallet.litter.tiles),
-          grids: toSteps(wallet.litter.grids),
-        },
+const StoredPurchase = v.object({
+  id: v.string(),
+  productId: v.picklist(PRODUCT_IDS),
+  storeTransactionId: v.string(),
+  tiles: Integer,
+  at: StoredTime,
+  isPending: v.boolean(),
+  verified: v.boolean(),
+});
+
+const StoredEdition = v.object({
+  layerVersion: Integer,
+  layers: v.array(Layer),
+  tiles: Deltas,
+});
+
+const StoredArea = v.object({
+  ...StoredEdition.entries,
+  id: v.string(),
+  name: v.string(),
+  bbox: StoredBBox,
+  maxZoom: Integer,
+  createdAt: StoredTime,
+  status: v.picklist(AREA_STATUSES),
+  failure: v.fallback(v.nullable(v.picklist(FAILURE_CAUSES)), "unexpected"),
+  charged: Deltas,
+  estimatedBytes: v.number(),
+  fetchedCount: Integer,
+  fetchedBytes: Integer,
+});
+
+const StoredWallet = v.object({
+  nextId: Integer,
+  ledger: v.array(StoredLedgerEntry),
+  purchases: v.array(StoredPurchase),
+  areas: v.array(StoredArea),
+  paidTiles: Deltas,
+  held: v.array(StoredEdition),
+  heldGrids: Deltas,
+  litter: v.object({ tiles: Deltas, grids: Deltas }),
+});
+
+function createSalvageSchema(): v.GenericSchema<unknown, Wallet> {
+  const at = isoTime(Date.now());
+  const layers = dropInvalidItems(Layer);
+  const entries = {
+    ...StoredWallet.entries,
+    ledger: dropInvalidItems(
+      resetInvalidFields(StoredLedgerEntry.entries, {
+        id: "",
+        reason: "download",
+        refId: "",
+        at,
+        name: undefined,
       }),
+    ),
+    purchases: dropInvalidItems(
+      resetInvalidFields(StoredPurchase.entries, {
+        id: "",
+        at,
+        isPending: false,
+      }),
+    ),
+    areas: dropInvalidItems(
+      resetInvalidFields(
+        { ...StoredArea.entries, layers },
+        {
+          name: "?",
+          createdAt: at,
+          layerVersion: 0,
+          charged: NO_TILES,
+          estimatedBytes: 0,
+          fetchedCount: 0,
+          fetchedBytes: 0,
+        },
+      ),
+    ),
+    held: dropInvalidItems(v.object({ ...StoredEdition.entries, layers })),
   };
+  return v.pipe(
+    resetInvalidFields(entries, EMPTY_WALLET),
+    v.transform((stored) =>
+      encodeWallet(repairWallet(decodeWallet(stored), at)),
+    ),
+  );
+}
+
+const WALLET_ROW = defineRow<Wallet>()({
+  name: "wallet",
+  version: 1,
+  schema: StoredWallet,
+  salvageSchema: v.lazy(createSalvageSchema),
+  // The default says "try again", which would invite a second payment.
+  notSavedNotice: "common.notSaved.wallet",
+});
+
+export function openWalletRow(storage: Storage): Row<Wallet> {
+  return mapRow(storage.openRow(WALLET_ROW), {
+    encode: encodeWallet,
+    decode: decodeWallet,
+  });
 }

@@ -1,11 +1,9 @@
 import { createBulletinStore, type BulletinStore } from "../bulletin";
 import {
-  createNotices,
   createPositionStore,
-  createStorage,
+  createStoreContext,
   type Notices,
   type PositionStore,
-  type StoreContext,
 } from "../lib";
 import type { Services } from "../providers";
 import { createSettingsStore, type SettingsStore } from "../settings";
@@ -32,12 +30,7 @@ export type Stores = {
 };
 
 function createStores(services: Services): Stores {
-  const notices = createNotices();
-  const storage = createStorage(services.keyValueStore, (trouble) =>
-    notices.show(`common.failure.${trouble}`),
-  );
-  const context: StoreContext = { ...services, storage, notices };
-
+  const context = createStoreContext(services);
   const position = createPositionStore(services.location);
   const settings = createSettingsStore(context);
   const bulletin = createBulletinStore(context, { settings });
@@ -50,7 +43,7 @@ function createStores(services: Services): Stores {
 
   const restored = Promise.all([settings.restore(), bulletin.restore()]);
   return {
-    notices,
+    notices: context.notices,
     position,
     settings,
     bulletin,

@@ -13,7 +13,7 @@ export function startStores({
   tours,
 }: Stores): Stop {
   function passIssueToTours(): void {
-    const validity = bulletin.issue.getState().held?.value.validity;
+    const validity = bulletin.issue.getState().cached?.value.validity;
     if (validity) void tours.followIssue(validity.issuedAt);
   }
   // The background task may have fetched a new issue while the app was closed.
@@ -21,8 +21,8 @@ export function startStores({
 
   return stopAll(
     onForeground(() => settings.followSystemLanguage()),
-    bulletin.issue.subscribe(({ held }, previous) => {
-      if (held === previous.held) return;
+    bulletin.issue.subscribe(({ cached }, previous) => {
+      if (cached === previous.cached) return;
       passIssueToTours();
       void weather.refreshPinned();
     }),

@@ -13,7 +13,7 @@ import {
 import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useBulletin } from "../bulletin";
-import { keepFresh } from "../lib";
+import { startAutoRefresh } from "../lib";
 import { useServices } from "../providers";
 import { useToursStore } from "./store";
 import { isTooLongToSample } from "./survey";
@@ -46,7 +46,7 @@ export function useGround(tour: Tour | null): Loading<Ground> {
   const { connectivity } = useServices();
   const { id = "", distanceM = 0 } = tour ?? {};
   const terrain = survey.terrainOf(id);
-  const packed = useStore(terrain, ({ held }) => held?.value.samples);
+  const packed = useStore(terrain, ({ cached }) => cached?.value.samples);
   const trackRevision = useStore(survey.trackRevision);
   const [read, setRead] = useState<{
     id: string;
@@ -69,7 +69,7 @@ export function useGround(tour: Tour | null): Loading<Ground> {
     tour && track && !packed && !isTooLongToSample(tour),
   );
   useEffect(
-    () => (isAsking ? keepFresh(terrain, connectivity) : undefined),
+    () => (isAsking ? startAutoRefresh(terrain, connectivity) : undefined),
     [isAsking, terrain, connectivity],
   );
 

@@ -1,6 +1,6 @@
 import {
   activityOf,
-  causeOf,
+  getFailureCause,
   Failure,
   GpxRefusal,
   isoTime,
@@ -39,7 +39,7 @@ async function readFile(file: PickedFile): Promise<GpxTrack> {
 }
 
 export function createImporter(
-  { gpxPicker, institute, notices }: StoreContext,
+  { gpxPicker, institute, logger, notices }: StoreContext,
   rows: TourRows,
   shelf: Shelf,
   survey: Survey,
@@ -52,7 +52,8 @@ export function createImporter(
     const createdAt = isoTime(Date.now());
     const { tour, track } = newTour(segments, { ...origin, createdAt });
     const { id } = tour;
-    if (!(await shelf.put(id, (held) => held))) throw new Failure("unreadable");
+    if (!(await shelf.put(id, (held) => held)))
+      throw new Failure("unreadable", "Row tours could not be read");
     const isHeld = shelf.getState().tours.some((held) => held.id === id);
 
     // The track row is written first, so that no listed tour lacks one. An existing tour's track
@@ -65,7 +66,7 @@ export function createImporter(
     );
     if (!isStored) {
       await rows.track(id).remove();
-      throw new Failure("notSaved");
+      throw new Failure("notSaved", "Row tours could not be written");
     }
 
     if (isHeld) notices.show("tours.import.alreadyHeld");
@@ -88,6 +89,7 @@ export function createImporter(
         if (track.hasUnusedRoute) notices.show("tours.import.usedTrack");
         return result;
       } catch (error) {
+        logger.warn("GPX import failed", error);
         if (error instanceof Failure)
           return { error: `common.failure.${error.reason}` };
         const cause = error instanceof GpxRefusal ? error.reason : "notOpened";
@@ -106,8 +108,9 @@ export function createImporter(
           source: "platformCode",
         });
       } catch (error) {
+        logger.warn("Share code import failed", error);
         if (error instanceof GpxRefusal) return { error: "tours.code.noTrack" };
-        const cause = causeOf(error);
+        const cause = getFailureCause(error);
         if (cause === "notFound") return { error: "tours.code.unknown" };
         return cause === "cancelled"
           ? null

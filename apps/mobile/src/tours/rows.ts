@@ -1,13 +1,21 @@
 import {
   ACTIVITIES,
   ALL_CHECK_ITEMS,
+  isoTime,
   PACKED_PATTERN,
   TOUR_SOURCES,
   type SlopeShares,
   type Tour,
 } from "@lavina/domain";
 import * as v from "valibot";
-import { heldSchema, type Held, type Row, type Storage } from "../lib";
+import {
+  createCacheSchema,
+  defineRow,
+  resetInvalidFields,
+  type CacheEntry,
+  type Row,
+  type Storage,
+} from "../lib";
 
 const Packed = v.pipe(v.string(), v.regex(PACKED_PATTERN));
 
@@ -50,9 +58,41 @@ const StoredTour = v.object({
 
 export type PackedTerrain = { slopeShares: SlopeShares; samples: string };
 
-const StoredTerrain = heldSchema(
-  v.object({ slopeShares: StoredShares, samples: Packed }),
-);
+const TOUR_ROW = defineRow<Tour>()({
+  name: "tours",
+  version: 1,
+  schema: StoredTour,
+  salvageSchema: resetInvalidFields(StoredTour.entries, {
+    activity: "skiTour",
+    source: "gpx",
+    createdAt: isoTime(0),
+    heights: null,
+    slopeShares: null,
+    crossing: null,
+    checklist: { ticked: [], issuedAt: null, wasCleared: false },
+  }),
+});
+
+const TRACK_ROW = defineRow<string>()({
+  name: "tourTrack",
+  version: 1,
+  schema: Packed,
+});
+
+const TERRAIN_ROW = defineRow<CacheEntry<PackedTerrain>>()({
+  name: "tourTerrain",
+  version: 1,
+  schema: createCacheSchema(
+    v.object({ slopeShares: StoredShares, samples: Packed }),
+  ),
+  notSavedNotice: "common.notSaved.tourSlopes",
+});
+
+const ACTIVE_TOUR_ROW = defineRow<string | null>()({
+  name: "activeTour",
+  version: 1,
+  schema: v.nullable(v.string()),
+});
 
 /** Each tour has three rows of its own, so damage to one tour spares the others. */
 export type TourRows = {
@@ -63,34 +103,34 @@ export type TourRows = {
   /** Writing null removes the row. */
   tour(id: string): Row<Tour | null>;
   track(id: string): Row<string>;
-  terrain(id: string): Row<Held<PackedTerrain>>;
+  terrain(id: string): Row<CacheEntry<PackedTerrain>>;
   activeId: Row<string | null>;
 };
 
 export function tourRows(storage: Storage): TourRows {
   return {
-    ids: () => storage.ids("tours"),
-    sampledIds: () => storage.ids("tourTerrain"),
+    ids: () => storage.listIds("tours"),
+    sampledIds: () => storage.listIds("tourTerrain"),
     async listOrphanIds() {
       const tourIds = new Set([
-        ...(await storage.ids("tours")),
-        ...(await storage.listDamagedIds("tours")),
+        ...(await storage.listIds("tours")),
+        ...(await storage.listQuarantinedIds("tours")),
       ]);
       const dependentIds = new Set([
-        ...(await storage.ids("tourTrack")),
-        ...(await storage.ids("tourTerrain")),
+        ...(await storage.listIds("tourTrack")),
+        ...(await storage.listIds("tourTerrain")),
       ]);
       return [...dependentIds].filter((id) => !tourIds.has(id));
     },
     tour(id) {
-      const row = storage.row<Tour>("tours", StoredTour, id);
+      const row = storage.openRow(TOUR_ROW, id);
       return {
         ...row,
         write: (tour) => (tour ? row.write(tour) : row.remove()),
       };
     },
-    track: (id) => storage.row("tourTrack", Packed, id),
-    terrain: (id) => storage.row("tourTerrain", StoredTerrain, id),
-    activeId: storage.row("activeTour", v.nullable(v.string())),
+    track: (id) => storage.openRow(TRACK_ROW, id),
+    terrain: (id) => storage.openRow(TERRAIN_ROW, id),
+    activeId: storage.openRow(ACTIVE_TOUR_ROW),
   };
 }

@@ -1,6 +1,10 @@
 import type { Tour } from "@lavina/domain";
 import { createStore } from "zustand";
-import { createSaved, type ReadonlyStore, type Saved } from "../lib";
+import {
+  createPersistedStore,
+  type ReadonlyStore,
+  type PersistedStore,
+} from "../lib";
 import type { TourRows } from "./rows";
 
 type ShelfState = {
@@ -25,11 +29,11 @@ export function createShelf(rows: TourRows): Shelf {
     tours: [],
     status: "loading",
   }));
-  const entries = new Map<string, Saved<Tour | null>>();
+  const entries = new Map<string, PersistedStore<Tour | null>>();
   let restoring: Promise<void> | undefined;
 
-  function entryOf(id: string): Saved<Tour | null> {
-    const entry = entries.get(id) ?? createSaved(rows.tour(id), null);
+  function entryOf(id: string): PersistedStore<Tour | null> {
+    const entry = entries.get(id) ?? createPersistedStore(rows.tour(id), null);
     entries.set(id, entry);
     return entry;
   }

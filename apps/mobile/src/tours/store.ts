@@ -7,10 +7,10 @@ import {
 import pLimit from "p-limit";
 import type { BulletinStore } from "../bulletin";
 import {
-  createSaved,
-  onWake,
+  createPersistedStore,
+  onForegroundOrReconnect,
   stopAll,
-  type Saved,
+  type PersistedStore,
   type Stop,
   type StoreContext,
 } from "../lib";
@@ -24,7 +24,7 @@ export type ToursStore = Importer & {
   shelf: Shelf;
   survey: Survey;
   /** The tour that the Map tab shows. */
-  activeId: Saved<string | null>;
+  activeId: PersistedStore<string | null>;
   edit(
     id: string,
     changes: Partial<Pick<Tour, "name" | "activity">>,
@@ -42,8 +42,8 @@ export function createToursStore(
 ): ToursStore {
   const rows = tourRows(context.storage);
   const shelf = createShelf(rows);
-  const survey = createSurvey(context.institute, bulletin, rows, shelf);
-  const activeId = createSaved(rows.activeId, null);
+  const survey = createSurvey(context, bulletin, rows, shelf);
+  const activeId = createPersistedStore(rows.activeId, null);
 
   // An import writes its track before its tour row, so it must not overlap the orphan cleanup.
   const runExclusively = pLimit(1);
@@ -79,7 +79,7 @@ export function createToursStore(
       shelf.update(id, (tour) => ({ ...tour, ...changes })),
 
     toggle(id, item) {
-      const validity = bulletin.issue.getState().held?.value.validity;
+      const validity = bulletin.issue.getState().cached?.value.validity;
       return shelf.update(id, (tour) => ({
         ...tour,
         checklist: toggleCheck(
@@ -114,7 +114,7 @@ export function createToursStore(
       catchUp();
       void runExclusively(removeOrphanRows);
       return stopAll(
-        onWake(context.connectivity, catchUp),
+        onForegroundOrReconnect(context.connectivity, catchUp),
         bulletin.index.subscribe(() => void survey.locateTours()),
       );
     },

@@ -14,15 +14,15 @@ import {
   type Tour,
   type TrackPoint,
 } from "@lavina/domain";
-import type { InstituteClient } from "@lavina/institute";
 import pLimit from "p-limit";
 import { createStore } from "zustand";
 import type { BulletinStore } from "../bulletin";
 import {
-  createRemote,
+  createQuery,
   refreshIfOlder,
   type ReadonlyStore,
-  type Remote,
+  type Query,
+  type StoreContext,
 } from "../lib";
 import type { PackedTerrain, TourRows } from "./rows";
 import type { Shelf } from "./shelf";
@@ -41,7 +41,7 @@ export type Survey = {
   writeTrack(id: string, track: TrackPoint[][]): Promise<void>;
   /** Increments after each `writeTrack`, so that mounted screens reload a repaired track. */
   trackRevision: ReadonlyStore<number>;
-  terrainOf(id: string): Remote<PackedTerrain>;
+  terrainOf(id: string): Query<PackedTerrain>;
   /** Null while no borders are held. */
   bordersId(): string | null;
   crossing(track: TrackPoint[][]): Crossing | null;
@@ -56,12 +56,12 @@ export function isTooLongToSample({ distanceM }: Tour): boolean {
 }
 
 export function createSurvey(
-  institute: InstituteClient,
+  { institute, logger }: StoreContext,
   bulletin: BulletinStore,
   rows: TourRows,
   shelf: Shelf,
 ): Survey {
-  const terrains = new Map<string, Remote<PackedTerrain>>();
+  const terrains = new Map<string, Query<PackedTerrain>>();
   const bordersIds = new WeakMap<RegionShape[], string>();
   const oneLocatingAtATime = pLimit(1);
   const trackRevision = createStore<number>(() => 0);
@@ -75,17 +75,21 @@ export function createSurvey(
         () => null,
       );
 
-  function createTerrain(id: string): Remote<PackedTerrain> {
-    const terrain = createRemote(rows.terrain(id), async (_, signal) => {
-      const track = await readTrack(id);
-      if (!track) throw new Failure("unreadable");
-      const reply = await institute.getTrackTerrain(track, { signal });
-      return {
-        slopeShares: reply.slopeShares,
-        samples: packSamples(reply.segments),
-      };
+  function createTerrain(id: string): Query<PackedTerrain> {
+    const terrain = createQuery({
+      row: rows.terrain(id),
+      logger,
+      async fetchValue(_, signal) {
+        const track = await readTrack(id);
+        if (!track) throw new Failure("unreadable", "Row tourTrack is missing");
+        const reply = await institute.getTrackTerrain(track, { signal });
+        return {
+          slopeShares: reply.slopeShares,
+          samples: packSamples(reply.segments),
+        };
+      },
     });
-    terrain.subscribe(({ held }) => held && void adopt(id, held.value));
+    terrain.subscribe(({ cached }) => cached && void adopt(id, cached.value));
     terrains.set(id, terrain);
     return terrain;
   }
@@ -111,7 +115,7 @@ export function createSurvey(
     terrainOf: (id) => terrains.get(id) ?? createTerrain(id),
 
     bordersId() {
-      const shapes = bulletin.shapes.getState().held?.value.shapes;
+      const shapes = bulletin.shapes.getState().cached?.value.shapes;
       if (!shapes) return null;
       const id = bordersIds.get(shapes) ?? bordersIdOf(shapes);
       bordersIds.set(shapes, id);
@@ -145,8 +149,8 @@ export function createSurvey(
         if (isComplete || isTooLongToSample(tour)) continue;
         const terrain = survey.terrainOf(tour.id);
         await refreshIfOlder(terrain, Infinity);
-        const { held, failure } = terrain.getState();
-        if (held) await adopt(tour.id, held.value);
+        const { cached, failure } = terrain.getState();
+        if (cached) await adopt(tour.id, cached.value);
         else if (INSTITUTE_IS_AWAY.includes(failure)) return;
       }
     },

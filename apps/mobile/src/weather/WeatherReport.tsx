@@ -1,8 +1,8 @@
 import type { WeatherSnapshot } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { OfflineStrip, RemotePlaceholder, ScreenBody } from "../components";
-import type { Remote } from "../lib";
+import { OfflineStrip, QueryPlaceholder, ScreenBody } from "../components";
+import type { Query } from "../lib";
 import { useLocale } from "../providers";
 import { WeatherCharts } from "./charts/WeatherCharts";
 import { NearbyWeather } from "./NearbyWeather";
@@ -12,35 +12,35 @@ import { WeatherSummary } from "./WeatherSummary";
 
 type WeatherReportProps = {
   place: WeatherPlace;
-  remote: Remote<WeatherSnapshot>;
+  query: Query<WeatherSnapshot>;
   onOpenNearby: (place: WeatherPlace) => void;
 };
 
 export function WeatherReport({
   place,
-  remote,
+  query,
   onOpenNearby,
 }: WeatherReportProps): ReactNode {
   const { t } = useLocale();
-  const { held, failure } = useStore(remote);
-  if (!held)
+  const { cached, failure } = useStore(query);
+  if (!cached)
     return (
       <ScreenBody>
         {failure && "lat" in place && (
           <NearbyWeather point={place} onOpen={onOpenNearby} />
         )}
-        <RemotePlaceholder
-          remote={remote}
+        <QueryPlaceholder
+          query={query}
           failedTitle={t("weather.failed")}
           skeleton={[44, 72, 40, 136, 136, 136, 136]}
         />
       </ScreenBody>
     );
   return (
-    <WeatherCharts snapshot={held.value}>
-      <OfflineStrip remote={remote} />
-      <PlaceLine place={place} snapshot={held.value} />
-      <WeatherSummary hourly={held.value.hourly} />
+    <WeatherCharts snapshot={cached.value}>
+      <OfflineStrip query={query} />
+      <PlaceLine place={place} snapshot={cached.value} />
+      <WeatherSummary hourly={cached.value.hourly} />
     </WeatherCharts>
   );
 }

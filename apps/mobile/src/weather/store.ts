@@ -9,14 +9,13 @@ import {
 import pLimit from "p-limit";
 import type { BulletinStore } from "../bulletin";
 import {
-  createRemote,
-  heldSchema,
+  createQuery,
   refreshIfOlder,
-  type Remote,
+  type Query,
   type StoreContext,
 } from "../lib";
 import { requiredContext } from "../providers";
-import { StoredSnapshot } from "./storedSnapshot";
+import { WEATHER_ROW } from "./storedSnapshot";
 
 /** Pinned regions are kept besides these. */
 const MAX_RECENT_PLACES = 50;
@@ -29,7 +28,7 @@ export type WeatherPlace = { regionId: string } | LatLon;
 export type KeptWeather = { place: WeatherPlace; snapshot: WeatherSnapshot };
 
 export type WeatherStore = {
-  at(place: WeatherPlace): Remote<WeatherSnapshot>;
+  at(place: WeatherPlace): Query<WeatherSnapshot>;
   /** All that can be shown without signal. Never rejects. */
   kept(): Promise<KeptWeather[]>;
   refreshPinned(): Promise<void>;
@@ -51,10 +50,10 @@ function placeOf(rowId: string): WeatherPlace {
 }
 
 export function createWeatherStore(
-  { institute, storage }: StoreContext,
+  { institute, storage, logger }: StoreContext,
   { bulletin }: { bulletin: BulletinStore },
 ): WeatherStore {
-  const remotes = new Map<string, Remote<WeatherSnapshot>>();
+  const queries = new Map<string, Query<WeatherSnapshot>>();
   const fewAtATime = pLimit(PARALLEL_REQUESTS);
 
   const pinnedRowIds = (): string[] =>
@@ -63,69 +62,72 @@ export function createWeatherStore(
   function pointOf(place: WeatherPlace): LatLon {
     if (!("regionId" in place)) return place;
     const region = bulletin.index.getState().regionById.get(place.regionId);
-    if (!region?.polygon) throw new Failure("notFound");
+    if (!region?.polygon)
+      throw new Failure("notFound", "Weather: the region has no polygon");
     return innerPoint(region.polygon);
   }
 
-  function createRemoteFor(rowId: string): Remote<WeatherSnapshot> {
-    const row = storage.row("weather", heldSchema(StoredSnapshot), rowId);
-    return createRemote(
-      {
+  function createRowQuery(rowId: string): Query<WeatherSnapshot> {
+    const row = storage.openRow(WEATHER_ROW, rowId);
+    return createQuery({
+      row: {
         ...row,
-        write: (held) => row.write(held).then(() => dropOldest(rowId)),
+        write: (entry) => row.write(entry).then(() => dropOldest(rowId)),
       },
-      (_, signal) => institute.getWeather(pointOf(placeOf(rowId)), { signal }),
-    );
+      logger,
+      fetchValue: (_, signal) =>
+        institute.getWeather(pointOf(placeOf(rowId)), { signal }),
+    });
   }
 
-  function remoteFor(rowId: string): Remote<WeatherSnapshot> {
-    const remote = remotes.get(rowId) ?? createRemoteFor(rowId);
-    remotes.set(rowId, remote);
-    return remote;
+  function getRowQuery(rowId: string): Query<WeatherSnapshot> {
+    const query = queries.get(rowId) ?? createRowQuery(rowId);
+    queries.set(rowId, query);
+    return query;
   }
 
   async function restore(rowIds: string[]): Promise<void> {
-    await Promise.all(rowIds.map((rowId) => remoteFor(rowId).restore()));
+    await Promise.all(rowIds.map((rowId) => getRowQuery(rowId).restore()));
   }
 
   // The rows themselves say how old they are, so there is no index that a kill could leave behind.
   async function dropOldest(newRowId: string): Promise<void> {
     if (!(await bulletin.pinned.restore())) return;
-    const stored = await storage.ids("weather");
+    const stored = await storage.listIds("weather");
     const pinned = new Set(pinnedRowIds());
     const recent = stored.filter((rowId) => !pinned.has(rowId));
     if (recent.length <= MAX_RECENT_PLACES) return;
     await restore(recent);
     const fetchedAtMs = (rowId: string): number =>
-      remoteFor(rowId).getState().held?.fetchedAtMs ?? 0;
+      getRowQuery(rowId).getState().cached?.fetchedAtMs ?? 0;
     const oldest = recent
       .filter((rowId) => rowId !== newRowId)
-      .filter((rowId) => !remoteFor(rowId).getState().isRefreshing)
+      .filter((rowId) => !getRowQuery(rowId).getState().isRefreshing)
       .sort((a, b) => fetchedAtMs(a) - fetchedAtMs(b))
       .slice(0, recent.length - MAX_RECENT_PLACES);
-    await Promise.all(oldest.map((rowId) => remoteFor(rowId).clear()));
+    await Promise.all(oldest.map((rowId) => getRowQuery(rowId).clear()));
   }
 
   return {
-    at: (place) => remoteFor(rowIdOf(place)),
+    at: (place) => getRowQuery(rowIdOf(place)),
     async kept() {
       // Storage has told the user if this fails.
-      const rowIds = await storage.ids("weather").catch(() => []);
+      const rowIds = await storage.listIds("weather").catch(() => []);
       await restore(rowIds);
       return rowIds.flatMap((rowId) => {
-        const snapshot = remoteFor(rowId).getState().held?.value;
+        const snapshot = getRowQuery(rowId).getState().cached?.value;
         return snapshot ? [{ place: placeOf(rowId), snapshot }] : [];
       });
     },
     async refreshPinned() {
       await fewAtATime.map(pinnedRowIds(), (rowId) =>
-        refreshIfOlder(remoteFor(rowId), JUST_FETCHED_MS),
+        refreshIfOlder(getRowQuery(rowId), JUST_FETCHED_MS),
       );
     },
     async clear() {
-      const stored = await storage.ids("weather");
-      const rowIds = new Set([...stored, ...remotes.keys()]);
-      await Promise.all([...rowIds].map((rowId) => remoteFor(rowId).clear()));
+      const stored = await storage.listIds("weather");
+      const rowIds = new Set([...stored, ...queries.keys()]);
+      await Promise.all([...rowIds].map((rowId) => getRowQuery(rowId).clear()));
     },
   };
 }

@@ -77,11 +77,6 @@ export type Forecast<Text = TextBlock[]> = {
   trend: TrendDay[];
 };
 
-export type BulletinRegion = Forecast & {
-  polygon: MultiPolygon | null;
-  text: string;
-};
-
 export type Validity = {
   issuedAt: IsoTime;
   validFrom: IsoTime;

@@ -24,19 +24,6 @@ function blockOf([west, south, east, north]: BBox, zoom: number): Block {
   };
 }
 
-export function countTiles(
-  bbox: BBox,
-  minZoom: number,
-  maxZoom: number,
-): number {
-  let count = 0;
-  for (let zoom = minZoom; zoom <= maxZoom; zoom++) {
-    const { x, endX, y, endY } = blockOf(bbox, zoom);
-    if (x < endX && y < endY) count += (endX - x) * (endY - y);
-  }
-  return count;
-}
-
 export function tilesOfBBox(
   bbox: BBox,
   minZoom: number,

@@ -4,4 +4,5 @@ export * from "./holdings";
 export { balanceOf, EARLIER_ENTRIES } from "./ledger";
 export * from "./purchases";
 export * from "./quote";
+export * from "./repair";
 export * from "./types";

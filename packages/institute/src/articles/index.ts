@@ -8,6 +8,8 @@ import * as v from "valibot";
 import type { CallOptions, Http } from "../http";
 
 const MAX_ARTICLES = 200;
+/** All articles are kept in memory, so this bounds the library at 10 MB. */
+const MAX_REPLY_BYTES = 50_000;
 const MAX_BLOCKS = 200;
 const MAX_TOPICS = 20;
 const MAX_NAME_LENGTH = 120;
@@ -28,8 +30,7 @@ const WireList = v.object({
   ),
 });
 
-/** An article is stored as it is sent. */
-export const ArticleSchema: v.GenericSchema<unknown, Article> = v.object({
+const WireArticle = v.object({
   id: Id,
   category: Name,
   lang: v.picklist(LANGUAGES),
@@ -57,7 +58,7 @@ export type ArticlesCalls = {
   /** Rejects any other article, language or version than the one asked for. */
   getArticle(
     lang: Language,
-    wanted: ArticleVersion,
+    expected: ArticleVersion,
     options?: CallOptions,
   ): Promise<Article>;
 };
@@ -66,8 +67,11 @@ export function articlesCalls(http: Http): ArticlesCalls {
   return {
     async listArticles(lang, options) {
       const { articles } = await http.get(
-        `/api/app/v1/articles/${lang}`,
-        WireList,
+        {
+          path: `/api/app/v1/articles/${lang}`,
+          schema: WireList,
+          maxBytes: MAX_REPLY_BYTES,
+        },
         options,
       );
       return articles;
@@ -75,14 +79,20 @@ export function articlesCalls(http: Http): ArticlesCalls {
 
     getArticle: (lang, { id, version }, options) =>
       http.get(
-        `/api/app/v1/articles/${lang}/${id}?version=${version}`,
-        v.pipe(
-          ArticleSchema,
-          v.check(
-            (sent) =>
-              sent.id === id && sent.lang === lang && sent.version === version,
+        {
+          path: `/api/app/v1/articles/${lang}/{id}?version={version}`,
+          params: { id, version },
+          maxBytes: MAX_REPLY_BYTES,
+          schema: v.pipe(
+            WireArticle,
+            v.check(
+              (sent) =>
+                sent.id === id &&
+                sent.lang === lang &&
+                sent.version === version,
+            ),
           ),
-        ),
+        },
         options,
       ),
   };

@@ -8,7 +8,13 @@ import {
   type Period,
 } from "@lavina/domain";
 import * as v from "valibot";
-import { orNull, readableItems, WireTime } from "../wire";
+import { limitArray, orNull, readableItems, WireTime } from "../wire";
+
+/** Four issues of one bulletin for each of SLF's 149 regions. */
+const MAX_BULLETINS = 600;
+const MAX_REGIONS = 300;
+/** Applies to each other array of a bulletin. */
+const MAX_ITEMS = 30;
 
 export const LEVEL_BY_WORD = {
   low: 1,
@@ -51,7 +57,7 @@ const WireProblem = v.object({
   problemType: v.fallback(v.picklist(PROBLEM_TYPES), "other"),
   dangerRatingValue: orNull(LevelWord),
   validTimePeriod: WirePeriod,
-  aspects: orNull(v.array(v.picklist(ASPECTS))),
+  aspects: orNull(limitArray(v.picklist(ASPECTS), MAX_ITEMS)),
   elevation: orNull(
     v.object({ lowerBound: orNull(WireBound), upperBound: orNull(WireBound) }),
   ),
@@ -70,6 +76,7 @@ const WireTrendDay = v.object({
 export const WireBulletinCover = v.object({
   regions: readableItems(
     v.object({ regionID: v.string(), name: OptionalText }),
+    MAX_REGIONS,
   ),
   validTime: orNull(v.object({ startTime: WireTime, endTime: WireTime })),
   publicationTime: orNull(WireTime),
@@ -88,18 +95,20 @@ export const WireBulletin = v.object({
       }),
     }),
   ),
-  dangerRatings: v.array(WireRating),
-  avalancheProblems: orNull(readableItems(WireProblem)),
+  dangerRatings: limitArray(WireRating, MAX_ITEMS),
+  avalancheProblems: orNull(readableItems(WireProblem, MAX_ITEMS)),
   highlights: OptionalText,
   avalancheActivity: orNull(WireTexts),
   travelAdvisory: orNull(WireTexts),
   snowpackStructure: orNull(WireTexts),
   weatherForecast: orNull(WireTexts),
   weatherReview: orNull(WireTexts),
-  tendency: orNull(v.union([readableItems(WireTexts), WireTexts])),
+  tendency: orNull(v.union([readableItems(WireTexts, MAX_ITEMS), WireTexts])),
   customData: orNull(
     v.object({
-      CH: v.object({ dangerRatingEvolution: readableItems(WireTrendDay) }),
+      CH: v.object({
+        dangerRatingEvolution: readableItems(WireTrendDay, MAX_ITEMS),
+      }),
     }),
   ),
 });
@@ -107,11 +116,16 @@ export const WireBulletin = v.object({
 /** The bulletins of a JSON or GeoJSON reply, each still to be read on its own. */
 export const WireReply = v.union([
   v.pipe(
-    v.object({ bulletins: v.array(v.unknown()) }),
+    v.object({ bulletins: limitArray(v.unknown(), MAX_BULLETINS) }),
     v.transform(({ bulletins }) => bulletins),
   ),
   v.pipe(
-    v.object({ features: v.array(v.object({ properties: v.unknown() })) }),
+    v.object({
+      features: limitArray(
+        v.object({ properties: v.unknown() }),
+        MAX_BULLETINS,
+      ),
+    }),
     v.transform(({ features }) =>
       features.map((feature) => feature.properties),
     ),

@@ -99,7 +99,7 @@ function assemble(entries: Entry[], lang: Language): Issue {
     }
   }
   const [first] = used;
-  if (!first) throw new Failure("badReply");
+  if (!first) throw new Failure("badReply", "No bulletin has valid ratings");
   return {
     lang: languageOf(first.lang) ?? lang,
     source: first.source?.provider ?? null,
@@ -127,7 +127,8 @@ export function readIssue(
   const entries = bulletins.flatMap(readEntry);
   const timings = new Set(entries.map((entry) => timingOf(entry, now)));
   const timing = TIMINGS.find((candidate) => timings.has(candidate));
-  if (!timing) throw new Failure("badReply");
+  if (!timing)
+    throw new Failure("badReply", "No bulletin has regions and a validTime");
 
   const chosen = entries
     .filter((entry) => (timingOf(entry, now) ?? timing) === timing)

@@ -1,7 +1,11 @@
 import type { RegionShape } from "@lavina/domain";
 import * as v from "valibot";
 import { WireShape } from "../geojson";
-import { orNull, readableItems } from "../wire";
+import { limitContainers, orNull, readableItems } from "../wire";
+
+const MAX_FEATURES = 1000;
+/** Nearly all of them are positions. */
+const MAX_CONTAINERS = 250_000;
 
 const SwissProperties = v.pipe(
   v.object({
@@ -32,12 +36,17 @@ const WireRegionShape = v.pipe(
 );
 
 export const WireRegionShapes = v.pipe(
-  v.object({ features: readableItems(WireRegionShape) }),
+  limitContainers(
+    v.object({ features: readableItems(WireRegionShape, MAX_FEATURES) }),
+    MAX_CONTAINERS,
+  ),
   v.transform(({ features }) => features),
   v.minLength(1),
 );
 
 export const WireLakes = v.pipe(
-  v.object({ features: readableItems(v.object({ geometry: WireShape })) }),
+  v.object({
+    features: readableItems(v.object({ geometry: WireShape }), MAX_FEATURES),
+  }),
   v.transform(({ features }) => features.map((feature) => feature.geometry)),
 );

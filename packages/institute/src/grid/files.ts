@@ -44,3 +44,9 @@ export function readGridCell(
     ? null
     : { elevationM, slopeDeg };
 }
+
+/** The method and path of a tile or grid request, for a failure message. Tile numbers reveal a position. */
+export function describeFileRequest(url: string): string {
+  const path = url.replace(/^\w+:\/\/[^/]+/, "");
+  return `GET ${path.replace(/\/\d+\/\d+\/\d+\./, "/{z}/{x}/{y}.")}`;
+}

@@ -8,6 +8,6 @@ export type GridCalls = { gridUrl(tile: Tile): string };
 export function gridCalls(http: Http): GridCalls {
   return {
     gridUrl: ({ z, x, y }) =>
-      http.urlOf(`/api/app/v1/elevation/grid/${z}/${x}/${y}.bin`),
+      http.getUrl(`/api/app/v1/elevation/grid/${z}/${x}/${y}.bin`),
   };
 }

@@ -17,9 +17,8 @@ export function purchasesCalls(http: Http): PurchasesCalls {
         status: v.picklist(["confirmed", "rejected"]),
       });
       const { status } = await http.post(
-        "/api/app/v1/purchases",
+        { path: "/api/app/v1/purchases", schema: Verdict, maxBytes: 50_000 },
         { store, storeTransactionId, productId, receipt },
-        Verdict,
       );
       return status === "confirmed";
     },

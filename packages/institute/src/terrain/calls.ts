@@ -34,7 +34,7 @@ const WireReading = v.pipe(
 export type TerrainCalls = {
   getTileCatalogue(
     lang: Language,
-    options?: CallOptions & { held?: Tagged<TileCatalogue> | null },
+    options?: CallOptions & { cached?: Tagged<TileCatalogue> | null },
   ): Promise<Tagged<TileCatalogue>>;
   /** Holds `{z}`, `{x}` and `{y}`. Only the topo layer depends on the countries. */
   tileUrlTemplate(layer: TileLayer, countries: readonly TopoCountry[]): string;
@@ -51,8 +51,11 @@ export function terrainCalls(http: Http): TerrainCalls {
   return {
     getTileCatalogue: (lang, options) =>
       http.getIfChanged(
-        `/api/app/v1/tiles/catalogue?lang=${lang}`,
-        WireTileCatalogue,
+        {
+          path: `/api/app/v1/tiles/catalogue?lang=${lang}`,
+          schema: WireTileCatalogue,
+          maxBytes: 1_000_000,
+        },
         (catalogue, etag): Tagged<TileCatalogue> => ({ ...catalogue, etag }),
         options,
       ),
@@ -60,7 +63,7 @@ export function terrainCalls(http: Http): TerrainCalls {
     tileUrlTemplate(layer, countries) {
       const inOrder = TOPO_COUNTRIES.filter((code) => countries.includes(code));
       const query = layer === "topo" ? `?countries=${inOrder.join(",")}` : "";
-      return http.urlOf(`/api/app/v1/tiles/${layer}/{z}/{x}/{y}.png${query}`);
+      return http.getUrl(`/api/app/v1/tiles/${layer}/{z}/{x}/{y}.png${query}`);
     },
 
     checkSlopeTile({ lat, lon, zoom }, options) {
@@ -68,15 +71,26 @@ export function terrainCalls(http: Http): TerrainCalls {
       const x = Math.floor(lonToTileX(lon, z));
       const y = Math.floor(latToTileY(lat, z));
       return http.checkImage(
-        `/api/app/v1/tiles/slope/${z}/${x}/${y}.png`,
+        {
+          path: "/api/app/v1/tiles/slope/{z}/{x}/{y}.png",
+          params: { z, x, y },
+          maxBytes: 50_000,
+        },
         options,
       );
     },
 
     getTerrainAt: ({ lat, lon }, options) =>
       http.get(
-        `/api/app/v1/elevation?lat=${lat.toFixed(COORDINATE_DECIMALS)}&lon=${lon.toFixed(COORDINATE_DECIMALS)}`,
-        WireReading,
+        {
+          path: "/api/app/v1/elevation?lat={lat}&lon={lon}",
+          params: {
+            lat: lat.toFixed(COORDINATE_DECIMALS),
+            lon: lon.toFixed(COORDINATE_DECIMALS),
+          },
+          schema: WireReading,
+          maxBytes: 50_000,
+        },
         options,
       ),
   };

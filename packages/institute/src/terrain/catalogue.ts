@@ -4,6 +4,7 @@ import { WireShape } from "../geojson";
 import { readableItems } from "../wire";
 
 const DEEPEST_ZOOM = 22;
+const MAX_ITEMS = 100;
 /** Without the slope layer, a downloaded area would render steep terrain as flat. */
 const REQUIRED_LAYERS = ["base", "slope"];
 
@@ -31,7 +32,7 @@ export const WireTileCatalogue = v.object({
   tileSizePx: Positive,
   credit: v.string(),
   layers: v.pipe(
-    readableItems(WireLayer),
+    readableItems(WireLayer, MAX_ITEMS),
     v.check((layers) =>
       REQUIRED_LAYERS.every((required) =>
         layers.some(({ id }) => id === required),
@@ -45,6 +46,7 @@ export const WireTileCatalogue = v.object({
       scale: Positive,
       polygon: WireShape,
     }),
+    MAX_ITEMS,
   ),
   slopeCoverage: v.tuple([v.number(), v.number(), v.number(), v.number()]),
 });

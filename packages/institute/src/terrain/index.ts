@@ -1,2 +1,1 @@
 export * from "./calls";
-export { WireTileCatalogue } from "./catalogue";

@@ -26,18 +26,22 @@ export function toursCalls(http: Http): ToursCalls {
   return {
     getSharedTour: (code, options) =>
       http.get(
-        `/api/app/v1/tours/${encodeURIComponent(code)}`,
-        WireSharedTour,
+        {
+          path: "/api/app/v1/tours/{code}",
+          params: { code },
+          schema: WireSharedTour,
+          maxBytes: 4_000_000,
+        },
         options,
       ),
 
     async getTrackTerrain(track, options) {
+      const path = "/api/app/v1/track-terrain";
       const { slopeShares, segments } = await http.post(
-        "/api/app/v1/track-terrain",
+        { path, schema: WireTrackTerrain, maxBytes: 6_000_000 },
         {
           segments: track.map((line) => line.map(({ lat, lon }) => [lon, lat])),
         },
-        WireTrackTerrain,
         options,
       );
       const sampledM = sampledLengthM(segments);
@@ -48,7 +52,10 @@ export function toursCalls(http: Http): ToursCalls {
       const lengthM = trackLengthM(track);
       const toleranceM = lengthM * LENGTH_TOLERANCE + LENGTH_TOLERANCE_M;
       if (sampledM === 0 || Math.abs(sampledM - lengthM) > toleranceM)
-        throw new Failure("badReply");
+        throw new Failure(
+          "badReply",
+          `POST ${path}: field segments does not cover the length of the track`,
+        );
       return {
         slopeShares: { ...slopeShares, unknown: unknownM / sampledM },
         segments,

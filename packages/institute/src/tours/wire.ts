@@ -7,9 +7,11 @@ import {
   type TrackSample,
 } from "@lavina/domain";
 import * as v from "valibot";
-import { orNull } from "../wire";
+import { limitContainers, orNull } from "../wire";
 
 const SECTOR_DEG = 45;
+/** Nearly all of them are points or samples. */
+const MAX_CONTAINERS = 100_000;
 /** Samples further apart than this could step over a steep slope. */
 const MAX_SAMPLE_LENGTH_M = 25;
 
@@ -30,11 +32,15 @@ const WirePoint = v.pipe(
   v.transform(([lon, lat, eleM]): TrackPoint => ({ lat, lon, eleM })),
 );
 
-export const WireSharedTour: v.GenericSchema<unknown, SharedTour> = v.object({
-  name: orNull(v.string()),
-  activity: orNull(v.picklist(ACTIVITIES)),
-  segments: v.array(v.array(WirePoint)),
-});
+export const WireSharedTour: v.GenericSchema<unknown, SharedTour> =
+  limitContainers(
+    v.object({
+      name: orNull(v.string()),
+      activity: orNull(v.picklist(ACTIVITIES)),
+      segments: v.array(v.array(WirePoint)),
+    }),
+    MAX_CONTAINERS,
+  );
 
 const WireSample = v.pipe(
   v.tuple([
@@ -60,12 +66,15 @@ const WireSample = v.pipe(
   ),
 );
 
-export const WireTrackTerrain = v.object({
-  slopeShares: v.pipe(
-    v.object({ over30: Share, over35: Share, over40: Share }),
-    v.check(
-      ({ over30, over35, over40 }) => over30 >= over35 && over35 >= over40,
+export const WireTrackTerrain = limitContainers(
+  v.object({
+    slopeShares: v.pipe(
+      v.object({ over30: Share, over35: Share, over40: Share }),
+      v.check(
+        ({ over30, over35, over40 }) => over30 >= over35 && over35 >= over40,
+      ),
     ),
-  ),
-  segments: v.array(v.array(WireSample)),
-});
+    segments: v.array(v.array(WireSample)),
+  }),
+  MAX_CONTAINERS,
+);

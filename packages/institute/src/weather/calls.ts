@@ -17,8 +17,12 @@ export function weatherCalls(http: Http): WeatherCalls {
       const { id, lat, lon } = weatherPoint(point);
       const fetchedAt = isoTime(Date.now());
       const { elevationM, hourly } = await http.get(
-        `/api/app/v1/weather?lat=${lat}&lon=${lon}`,
-        WireWeather,
+        {
+          path: "/api/app/v1/weather?lat={lat}&lon={lon}",
+          params: { lat, lon },
+          schema: WireWeather,
+          maxBytes: 50_000,
+        },
         options,
       );
       return { id, lat, lon, elevationM, fetchedAt, hourly };

@@ -42,7 +42,7 @@ export function AllRegions({
 
   function pull(): void {
     setPulled(true);
-    void store.refresh().finally(() => setPulled(false));
+    void store.retry().finally(() => setPulled(false));
   }
 
   return (

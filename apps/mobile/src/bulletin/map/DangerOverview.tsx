@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import {
   IconButton,
-  RemotePlaceholder,
+  QueryPlaceholder,
   Segmented,
   Text,
 } from "../../components";
@@ -32,7 +32,7 @@ export function DangerOverview({
   const { t } = useLocale();
   const store = useBulletinStore();
   const { issue } = useBulletin();
-  const shapes = useStore(store.shapes, (state) => state.held?.value.shapes);
+  const shapes = useStore(store.shapes, (state) => state.cached?.value.shapes);
   const [view, onLayout] = useSize();
 
   // A new issue starts on the whole day again, so that yesterday's "Early" hides nothing today.
@@ -46,8 +46,8 @@ export function DangerOverview({
 
   if (!shapes)
     return (
-      <RemotePlaceholder
-        remote={store.shapes}
+      <QueryPlaceholder
+        query={store.shapes}
         failedTitle={t("bulletin.map.failed")}
         skeleton={[250, 28]}
       />

@@ -29,7 +29,7 @@ export function MapPicture({
   const { regionById } = useBulletin();
   const lakes = useStore(
     useBulletinStore().lakes,
-    (state) => state.held?.value.lakes,
+    (state) => state.cached?.value.lakes,
   );
 
   const regions = useMemo(

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { EmptyState, RemotePlaceholder } from "../../components";
+import { EmptyState, QueryPlaceholder } from "../../components";
 import { useLocale } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
 
@@ -12,8 +12,8 @@ export function BulletinGate({ children }: BulletinGateProps): ReactNode {
   const { issue } = useBulletin();
   if (!issue)
     return (
-      <RemotePlaceholder
-        remote={store.issue}
+      <QueryPlaceholder
+        query={store.issue}
         failedTitle={t("bulletin.failed")}
         skeleton={[20, 250, 28, 72, 72]}
       />

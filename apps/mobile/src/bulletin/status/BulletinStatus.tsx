@@ -65,10 +65,10 @@ function UpdateDue({ sinceMs }: UpdateDueProps): ReactNode {
 /** "No bulletin" has no end of validity, but the season can start on any evening. */
 function OffSeasonBanner(): ReactNode {
   const nowMs = useNow();
-  const { held, failure } = useStore(useBulletinStore().issue);
-  if (!held || !failure || swissDay(held.fetchedAtMs) === swissDay(nowMs))
+  const { cached, failure } = useStore(useBulletinStore().issue);
+  if (!cached || !failure || swissDay(cached.fetchedAtMs) === swissDay(nowMs))
     return null;
-  return <UpdateDue sinceMs={held.fetchedAtMs} />;
+  return <UpdateDue sinceMs={cached.fetchedAtMs} />;
 }
 
 function FreshnessBanner(): ReactNode {
@@ -110,7 +110,7 @@ export function BulletinStatus(): ReactNode {
   return (
     <>
       <FreshnessBanner />
-      <OfflineStrip remote={issue} />
+      <OfflineStrip query={issue} />
     </>
   );
 }

@@ -7,14 +7,14 @@ import { useBulletinStore } from "../BulletinProvider";
 export function RefreshButton(): ReactNode {
   const { t } = useLocale();
   const store = useBulletinStore();
-  const isRefreshing = useStore(store.issue, (state) => state.isRefreshing);
+  const isBusy = useStore(store.issue, (state) => state.isBusy);
   return (
     <IconButton
       variant="card"
       icon="refresh"
       label={t("bulletin.refresh")}
-      isBusy={isRefreshing}
-      onPress={() => void store.refresh()}
+      isBusy={isBusy}
+      onPress={() => void store.retry()}
     />
   );
 }

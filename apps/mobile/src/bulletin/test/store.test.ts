@@ -59,7 +59,7 @@ async function launch(
     server,
     calls: (part = "caaml") => urls.filter((url) => url.includes(part)).length,
     state: () => store.issue.getState(),
-    level: () => store.issue.getState().held?.value.regions[0]?.dangerLevel,
+    level: () => store.issue.getState().cached?.value.regions[0]?.dangerLevel,
   };
 }
 
@@ -93,11 +93,11 @@ it.each([
   "keeps a valid bulletin against %s, which does not count as a check",
   async (_, reply) => {
     const app = await launch();
-    const { held } = app.state();
+    const { cached } = app.state();
     app.server.reply = reply;
     await pass(1000);
     await app.store.refresh();
-    expect(app.state()).toMatchObject({ held, failure: "badReply" });
+    expect(app.state()).toMatchObject({ cached, failure: "badReply" });
   },
 );
 
@@ -106,7 +106,7 @@ it("takes an empty reply for the off season once the bulletin has expired", asyn
   app.server.reply = issueOf();
   jest.setSystemTime(Date.parse("2027-01-07T16:00:00Z"));
   await app.store.refresh();
-  expect(app.state().held.value.validity).toBeNull();
+  expect(app.state().cached.value.validity).toBeNull();
 });
 
 it("shows the stored bulletin at once, says offline after 10 s, and still takes the slow answer", async () => {
@@ -165,7 +165,7 @@ it("drops a late reply in the previous language", async () => {
   await app.settings.change({ lang: "de" });
   await pass(20_000);
   expect(app.state()).toMatchObject({
-    held: { value: { lang: "de" } },
+    cached: { value: { lang: "de" } },
     failure: null,
   });
 });
@@ -225,7 +225,7 @@ it("stores a full v5 issue in under 1 MB and reads it back whole", async () => {
     Buffer.byteLength(app.keyValueStore.rows.get("lavina/bulletin")),
   ).toBeLessThan(600_000);
   const restarted = await launch(() => Response.error(), app.keyValueStore);
-  expect(restarted.state().held).toEqual(app.state().held);
+  expect(restarted.state().cached).toEqual(app.state().cached);
 });
 
 it.each(["{", '{"format":1,"data":{"value":{"issue":7},"fetchedAtMs":1}}'])(

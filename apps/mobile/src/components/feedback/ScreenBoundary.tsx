@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
-import { useLocale } from "../../providers";
+import { useLocale, useServices } from "../../providers";
 import { Button } from "../forms";
 import { ScreenBody } from "../layout";
 import { EmptyState } from "./EmptyState";
@@ -33,7 +33,13 @@ type ScreenBoundaryProps = { children: ReactNode };
 
 /** Keeps one screen's crash from taking the others. */
 export function ScreenBoundary({ children }: ScreenBoundaryProps): ReactNode {
+  const { logger } = useServices();
   return (
-    <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+    <ErrorBoundary
+      FallbackComponent={CrashedScreen}
+      onError={(error) => logger.error("Screen crashed", error)}
+    >
+      {children}
+    </ErrorBoundary>
   );
 }

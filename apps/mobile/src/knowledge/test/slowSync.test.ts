@@ -23,5 +23,5 @@ it("does not restart a sync whose requests together exceed the request timeout",
   await jest.advanceTimersByTimeAsync(70_000);
   void library.refresh();
   await jest.advanceTimersByTimeAsync(15_000);
-  expect(library.getState().held?.value.articles).toEqual([article()]);
+  expect(library.getState().cached?.value.articles).toEqual([article()]);
 });

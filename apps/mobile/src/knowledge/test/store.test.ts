@@ -69,8 +69,8 @@ async function launch(keyValueStore = memoryStore()) {
     store,
     settings,
     state,
-    held: () =>
-      state().held?.value.articles.map(
+    cached: () =>
+      state().cached?.value.articles.map(
         ({ id, version, lang }) => `${id}${version} ${lang}`,
       ),
     restart: () => launch(keyValueStore),
@@ -79,7 +79,7 @@ async function launch(keyValueStore = memoryStore()) {
 
 it("fetches every article at first launch, and later only the list", async () => {
   const phone = await launch();
-  expect(phone.held()).toEqual(["a1 en", "b1 en", "c1 en"]);
+  expect(phone.cached()).toEqual(["a1 en", "b1 en", "c1 en"]);
   await phone.restart();
   expect(server.asked).toEqual(["list"]);
 });
@@ -89,7 +89,7 @@ it("fetches what is new or revised, and drops what is withdrawn", async () => {
   server.versions = { d: 1, a: 1, b: 2 };
   const phone = await first.restart();
   expect(server.asked).toEqual(["list", "d", "b"]);
-  expect(phone.held()).toEqual(["d1 en", "a1 en", "b2 en"]);
+  expect(phone.cached()).toEqual(["d1 en", "a1 en", "b2 en"]);
 });
 
 describe.each(FAULTS)("%s", (_, fault, cause) => {
@@ -97,11 +97,11 @@ describe.each(FAULTS)("%s", (_, fault, cause) => {
     const first = await launch();
     server.faults = { list: fault };
     const phone = await first.restart();
-    expect(phone.held()).toEqual(first.held());
+    expect(phone.cached()).toEqual(first.cached());
     await pass(60_000);
     expect(phone.state()).toMatchObject({
       failure: cause,
-      held: first.state().held,
+      cached: first.state().cached,
     });
   });
 
@@ -113,19 +113,19 @@ describe.each(FAULTS)("%s", (_, fault, cause) => {
     if (fault === hang) await pass(60_000);
     server.faults = { list: hang };
     const phone = await first.restart();
-    expect(phone.held()).toEqual(["a2 en", "b1 en", "c1 en"]);
-    expect(phone.state().held.value.pendingCount).toBe(1);
+    expect(phone.cached()).toEqual(["a2 en", "b1 en", "c1 en"]);
+    expect(phone.state().cached.value.pendingCount).toBe(1);
   });
 });
 
 it("finishes a partial sync by itself", async () => {
   server.faults = { b: status(500) };
   const phone = await launch();
-  expect(phone.held()).toEqual(["a1 en", "c1 en"]);
+  expect(phone.cached()).toEqual(["a1 en", "c1 en"]);
   Object.assign(server, { faults: {}, asked: [] });
   await pass(15_000);
   expect(server.asked).toEqual(["list", "b"]);
-  expect(phone.held()).toEqual(["a1 en", "b1 en", "c1 en"]);
+  expect(phone.cached()).toEqual(["a1 en", "b1 en", "c1 en"]);
 });
 
 it("stops asking a busy server, and says why there is nothing to read", async () => {
@@ -134,7 +134,7 @@ it("stops asking a busy server, and says why there is nothing to read", async ()
   server.faults = Object.fromEntries(ids.map((id) => [id, status(429)]));
   const phone = await launch();
   expect(server.asked).toEqual(["list", ..."abcd"]);
-  expect(phone.state()).toMatchObject({ held: null, failure: "busy" });
+  expect(phone.state()).toMatchObject({ cached: null, failure: "busy" });
 });
 
 it("keeps each article in the old language until its translation arrives", async () => {
@@ -142,7 +142,7 @@ it("keeps each article in the old language until its translation arrives", async
   server.faults = { b: status(500) };
   await phone.settings.change({ lang: "fr" });
   await pass();
-  expect(phone.held()).toEqual(["a1 fr", "b1 en", "c1 fr"]);
+  expect(phone.cached()).toEqual(["a1 fr", "b1 en", "c1 fr"]);
 });
 
 it("ignores a late reply in a language that is no longer wanted", async () => {
@@ -158,7 +158,7 @@ it("ignores a late reply in a language that is no longer wanted", async () => {
   server.faults = {};
   await phone.settings.change({ lang: "it" });
   await pass(6000);
-  expect(phone.held()).toEqual(["a1 it", "b1 it", "c1 it"]);
+  expect(phone.cached()).toEqual(["a1 it", "b1 it", "c1 it"]);
 });
 
 it("fetches the articles anew after they are cleared", async () => {
@@ -178,20 +178,20 @@ it("brings back articles that were cleared without signal", async () => {
   expect(phone.keyValueStore.rows.has("lavina/articles")).toBe(false);
   server.faults = {};
   await pass(15_000);
-  expect(phone.held()).toHaveLength(3);
+  expect(phone.cached()).toHaveLength(3);
 });
 
 it("shows articles that it could not store, and says so until it can", async () => {
   const phone = await launch(
     Object.assign(memoryStore(), { failsToWrite: true }),
   );
-  expect(phone.held()).toHaveLength(3);
+  expect(phone.cached()).toHaveLength(3);
   expect(phone.store.hasFailedToSave.getState()).toBe(true);
   phone.keyValueStore.failsToWrite = false;
   await phone.store.library.refresh();
   expect(phone.store.hasFailedToSave.getState()).toBe(false);
   server.faults = { list: hang };
-  expect((await phone.restart()).held()).toHaveLength(3);
+  expect((await phone.restart()).cached()).toHaveLength(3);
 });
 
 it.each([
@@ -202,7 +202,7 @@ it.each([
   ],
   ["cannot be read", () => Object.assign(memoryStore(), { failsToRead: true })],
 ])("syncs afresh if what was stored %s", async (_, keyValueStore) =>
-  expect((await launch(keyValueStore())).held()).toHaveLength(3),
+  expect((await launch(keyValueStore())).cached()).toHaveLength(3),
 );
 
 it("still has the old library after a kill in the middle of a sync", async () => {
@@ -211,5 +211,5 @@ it("still has the old library after a kill in the middle of a sync", async () =>
   server.faults = { b: hang };
   await first.restart();
   server.faults = { list: hang };
-  expect((await first.restart()).held()).toEqual(["a1 en", "b1 en", "c1 en"]);
+  expect((await first.restart()).cached()).toEqual(["a1 en", "b1 en", "c1 en"]);
 });

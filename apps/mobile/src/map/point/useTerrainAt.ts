@@ -1,7 +1,7 @@
 import type { FailureCause, LatLon, TerrainReading } from "@lavina/domain";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
-import { createRemote } from "../../lib";
+import { createQuery } from "../../lib";
 import { useServices } from "../../providers";
 import { useMapStore } from "../store";
 
@@ -14,33 +14,35 @@ export type TerrainAnswer =
 
 /** A downloaded grid answers at once, and the institute's finer model replaces it if it answers too. */
 export function useTerrainAt(point: LatLon): TerrainAnswer {
-  const { institute } = useServices();
+  const { institute, logger } = useServices();
   const { heldTiles, reach } = useMapStore();
   const recoveries = useStore(reach, (state) => state.recoveries);
 
   // Each point has requests of its own, so a late answer cannot land on the next one.
-  const remotes = useMemo(
+  const queries = useMemo(
     () => ({
-      model: createRemote<TerrainReading | null>(null, (_, signal) =>
-        institute.getTerrainAt(point, { signal }),
-      ),
-      grid: createRemote(null, async () =>
-        heldTiles.getState()?.terrainAt(point),
-      ),
+      model: createQuery<TerrainReading | null>({
+        logger,
+        fetchValue: (_, signal) => institute.getTerrainAt(point, { signal }),
+      }),
+      grid: createQuery({
+        logger,
+        fetchValue: async () => heldTiles.getState()?.terrainAt(point),
+      }),
     }),
-    [institute, heldTiles, point],
+    [institute, logger, heldTiles, point],
   );
   useEffect(() => {
-    void remotes.grid.refresh();
-    return () => void remotes.model.clear();
-  }, [remotes]);
-  useEffect(() => void remotes.model.refresh(), [remotes, recoveries]);
+    void queries.grid.refresh();
+    return () => void queries.model.clear();
+  }, [queries]);
+  useEffect(() => void queries.model.refresh(), [queries, recoveries]);
 
-  const model = useStore(remotes.model);
-  const grid = useStore(remotes.grid);
-  const reading = model.held?.value ?? grid.held?.value;
+  const model = useStore(queries.model);
+  const grid = useStore(queries.grid);
+  const reading = model.cached?.value ?? grid.cached?.value;
   if (reading) return { status: "known", reading };
-  if (model.held) return { status: "outside" };
+  if (model.cached) return { status: "outside" };
   return model.failure && !grid.isRefreshing
     ? { status: "failed", cause: model.failure }
     : { status: "loading" };

@@ -41,7 +41,7 @@ it("keeps the camera, the layers and the catalogue for a launch with no signal",
     camera: ZERMATT,
     choices: { topo: true, slope: false },
   });
-  expect(next.catalogue.getState().held.value).toMatchObject(CATALOGUE);
+  expect(next.catalogue.getState().cached.value).toMatchObject(CATALOGUE);
   expect(next.reach.getState().status).toBe("unanswered");
 });
 

@@ -1,7 +1,6 @@
 import {
-  causeOf,
+  getFailureCause,
   collectTiles,
-  Failure,
   hasTile,
   listTiles,
   SECOND_MS,
@@ -12,9 +11,14 @@ import {
   type Tile,
   type TileLayer,
 } from "@lavina/domain";
-import { isWholeGrid, isWholeImage } from "@lavina/institute";
+import {
+  describeFileRequest,
+  isWholeGrid,
+  isWholeImage,
+  runWithTimeout,
+} from "@lavina/institute";
 import pLimit from "p-limit";
-import type { FileRequest, TileFiles } from "../../providers";
+import type { FileRequest, Logger, TileFiles } from "../../providers";
 import { fillTemplate, gridPath, layerPath, slopeFirst } from "./paths";
 
 export const TILES_AT_ONCE = 8;
@@ -23,6 +27,7 @@ const PAUSES_BEFORE_RETRY_MS = [0.5 * SECOND_MS, 2 * SECOND_MS];
 
 export type TileSource = {
   tileFiles: TileFiles;
+  logger: Logger;
   layerUrlTemplate(layer: TileLayer): string;
   gridUrl(tile: Tile): string;
 };
@@ -43,26 +48,16 @@ export type BatchResult = {
 
 type Request = FileRequest & { mayBeAbsent?: boolean };
 
-/** Calls `end` after a time, or as soon as the signal aborts. Returns a way to call that off. */
-function onTimeOrAbort(
-  timeMs: number,
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+async function waitForDelay(
+  delayMs: number,
   signal: AbortSignal,
-  end: () => void,
-): () => void {
-  const timer = setTimeout(end, timeMs);
-  signal.addEventListener("abort", end);
-  return () => {
-    clearTimeout(timer);
-    signal.removeEventListener("abort", end);
-  };
-}
-
-async function pause(timeMs: number, signal: AbortSignal): Promise<void> {
-  let callOff = (): void => undefined;
-  await new Promise<void>(
-    (resolve) => (callOff = onTimeOrAbort(timeMs, signal, resolve)),
-  );
-  callOff();
+): Promise<void> {
+  await runWithTimeout(() => new Promise(() => undefined), {
+    operation: "Retry delay",
+    timeoutMs: delayMs,
+    signal,
+  }).catch(() => undefined);
 }
 
 async function fetchFile(
@@ -70,18 +65,22 @@ async function fetchFile(
   request: Request,
   signal: AbortSignal,
 ): Promise<number> {
-  if (signal.aborted) throw new Failure("cancelled");
-  const connection = new AbortController();
-  const callOff = onTimeOrAbort(STALLED_AFTER_MS, signal, () =>
-    connection.abort(),
-  );
+  let download: Promise<number> | undefined;
   try {
-    return await tileFiles.download(request, connection.signal);
+    return await runWithTimeout(
+      (downloadSignal) =>
+        (download = tileFiles.download(request, downloadSignal)),
+      {
+        operation: describeFileRequest(request.url),
+        timeoutMs: STALLED_AFTER_MS,
+        signal,
+      },
+    );
   } catch (error) {
-    if (request.mayBeAbsent && causeOf(error) === "notFound") return 0;
-    throw connection.signal.aborted ? new Failure("timeout") : error;
-  } finally {
-    callOff();
+    // An aborted download may still be moving its file, which must not outlast the batch.
+    await Promise.allSettled([download]);
+    if (request.mayBeAbsent && getFailureCause(error) === "notFound") return 0;
+    throw error;
   }
 }
 
@@ -100,7 +99,7 @@ async function fetchTile(
     } catch (error) {
       const pauseMs = pausesMs.shift();
       if (signal.aborted || pauseMs === undefined) throw error;
-      await pause(pauseMs, signal);
+      await waitForDelay(pauseMs, signal);
     }
   }
   return bytes;
@@ -154,7 +153,10 @@ export async function fetchBatch(
         fetched.push(tile);
         if (hasTile(files.tiles, tile)) batch.onTileFetched();
       } catch (error) {
-        if (!work.signal.aborted) failure = causeOf(error);
+        if (!work.signal.aborted) {
+          source.logger.warn("Tile download failed", error);
+          failure = getFailureCause(error);
+        }
         work.abort();
       }
     },

@@ -12,7 +12,7 @@ import {
   type Refusal,
   type Wallet,
 } from "@lavina/domain";
-import type { Saved } from "../../lib";
+import type { PersistedStore } from "../../lib";
 import type { TileSource } from "./fetchBatch";
 import { findLostFiles } from "./lostFiles";
 import { createQueue, type Queue } from "./queue";
@@ -30,7 +30,7 @@ export type Downloader = Queue & {
 
 /** Imports nothing from React Native, so that benchmarks can run it in Node. */
 export function createDownloader(
-  wallet: Saved<Wallet>,
+  wallet: PersistedStore<Wallet>,
   source: TileSource,
 ): Downloader {
   const queue = createQueue(wallet, source);

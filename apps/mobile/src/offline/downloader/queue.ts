@@ -20,7 +20,7 @@ import {
 } from "@lavina/domain";
 import pLimit from "p-limit";
 import { createStore } from "zustand";
-import type { ReadonlyStore, Saved } from "../../lib";
+import type { ReadonlyStore, PersistedStore } from "../../lib";
 import { fetchBatch, type BatchResult, type TileSource } from "./fetchBatch";
 import { pathsToRemove } from "./paths";
 
@@ -45,7 +45,10 @@ export type Queue = {
 };
 
 /** The one worker that touches the files, so that a removal never races with a download. */
-export function createQueue(wallet: Saved<Wallet>, source: TileSource): Queue {
+export function createQueue(
+  wallet: PersistedStore<Wallet>,
+  source: TileSource,
+): Queue {
   const { tileFiles } = source;
   const live = createStore<LiveProgress>(() => null);
   const oneAtATime = pLimit(1);

@@ -17,7 +17,7 @@ export type ShownRefusal = Exclude<DownloadRefusal, { reason: "shortfall" }>;
 export function useCatalogue(): TileCatalogue | null {
   return useStore(
     useMapStore().catalogue,
-    (state) => state.held?.value ?? null,
+    (state) => state.cached?.value ?? null,
   );
 }
 

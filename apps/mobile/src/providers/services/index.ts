@@ -3,6 +3,8 @@ import { requiredContext } from "../requiredContext";
 import type { Connectivity } from "./connectivity";
 import type { KeyValueStore } from "./keyValueStore";
 import type { LocationService } from "./location";
+import type { Logger } from "./logger";
+import type { ShareSheet } from "./shareSheet";
 import type { MapViewService } from "./mapView";
 import type { TileFiles } from "./tileFiles";
 import type { Billing } from "./billing";
@@ -15,6 +17,8 @@ export type * from "./mapView";
 export type * from "./connectivity";
 export type * from "./keyValueStore";
 export type * from "./location";
+export type * from "./logger";
+export type * from "./shareSheet";
 
 /** All that differs between a phone and development. */
 export type Services = {
@@ -26,6 +30,8 @@ export type Services = {
   billing: Billing;
   tileFiles: TileFiles;
   mapView: MapViewService;
+  logger: Logger;
+  shareSheet: ShareSheet;
 };
 
 export const [ServicesProvider, useServices] =

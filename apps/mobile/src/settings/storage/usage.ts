@@ -25,11 +25,12 @@ const KIND_OF_ROW: Partial<Record<RowName, UsageKind>> = {
   lakes: "bulletin",
   weather: "weather",
   articles: "articles",
+  article: "articles",
 };
 
 export async function measureUsage(storage: Storage): Promise<Usage> {
   const usage = { ...NO_USAGE };
   for (const row of Object.keys(StorageRows) as RowName[])
-    usage[KIND_OF_ROW[row] ?? "other"] += await storage.bytesUsed([row]);
+    usage[KIND_OF_ROW[row] ?? "other"] += await storage.measureBytes(row);
   return usage;
 }

@@ -100,8 +100,8 @@ type SlopeCardProps = { tour: Tour; ground: RatedGround };
 function SlopeKeys({ tour, ground }: SlopeCardProps): ReactNode {
   const { t, format } = useLocale();
   const terrain = useToursStore().survey.terrainOf(tour.id);
-  const { held, failure, isRefreshing } = useStore(terrain);
-  const shares = held?.value.slopeShares;
+  const { cached, failure, isBusy } = useStore(terrain);
+  const shares = cached?.value.slopeShares;
 
   if (shares && shares.unknown < 1)
     return <Shares shares={shares} lengths={ground.total} />;
@@ -131,8 +131,8 @@ function SlopeKeys({ tour, ground }: SlopeCardProps): ReactNode {
         variant="plain"
         className="-mr-3"
         label={t("common.retry")}
-        isBusy={isRefreshing}
-        onPress={() => void terrain.refresh()}
+        isBusy={isBusy}
+        onPress={() => void terrain.retry()}
       />
     </NoSlope>
   );

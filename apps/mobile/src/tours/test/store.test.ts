@@ -325,7 +325,7 @@ describe("when storage fails", () => {
     keyValueStore.rows.set(`lavina/tours/${tourId}`, "{damaged");
     const { tours, toasts } = await launch({ keyValueStore });
     expect(tours()).toMatchObject([{ name: "Other" }]);
-    expect(toasts()).toEqual(["common.failure.keptAside"]);
+    expect(toasts()).toEqual(["common.quarantined"]);
     expect([...keyValueStore.rows.values()]).toContain("{damaged");
   });
 

@@ -76,16 +76,16 @@ it("shows the stored snapshot at once while the institute hangs, and says so aft
   await first.store.at(VALLEY).refresh();
   const { store, server } = await launch(first.keyValueStore);
   server.reply = () => new Promise(() => {});
-  const remote = store.at(VALLEY);
-  void remote.refresh();
+  const query = store.at(VALLEY);
+  void query.refresh();
   await pass(1);
-  const held = {
+  const cached = {
     fetchedAtMs: WEATHER_START_MS,
     value: { hourly: hourlyWeather() },
   };
-  expect(remote.getState()).toMatchObject({ held, failure: null });
+  expect(query.getState()).toMatchObject({ cached, failure: null });
   await pass(10_000);
-  expect(remote.getState()).toMatchObject({ held, failure: "timeout" });
+  expect(query.getState()).toMatchObject({ cached, failure: "timeout" });
 });
 
 it("keeps the 50 places fetched last", async () => {
@@ -144,9 +144,9 @@ it("shows fresh weather that it cannot store, and says so", async () => {
   const { store, keyValueStore, notices } = await launch();
   keyValueStore.failsToWrite = true;
   await store.at(VALLEY).refresh();
-  expect(store.at(VALLEY).getState().held.value.elevationM).toBe(2000);
+  expect(store.at(VALLEY).getState().cached.value.elevationM).toBe(2000);
   expect(notices.getState()).toMatchObject([
-    { key: "common.failure.notSaved" },
+    { key: "common.notSaved.weather" },
   ]);
 });
 
@@ -167,7 +167,7 @@ it.each([
   damage(first.keyValueStore, "lavina/weather/46,7");
   expect(await store.kept()).toEqual([]);
   await visit(0, 0);
-  expect(store.at(point(0)).getState().held.value.hourly).toEqual(
+  expect(store.at(point(0)).getState().cached.value.hourly).toEqual(
     hourlyWeather(),
   );
 });

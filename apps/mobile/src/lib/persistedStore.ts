@@ -5,25 +5,28 @@ import type { Row } from "./storage";
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, "setState">;
 
-/** The user's own data. Screens show a change only once it is stored. */
-export type Saved<Value> = ReadonlyStore<Value> & {
+/** The user's data. The state changes only after the write has succeeded. */
+export type PersistedStore<Value> = ReadonlyStore<Value> & {
   /** Resolves to whether the row could be read. */
   restore(): Promise<boolean>;
-  /** Changes run one at a time. Resolves to false, with nothing changed, if the write fails. */
+  /**
+   * Updates run serially, and write only if `change` returns a new value. Resolves to false, with
+   * the state unchanged, if the write fails.
+   */
   update(change: (current: Value) => Value): Promise<boolean>;
 };
 
-export function createSaved<Value>(
+export function createPersistedStore<Value>(
   row: Row<Value>,
   initial: Value,
-): Saved<Value> {
+): PersistedStore<Value> {
   const { setState, ...store } = createStore<Value>(() => initial);
-  const oneAtATime = pLimit(1);
+  const runSerially = pLimit(1);
   let isRestored = false;
 
   // Reading comes first, so that a row which could not be read is never overwritten.
-  const update: Saved<Value>["update"] = (change) =>
-    oneAtATime(async () => {
+  const update: PersistedStore<Value>["update"] = (change) =>
+    runSerially(async () => {
       try {
         if (!isRestored) setState((await row.read()) ?? initial, true);
         isRestored = true;

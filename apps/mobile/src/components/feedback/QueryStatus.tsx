@@ -1,22 +1,30 @@
+import type { FailureCause } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useNow } from "../../hooks";
-import type { Remote } from "../../lib";
+import type { TranslationKey } from "../../i18n";
+import type { Query } from "../../lib";
 import { useLocale } from "../../providers";
 import { Button } from "../forms";
 import { Icon, Text } from "../media";
 import { EmptyState } from "./EmptyState";
 import { Skeleton } from "./Skeleton";
 
-type OfflineStripProps = { remote: Remote<unknown> };
+function getStaleDataKey(failure: FailureCause): TranslationKey {
+  if (failure === "unreachable" || failure === "timeout")
+    return "common.offline";
+  return failure === "loginPage" ? "common.loginNeeded" : "common.serverFailed";
+}
+
+type OfflineStripProps = { query: Query<unknown> };
 
 /** Says how old the data on screen is, once refreshing it has failed. */
-export function OfflineStrip({ remote }: OfflineStripProps): ReactNode {
+export function OfflineStrip({ query }: OfflineStripProps): ReactNode {
   const { t, format } = useLocale();
   const nowMs = useNow();
-  const { held, failure, isRefreshing } = useStore(remote);
-  if (!held || !failure) return null;
+  const { cached, failure, isBusy } = useStore(query);
+  if (!cached || !failure) return null;
   return (
     <View
       role="status"
@@ -26,8 +34,8 @@ export function OfflineStrip({ remote }: OfflineStripProps): ReactNode {
       <Icon name="cloud-offline-outline" size={18} tone="muted" />
       <Text variant="caption" tone="muted" className="min-w-[40%] flex-1">
         {format.zoned(
-          t("common.offline", {
-            time: format.dateTime(held.fetchedAtMs, nowMs),
+          t(getStaleDataKey(failure), {
+            time: format.dateTime(cached.fetchedAtMs, nowMs),
           }),
           nowMs,
         )}
@@ -35,28 +43,28 @@ export function OfflineStrip({ remote }: OfflineStripProps): ReactNode {
       <Button
         variant="plain"
         label={t("common.retry")}
-        isBusy={isRefreshing}
-        onPress={() => void remote.refresh()}
+        isBusy={isBusy}
+        onPress={() => void query.retry()}
         className="-mr-4"
       />
     </View>
   );
 }
 
-type RemotePlaceholderProps = {
-  remote: Remote<unknown>;
+type QueryPlaceholderProps = {
+  query: Query<unknown>;
   failedTitle: string;
   skeleton: number[];
 };
 
-/** Takes the place of data that is not held yet: a skeleton, or the failure with a retry. */
-export function RemotePlaceholder({
-  remote,
+/** Takes the place of data that is not cached yet: a skeleton, or the failure with a retry. */
+export function QueryPlaceholder({
+  query,
   failedTitle,
   skeleton,
-}: RemotePlaceholderProps): ReactNode {
+}: QueryPlaceholderProps): ReactNode {
   const { t } = useLocale();
-  const { failure, isRefreshing } = useStore(remote);
+  const { failure, isRefreshing, isBusy } = useStore(query);
   if (!failure) return <Skeleton heights={skeleton} />;
   const isStillWaiting = isRefreshing && failure === "timeout";
   return (
@@ -70,8 +78,8 @@ export function RemotePlaceholder({
       <Button
         icon="refresh"
         label={t("common.retry")}
-        isBusy={isRefreshing && !isStillWaiting}
-        onPress={() => void remote.restart()}
+        isBusy={isBusy}
+        onPress={() => void query.retry()}
       />
     </EmptyState>
   );

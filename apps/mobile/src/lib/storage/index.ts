@@ -1,0 +1,4 @@
+export * from "./rowDefinition";
+export * from "./rowNames";
+export * from "./schemas";
+export * from "./storage";
