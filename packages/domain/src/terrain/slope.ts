@@ -1,9 +1,11 @@
 export const SLOPE_CLASSES = ["under30", "from30", "from35", "from40"] as const;
 export type SlopeClass = (typeof SLOPE_CLASSES)[number];
 
+export const STEEP_FROM_DEG = 30;
+
 /** An angle on a boundary belongs to the steeper class. */
 export function slopeClassOf(slopeDeg: number): SlopeClass {
-  if (slopeDeg < 30) return "under30";
+  if (slopeDeg < STEEP_FROM_DEG) return "under30";
   if (slopeDeg < 35) return "from30";
   return slopeDeg < 40 ? "from35" : "from40";
 }

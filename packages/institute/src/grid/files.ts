@@ -1,13 +1,16 @@
-import type { TerrainReading } from "@lavina/domain";
+import {
+  GRID_SIDE_CELLS,
+  readCell,
+  type ElevationGrid,
+  type TerrainReading,
+} from "@lavina/domain";
 
-export const GRID_SIDE_CELLS = 128;
+export { GRID_SIDE_CELLS };
 
 const CELLS = GRID_SIDE_CELLS ** 2;
 /** "LVG1" */
 const GRID_START = [0x4c, 0x56, 0x47, 0x31];
 const SLOPES_AT = GRID_START.length + 2 * CELLS;
-const NO_ELEVATION = -32768;
-const STEEPEST_DEG = 90;
 
 const PNG_START = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 /** "IEND" and its checksum. */
@@ -29,20 +32,26 @@ export function isWholeGrid(bytes: Uint8Array): boolean {
   return bytes.length === SLOPES_AT + CELLS && hasAt(bytes, 0, GRID_START);
 }
 
+/** Null unless `bytes` is a whole grid file. */
+export function decodeGrid(bytes: Uint8Array): ElevationGrid | null {
+  if (!isWholeGrid(bytes)) return null;
+  // The copy aligns the 16-bit view. Like the file, every supported CPU is little-endian.
+  const { buffer } = new Uint8Array(bytes);
+  return {
+    elevationsM: new Int16Array(buffer, GRID_START.length, CELLS),
+    slopesDeg: new Uint8Array(buffer, SLOPES_AT, CELLS),
+  };
+}
+
 /** A cell's elevation and its steepest slope. Null where the grid has no data. */
 export function readGridCell(
   bytes: Uint8Array,
   column: number,
   row: number,
 ): TerrainReading | null {
-  if (!isWholeGrid(bytes)) return null;
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const cell = row * GRID_SIDE_CELLS + column;
-  const elevationM = view.getInt16(GRID_START.length + 2 * cell, true);
-  const slopeDeg = view.getUint8(SLOPES_AT + cell);
-  return elevationM === NO_ELEVATION || slopeDeg > STEEPEST_DEG
-    ? null
-    : { elevationM, slopeDeg };
+  const grid = decodeGrid(bytes);
+  const cell = grid && readCell(grid, row * GRID_SIDE_CELLS + column);
+  return cell && { elevationM: cell.elevationM, slopeDeg: cell.slopeDeg };
 }
 
 /** The method and path of a tile or grid request, for a failure message. Tile numbers reveal a position. */

@@ -1,6 +1,6 @@
 import {
   ACTIVITIES,
-  aspectAt,
+  getAspect,
   slopeClassOf,
   type SharedTour,
   type TrackPoint,
@@ -9,7 +9,6 @@ import {
 import * as v from "valibot";
 import { limitContainers, orNull } from "../wire";
 
-const SECTOR_DEG = 45;
 /** Nearly all of them are points or samples. */
 const MAX_CONTAINERS = 100_000;
 /** Samples further apart than this could step over a steep slope. */
@@ -58,10 +57,7 @@ const WireSample = v.pipe(
       eleM,
       lengthM,
       slope: slopeDeg === null ? null : slopeClassOf(slopeDeg),
-      aspect:
-        aspectDeg === null
-          ? null
-          : aspectAt(Math.round(aspectDeg / SECTOR_DEG)),
+      aspect: aspectDeg === null ? null : getAspect(aspectDeg),
     }),
   ),
 );
