@@ -25,7 +25,10 @@ export type ImportResult =
   { tourId: string } | { error: TranslationKey } | null;
 
 export type Importer = {
+  /** Opens the file picker. */
   importGpx(): Promise<ImportResult>;
+  /** Imports a file from another source, with the picker's limits, and releases it. */
+  importFile(file: PickedFile): Promise<ImportResult>;
   importCode(text: string, signal?: AbortSignal): Promise<ImportResult>;
 };
 
@@ -75,27 +78,32 @@ export function createImporter(
     return { tourId: id };
   }
 
+  async function importGpxFrom(
+    getFile: () => Promise<PickedFile | null>,
+  ): Promise<ImportResult> {
+    try {
+      const file = await getFile();
+      if (!file) return null;
+      const track = await readFile(file);
+      const result = await runExclusively(storeTour, track.segments, {
+        name: track.name ?? file.name.replace(/(.)\.(gpx|xml)$/i, "$1"),
+        activity: activityOf(track.activityType),
+        source: "gpx",
+      });
+      if (track.hasUnusedRoute) notices.show("tours.import.usedTrack");
+      return result;
+    } catch (error) {
+      logger.warn("GPX import failed", error);
+      if (error instanceof Failure)
+        return { error: `common.failure.${error.reason}` };
+      const cause = error instanceof GpxRefusal ? error.reason : "notOpened";
+      return { error: `tours.import.refused.${cause}` };
+    }
+  }
+
   return {
-    async importGpx() {
-      try {
-        const file = await gpxPicker.pick();
-        if (!file) return null;
-        const track = await readFile(file);
-        const result = await runExclusively(storeTour, track.segments, {
-          name: track.name ?? file.name.replace(/(.)\.(gpx|xml)$/i, "$1"),
-          activity: activityOf(track.activityType),
-          source: "gpx",
-        });
-        if (track.hasUnusedRoute) notices.show("tours.import.usedTrack");
-        return result;
-      } catch (error) {
-        logger.warn("GPX import failed", error);
-        if (error instanceof Failure)
-          return { error: `common.failure.${error.reason}` };
-        const cause = error instanceof GpxRefusal ? error.reason : "notOpened";
-        return { error: `tours.import.refused.${cause}` };
-      }
-    },
+    importGpx: () => importGpxFrom(() => gpxPicker.pick()),
+    importFile: (file) => importGpxFrom(async () => file),
 
     async importCode(text, signal) {
       const code = readShareCode(text);
