@@ -3,7 +3,9 @@ import { memoryStore } from "../../../test/support/phone";
 import { storesFor } from "../src/stores";
 
 async function restoreStores(name, data) {
-  const rows = new Map([[`lavina/${name}`, JSON.stringify({ format: 1, data })]]);
+  const rows = new Map([
+    [`lavina/${name}`, JSON.stringify({ format: 1, data })],
+  ]);
   const stores = storesFor(phoneServices({ keyValueStore: memoryStore(rows) }));
   await stores.restored;
   return stores;
@@ -16,6 +18,12 @@ it("keeps the other starred regions when one is invalid", async () => {
 });
 
 it("keeps the other settings when one is invalid", async () => {
-  const { settings } = await restoreStores("settings", { lang: "rm", units: "imperial" });
-  expect(settings.getState()).toMatchObject({ lang: "system", units: "imperial" });
+  const { settings } = await restoreStores("settings", {
+    lang: "rm",
+    units: "imperial",
+  });
+  expect(settings.getState()).toMatchObject({
+    lang: "system",
+    units: "imperial",
+  });
 });

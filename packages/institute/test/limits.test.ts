@@ -22,15 +22,20 @@ afterAll(() => rmSync(outputDirectory, { recursive: true }));
 /** Throws if the process runs out of memory. */
 function callUnderHeapLimit(call, body) {
   const flags = ["--jitless", `--max-old-space-size=${HEAP_LIMIT_MB}`];
-  return execFileSync(process.execPath, [...flags, scriptPath, JSON.stringify(call)], {
-    input: body,
-    encoding: "utf8",
-    stdio: "pipe",
-  });
+  return execFileSync(
+    process.execPath,
+    [...flags, scriptPath, JSON.stringify(call)],
+    {
+      input: body,
+      encoding: "utf8",
+      stdio: "pipe",
+    },
+  );
 }
 
 const repeatItem = (item, count) => `[${Array(count).fill(item).join(",")}]`;
-const toSegments = (segment) => `{"slopeShares":{"over30":0,"over35":0,"over40":0},"segments":[${segment}]}`;
+const toSegments = (segment) =>
+  `{"slopeShares":{"over30":0,"over35":0,"over40":0},"segments":[${segment}]}`;
 const toShapes = (ring) =>
   `{"features":[{"properties":{"id":"CH-1111"},"geometry":{"type":"Polygon","coordinates":[${ring}]}}]}`;
 
@@ -39,25 +44,82 @@ const TRACK_TERRAIN = ["getTrackTerrain", []];
 const SHAPES = ["getRegionShapes"];
 
 it.each([
-  ["a tour of a million numbers", SHARED_TOUR, () => toSegments(repeatItem("0", 1e6))],
-  ["a tour of a million empty points", SHARED_TOUR, () => toSegments(repeatItem("[]", 1e6))],
-  ["a tour of 100,001 points", SHARED_TOUR, () => toSegments(repeatItem("[9,46]", 100_001))],
-  ["two million empty samples", TRACK_TERRAIN, () => toSegments(repeatItem("[]", 1.9e6))],
-  ["a million empty features", SHAPES, () => `{"features":${repeatItem("{}", 1e6)}}`],
-  ["a ring of 900,000 positions", SHAPES, () => toShapes(repeatItem("[9,4]", 9e5))],
-  ["a ring of two million numbers", SHAPES, () => toShapes(repeatItem("0", 2e6))],
-  ["300,000 empty lakes", ["getLakes"], () => `{"features":${repeatItem("{}", 3e5)}}`],
-  ["300,000 empty layers", ["getTileCatalogue", "en"], () => `{"layerVersion":1,"tileSizePx":256,"credit":"","layers":${repeatItem("{}", 3e5)}}`],
-  ["a million empty articles", ["listArticles", "en"], () => `{"articles":${repeatItem("{}", 1e6)}}`],
-  ["a million hours", ["getWeather", { lat: 46, lon: 9 }], () => `{"hourly":{"time":${repeatItem("0", 1e6)}}}`],
-  ["a million empty bulletins", ["getIssue", "en"], () => `{"bulletins":${repeatItem("{}", 1e6)}}`],
+  [
+    "a tour of a million numbers",
+    SHARED_TOUR,
+    () => toSegments(repeatItem("0", 1e6)),
+  ],
+  [
+    "a tour of a million empty points",
+    SHARED_TOUR,
+    () => toSegments(repeatItem("[]", 1e6)),
+  ],
+  [
+    "a tour of 100,001 points",
+    SHARED_TOUR,
+    () => toSegments(repeatItem("[9,46]", 100_001)),
+  ],
+  [
+    "two million empty samples",
+    TRACK_TERRAIN,
+    () => toSegments(repeatItem("[]", 1.9e6)),
+  ],
+  [
+    "a million empty features",
+    SHAPES,
+    () => `{"features":${repeatItem("{}", 1e6)}}`,
+  ],
+  [
+    "a ring of 900,000 positions",
+    SHAPES,
+    () => toShapes(repeatItem("[9,4]", 9e5)),
+  ],
+  [
+    "a ring of two million numbers",
+    SHAPES,
+    () => toShapes(repeatItem("0", 2e6)),
+  ],
+  [
+    "300,000 empty lakes",
+    ["getLakes"],
+    () => `{"features":${repeatItem("{}", 3e5)}}`,
+  ],
+  [
+    "300,000 empty layers",
+    ["getTileCatalogue", "en"],
+    () =>
+      `{"layerVersion":1,"tileSizePx":256,"credit":"","layers":${repeatItem("{}", 3e5)}}`,
+  ],
+  [
+    "a million empty articles",
+    ["listArticles", "en"],
+    () => `{"articles":${repeatItem("{}", 1e6)}}`,
+  ],
+  [
+    "a million hours",
+    ["getWeather", { lat: 46, lon: 9 }],
+    () => `{"hourly":{"time":${repeatItem("0", 1e6)}}}`,
+  ],
+  [
+    "a million empty bulletins",
+    ["getIssue", "en"],
+    () => `{"bulletins":${repeatItem("{}", 1e6)}}`,
+  ],
 ])("rejects %s", (_, call, createBody) => {
   expect(callUnderHeapLimit(call, createBody())).toBe("badReply");
 });
 
 it.each([
-  ["a tour of 99,000 points", SHARED_TOUR, () => toSegments(repeatItem("[9.12345,46.12345,2000]", 99_000))],
-  ["shapes of 240,000 positions", SHAPES, () => toShapes(repeatItem("[9.12345,46.12345]", 240_000))],
+  [
+    "a tour of 99,000 points",
+    SHARED_TOUR,
+    () => toSegments(repeatItem("[9.12345,46.12345,2000]", 99_000)),
+  ],
+  [
+    "shapes of 240,000 positions",
+    SHAPES,
+    () => toShapes(repeatItem("[9.12345,46.12345]", 240_000)),
+  ],
 ])("accepts %s", (_, call, createBody) => {
   expect(callUnderHeapLimit(call, createBody())).toBe("accepted");
 });

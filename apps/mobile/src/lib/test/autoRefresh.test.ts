@@ -3,14 +3,19 @@ import { createQuery, startAutoRefresh } from "..";
 import { controlAppState } from "../../../../../test/support/nativeApp";
 import { storeContext } from "../../../../../test/support/phone";
 
-const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
-const failRequest = () => Promise.reject(new Failure("unreachable", "No signal"));
+const advanceSeconds = (seconds) =>
+  jest.advanceTimersByTimeAsync(seconds * 1000);
+const failRequest = () =>
+  Promise.reject(new Failure("unreachable", "No signal"));
 
 let stop;
 afterEach(() => stop());
 
 async function startQuery(respond, getDueAtMs = undefined) {
-  jest.useFakeTimers({ now: 0, doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+  jest.useFakeTimers({
+    now: 0,
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
   const setAppState = controlAppState();
   const { connectivity, logger, switches } = storeContext();
   const requestSeconds = [];
@@ -39,7 +44,10 @@ it("doubles the retry delay up to ten minutes", async () => {
 });
 
 it("refreshes at the due time, and retries while the value is overdue", async () => {
-  const { requestSeconds } = await startQuery(() => "value", () => 100_000);
+  const { requestSeconds } = await startQuery(
+    () => "value",
+    () => 100_000,
+  );
   await advanceSeconds(145);
   expect(requestSeconds).toEqual([0, 100, 115, 145]);
 });
@@ -53,7 +61,9 @@ it("refreshes on a return to the foreground", async () => {
 });
 
 it("replaces a hanging request on a reconnect", async () => {
-  const { requestSeconds, switches } = await startQuery(() => new Promise(() => {}));
+  const { requestSeconds, switches } = await startQuery(
+    () => new Promise(() => {}),
+  );
   switches.setState({ airplaneMode: true });
   await advanceSeconds(3);
   switches.setState({ airplaneMode: false });

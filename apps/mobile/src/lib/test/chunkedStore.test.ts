@@ -4,18 +4,27 @@ import { memoryStore } from "../../../../../test/support/phone";
 import { createChunkedStore, MAX_CHUNK_LENGTH } from "../storage/chunkedStore";
 
 const ANDROID_MAX_ROW_BYTES = 2_000_000;
-const TEXTS = ["short", "b".repeat(MAX_CHUNK_LENGTH + 1), "c".repeat(3 * MAX_CHUNK_LENGTH)];
+const TEXTS = [
+  "short",
+  "b".repeat(MAX_CHUNK_LENGTH + 1),
+  "c".repeat(3 * MAX_CHUNK_LENGTH),
+];
 
 it("stores no value that Android cannot read", async () => {
   const backend = memoryStore();
   await createChunkedStore(backend).setItem("key", "€".repeat(2_000_000));
-  const sizes = [...backend.rows.values()].map((text) => Buffer.byteLength(text));
+  const sizes = [...backend.rows.values()].map((text) =>
+    Buffer.byteLength(text),
+  );
   expect(Math.max(...sizes)).toBeLessThan(ANDROID_MAX_ROW_BYTES);
 });
 
 it("keeps a surrogate pair in one chunk", async () => {
   const backend = memoryStore();
-  await createChunkedStore(backend).setItem("key", `${"a".repeat(MAX_CHUNK_LENGTH - 1)}🏔`);
+  await createChunkedStore(backend).setItem(
+    "key",
+    `${"a".repeat(MAX_CHUNK_LENGTH - 1)}🏔`,
+  );
   expect([...backend.rows.values()]).toContain("🏔");
 });
 
@@ -37,16 +46,23 @@ describe("over random kills and failed writes", () => {
 
   /** Starts a process whose mutations stop working after `allowedCount`. */
   async function writeUntilFault(backend, { textIndex, allowedCount, fault }) {
-    const limitCalls = (mutate) => (...args) => {
-      if (allowedCount-- > 0) return mutate(...args);
-      return fault === "kill" ? new Promise(() => {}) : Promise.reject(new Error(fault));
-    };
+    const limitCalls =
+      (mutate) =>
+      (...args) => {
+        if (allowedCount-- > 0) return mutate(...args);
+        return fault === "kill"
+          ? new Promise(() => {})
+          : Promise.reject(new Error(fault));
+      };
     const store = createChunkedStore({
       ...backend,
       setItem: limitCalls(backend.setItem),
       removeItem: limitCalls(backend.removeItem),
     });
-    await Promise.race([Promise.allSettled([store.setItem("key", TEXTS[textIndex])]), flushPromises()]);
+    await Promise.race([
+      Promise.allSettled([store.setItem("key", TEXTS[textIndex])]),
+      flushPromises(),
+    ]);
   }
 
   it("reads either the old value or the new one", () =>
@@ -56,7 +72,9 @@ describe("over random kills and failed writes", () => {
         let storedIndex = 0;
         for (const write of writes) {
           await writeUntilFault(backend, write);
-          const readIndex = TEXTS.indexOf(await createChunkedStore(backend).getItem("key"));
+          const readIndex = TEXTS.indexOf(
+            await createChunkedStore(backend).getItem("key"),
+          );
           expect([storedIndex, write.textIndex]).toContain(readIndex);
           storedIndex = readIndex;
         }

@@ -10,7 +10,10 @@ async function logError(error) {
 }
 
 async function logFailedCall(fetch, callName, ...args) {
-  const client = createInstituteClient({ baseUrl: "http://institute.test", fetch });
+  const client = createInstituteClient({
+    baseUrl: "http://institute.test",
+    fetch,
+  });
   return logError(await client[callName](...args).catch((error) => error));
 }
 
@@ -21,23 +24,31 @@ it("keeps its entries over a restart, newest first", async () => {
   await first.exportText();
   const second = createLogger(store);
   second.error("Second");
-  expect(await second.exportText()).toMatch(/^\S+ ERROR Second\n\S+ WARN First$/);
+  expect(await second.exportText()).toMatch(
+    /^\S+ ERROR Second\n\S+ WARN First$/,
+  );
 });
 
 it("evicts the oldest entries", async () => {
   const logger = createLogger(memoryStore());
-  for (let index = 0; index <= MAX_LOG_ENTRIES; index++) logger.warn(`Entry ${index}`);
+  for (let index = 0; index <= MAX_LOG_ENTRIES; index++)
+    logger.warn(`Entry ${index}`);
   expect((await logger.exportText()).split("\n").at(-1)).toMatch(/Entry 1$/);
 });
 
 it("counts repeats in one entry", async () => {
   const logger = createLogger(memoryStore());
   ["A", "B", "A"].forEach((message) => logger.warn(message));
-  expect(await logger.exportText()).toMatch(/^\S+ \(2 times since \S+ WARN A\n\S+ WARN B$/);
+  expect(await logger.exportText()).toMatch(
+    /^\S+ \(2 times since \S+ WARN A\n\S+ WARN B$/,
+  );
 });
 
 it("keeps entries in memory while storage fails", async () => {
-  const store = Object.assign(memoryStore(), { failsToRead: true, failsToWrite: true });
+  const store = Object.assign(memoryStore(), {
+    failsToRead: true,
+    failsToWrite: true,
+  });
   const logger = createLogger(store);
   logger.error("Storage failed");
   expect(await logger.exportText()).toContain("Storage failed");
@@ -52,7 +63,9 @@ it("records the method, path, status and failing field of a bad response", async
 
 it("records the message and stack of a failure's cause", async () => {
   const cause = new TypeError("undefined is not a function");
-  expect(await logError(new Failure("unexpected", "Parsing failed", cause))).toMatch(
+  expect(
+    await logError(new Failure("unexpected", "Parsing failed", cause)),
+  ).toMatch(
     /caused by TypeError: undefined is not a function\n\s+at .*logger\.test/,
   );
 });
@@ -70,10 +83,17 @@ describe("user data", () => {
     ["confirmPurchase", { storeTransactionId: "secret", receipt: "secret" }],
   ])("of %s", (callName, argument) => {
     it.each([
-      ["a network error", (request) => Promise.reject(new Error(`fetch failed: ${request}`))],
+      [
+        "a network error",
+        (request) => Promise.reject(new Error(`fetch failed: ${request}`)),
+      ],
       ["an error status", (request) => new Response(request, { status: 500 })],
       ["invalid JSON", (request) => new Response(`SECRET ${request}`)],
-      ["an invalid field", (request) => Response.json({ segments: request, storeTransactionId: request })],
+      [
+        "an invalid field",
+        (request) =>
+          Response.json({ segments: request, storeTransactionId: request }),
+      ],
     ])("is not logged with %s that echoes the request", async (_, respond) => {
       const fetch = async (url, { body }) => respond(`${url} ${body}`);
       const text = await logFailedCall(fetch, callName, argument);
@@ -87,10 +107,16 @@ describe("user data", () => {
     "ENOENT: /storage/Download/North Couloir.gpx",
     "Unable to write tiles/slope/15/17281/11561.png",
   ])("is cut from the native error: %s", async (message) => {
-    expect(stripTimestamp(await logError(new Error(message)))).not.toMatch(USER_DATA);
+    expect(stripTimestamp(await logError(new Error(message)))).not.toMatch(
+      USER_DATA,
+    );
   });
 
   it("is absent from the description of a tile request", () => {
-    expect(describeFileRequest("https://institute.test/tiles/slope/15/17281/11561.png")).toBe("GET /tiles/slope/{z}/{x}/{y}.png");
+    expect(
+      describeFileRequest(
+        "https://institute.test/tiles/slope/15/17281/11561.png",
+      ),
+    ).toBe("GET /tiles/slope/{z}/{x}/{y}.png");
   });
 });

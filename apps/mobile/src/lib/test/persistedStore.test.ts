@@ -2,19 +2,29 @@ import * as v from "valibot";
 import { createPersistedStore, defineRow } from "..";
 import { memoryStore, storeContext } from "../../../../../test/support/phone";
 
-const ROW = defineRow()({ name: "pinnedRegions", version: 1, schema: v.array(v.string()) });
+const ROW = defineRow()({
+  name: "pinnedRegions",
+  version: 1,
+  schema: v.array(v.string()),
+});
 
 let keyValueStore;
 beforeEach(() => (keyValueStore = memoryStore()));
 
 function openStore() {
-  return createPersistedStore(storeContext({ keyValueStore }).storage.openRow(ROW), []);
+  return createPersistedStore(
+    storeContext({ keyValueStore }).storage.openRow(ROW),
+    [],
+  );
 }
 const appendItem = (item) => (items) => [...items, item];
 
 it("persists concurrent updates in order", async () => {
   const store = openStore();
-  await Promise.all([store.update(appendItem("a")), store.update(appendItem("b"))]);
+  await Promise.all([
+    store.update(appendItem("a")),
+    store.update(appendItem("b")),
+  ]);
   const restarted = openStore();
   await restarted.restore();
   expect(restarted.getState()).toEqual(["a", "b"]);

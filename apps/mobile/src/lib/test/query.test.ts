@@ -16,7 +16,10 @@ beforeEach(() => {
   query = createQuery({
     row,
     logger,
-    fetchValue: (_, signal) => new Promise((resolve, reject) => requests.push({ resolve, reject, signal })),
+    fetchValue: (_, signal) =>
+      new Promise((resolve, reject) =>
+        requests.push({ resolve, reject, signal }),
+      ),
   });
 });
 
@@ -27,14 +30,21 @@ describe("with a running request", () => {
   });
 
   it("shows the cached value", () => {
-    expect(query.getState()).toMatchObject({ cached: { value: "cached" }, isBusy: true, failure: null });
+    expect(query.getState()).toMatchObject({
+      cached: { value: "cached" },
+      isBusy: true,
+      failure: null,
+    });
   });
 
   it("stores the response under the request's start time", async () => {
     await advanceTime(5000);
     requests[0].resolve("fresh");
     await advanceTime();
-    expect(row.write).toHaveBeenCalledWith({ value: "fresh", fetchedAtMs: 100_000 });
+    expect(row.write).toHaveBeenCalledWith({
+      value: "fresh",
+      fetchedAtMs: 100_000,
+    });
   });
 
   it("shows a response that it cannot store", async () => {
@@ -47,7 +57,10 @@ describe("with a running request", () => {
   it("keeps the cached value after a failure", async () => {
     requests[0].reject(new Failure("busy", "Status 429"));
     await advanceTime();
-    expect(query.getState()).toMatchObject({ cached: { value: "cached" }, failure: "busy" });
+    expect(query.getState()).toMatchObject({
+      cached: { value: "cached" },
+      failure: "busy",
+    });
   });
 
   it("logs an unexpected error", async () => {
@@ -59,7 +72,11 @@ describe("with a running request", () => {
 
   it("reports a timeout and stops being busy after 10 s", async () => {
     await advanceTime(10_000);
-    expect(query.getState()).toMatchObject({ isRefreshing: true, isBusy: false, failure: "timeout" });
+    expect(query.getState()).toMatchObject({
+      isRefreshing: true,
+      isBusy: false,
+      failure: "timeout",
+    });
   });
 
   it.each([
@@ -68,12 +85,15 @@ describe("with a running request", () => {
     ["retry", 9_999, [false]],
     ["retry", 10_000, [true, false]],
     ["restart", 0, [true, false]],
-  ])("%s after %d ms leaves the requests aborted as %j", async (method, ageMs, expected) => {
-    await advanceTime(ageMs);
-    void query[method]();
-    await advanceTime();
-    expect(requests.map(({ signal }) => signal.aborted)).toEqual(expected);
-  });
+  ])(
+    "%s after %d ms leaves the requests aborted as %j",
+    async (method, ageMs, expected) => {
+      await advanceTime(ageMs);
+      void query[method]();
+      await advanceTime();
+      expect(requests.map(({ signal }) => signal.aborted)).toEqual(expected);
+    },
+  );
 
   it("ignores the late response to a replaced request", async () => {
     void query.restart();
@@ -96,8 +116,11 @@ describe("with a running request", () => {
 it.each([
   [100_001, 0],
   [100_000, 1],
-])("refreshIfOlder than %d ms makes %d requests", async (maxAgeMs, expectedCount) => {
-  void refreshIfOlder(query, maxAgeMs);
-  await advanceTime();
-  expect(requests).toHaveLength(expectedCount);
-});
+])(
+  "refreshIfOlder than %d ms makes %d requests",
+  async (maxAgeMs, expectedCount) => {
+    void refreshIfOlder(query, maxAgeMs);
+    await advanceTime();
+    expect(requests).toHaveLength(expectedCount);
+  },
+);

@@ -10,11 +10,18 @@ const USER_ROW = defineRow()({
   schema: v.array(Item),
   salvageSchema: dropInvalidItems(Item),
 });
-const CACHE_ROW = { ...USER_ROW, name: "bulletin", salvageSchema: undefined, notSavedNotice: "common.notSaved.bulletin" };
+const CACHE_ROW = {
+  ...USER_ROW,
+  name: "bulletin",
+  salvageSchema: undefined,
+  notSavedNotice: "common.notSaved.bulletin",
+};
 
 function openStoredRow(definition, format, data) {
   const text = JSON.stringify({ format, data });
-  const keyValueStore = memoryStore(new Map([[`lavina/${definition.name}`, text]]));
+  const keyValueStore = memoryStore(
+    new Map([[`lavina/${definition.name}`, text]]),
+  );
   const { storage, notices, logger } = storeContext({ keyValueStore });
   return {
     text,
@@ -37,7 +44,11 @@ describe("migration", () => {
   });
 
   it("needs no write", async () => {
-    const { row, keyValueStore, getStoredTexts, text } = openStoredRow(CACHE_ROW, 1, "a");
+    const { row, keyValueStore, getStoredTexts, text } = openStoredRow(
+      CACHE_ROW,
+      1,
+      "a",
+    );
     keyValueStore.failsToWrite = true;
     expect(await row.read()).toEqual([{ id: "a" }]);
     expect(getStoredTexts()).toEqual([text]);
@@ -50,25 +61,34 @@ describe("migration", () => {
   });
 
   it("is required from each earlier version", () => {
-    expect(() => defineRow()({ ...USER_ROW, version: 4 })).toThrow("no migration from version 3");
+    expect(() => defineRow()({ ...USER_ROW, version: 4 })).toThrow(
+      "no migration from version 3",
+    );
   });
 });
 
-describe.each([USER_ROW, CACHE_ROW])("row $name from a newer version", (definition) => {
-  it("is neither overwritten nor removed", async () => {
-    const { row, getStoredTexts, text } = openStoredRow(definition, 4, {});
-    await Promise.allSettled([row.read()]);
-    await expect(row.write([])).rejects.toMatchObject({ reason: "newerVersion" });
-    await expect(row.remove()).rejects.toMatchObject({ reason: "newerVersion" });
-    expect(getStoredTexts()).toEqual([text]);
-  });
+describe.each([USER_ROW, CACHE_ROW])(
+  "row $name from a newer version",
+  (definition) => {
+    it("is neither overwritten nor removed", async () => {
+      const { row, getStoredTexts, text } = openStoredRow(definition, 4, {});
+      await Promise.allSettled([row.read()]);
+      await expect(row.write([])).rejects.toMatchObject({
+        reason: "newerVersion",
+      });
+      await expect(row.remove()).rejects.toMatchObject({
+        reason: "newerVersion",
+      });
+      expect(getStoredTexts()).toEqual([text]);
+    });
 
-  it("is reported to the user", async () => {
-    const { row, getNoticeKeys } = openStoredRow(definition, 4, {});
-    await Promise.allSettled([row.read()]);
-    expect(getNoticeKeys()).toEqual(["common.failure.newerVersion"]);
-  });
-});
+    it("is reported to the user", async () => {
+      const { row, getNoticeKeys } = openStoredRow(definition, 4, {});
+      await Promise.allSettled([row.read()]);
+      expect(getNoticeKeys()).toEqual(["common.failure.newerVersion"]);
+    });
+  },
+);
 
 describe("a damaged row", () => {
   const DAMAGED = [{ id: "a" }, { id: 7 }];
@@ -79,28 +99,45 @@ describe("a damaged row", () => {
   });
 
   it("is quarantined once, with a notice", async () => {
-    const { row, text, getStoredTexts, getNoticeKeys } = openStoredRow(USER_ROW, 3, DAMAGED);
+    const { row, text, getStoredTexts, getNoticeKeys } = openStoredRow(
+      USER_ROW,
+      3,
+      DAMAGED,
+    );
     await row.read();
     await row.read();
-    expect(getStoredTexts()).toEqual(['{"format":3,"data":[{"id":"a"}]}', text]);
+    expect(getStoredTexts()).toEqual([
+      '{"format":3,"data":[{"id":"a"}]}',
+      text,
+    ]);
     expect(getNoticeKeys()).toEqual(["common.quarantined"]);
   });
 
   it("is quarantined if its migration throws", async () => {
     const { row, keyValueStore } = openStoredRow(USER_ROW, 2, null);
     expect(await row.read()).toBeNull();
-    expect([...keyValueStore.rows.keys()]).toEqual([expect.stringMatching(/^damaged\//)]);
+    expect([...keyValueStore.rows.keys()]).toEqual([
+      expect.stringMatching(/^damaged\//),
+    ]);
   });
 
   it("stays in place while it cannot be quarantined", async () => {
-    const { row, keyValueStore, getStoredTexts, text } = openStoredRow(USER_ROW, 3, DAMAGED);
+    const { row, keyValueStore, getStoredTexts, text } = openStoredRow(
+      USER_ROW,
+      3,
+      DAMAGED,
+    );
     keyValueStore.failsToWrite = true;
     await expect(row.read()).rejects.toMatchObject({ reason: "unreadable" });
     expect(getStoredTexts()).toEqual([text]);
   });
 
   it("is dropped without a notice if it is a cache", async () => {
-    const { row, getStoredTexts, getNoticeKeys } = openStoredRow(CACHE_ROW, 3, DAMAGED);
+    const { row, getStoredTexts, getNoticeKeys } = openStoredRow(
+      CACHE_ROW,
+      3,
+      DAMAGED,
+    );
     expect(await row.read()).toBeNull();
     expect([getStoredTexts(), getNoticeKeys()]).toEqual([[], []]);
   });
@@ -108,7 +145,9 @@ describe("a damaged row", () => {
   it("is logged with its failing field", async () => {
     const { row, logger } = openStoredRow(CACHE_ROW, 3, DAMAGED);
     await row.read();
-    expect(await logger.exportText()).toContain('Row bulletin: field 1.id (number) fails check "string"');
+    expect(await logger.exportText()).toContain(
+      'Row bulletin: field 1.id (number) fails check "string"',
+    );
   });
 });
 
