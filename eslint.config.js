@@ -67,6 +67,30 @@ const NOT_IN_HERMES = [
 const WEB_ONLY_CLASS =
   "/(^| )(grid|block|inline|fixed|sticky|overflow-(auto|scroll|x|y)|space-[xy]|divide|whitespace|text-ellipsis|break-|bg-gradient|outline|blur|backdrop|tabular|order-|w-fit|object-|origin-|list-|cursor|bg-opacity|truncate|font-bold|(first|last|odd|even|focus-visible):)/";
 
+const WEB_ONLY_SYNTAX = {
+  selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=${WEB_ONLY_CLASS}], TemplateElement[value.raw=${WEB_ONLY_CLASS}])`,
+  message: "NativeWind gives this class no effect, or another one, on phones.",
+};
+
+/** A level's colour, label and name without its freshness, and a screen's own test for "outdated". */
+const UNMARKED_LEVEL_SYNTAX = [
+  "ImportSpecifier[imported.name=/^(DangerColors|LevelBadge|ratingLabel|spokenRating)$/]",
+  "TemplateElement[value.raw='bulletin.level.']",
+  ":matches(BinaryExpression, SwitchCase) > Literal[value='outdated']",
+].map((selector) => ({
+  selector,
+  message:
+    "Draw a level with ForecastBadge, useForecastFormat or OutdatedHatching, which add its freshness.",
+}));
+
+/** These files add the freshness, word a past level, or explain the scale itself. */
+const UNMARKED_LEVEL_FILES = [
+  "bulletin/{symbols,status,changes,list,map}/**",
+  "bulletin/{useForecastFormat,wording}.ts",
+  "bulletin/detail/{ChangeNote,Explanation,TrendStrip}.tsx",
+  "knowledge/*/Scale{Card,Figure}.tsx",
+];
+
 module.exports = typescript.config(
   {
     ignores: ["**/dist", "**/.expo", "**/nativewind-env.d.ts", "test-results"],
@@ -116,13 +140,17 @@ module.exports = typescript.config(
         "error",
         { patterns: ["@lavina/dev", "@lavina/mobile", "@lavina/*/*"] },
       ],
+      "no-restricted-syntax": ["error", WEB_ONLY_SYNTAX],
+    },
+  },
+  {
+    files: [`${SRC}/**/*.{ts,tsx}`],
+    ignores: ["**/test/**", ...folders(UNMARKED_LEVEL_FILES)],
+    rules: {
       "no-restricted-syntax": [
         "error",
-        {
-          selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=${WEB_ONLY_CLASS}], TemplateElement[value.raw=${WEB_ONLY_CLASS}])`,
-          message:
-            "NativeWind gives this class no effect, or another one, on phones.",
-        },
+        WEB_ONLY_SYNTAX,
+        ...UNMARKED_LEVEL_SYNTAX,
       ],
     },
   },

@@ -1,18 +1,15 @@
 import {
   aspectArcs,
   ASPECTS,
-  dayCourse,
-  headlineRating,
-  leadingProblems,
   ratingLabel,
   swissDaysBetween,
   type Aspect,
   type DayCourse,
   type ElevationBand,
   type ElevationBound,
-  type Freshness,
   type IsoTime,
   type LeadingProblem,
+  type ProblemType,
   type Rating,
   type Region,
   type RegionChange,
@@ -123,34 +120,40 @@ export function spokenZone(
   return `${aspectsText(aspects, locale, "words")}, ${bandText(band, locale)}`;
 }
 
-/** A region in one sentence, with "outdated" first when it is. */
-export function spokenRegion(
-  region: Region,
-  freshness: Freshness | null,
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "a, b and c". Hermes has no Intl.ListFormat. */
+function formatList(items: string[], { t }: Locale): string {
+  const last = items.at(-1) ?? "";
+  return items.length > 1
+    ? t("bulletin.list", { others: items.slice(0, -1).join(", "), last })
+    : last;
+}
+
+/** "New snow and weak layers" */
+export function formatProblemNames(
+  types: ProblemType[],
+  locale: Locale,
+): string {
+  const names = types.map((type) => locale.t(`bulletin.problemInText.${type}`));
+  return capitalize(formatList(names, locale));
+}
+
+/** "Wet snow below 2400 m later in the day". An unstated elevation is omitted. */
+export function formatProblems(
+  { types, band, period }: LeadingProblem,
   locale: Locale,
 ): string {
   const { t } = locale;
-  const { forecast } = region;
-  const parts = [
-    freshness === "outdated" && t("bulletin.outdated.short"),
-    regionName(region, locale),
-  ];
-  if (!forecast)
-    return [...parts, t(`bulletin.unrated.${region.unratedReason}`)]
-      .filter(Boolean)
-      .join(", ");
-
-  const course = dayCourse(forecast);
-  parts.push(
-    spokenRating(headlineRating(forecast), locale),
-    course !== null && courseText(course, locale),
-  );
-  for (const problem of leadingProblems(forecast.problemDetails)) {
-    parts.push(
-      t(`bulletin.problem.${problem.type}`),
-      problem.period !== "allDay" && t(`bulletin.during.${problem.period}`),
-      spokenZone(problem, locale),
-    );
-  }
-  return parts.filter(Boolean).join(", ");
+  const hasBound = Boolean(band?.above || band?.below);
+  return [
+    formatProblemNames(types, locale),
+    band &&
+      (hasBound ? bandText(band, locale) : t("bulletin.zone.atAllElevations")),
+    period !== "allDay" && t(`bulletin.periodInText.${period}`),
+  ]
+    .filter(Boolean)
+    .join(" ");
 }

@@ -5,4 +5,5 @@ export * from "./levels";
 export * from "./problems";
 export * from "./regions";
 export * from "./succession";
+export * from "./summary";
 export * from "./types";

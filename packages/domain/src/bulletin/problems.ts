@@ -6,12 +6,16 @@ import {
   type ElevationBand,
   type ElevationBound,
   type PeriodRating,
+  type ProblemType,
 } from "./types";
 
 export type CoreZone = { aspects: Aspect[]; band: ElevationBand | null };
 
-/** A leading problem, with the slopes of all problems of its kind that share its level. */
-export type LeadingProblem = AvalancheProblem & { isWet: boolean };
+/** A leading problem, with the types and slopes of all problems of its kind that share its level. */
+export type LeadingProblem = AvalancheProblem & {
+  isWet: boolean;
+  types: ProblemType[];
+};
 
 function isWet({ type }: AvalancheProblem): boolean {
   return type === "wet_snow" || type === "gliding_snow";
@@ -65,7 +69,10 @@ export function leadingProblems(
     const leaders = ofKind.filter((problem) => levelOf(problem) === topLevel);
     const leader =
       leaders.find((problem) => problem.period === "allDay") ?? leaders[0];
-    return leader ? [{ ...leader, ...coveringZone(leaders), isWet: wet }] : [];
+    const types = [...new Set(leaders.map((problem) => problem.type))];
+    return leader
+      ? [{ ...leader, ...coveringZone(leaders), isWet: wet, types }]
+      : [];
   });
   return leading.sort((a, b) => levelOf(b) - levelOf(a));
 }

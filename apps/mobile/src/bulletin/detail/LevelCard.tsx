@@ -1,41 +1,20 @@
 import {
-  DANGER_LEVELS,
   dayCourse,
   headlineRating,
   leadingProblems,
-  type DangerLevel,
   type DayCourse,
   type Forecast,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Flanked, Icon, Text, Touchable } from "../../components";
-import { DangerColors } from "../../constants";
 import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
-import { useBulletin } from "../BulletinProvider";
 import { ForecastBadge } from "../symbols/LevelBadge";
-import { courseText, spokenRating } from "../wording";
+import { ForecastScale } from "../symbols/ForecastScale";
+import { useForecastFormat, useIsBulletinOutdated } from "../useForecastFormat";
+import { courseText } from "../wording";
 import type { Topic } from "./Explanation";
-
-type ScaleProps = { level: DangerLevel };
-
-function Scale({ level }: ScaleProps): ReactNode {
-  return (
-    <View className="flex-row items-center gap-1">
-      {DANGER_LEVELS.map((step) => (
-        <View
-          key={step}
-          className="flex-1 rounded-full border border-black/20"
-          style={{
-            height: step === level ? 13 : 6,
-            backgroundColor: DangerColors[step],
-          }}
-        />
-      ))}
-    </View>
-  );
-}
 
 function Course(course: DayCourse): ReactNode {
   const locale = useLocale();
@@ -60,7 +39,8 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const nowMs = useNow();
-  const isOutdated = useBulletin().freshness === "outdated";
+  const isOutdated = useIsBulletinOutdated();
+  const { formatLevel, speakLevel } = useForecastFormat();
   const rating = headlineRating(forecast);
   const { level, subdivision } = rating;
   const course = dayCourse(forecast);
@@ -68,14 +48,13 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
   const leader = leadingProblems(forecast.problemDetails).find(
     (problem) => problem.rating?.level === level,
   );
-  const spokenLevel = `${isOutdated ? `${t("bulletin.outdated.short")}, ` : ""}${spokenRating(rating, locale)}`;
 
   return (
     <Card className="gap-3 p-4">
       <Flanked
         leading={
           <Touchable
-            aria-label={spokenLevel}
+            aria-label={speakLevel(rating)}
             onPress={() => onExplain({ kind: "level", level })}
           >
             <ForecastBadge size={76} rating={rating} />
@@ -87,7 +66,7 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
             onExplain({ kind: subdivision ? "subdivision" : "level", level })
           }
         >
-          <Text variant="display">{t(`bulletin.level.${level}`)}</Text>
+          <Text variant="display">{formatLevel(rating)}</Text>
           <Text>
             {t(`bulletin.subdivision.${subdivision ?? "none"}`, { level })}
             {"\u00A0"}
@@ -103,7 +82,7 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
           </Text>
         </Touchable>
       </Flanked>
-      <Scale level={level} />
+      <ForecastScale level={level} />
       <Text>
         {t(
           leader?.isWet

@@ -1,5 +1,4 @@
 import {
-  ratingLabel,
   type AvalancheProblem,
   type CoreZone,
   type ProblemGroup,
@@ -18,7 +17,8 @@ import { useIsCramped, useLocale } from "../../providers";
 import { CompassRose } from "../symbols/CompassRose";
 import { ElevationMountain } from "../symbols/ElevationMountain";
 import { ProblemPictogram } from "../symbols/ProblemPictogram";
-import { aspectsText, bandText, spokenZone } from "../wording";
+import { useForecastFormat } from "../useForecastFormat";
+import { aspectsText, bandText, capitalize, spokenZone } from "../wording";
 import type { Topic } from "./Explanation";
 import { Prose } from "./Prose";
 
@@ -52,7 +52,7 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
         >
           {picture}
           <Text variant="label" className="max-w-full pt-2 text-center">
-            {text.charAt(0).toUpperCase() + text.slice(1)}
+            {capitalize(text)}
           </Text>
           {!isStated && (
             <Text
@@ -79,14 +79,16 @@ function ProblemTitle({
   onExplain,
 }: ProblemProps): ReactNode {
   const { t } = useLocale();
-  const facts = [
-    t(`bulletin.during.${period}`),
-    rating && t("bulletin.levelNumber", { level: ratingLabel(rating) }),
-  ];
+  const { formatLevelNumber } = useForecastFormat();
+  const during = t(`bulletin.during.${period}`);
   return (
     <ListRow
       title={t(`bulletin.problem.${type}`)}
-      subtitle={facts.filter(Boolean).join(" · ")}
+      subtitle={
+        rating
+          ? formatLevelNumber(rating, (level) => `${during} · ${level}`)
+          : during
+      }
       leading={
         <IconTile>
           <ProblemPictogram type={type} />

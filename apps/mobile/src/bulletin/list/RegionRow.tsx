@@ -14,13 +14,8 @@ import { useBulletin } from "../BulletinProvider";
 import { useRegionChange } from "../changes";
 import { CompassRose } from "../symbols/CompassRose";
 import { ForecastBadge } from "../symbols/LevelBadge";
-import {
-  bandText,
-  changeText,
-  courseText,
-  regionName,
-  spokenRegion,
-} from "../wording";
+import { useForecastFormat } from "../useForecastFormat";
+import { bandText, changeText, courseText, regionName } from "../wording";
 
 function problemLine(
   problem: LeadingProblem,
@@ -72,6 +67,7 @@ export const RegionRow = memo(function RegionRow({
   const locale = useLocale();
   const { t } = locale;
   const { issue, freshness } = useBulletin();
+  const { speakRegion } = useForecastFormat();
   const change = useRegionChange(region);
   const changed =
     change &&
@@ -81,7 +77,7 @@ export const RegionRow = memo(function RegionRow({
   const course = forecast && dayCourse(forecast);
   const [first, second] = leadingProblems(forecast?.problemDetails ?? []);
   const sentence = [
-    spokenRegion(region, freshness, locale),
+    speakRegion(region),
     changed,
     isHere && t("bulletin.mine.here"),
   ];

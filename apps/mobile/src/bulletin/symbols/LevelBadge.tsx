@@ -2,7 +2,7 @@ import { ratingLabel, type Rating } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Rect } from "react-native-svg";
-import { Text } from "../../components";
+import { Icon, Text } from "../../components";
 import { DangerColors, Palettes } from "../../constants";
 import { useTheme } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
@@ -76,10 +76,19 @@ export function LevelBadge({
   );
 }
 
-/** A level from the bulletin: hatched once that is outdated. */
+/** A level from the bulletin: hatched once that is outdated, and with a clock while an update is due. */
 export function ForecastBadge(
   props: Omit<LevelBadgeProps, "isHatched">,
 ): ReactNode {
   const { freshness } = useBulletin();
-  return <LevelBadge {...props} isHatched={freshness === "outdated"} />;
+  return (
+    <View>
+      <LevelBadge {...props} isHatched={freshness === "outdated"} />
+      {freshness === "updateDue" && props.rating && (
+        <View className="absolute -right-1.5 -top-1.5 h-[20px] w-[20px] items-center justify-center rounded-full bg-card">
+          <Icon name="time" size={18} />
+        </View>
+      )}
+    </View>
+  );
 }

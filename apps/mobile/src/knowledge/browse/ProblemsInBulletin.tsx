@@ -9,6 +9,7 @@ import {
   ProblemPictogram,
   regionName,
   useBulletin,
+  useIsBulletinOutdated,
   useMyRegions,
 } from "../../bulletin";
 import { IconTile, ListRow, RowGroup, Section } from "../../components";
@@ -60,12 +61,13 @@ export function ProblemsInBulletin({
   const { t } = locale;
   const nowMs = useNow();
   const { issue, freshness } = useBulletin();
+  const isOutdated = useIsBulletinOutdated();
   const regions = useMyRegions(alsoIds).map(({ region }) => region);
   if (!issue?.validity) return null;
 
   const ifValid =
     nowMs < Date.parse(issue.validity.validFrom) ? "next" : "today";
-  const age = freshness === "outdated" ? "outdated" : ifValid;
+  const age = isOutdated ? "outdated" : ifValid;
   const withoutProblem = regions
     .filter(({ forecast }) => !forecast?.problemDetails.length)
     .map((region) => regionName(region, locale));

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import {
   ForecastBadge,
   regionName,
-  spokenRegion,
   useBulletin,
+  useForecastFormat,
   useUpdateDueText,
 } from "../../bulletin";
 import { Icon, IconButton, IconTile, Touchable } from "../../components";
@@ -23,7 +23,8 @@ type DangerAtProps = { point: LatLon; onOpenRegion: (id: string) => void };
 function DangerAt({ point, onOpenRegion }: DangerAtProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { regionAt, freshness } = useBulletin();
+  const { regionAt } = useBulletin();
+  const { formatLevel, formatSummary, speakRegion } = useForecastFormat();
   const region = regionAt(point);
   if (!region)
     return (
@@ -36,13 +37,9 @@ function DangerAt({ point, onOpenRegion }: DangerAtProps): ReactNode {
     );
 
   const rating = region.forecast && headlineRating(region.forecast);
-  const isOutdated = freshness === "outdated";
-  const level = region.forecast
-    ? t(`bulletin.level.${headlineRating(region.forecast).level}`)
-    : t(`bulletin.unrated.${region.unratedReason}`);
   return (
     <Touchable
-      aria-label={spokenRegion(region, freshness, locale)}
+      aria-label={speakRegion(region)}
       onPress={() => onOpenRegion(region.id)}
       className={DANGER_ROW}
     >
@@ -51,11 +48,8 @@ function DangerAt({ point, onOpenRegion }: DangerAtProps): ReactNode {
         <MapText variant="strong" numberOfLines={2}>
           {regionName(region, locale)}
         </MapText>
-        <MapText
-          variant={isOutdated ? "note" : "caption"}
-          tone={isOutdated ? "ink" : "muted"}
-        >
-          {isOutdated ? `${t("bulletin.outdated.short")} · ${level}` : level}
+        <MapText variant="note">
+          {rating ? formatLevel(rating) : formatSummary(region)}
         </MapText>
       </View>
       <Icon name="chevron-forward" size={18} tone="muted" />

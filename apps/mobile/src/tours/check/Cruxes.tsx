@@ -2,7 +2,7 @@ import { cruxesOf, type Crux } from "@lavina/domain";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { useBulletin } from "../../bulletin";
+import { useForecastFormat } from "../../bulletin";
 import { Button, Chip, Flanked, Text } from "../../components";
 import { Palettes, SlopeColors } from "../../constants";
 import { useLocale, type Locale } from "../../providers";
@@ -25,7 +25,7 @@ type CruxRowProps = { crux: Crux };
 function CruxRow({ crux }: CruxRowProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const isOutdated = useBulletin().freshness === "outdated";
+  const { markText } = useForecastFormat();
   const degrees = DEGREES[crux.steepest];
   const place = [
     t("tours.crux.after", {
@@ -65,9 +65,7 @@ function CruxRow({ crux }: CruxRowProps): ReactNode {
           <Chip
             variant="strong"
             className="mt-1 self-start"
-            text={t(
-              `tours.crux.${isOutdated ? "criticalOutdated" : "critical"}`,
-            )}
+            text={markText(t("tours.crux.critical"))}
           />
         )}
       </Flanked>

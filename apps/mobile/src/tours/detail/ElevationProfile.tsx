@@ -9,7 +9,7 @@ import Svg, {
   Path,
   Text as SvgText,
 } from "react-native-svg";
-import { Hatching, useBulletin, usePatternId } from "../../bulletin";
+import { OutdatedHatching, usePatternId } from "../../bulletin";
 import { Fonts, FontSizes, Palettes } from "../../constants";
 import { useSize } from "../../hooks";
 import { useLocale, useTheme } from "../../providers";
@@ -36,7 +36,6 @@ type DrawingProps = { paths: ProfilePaths; width: number; distanceM: number };
 function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
   const { format } = useLocale();
   const { colors } = useTheme();
-  const isOutdated = useBulletin().freshness === "outdated";
   const id = usePatternId();
   const stroke = {
     d: paths.line,
@@ -62,7 +61,6 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
       viewBox={`${-AXIS_PT} 0 ${width} ${HEIGHT_PT}`}
     >
       <Defs>
-        <Hatching id={`${id}old`} size={6} color={colors.card} />
         <ClipPath id={`${id}area`}>
           <Path d={paths.area} />
         </ClipPath>
@@ -95,7 +93,7 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
       {paths.criticalColumns !== "" && (
         <>
           <Path {...critical} fill={colors.muted + CRITICAL_ALPHA} />
-          {isOutdated && <Path {...critical} fill={`url(#${id}old)`} />}
+          <OutdatedHatching {...critical} size={6} color={colors.card} />
         </>
       )}
       <Path {...stroke} stroke={Palettes.light.ink} strokeWidth={5.5} />

@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { useBulletin } from "../../bulletin";
+import { useIsBulletinOutdated } from "../../bulletin";
 import { Button, Card, Text } from "../../components";
 import { useLocale, useTheme } from "../../providers";
 import type { RatedGround } from "../hooks";
@@ -43,7 +43,7 @@ function Shares({
   const locale = useLocale();
   const { t, format } = locale;
   const { colors } = useTheme();
-  const isOutdated = useBulletin().freshness === "outdated";
+  const isOutdated = useIsBulletinOutdated();
   return (
     <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
       {STEEP_BANDS.map(({ share, color, degrees }) => (

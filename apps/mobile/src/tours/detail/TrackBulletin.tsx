@@ -6,8 +6,7 @@ import {
   ForecastBadge,
   IssueTimes,
   regionName,
-  spokenRating,
-  useBulletin,
+  useForecastFormat,
 } from "../../bulletin";
 import { ListRow, RowGroup, Text } from "../../components";
 import { useLocale } from "../../providers";
@@ -28,23 +27,20 @@ export function LegRow({
 }: LegRowProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { freshness } = useBulletin();
+  const { formatLevel, speakLevel } = useForecastFormat();
   const { region } = leg;
   const rating = region?.forecast ? headlineRating(region.forecast) : null;
 
-  const outdated =
-    region && freshness === "outdated" && t("bulletin.outdated.short");
   const name = region ? regionName(region, locale) : t("tours.onTrack.outside");
-  const level = rating && t(`bulletin.level.${rating.level}`);
   const subtitle = lengthsText(leg, isSampled, locale);
   return (
     <ListRow
       leading={<ForecastBadge rating={rating} />}
-      title={[outdated, name, level].filter(Boolean).join(" · ")}
+      title={
+        rating ? formatLevel(rating, (level) => `${name} · ${level}`) : name
+      }
       subtitle={subtitle}
-      label={[outdated, name, rating && spokenRating(rating, locale), subtitle]
-        .filter(Boolean)
-        .join(", ")}
+      label={`${rating ? speakLevel(rating, (level) => `${name}, ${level}`) : name}, ${subtitle}`}
       onPress={region ? () => onOpenRegion(region.id) : undefined}
     />
   );

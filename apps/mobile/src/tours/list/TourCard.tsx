@@ -6,7 +6,7 @@ import {
 } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { ForecastBadge, spokenRating, useBulletin } from "../../bulletin";
+import { ForecastBadge, useBulletin, useForecastFormat } from "../../bulletin";
 import {
   Card,
   Chip,
@@ -50,7 +50,7 @@ export const TourCard = memo(function TourCard({
 }: TourCardProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const { freshness } = useBulletin();
+  const { formatLevel, speakLevel } = useForecastFormat();
   const isActive = useIsActive(tour);
   const danger = useDangerOnTheWay(tour);
   const rating = danger?.highest ? headlineRating(danger.highest) : null;
@@ -60,14 +60,9 @@ export const TourCard = memo(function TourCard({
   const ascent = heightText(tour, "ascentM", locale);
   const descent = heightText(tour, "descentM", locale);
   const isDownhill = tour.activity === "freeride" && tour.heights !== null;
-  const outdated = freshness === "outdated" && t("bulletin.outdated.short");
   const noLevel = t(`tours.card.${danger ? "noBulletin" : "levelUnknown"}`);
   const highest = (level: string): string => t("tours.card.highest", { level });
   const gap = rating && danger?.hasGap && t("tours.card.partlyNoBulletin");
-  const levelLine = [
-    outdated,
-    rating ? highest(t(`bulletin.level.${rating.level}`)) : noLevel,
-  ];
   const sentence = [
     tour.name,
     isActive && t("tours.active.label"),
@@ -75,8 +70,7 @@ export const TourCard = memo(function TourCard({
     distance,
     tour.heights && `${t("tours.stats.ascent")} ${ascent}`,
     isDownhill && `${t("tours.stats.descent")} ${descent}`,
-    outdated,
-    rating ? highest(spokenRating(rating, locale)) : noLevel,
+    rating ? speakLevel(rating, highest) : noLevel,
     gap,
   ];
 
@@ -112,7 +106,9 @@ export const TourCard = memo(function TourCard({
         </View>
         <View className="border-t border-line px-3 py-2.5">
           <Flanked leading={<ForecastBadge rating={rating} size={36} />}>
-            <Text variant="note">{levelLine.filter(Boolean).join(" · ")}</Text>
+            <Text variant="note">
+              {rating ? formatLevel(rating, highest) : noLevel}
+            </Text>
             {gap ? <Text variant="caption">{gap}</Text> : null}
           </Flanked>
         </View>
