@@ -10,7 +10,8 @@ import {
 } from "react";
 import { onLongPress } from "./longPress";
 import "./map.css";
-import { circle, line, marker, rectangle, toLatLng } from "./shapes";
+import { Marker } from "./Marker";
+import { circle, line, rectangle, toLatLng } from "./shapes";
 import { tileLayer } from "./tileLayer";
 
 function useLayers<Item>(
@@ -85,7 +86,6 @@ export function LeafletMap(props: MapViewProps): ReactNode {
   useLayers(map, props.rectangles, rectangle);
   useLayers(map, props.circles, circle);
   useLayers(map, props.lines, line);
-  useLayers(map, props.markers, marker);
 
   return (
     <div
@@ -96,6 +96,10 @@ export function LeafletMap(props: MapViewProps): ReactNode {
       {props.tiles.map((overlay) => (
         <Tiles key={overlay.key} map={map} overlay={overlay} />
       ))}
+      {map &&
+        props.markers.map((marker, index) => (
+          <Marker key={marker.id} map={map} marker={marker} index={index} />
+        ))}
     </div>
   );
 }

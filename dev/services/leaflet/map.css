@@ -10,12 +10,11 @@
   shape-rendering: crispEdges;
 }
 
-.map-dot {
-  box-sizing: border-box;
-  width: 100%;
-  height: 100%;
-  border: 3px solid;
-  border-radius: 50%;
+.map-marker button {
+  padding: 0;
+  border: 0;
+  background: none;
+  pointer-events: auto;
 }
 
 /* Leaflet's own blending draws white seams between zoom levels. */

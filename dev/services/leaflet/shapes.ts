@@ -2,7 +2,6 @@ import type { LatLon } from "@lavina/domain";
 import type {
   MapCircle,
   MapLine,
-  MapMarker,
   MapRectangle,
 } from "@lavina/mobile/src/providers";
 import * as L from "leaflet";
@@ -47,18 +46,5 @@ export function line({ points, color, widthPt }: MapLine): L.Layer {
     color,
     weight: widthPt,
     className: "map-line",
-  });
-}
-
-export function marker({ id, point, color, ringColor }: MapMarker): L.Layer {
-  const dot = document.createElement("div");
-  dot.dataset.testid = id;
-  dot.className = "map-dot";
-  dot.style.background = color;
-  dot.style.borderColor = ringColor;
-  return L.marker(toLatLng(point), {
-    interactive: false,
-    keyboard: false,
-    icon: L.divIcon({ html: dot, className: "", iconSize: [20, 20] }),
   });
 }

@@ -7,9 +7,6 @@ export const MapColors = {
   shade: `${ink}73`,
   halo: card,
   outline: ink,
-  pressed: accent,
-  position: accent,
   accuracy: `${accent}33`,
-  oldPosition: Palettes.dark.muted,
   oldAccuracy: `${muted}26`,
 } as const;

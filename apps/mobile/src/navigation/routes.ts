@@ -1,3 +1,4 @@
+import type { ProblemType } from "@lavina/domain";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type {
   CompositeScreenProps,
@@ -5,9 +6,20 @@ import type {
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+type MapParams = {
+  /** Shows the region, with the Bulletin layer on. */
+  regionId?: string;
+  /** With `regionId`: the Bulletin layer paints only problems of this type. */
+  problemType?: ProblemType;
+  tourId?: string;
+  areaId?: string;
+  /** Asks the user to long-press a point for its weather. */
+  hint?: "weatherPoint";
+};
+
 export type TabRoutes = {
   Bulletin: undefined;
-  Map: { regionId?: string; tourId?: string; areaId?: string } | undefined;
+  Map: MapParams | undefined;
   Tours: undefined;
   Knowledge: undefined;
   More: undefined;

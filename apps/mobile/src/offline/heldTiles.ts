@@ -1,6 +1,7 @@
 import {
   AREA_MAX_ZOOM,
   AREA_MIN_ZOOM,
+  getGridPath,
   hasTile,
   latToTileY,
   layersHeldAt,
@@ -13,7 +14,7 @@ import { GRID_SIDE_CELLS, readGridCell } from "@lavina/institute";
 import type { ReadonlyStore, Stop } from "../lib";
 import type { GridReading, HeldTiles } from "../map";
 import type { TileFiles } from "../providers";
-import { gridPath, layerTemplate } from "./downloader/paths";
+import { layerTemplate } from "./downloader/paths";
 
 /** From the finest grid on the phone that covers the point. */
 async function terrainAt(
@@ -27,7 +28,7 @@ async function terrainAt(
     const [x, y] = [lonToTileX(lon, z), latToTileY(lat, z)];
     const tile = { z, x: Math.floor(x), y: Math.floor(y) };
     if (!hasTile(wallet.heldGrids, tile)) continue;
-    const bytes = await tileFiles.read(gridPath(tile)).catch(() => null);
+    const bytes = await tileFiles.read(getGridPath(tile)).catch(() => null);
     const reading = bytes && readGridCell(bytes, cellOf(x), cellOf(y));
     if (reading)
       return { ...reading, cellSizeM: tileSideM(lat, z) / GRID_SIDE_CELLS };

@@ -69,10 +69,10 @@ export function trackOverlay(
   ].flat();
 
   const points = whole.flat();
-  const markers = [
-    { id: "tour-end", point: points.at(-1), color: ink, ringColor: card },
-    { id: "tour-start", point: points[0], color: card, ringColor: ink },
-  ].flatMap(({ point, ...look }) => (point ? [{ ...look, point }] : []));
+  const markers = (["end", "start"] as const).flatMap((kind): MapMarker[] => {
+    const point = points.at(kind === "start" ? 0 : -1);
+    return point ? [{ id: `tour-${kind}`, kind, point }] : [];
+  });
   const hasUnknownSlope = lines.some(
     ({ color }) => color === UNKNOWN_SLOPE_COLOR,
   );

@@ -1,3 +1,4 @@
 export * from "./corridor";
+export * from "./paths";
 export * from "./plan";
 export * from "./tileSet";

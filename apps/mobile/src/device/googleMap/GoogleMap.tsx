@@ -10,7 +10,8 @@ import {
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { PROVIDER_GOOGLE, type Camera } from "react-native-maps";
 import type { MapViewProps } from "../../providers";
-import { Circles, Dots, Lines, Rectangles, toLatLng } from "./shapes";
+import { Markers } from "./Markers";
+import { Circles, Lines, Rectangles, toLatLng } from "./shapes";
 import { Tiles } from "./Tiles";
 
 function toCamera(camera: MapCamera): Camera {
@@ -83,7 +84,7 @@ function NativeMap(props: NativeMapProps): ReactNode {
         <Rectangles rectangles={props.rectangles} />
         <Circles circles={props.circles} />
         <Lines lines={props.lines} />
-        <Dots markers={props.markers} />
+        <Markers markers={props.markers} />
       </MapView>
       {needsGoogleTiles && <View className="absolute inset-0 bg-ground" />}
     </View>

@@ -1,22 +1,13 @@
 import type { LatLon } from "@lavina/domain";
-import { memo, useEffect, useState, type ReactNode } from "react";
-import { View } from "react-native";
-import {
-  Circle,
-  Marker,
-  Polygon,
-  Polyline,
-  type LatLng,
-} from "react-native-maps";
-import type { MapMarker, MapViewProps } from "../../providers";
+import { memo, type ReactNode } from "react";
+import { Circle, Polygon, Polyline, type LatLng } from "react-native-maps";
+import type { MapViewProps } from "../../providers";
 
 // Every shape is keyed by its content: when a map is shown again, Android brings its shapes back
 // as they were first mounted.
 
 const CIRCLE_Z_INDEX = 1;
 const FIRST_LINE_Z_INDEX = 2;
-const MIDDLE = { x: 0.5, y: 0.5 };
-const DOT_DRAWN_AFTER_MS = 500;
 
 export function toLatLng({ lat, lon }: LatLon): LatLng {
   return { latitude: lat, longitude: lon };
@@ -78,41 +69,3 @@ export const Lines = memo(function Lines({
     />
   ));
 });
-
-type DotProps = { marker: MapMarker; zIndex: number };
-
-function Dot({ marker, zIndex }: DotProps): ReactNode {
-  // A marker shows a picture of its view, and taking that anew in every frame drains the battery.
-  const [isDrawn, setDrawn] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(true), DOT_DRAWN_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return (
-    <Marker
-      testID={marker.id}
-      coordinate={toLatLng(marker.point)}
-      anchor={MIDDLE}
-      tappable={false}
-      tracksViewChanges={!isDrawn}
-      zIndex={zIndex}
-    >
-      <View
-        className="h-5 w-5 rounded-full border-[3px]"
-        style={{ backgroundColor: marker.color, borderColor: marker.ringColor }}
-      />
-    </Marker>
-  );
-}
-
-/** The key omits the coordinate, since remounting a marker on each GPS fix makes it flicker. */
-export function Dots({ markers }: Pick<MapViewProps, "markers">): ReactNode {
-  return markers.map((marker, index) => (
-    <Dot
-      key={[marker.id, marker.color, marker.ringColor].join()}
-      marker={marker}
-      zIndex={index}
-    />
-  ));
-}

@@ -126,7 +126,9 @@ describe.each(["android", "ios"])("on %s", (os) => {
       rectangles: [{ bbox: [9, 46, 10, 47], color }],
       circles: [{ centre: DAVOS, radiusM: 30, color }],
       lines: [{ points: [DAVOS, DAVOS], widthPt: 4, color }],
-      markers: [{ id: "start", point: DAVOS, ringColor: "white", color }],
+      markers: [
+        { id: "crux", point: DAVOS, kind: "numbered", number: color.length },
+      ],
     });
     const mounted = () =>
       ["UrlTile", "Polygon", "Circle", "Polyline", "Marker"].flatMap(all);
@@ -149,7 +151,7 @@ describe.each(["android", "ios"])("on %s", (os) => {
 
   it("moves a marker without remounting it", () => {
     const createMarkerProps = (lat) => ({
-      markers: [{ id: "dot", point: { lat, lon: 9 }, color: "blue" }],
+      markers: [{ id: "dot", point: { lat, lon: 9 }, kind: "position" }],
     });
     const { becomeReady, update } = show(createMarkerProps(46));
     becomeReady();
@@ -157,6 +159,16 @@ describe.each(["android", "ios"])("on %s", (os) => {
     update(createMarkerProps(47));
     expect(screen.getByTestId("dot") === dot).toBe(true);
     expect(dot.props.coordinate.latitude).toBe(47);
+  });
+
+  it("reports a tap on a marker that has an action", () => {
+    const action = { label: "Crux 1", onPress: jest.fn() };
+    const marker = { id: "crux", point: DAVOS, kind: "numbered", number: 1 };
+    show({ markers: [{ ...marker, action }] }).becomeReady();
+    const [{ tappable, onPress }] = propsOf("Marker");
+    onPress();
+    expect(tappable).toBe(true);
+    expect(action.onPress).toHaveBeenCalledTimes(1);
   });
 
   it("stacks single-coloured lines in order, above polygons at 0", () => {

@@ -13,14 +13,12 @@ export function usePositionShapes(): PositionShapes {
   const nowMs = useNow();
   return useMemo(() => {
     if (!fix) return { markers: [], circles: [] };
-    const [dotColor, circleColor] = isOld(fix, nowMs)
-      ? [MapColors.oldPosition, MapColors.oldAccuracy]
-      : [MapColors.position, MapColors.accuracy];
-    const dot = {
+    const isFixOld = isOld(fix, nowMs);
+    const circleColor = isFixOld ? MapColors.oldAccuracy : MapColors.accuracy;
+    const dot: MapMarker = {
       id: TestIds.positionDot,
       point: fix,
-      color: dotColor,
-      ringColor: MapColors.halo,
+      kind: isFixOld ? "oldPosition" : "position",
     };
     return {
       markers: [dot],

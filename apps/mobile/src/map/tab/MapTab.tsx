@@ -12,7 +12,6 @@ import { useStore } from "zustand";
 import { regionName } from "../../bulletin";
 import { TestIds } from "../../constants";
 import { useLocale, type MapLine, type MapMarker } from "../../providers";
-import { MapColors } from "../colors";
 import { LayersSheet } from "../layers/LayersSheet";
 import { PointCard } from "../point/PointCard";
 import { PressTip } from "../point/PressTip";
@@ -21,6 +20,7 @@ import { PositionHint } from "../position/PositionHint";
 import { useLocate } from "../position/useLocate";
 import { usePositionShapes } from "../position/usePositionShapes";
 import { useMapStore } from "../store";
+import { FloatingCard } from "../surface/FloatingCard";
 import { TerrainMap } from "../surface/TerrainMap";
 import { MapButtons } from "./MapButtons";
 import { outlineOf } from "./outline";
@@ -29,8 +29,7 @@ function pointMarker(point: LatLon): MapMarker {
   return {
     id: TestIds.pressedPoint,
     point,
-    color: MapColors.halo,
-    ringColor: MapColors.pressed,
+    kind: "pressed",
   };
 }
 
@@ -44,6 +43,8 @@ type MapTabProps = {
     lines: MapLine[];
     markers: MapMarker[];
     hasUnknownSlope: boolean;
+    /** The panel's first row while the tour is shown and no point is open. It brings its own padding. */
+    panelRow?: ReactNode;
   } | null;
   onClearOutline: () => void;
   onDownload: () => void;
@@ -136,6 +137,9 @@ export function MapTab({
             />
           ) : (
             <>
+              {shownTour?.panelRow && (
+                <FloatingCard>{shownTour.panelRow}</FloatingCard>
+              )}
               <PositionHint locating={locating} />
               <PressTip />
             </>

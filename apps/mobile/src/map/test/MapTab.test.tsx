@@ -280,9 +280,9 @@ it("centres on the first fix only, and greys the dot when no more come", async (
     circles: [{ radiusM: 20 }],
   });
 
-  const freshColor = shown.markers[0].color;
+  expect(shown.markers[0].kind).toBe("position");
   await pass(5 * 60_000);
-  expect(shown.markers[0].color).not.toBe(freshColor);
+  expect(shown.markers[0].kind).toBe("oldPosition");
   expect(screen.getByText(/^Last located 5 min ago/)).toBeVisible();
 });
 

@@ -1,6 +1,8 @@
 import {
   getFailureCause,
   collectTiles,
+  fillTemplate,
+  getGridPath,
   hasTile,
   listTiles,
   SECOND_MS,
@@ -19,7 +21,7 @@ import {
 } from "@lavina/institute";
 import pLimit from "p-limit";
 import type { FileRequest, Logger, TileFiles } from "../../providers";
-import { fillTemplate, gridPath, layerPath, slopeFirst } from "./paths";
+import { layerPath, slopeFirst } from "./paths";
 
 export const TILES_AT_ONCE = 8;
 const STALLED_AFTER_MS = 20 * SECOND_MS;
@@ -121,7 +123,7 @@ function requestsFor(
   if (hasTile(files.grids, tile))
     requests.push({
       url: source.gridUrl(tile),
-      path: gridPath(tile),
+      path: getGridPath(tile),
       isWhole: isWholeGrid,
     });
   return requests;

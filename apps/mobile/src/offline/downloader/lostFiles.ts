@@ -5,6 +5,7 @@ import {
   filesOutside,
   filesToFetch,
   firstBatch,
+  getGridPath,
   layersHeldAt,
   listTiles,
   NO_TILES,
@@ -16,7 +17,7 @@ import {
   type Wallet,
 } from "@lavina/domain";
 import type { TileFiles } from "../../providers";
-import { gridPath, layerPath } from "./paths";
+import { layerPath } from "./paths";
 
 function firstAndLast(tiles: TileSet): Tile[] {
   const runs = runsOf(tiles);
@@ -64,7 +65,7 @@ export async function findLostFiles(
     const held = filesOutside(filesHeld(wallet, filesOf(area)), beingReplaced);
     const samples = [
       ...firstAndLast(held.tiles).flatMap(pathsOf),
-      ...firstAndLast(held.grids).map(gridPath),
+      ...firstAndLast(held.grids).map(getGridPath),
     ];
     if (!(await areThere(samples))) lost.push(held);
   }

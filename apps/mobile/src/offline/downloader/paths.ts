@@ -1,4 +1,6 @@
 import {
+  fillTemplate,
+  getGridPath,
   listTiles,
   TILE_LAYERS,
   type MapFiles,
@@ -6,23 +8,12 @@ import {
   type TileLayer,
 } from "@lavina/domain";
 
-export function fillTemplate(template: string, { z, x, y }: Tile): string {
-  return template
-    .replace("{z}", `${z}`)
-    .replace("{x}", `${x}`)
-    .replace("{y}", `${y}`);
-}
-
 export function layerTemplate(layer: TileLayer): string {
   return `${layer}/{z}/{x}/{y}.png`;
 }
 
 export function layerPath(layer: TileLayer, tile: Tile): string {
   return fillTemplate(layerTemplate(layer), tile);
-}
-
-export function gridPath({ z, x, y }: Tile): string {
-  return `grid/${z}/${x}/${y}.bin`;
 }
 
 /** Slope arrives first and leaves last, since a map without it would pass for flat ground. */
@@ -39,6 +30,6 @@ export function pathsToRemove({ tiles, grids }: MapFiles): string[] {
     ...listTiles(tiles).flatMap((tile) =>
       layers.map((layer) => layerPath(layer, tile)),
     ),
-    ...listTiles(grids).map(gridPath),
+    ...listTiles(grids).map(getGridPath),
   ];
 }

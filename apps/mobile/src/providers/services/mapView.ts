@@ -1,4 +1,4 @@
-import type { BBox, LatLon, MapCamera } from "@lavina/domain";
+import type { BBox, LatLon, MapCamera, Rating } from "@lavina/domain";
 import type { ComponentType } from "react";
 
 export type TileOverlay = {
@@ -14,13 +14,17 @@ export type TileOverlay = {
 
 export type MapLine = { points: LatLon[]; color: string; widthPt: number };
 
-/** A dot with a ring. */
-export type MapMarker = {
+export type MapSymbol =
+  | { kind: "position" | "oldPosition" | "pressed" | "start" | "end" }
+  | { kind: "numbered"; number: number }
+  | { kind: "level"; rating: Rating };
+
+export type MapMarker = MapSymbol & {
   /** Also its test id. */
   id: string;
   point: LatLon;
-  color: string;
-  ringColor: string;
+  /** Makes it a button on an interactive map. `label` is for screen readers. */
+  action?: { label: string; onPress: () => void };
 };
 
 export type MapCircle = { centre: LatLon; radiusM: number; color: string };
