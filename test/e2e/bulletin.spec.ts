@@ -1,6 +1,6 @@
 import { expect, test } from "../support/browser";
 
-const DAVOS = "region-CH-1085";
+const DAVOS = "region-CH-5085";
 
 test("Acceptance 1: a fresh install shows the map, and a region its problems and aspects", async ({
   app,

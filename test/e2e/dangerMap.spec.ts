@@ -1,6 +1,6 @@
 import { expect, test } from "../support/browser";
 
-const ANDERMATT = "region-CH-1032";
+const ANDERMATT = "region-CH-2032";
 
 async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();

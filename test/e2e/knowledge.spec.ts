@@ -108,7 +108,7 @@ test("an explanation in the bulletin links to its article once that is held", as
   page,
 }) => {
   await launchAndSync(app, page, { failingArticles: ["wet-snow"] });
-  await page.getByTestId("region-CH-1085").click();
+  await page.getByTestId("region-CH-5085").click();
   await tap(app, "Wet snow");
   await expect(page.getByRole("dialog")).toBeVisible();
   await expect(app.button(/^Read more/)).toBeHidden();

@@ -2,7 +2,7 @@ import mobile from "../../apps/mobile/package.json";
 import { expect, test } from "../support/browser";
 import { choose } from "../support/weather";
 
-const DAVOS = "region-CH-1085";
+const DAVOS = "region-CH-5085";
 
 async function pinDavos(app, page) {
   await app.setTime("2027-01-07T08:02:00Z");
@@ -11,7 +11,7 @@ async function pinDavos(app, page) {
   await app.button("Add to my regions").click();
   await page.waitForFunction(
     () =>
-      localStorage["lavina/weather/region/CH-1085"] &&
+      localStorage["lavina/weather/region/CH-5085"] &&
       localStorage["lavina/seenIssues"],
   );
   await app.button("Back").click();

@@ -39,7 +39,7 @@ test("a pinned region that loses its rating says so, and is not green", async ({
   await pin(app, page, "Chasseral");
   await app.launch({ bulletin: "spring", ...REVISED });
   await expect(app.button(/^Chasseral, No rating/).first()).toBeInViewport();
-  await expect(page.getByTestId("region-CH-1004")).toHaveAttribute(
+  await expect(page.getByTestId("region-CH-8004")).toHaveAttribute(
     "fill",
     "#E1E6EC",
   );
@@ -96,7 +96,7 @@ test("the time-of-day switch appears only on days when a level changes", async (
   page,
 }) => {
   await app.launch();
-  const davos = page.getByTestId("region-CH-1085");
+  const davos = page.getByTestId("region-CH-5085");
   await expect(davos).toBeVisible();
   await expect(page.getByRole("radiogroup")).toBeHidden();
   await app.launch({ bulletin: "spring", ...REVISED });
@@ -152,7 +152,7 @@ test.describe("in German", () => {
     page,
   }) => {
     await app.launch();
-    await page.getByTestId("region-CH-1085").click();
+    await page.getByTestId("region-CH-5085").click();
     await expect(app.text("NW bis O")).toBeVisible();
     await expect(app.text("Hinter Kämmen")).toBeVisible();
     expect(await app.accessibilityFaults()).toEqual([]);

@@ -8,7 +8,7 @@ const figure = (page, label) =>
 
 async function openDavos(app, page, switches = {}) {
   await app.launch(switches);
-  await page.getByTestId("region-CH-1085").click();
+  await page.getByTestId("region-CH-5085").click();
   await app.button("Weather here").click();
 }
 
@@ -58,13 +58,13 @@ test("a pinned region’s weather is there after a restart in airplane mode, and
   page,
 }) => {
   await app.launch();
-  await page.getByTestId("region-CH-1085").click();
+  await page.getByTestId("region-CH-5085").click();
   const [{ hourly }] = await Promise.all([
     fetchExpectedWeather(page),
     app.button("Add to my regions").click(),
   ]);
   await page.waitForFunction(
-    () => localStorage["lavina/weather/region/CH-1085"],
+    () => localStorage["lavina/weather/region/CH-5085"],
   );
 
   await app.setTime("2027-01-09T05:10:00Z");

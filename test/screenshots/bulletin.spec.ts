@@ -4,7 +4,7 @@ const REVISED = { revisedAtMs: Date.parse("2027-01-07T08:30:00Z") };
 
 test("bulletin", async ({ app, page, walk }) => {
   await walk.launch();
-  await page.getByTestId("region-CH-1085").waitFor();
+  await page.getByTestId("region-CH-5085").waitFor();
   await walk.stop("first-launch");
   await walk.tap("bulletin.map.expand");
   await walk.stop("full-screen", "bulletin.map.title");

@@ -60,3 +60,20 @@ export function feature(properties, ...rings) {
     },
   };
 }
+
+/** One period of v5's structured weather, by default the forecast of the default bulletin. */
+export function weatherPeriod(fields = {}, end = "2027-01-07T16:00:00.000Z") {
+  return {
+    period: { end },
+    wind: { speedKmh: 21, direction: "W" },
+    newSnow: [
+      { snowCm: 2, elevationM: 1500 },
+      { snowCm: 9, elevationM: 2500 },
+    ],
+    timeSeries: {
+      temperatures: [{ valueC: -4, elevationM: 2000 }],
+      snowfallLimit: [{ elevationM: 1200 }],
+    },
+    ...fields,
+  };
+}

@@ -15,6 +15,7 @@ import de from "./texts/de.json";
 import en from "./texts/en.json";
 import fr from "./texts/fr.json";
 import it from "./texts/it.json";
+import { createSampleWeather } from "./weather";
 
 const TEXTS: Record<Language, typeof en> = { en, de, fr, it };
 const LEVEL_WORDS = ["low", "moderate", "considerable", "high", "very_high"];
@@ -95,6 +96,10 @@ export function sampleBulletins(
     const later = problems.find((problem) => problem.isLater);
     if (!dry) return [];
     const highest = later && later.level > dry.level ? later : dry;
+    const weather = createSampleWeather(
+      { region, story, level: dry.level, endMs },
+      TEXTS[lang].weather,
+    );
     return {
       bulletinID: `sample-${region.id}-${startMs}`,
       lang,
@@ -116,10 +121,12 @@ export function sampleBulletins(
       ],
       avalancheProblems: problems.map((problem) => wireProblem(problem, lang)),
       snowpackStructure: { comment: texts.snowpack },
-      weatherForecast: { comment: texts.weather },
+      weatherReview: { comment: weather.review },
+      weatherForecast: { comment: weather.forecast },
       tendency: [{ comment: texts.outlook }],
       customData: {
         CH: {
+          weather: weather.periods,
           dangerRatingEvolution: EVOLUTIONS[story].map(([days, levels]) => ({
             date: swissDay(endMs + days * DAY_MS),
             dangerRating: wireRating(

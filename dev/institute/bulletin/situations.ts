@@ -5,7 +5,7 @@ import {
   type ProblemType,
   type Subdivision,
 } from "@lavina/domain";
-import type { Place } from "../geography";
+import { PARTS, type Place } from "../geography";
 import type texts from "./texts/en.json";
 
 export type Story = keyof typeof texts.stories;
@@ -22,24 +22,31 @@ export type SampleProblem = {
 };
 
 /** From the heart of the snowfall outwards. */
-type Belt = "core" | "near" | "inner" | "edge" | "far";
+type Belt =
+  | "core"
+  | "flank"
+  | "northGrisons"
+  | "valais"
+  | "inner"
+  | "prealps"
+  | "south"
+  | "far";
 
 const SHADY: Aspect[] = ["N", "NE", "E", "NW"];
 const NORTHERLY: Aspect[] = ["N", "NE", "E", "W", "NW"];
 const SUNNY: Aspect[] = ["SE", "S", "SW"];
 
 /** The snow came from the north-west and fell most along the northern flank of the Alps. */
-function beltOf({ lat, lon, range }: Place): Belt {
+function getBelt({ lat, lon, part }: Place): Belt {
   const northOfFlankKm = (lat - (46.42 + 0.37 * (lon - 7.6))) * 98;
-  const isTicino = lon > 8.4 && lon < 9.25 && lat < 46.55;
-  if (range === "jura" || (isTicino && lat < 46.4)) return "far";
-  const isSouthern =
-    isTicino || (lat < 46.22 && lon > 7.7) || (lat < 46.45 && lon > 9.5);
-  if (isSouthern || northOfFlankKm > 19) return "edge";
+  if (part === PARTS.jura) return "far";
+  if (part === PARTS.ticino) return lat < 46.4 ? "far" : "south";
+  if ((lat < 46.22 && lon > 7.7) || (lat < 46.45 && lon > 9.5)) return "south";
+  if (northOfFlankKm > 19) return "prealps";
   if (Math.abs(northOfFlankKm) < 9 && lon > 7.45 && lon < 9.35) return "core";
-  return northOfFlankKm > -14 || (lon > 9.3 && lon < 10 && lat > 46.73)
-    ? "near"
-    : "inner";
+  if (part === PARTS.grisons && lon > 9.3 && lat > 46.73) return "northGrisons";
+  if (northOfFlankKm > -14) return "flank";
+  return part === PARTS.valais ? "valais" : "inner";
 }
 
 const SUN_LATER: SampleProblem = {
@@ -49,6 +56,12 @@ const SUN_LATER: SampleProblem = {
   isLater: true,
   aspects: SUNNY,
   below: 2400,
+};
+/** As in most real bulletins, only the text names the slopes. */
+const GLIDING: SampleProblem = {
+  type: "gliding_snow",
+  text: "gliding",
+  level: 2,
 };
 const CALM: SampleProblem = {
   type: "no_distinct_avalanche_problem",
@@ -80,6 +93,14 @@ const SNOWFALL: SampleProblem = {
   above: 1800,
 };
 
+const SETTLING: SampleProblem = {
+  ...SNOWFALL,
+  text: "settling",
+  level: 3,
+  subdivision: "neutral",
+  above: 2000,
+};
+
 function thaw(level: DangerLevel): SampleProblem[] {
   return (["wet_snow", "gliding_snow"] as const).map((type) => ({
     type,
@@ -91,33 +112,51 @@ function thaw(level: DangerLevel): SampleProblem[] {
 
 const SITUATIONS: Record<Story, Record<Belt, SampleProblem[]>> = {
   normal: {
-    core: [SNOWFALL],
-    near: [DRIFTS, SUN_LATER],
-    inner: [
+    core: [SNOWFALL, GLIDING],
+    flank: [SETTLING, GLIDING],
+    northGrisons: [DRIFTS, SUN_LATER],
+    valais: [
       { ...DRIFTS, subdivision: "minus", aspects: NORTHERLY, above: 2400 },
     ],
-    edge: [OLD_SNOW],
+    inner: (["wind_slab", "persistent_weak_layers"] as const).map((type) => ({
+      ...OLD_SNOW,
+      type,
+      text: "driftsOnWeakLayers",
+      level: 3,
+      above: 2200,
+    })),
+    prealps: [{ ...DRIFTS, level: 2, above: 1600 }],
+    south: [OLD_SNOW],
     far: [CALM],
   },
   spring: {
     core: [{ ...OLD_SNOW, subdivision: "minus" }, ...thaw(3)],
-    near: [CALM, ...thaw(3)],
-    inner: [OLD_SNOW, ...thaw(3)],
-    edge: [CALM, ...thaw(2)],
+    flank: [CALM, ...thaw(3)],
+    northGrisons: [CALM, ...thaw(3)],
+    valais: [{ ...OLD_SNOW, above: 2800 }, ...thaw(3)],
+    inner: [{ ...OLD_SNOW, subdivision: "plus" }, ...thaw(3)],
+    prealps: [CALM, ...thaw(2)],
+    south: [{ ...OLD_SNOW, subdivision: "minus" }, ...thaw(2)],
     far: [],
   },
   level5: {
     core: [{ ...SNOWFALL, text: "extreme", level: 5, above: 1400 }],
-    near: [{ ...SNOWFALL, subdivision: "plus" }],
+    flank: [
+      { ...SNOWFALL, subdivision: "plus", above: 1600 },
+      { ...GLIDING, level: 3 },
+    ],
+    northGrisons: [{ ...SNOWFALL, subdivision: "plus" }],
+    valais: [{ ...SNOWFALL, subdivision: "neutral" }],
     inner: [SNOWFALL],
-    edge: [{ ...DRIFTS, subdivision: "neutral" }],
+    prealps: [{ ...SETTLING, subdivision: "plus", above: 1400 }, GLIDING],
+    south: [{ ...DRIFTS, subdivision: "neutral" }],
     far: [{ ...DRIFTS, level: 2, above: 1400 }],
   },
 };
 
 /** No problems means that the region is not rated. */
 export function problemsAt(place: Place, story: Story): SampleProblem[] {
-  return place.range === "lowland" ? [] : SITUATIONS[story][beltOf(place)];
+  return place.part === PARTS.plateau ? [] : SITUATIONS[story][getBelt(place)];
 }
 
 /** Days from the bulletin's day and how far their level lies from its own, in the order that SLF sends. */

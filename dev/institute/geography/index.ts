@@ -8,19 +8,24 @@ import simplify from "simplify-js";
 import places from "./places.json";
 import { areasOf, shapeOf, swiss, type Area, type Swiss } from "./swiss";
 
-export type Place = LatLon & { name: string; range: string };
+/** `part` is the part of the country, which is the first digit of an SLF region id. */
+export type Place = LatLon & { name: string; part: number };
 export type SampleRegion = RegionShape & Place;
+
+export const PARTS = { valais: 4, grisons: 5, ticino: 6, jura: 8, plateau: 9 };
 
 const KM_PER_DEGREE = 111.2;
 const JURA_REACH_KM = 12;
 /** In the topology's own steps of about 8 m. It leaves about as many points as SLF's regions have. */
 const REGION_TOLERANCE = 25;
 
+const JURA = places.filter((place) => place.part === PARTS.jura);
+const ALPS = places.filter((place) => place.part !== PARTS.jura);
 const LOWLANDS: Place[] = [
-  { name: "Plateau romand", lat: 46.6, lon: 6.6, range: "lowland" },
-  { name: "Berner Mittelland", lat: 47.0, lon: 7.45, range: "lowland" },
-  { name: "Nordwestschweiz", lat: 47.45, lon: 7.65, range: "lowland" },
-  { name: "Östliches Mittelland", lat: 47.45, lon: 8.7, range: "lowland" },
+  { name: "Plateau romand", lat: 46.6, lon: 6.6, part: PARTS.plateau },
+  { name: "Berner Mittelland", lat: 47.0, lon: 7.45, part: PARTS.plateau },
+  { name: "Nordwestschweiz", lat: 47.45, lon: 7.65, part: PARTS.plateau },
+  { name: "Östliches Mittelland", lat: 47.45, lon: 8.7, part: PARTS.plateau },
 ];
 
 /** Arcs are simplified rather than rings, so that neighbours keep one border. */
@@ -53,19 +58,15 @@ function nearest(candidates: Place[], point: LatLon): Place {
 }
 
 function placeFor(point: LatLon): Place {
-  const inRange = (range: string): Place =>
-    nearest(
-      places.filter((place) => place.range === range),
-      point,
-    );
   if (
     point.lon > 6.78 &&
     point.lat < 47.33 &&
     point.lat < 46.52 + 0.335 * (point.lon - 6.85)
   )
-    return inRange("alps");
-  return distanceKm(inRange("jura"), point) <= JURA_REACH_KM
-    ? inRange("jura")
+    return nearest(ALPS, point);
+  const inJura = nearest(JURA, point);
+  return distanceKm(inJura, point) <= JURA_REACH_KM
+    ? inJura
     : nearest(LOWLANDS, point);
 }
 
@@ -90,7 +91,7 @@ function makeRegions(): SampleRegion[] {
       ? [
           {
             ...place,
-            id: `CH-${1001 + index}`,
+            id: `CH-${place.part * 1000 + index + 1}`,
             polygon: shapeOf(coarse, areas),
           },
         ]

@@ -12,7 +12,7 @@ import type { Switches } from "../../switches";
 import { problemsAt, type Story } from "../bulletin/situations";
 import { sampleRegions } from "../geography";
 
-/** At 2000 m. Snow, highest temperature and wind are the figures in the sample bulletin's text. */
+/** At 2000 m. Highest temperature and wind are those of the sample bulletin's forecast. */
 type Plot = {
   /** By the region's danger level, from 1 to 5. */
   newSnowCm: number[];

@@ -14,6 +14,7 @@ import {
   type Storage,
 } from "../lib";
 import {
+  migrateIssueFromV1,
   packIssue,
   StoredIssue,
   StoredRating,
@@ -56,7 +57,8 @@ const StoredPin = v.object({ id: v.string(), name: v.string() });
 
 const ISSUE_ROW = defineRow<CacheEntry<PackedIssue>>()({
   name: "bulletin",
-  version: 1,
+  version: 2,
+  migrations: { 1: migrateIssueFromV1 },
   schema: createCacheSchema(StoredIssue),
   notSavedNotice: "common.notSaved.bulletin",
 });

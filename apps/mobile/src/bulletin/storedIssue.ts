@@ -4,6 +4,7 @@ import {
   DANGER_LEVELS,
   LANGUAGES,
   PERIODS,
+  PRECIPITATION_TYPES,
   PROBLEM_TYPES,
   SUBDIVISIONS,
   TEXT_BLOCK_TYPES,
@@ -34,7 +35,8 @@ function mapTexts<From, To>(
       })),
       summary: change(forecast.summary),
       snowpack: change(forecast.snowpack),
-      weather: change(forecast.weather),
+      weatherReview: change(forecast.weatherReview),
+      weatherForecast: change(forecast.weatherForecast),
       outlook: change(forecast.outlook),
     })),
   };
@@ -76,6 +78,31 @@ const StoredProblem = v.object({
   text: Places,
 });
 
+const StoredWeatherPeriod = v.object({
+  endsAt: StoredTime,
+  isForecast: v.boolean(),
+  newSnow: v.array(
+    v.object({
+      elevationM: v.number(),
+      snowCm: v.nullable(v.number()),
+      precipitation: v.nullable(v.picklist(PRECIPITATION_TYPES)),
+    }),
+  ),
+  wind: v.nullable(
+    v.object({
+      speedKmh: v.number(),
+      direction: v.nullable(v.picklist(ASPECTS)),
+      isHighlighted: v.boolean(),
+    }),
+  ),
+  maxTemperature: v.nullable(
+    v.object({ valueC: v.number(), elevationM: v.number() }),
+  ),
+  maxSnowfallLimitM: v.nullable(
+    v.union([v.number(), v.literal("belowRegion")]),
+  ),
+});
+
 const StoredForecast = v.object({
   id: v.string(),
   name: v.string(),
@@ -92,7 +119,9 @@ const StoredForecast = v.object({
   problemDetails: v.array(StoredProblem),
   summary: Places,
   snowpack: Places,
-  weather: Places,
+  weatherPeriods: v.array(StoredWeatherPeriod),
+  weatherReview: Places,
+  weatherForecast: Places,
   outlook: Places,
   trend: v.array(
     v.object({
@@ -130,3 +159,26 @@ export const StoredIssue = v.object({
     ),
   }),
 });
+
+const IssueRowV1 = v.looseObject({
+  value: v.looseObject({
+    issue: v.looseObject({
+      regions: v.array(
+        v.pipe(
+          v.looseObject({ weather: v.unknown() }),
+          v.transform(({ weather, ...forecast }) => ({
+            ...forecast,
+            weatherPeriods: [],
+            weatherReview: [],
+            weatherForecast: weather,
+          })),
+        ),
+      ),
+    }),
+  }),
+});
+
+/** Version 1 joined the two weather texts, the forecast first, and had no figures. */
+export function migrateIssueFromV1(data: unknown): unknown {
+  return v.parse(IssueRowV1, data);
+}

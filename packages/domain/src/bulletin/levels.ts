@@ -1,4 +1,4 @@
-import { HOUR_MS, swissDay } from "../time";
+import { DAY_MS, HOUR_MS, isoTime, swissDay } from "../time";
 import {
   SUBDIVISIONS,
   type Forecast,
@@ -6,6 +6,7 @@ import {
   type PeriodRating,
   type Rating,
   type Subdivision,
+  type Validity,
 } from "./types";
 
 const SIGNS: Record<Subdivision, string> = {
@@ -69,9 +70,20 @@ export function dayCourse(forecast: Forecast): DayCourse | null {
     : null;
 }
 
-/** The day that a forecast is for: the last one whose daylight it covers. */
-export function forecastDay({
-  validUntil,
-}: Pick<Forecast, "validUntil">): string {
+type Expiry = Pick<Validity, "validUntil">;
+
+/** The Swiss day (YYYY-MM-DD) that an issue or forecast is for: the last whose daylight it covers. */
+export function getForecastDay({ validUntil }: Expiry): string {
   return swissDay(Date.parse(validUntil) - HOUR_MS);
+}
+
+/** The day after the forecast day. */
+export function getOutlookDay(expiry: Expiry): string {
+  return isoTime(Date.parse(getForecastDay(expiry)) + DAY_MS).slice(0, 10);
+}
+
+/** Not a bulletin's level: no tour or check may use it. */
+export function getOutlookRating(forecast: Forecast): Rating | null {
+  const outlookDay = getOutlookDay(forecast);
+  return forecast.trend.find(({ day }) => day === outlookDay)?.rating ?? null;
 }

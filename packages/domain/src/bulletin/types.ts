@@ -57,6 +57,35 @@ export type AvalancheProblem<Text = TextBlock[]> = {
 
 export type TrendDay = { day: string; rating: Rating | null };
 
+export const PRECIPITATION_TYPES = ["snow", "snowRain", "rain"] as const;
+export type PrecipitationType = (typeof PRECIPITATION_TYPES)[number];
+
+export type NewSnow = {
+  elevationM: number;
+  /** Null means unknown, not zero. */
+  snowCm: number | null;
+  /** Can be "rain" beside a positive `snowCm`. */
+  precipitation: PrecipitationType | null;
+};
+
+/** A region's weather in the 24 hours up to `endsAt`. A null figure is unknown. */
+export type WeatherPeriod = {
+  endsAt: IsoTime;
+  isForecast: boolean;
+  /** Highest elevation first. The elevations differ by region. */
+  newSnow: NewSnow[];
+  wind: {
+    speedKmh: number;
+    /** Where the wind comes from. */
+    direction: Aspect | null;
+    /** The forecaster's own emphasis. */
+    isHighlighted: boolean;
+  } | null;
+  maxTemperature: { valueC: number; elevationM: number } | null;
+  /** "belowRegion": below the region's lowest ground throughout the period. */
+  maxSnowfallLimitM: number | "belowRegion" | null;
+};
+
 /** What an issue says of one region. The first fields are the day's headline. */
 export type Forecast<Text = TextBlock[]> = {
   id: string;
@@ -72,7 +101,12 @@ export type Forecast<Text = TextBlock[]> = {
   problemDetails: AvalancheProblem<Text>[];
   summary: Text;
   snowpack: Text;
-  weather: Text;
+  /** In time order. Empty unless the bulletin has structured weather. */
+  weatherPeriods: WeatherPeriod[];
+  /** Empty if `weatherPeriods` has a past period, whose figures this text only repeats. */
+  weatherReview: Text;
+  /** Empty if `weatherPeriods` has a forecast period. */
+  weatherForecast: Text;
   outlook: Text;
   trend: TrendDay[];
 };

@@ -9,6 +9,7 @@ import {
 } from "@lavina/domain";
 import * as v from "valibot";
 import { limitArray, orNull, readableItems, WireTime } from "../wire";
+import { WireWeather } from "./weather";
 
 /** Four issues of one bulletin for each of SLF's 149 regions. */
 const MAX_BULLETINS = 600;
@@ -107,7 +108,8 @@ export const WireBulletin = v.object({
   customData: orNull(
     v.object({
       CH: v.object({
-        dangerRatingEvolution: readableItems(WireTrendDay, MAX_ITEMS),
+        dangerRatingEvolution: orNull(readableItems(WireTrendDay, MAX_ITEMS)),
+        weather: orNull(WireWeather),
       }),
     }),
   ),

@@ -19,6 +19,7 @@ import {
   type WireTexts,
 } from "./caaml";
 import { htmlToBlocks } from "./html";
+import { toWeatherPeriods } from "./weather";
 
 function toRating(
   word: WireRating["mainValue"] | null,
@@ -84,6 +85,10 @@ export function toForecast(wire: WireBulletin): SharedForecast | null {
   const problemDetails = (wire.avalancheProblems ?? []).map(toProblem);
   const leading = problemBehind(headline, problemDetails);
   const above = leading?.band?.above;
+  const weatherPeriods = toWeatherPeriods(
+    wire.customData?.CH.weather ?? [],
+    wire.validTime.startTime,
+  );
   return {
     dangerLevel: headline.level,
     subdivision: headline.subdivision,
@@ -100,7 +105,13 @@ export function toForecast(wire: WireBulletin): SharedForecast | null {
       wire.travelAdvisory,
     ),
     snowpack: toBlocks(wire.snowpackStructure),
-    weather: toBlocks(wire.weatherForecast, wire.weatherReview),
+    weatherPeriods,
+    weatherReview: weatherPeriods.some((period) => !period.isForecast)
+      ? []
+      : toBlocks(wire.weatherReview),
+    weatherForecast: weatherPeriods.some((period) => period.isForecast)
+      ? []
+      : toBlocks(wire.weatherForecast),
     outlook: toBlocks(...[wire.tendency].flat()),
     trend: toTrend(wire),
   };

@@ -21,6 +21,10 @@ function Details({ forecast, onExplain }: DetailsProps): ReactNode {
   const { t, lang } = useLocale();
   const textLang = useBulletin().issue?.lang ?? lang;
   const groups = groupByText(forecast.problemDetails);
+  const texts = {
+    ...forecast,
+    weather: [...forecast.weatherForecast, ...forecast.weatherReview],
+  };
   return (
     <>
       {textLang !== lang && (
@@ -39,13 +43,13 @@ function Details({ forecast, onExplain }: DetailsProps): ReactNode {
           <TrendStrip forecast={forecast} />
         </Section>
       )}
-      {TEXT_SECTIONS.filter((name) => forecast[name].length > 0).map((name) => {
+      {TEXT_SECTIONS.filter((name) => texts[name].length > 0).map((name) => {
         const title = t(`bulletin.section.${name}`);
         return (
           <Section key={name} title={title}>
             <Card className="p-4">
               <Prose
-                blocks={forecast[name].filter((block) => block.text !== title)}
+                blocks={texts[name].filter((block) => block.text !== title)}
               />
             </Card>
           </Section>

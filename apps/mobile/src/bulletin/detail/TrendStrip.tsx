@@ -1,4 +1,4 @@
-import { forecastDay, swissDay, type Forecast } from "@lavina/domain";
+import { getForecastDay, swissDay, type Forecast } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Text } from "../../components";
@@ -13,7 +13,7 @@ export function TrendStrip({ forecast }: TrendStripProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const nowMs = useNow();
-  const ownDay = forecastDay(forecast);
+  const ownDay = getForecastDay(forecast);
 
   return (
     <Card role="list" className="flex-row flex-wrap p-1.5">
