@@ -39,12 +39,13 @@ export function circle({ centre, radiusM, color }: MapCircle): L.Layer {
   });
 }
 
-export function line({ points, color, widthPt }: MapLine): L.Layer {
+export function line({ points, color, widthPt, isDashed }: MapLine): L.Layer {
   return L.polyline(points.map(toLatLng), {
     pane: PANES.lines,
     interactive: false,
     color,
     weight: widthPt,
+    dashArray: isDashed ? [1, 2 * widthPt] : undefined,
     className: "map-line",
   });
 }

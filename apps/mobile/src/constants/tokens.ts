@@ -43,6 +43,13 @@ export const SlopeColors = {
   from40: "#DE055B",
 } as const;
 
+/** Steep ground that the bulletin applies to. A problem that states no zone names all of it. */
+export const SlopeMatchColors = {
+  named: "#5F35A0",
+  noZone: "#9370CF",
+  borderline: "#BFA6E8",
+} as const;
+
 export const Fonts = {
   regular: "Barlow-Regular",
   medium: "Barlow-Medium",

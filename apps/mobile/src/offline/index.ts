@@ -2,6 +2,8 @@ export { AreaList } from "./areas/AreaList";
 export { DownloadProgress } from "./areas/DownloadProgress";
 export { useAreaBBox, useOfflineUsage } from "./areas/hooks";
 export { DownloadRow } from "./order/DownloadRow";
+export { useDownloadStatus } from "./order/hooks";
+export { QuoteSheet } from "./order/QuoteSheet";
 export { AreaPicker } from "./picker/AreaPicker";
 export {
   createOfflineStore,

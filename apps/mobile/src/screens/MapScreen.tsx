@@ -1,7 +1,7 @@
 import { bboxOfShape } from "@lavina/domain";
 import { useEffect, type ReactNode } from "react";
 import { useBulletin } from "../bulletin";
-import { MapTab, useMapStore } from "../map";
+import { FullMap, useMapStore } from "../map";
 import type { TabProps } from "../navigation/routes";
 import { useAreaBBox } from "../offline";
 import { useActiveTourOverlay } from "../tours";
@@ -20,7 +20,7 @@ export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
   }, [map, params]);
 
   return (
-    <MapTab
+    <FullMap
       frame={regionBBox ?? areaBBox ?? tourBBox}
       reframeOn={params}
       outlined={region}

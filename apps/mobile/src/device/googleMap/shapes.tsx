@@ -1,5 +1,6 @@
 import type { LatLon } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { Circle, Polygon, Polyline, type LatLng } from "react-native-maps";
 import type { MapViewProps } from "../../providers";
 
@@ -8,6 +9,8 @@ import type { MapViewProps } from "../../providers";
 
 const CIRCLE_Z_INDEX = 1;
 const FIRST_LINE_Z_INDEX = 2;
+/** Metres on iOS. Pixels on Android, where round caps turn the dashes into dots. */
+const DASH_PATTERN = Platform.select({ ios: [50, 50], default: [1, 14] });
 
 export function toLatLng({ lat, lon }: LatLon): LatLng {
   return { latitude: lat, longitude: lon };
@@ -50,12 +53,13 @@ export function Circles({ circles }: Pick<MapViewProps, "circles">): ReactNode {
 export const Lines = memo(function Lines({
   lines,
 }: Pick<MapViewProps, "lines">): ReactNode {
-  return lines.map(({ points, color, widthPt }, index) => (
+  return lines.map(({ points, color, widthPt, isDashed }, index) => (
     <Polyline
       key={JSON.stringify([
         index,
         color,
         widthPt,
+        isDashed,
         points.length,
         points[0],
         points.at(-1),
@@ -63,6 +67,7 @@ export const Lines = memo(function Lines({
       coordinates={points.map(toLatLng)}
       strokeColor={color}
       strokeWidth={widthPt}
+      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
       lineCap="round"
       lineJoin="round"
       zIndex={FIRST_LINE_Z_INDEX + index}

@@ -12,7 +12,7 @@ import type { MapSources, ZoomRange } from "../plan/sources";
 import { clampZoom, planZoomRange } from "../plan/zoom";
 import { useMapStore } from "../store";
 
-const CLOSEST_FRAMING_ZOOM = 15;
+const CLOSEST_FRAMING_ZOOM = 16;
 const WIDEST_CENTRING_ZOOM = 13;
 /** The rest of the view is margin, where buttons and cards float. */
 const FRAME_SHARE = { width: 0.85, height: 0.75 };

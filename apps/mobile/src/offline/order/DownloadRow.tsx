@@ -1,46 +1,12 @@
-import {
-  areaOfPlan,
-  CORRIDOR_REACH_M,
-  isUnderWay,
-  type Area,
-} from "@lavina/domain";
+import { areaOfPlan, isUnderWay, type Area } from "@lavina/domain";
 import { useState, type ReactNode } from "react";
-import { ListRow, Sheet, Text } from "../../components";
-import { useIsInView } from "../../hooks";
+import { ListRow } from "../../components";
 import { useLocale } from "../../providers";
 import { tilesText, useWallet } from "../../shop";
 import { useOfflineArea, useProgress } from "../areas/hooks";
 import { statusText } from "../areas/wording";
-import { useOrder, useQuote, type OrderOptions } from "./hooks";
-import { OrderButton, QuoteSummary } from "./QuoteSummary";
-import { RefusalBanner } from "./Refusal";
-
-type QuoteSheetProps = OrderOptions & { title: string; onClose: () => void };
-
-function QuoteSheet({
-  title,
-  onClose,
-  ...options
-}: QuoteSheetProps): ReactNode {
-  const { t, format } = useLocale();
-  const { plan, name } = options;
-  const quote = useQuote(plan);
-  const order = useOrder({ ...options, onStarted: onClose });
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text>
-        {t("offline.corridor", {
-          name,
-          reach: format.distance(CORRIDOR_REACH_M),
-          zoom: plan.maxZoom,
-        })}
-      </Text>
-      <QuoteSummary plan={plan} quote={quote} />
-      <RefusalBanner order={order} />
-      <OrderButton quote={quote} order={order} />
-    </Sheet>
-  );
-}
+import { useQuote, type OrderOptions } from "./hooks";
+import { QuoteSheet } from "./QuoteSheet";
 
 type RunningRowProps = { area: Area; title: string; onPress: () => void };
 
@@ -73,8 +39,6 @@ export function DownloadRow({
   const { costTiles, bytes, isHeld } = useQuote(options.plan);
   const area = useWallet((wallet) => areaOfPlan(wallet, options.plan));
   const [isAsking, setAsking] = useState(false);
-  // The sheet makes way for the Shop, and is back after it.
-  const isInView = useIsInView();
 
   function row(): ReactNode {
     if (area && isUnderWay(area))
@@ -105,7 +69,7 @@ export function DownloadRow({
   return (
     <>
       {row()}
-      {isAsking && isInView && (
+      {isAsking && (
         <QuoteSheet
           {...options}
           title={title}

@@ -1,4 +1,6 @@
 import {
+  areaOfPlan,
+  isUnderWay,
   quoteFor,
   type AreaPlan,
   type Quote,
@@ -28,6 +30,19 @@ export function useQuote(plan: AreaPlan): Quote {
     () => quoteFor(wallet, plan, catalogue),
     [wallet, plan, catalogue],
   );
+}
+
+export type DownloadStatus =
+  "downloaded" | "downloading" | "failed" | "missing";
+
+/** "downloaded" also holds for an older version of the map, and while that is being renewed. */
+export function useDownloadStatus(plan: AreaPlan): DownloadStatus {
+  return useWallet((wallet) => {
+    if (quoteFor(wallet, plan, null).isHeld) return "downloaded";
+    const area = areaOfPlan(wallet, plan);
+    if (area && isUnderWay(area)) return "downloading";
+    return area?.status === "failed" ? "failed" : "missing";
+  });
 }
 
 export type OrderOptions = {

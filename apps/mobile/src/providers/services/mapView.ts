@@ -12,7 +12,12 @@ export type TileOverlay = {
   maxZoom: number;
 };
 
-export type MapLine = { points: LatLon[]; color: string; widthPt: number };
+export type MapLine = {
+  points: LatLon[];
+  color: string;
+  widthPt: number;
+  isDashed?: boolean;
+};
 
 export type MapSymbol =
   | { kind: "position" | "oldPosition" | "pressed" | "start" | "end" }

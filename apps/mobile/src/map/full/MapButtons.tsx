@@ -41,9 +41,10 @@ function Pill({ icon, text, label, onPress }: PillProps): ReactNode {
 
 type MapButtonsProps = {
   outlinedName: string | null;
+  isBelowHeader: boolean;
   isLocating: boolean;
-  onClearOutline: () => void;
-  onDownload: () => void;
+  onClearOutline?: () => void;
+  onDownload?: () => void;
   onLayers: () => void;
   onLocate: () => void;
   onEmergency: () => void;
@@ -51,6 +52,7 @@ type MapButtonsProps = {
 
 export function MapButtons({
   outlinedName,
+  isBelowHeader,
   isLocating,
   onClearOutline,
   onDownload,
@@ -64,16 +66,21 @@ export function MapButtons({
   return (
     <>
       {/* The status bar's text follows the theme, and the tiles do not. */}
-      <View className="bg-ground opacity-80" style={{ height: top }} />
+      <View
+        className="bg-ground opacity-80"
+        style={{ height: isBelowHeader ? 0 : top }}
+      />
       <PassThrough className="flex-row items-start justify-end gap-2 px-4 pt-3">
         {hasMap && (
           <PassThrough className="flex-1 items-start gap-2">
-            <Pill
-              icon="download-outline"
-              text={t("map.download")}
-              onPress={onDownload}
-            />
-            {outlinedName !== null && (
+            {onDownload && (
+              <Pill
+                icon="download-outline"
+                text={t("map.download")}
+                onPress={onDownload}
+              />
+            )}
+            {outlinedName !== null && onClearOutline && (
               <Pill
                 icon="close"
                 text={outlinedName}

@@ -16,7 +16,7 @@ import {
   SettingsProvider,
 } from "../../settings";
 import { createMapStore, MapProvider } from "../store";
-import { MapTab } from "../tab/MapTab";
+import { FullMap } from "../full/FullMap";
 import {
   after,
   around,
@@ -75,7 +75,13 @@ async function openMap({ hasKey = true, ...tabProps } = {}) {
     </ServicesProvider>
   );
   const tab = (props) => (
-    <MapTab frame={null} outlined={null} tour={null} {...tabProps} {...props} />
+    <FullMap
+      frame={null}
+      outlined={null}
+      tour={null}
+      {...tabProps}
+      {...props}
+    />
   );
   render(tab(), { wrapper });
   await pass();

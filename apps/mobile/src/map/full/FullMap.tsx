@@ -33,11 +33,13 @@ function pointMarker(point: LatLon): MapMarker {
   };
 }
 
-type MapTabProps = {
+type FullMapProps = {
   frame: BBox | null;
   /** A new value shows the same frame again. */
-  reframeOn: unknown;
-  outlined: Region | null;
+  reframeOn?: unknown;
+  outlined?: Region | null;
+  /** Without a header, the map reaches under the status bar. */
+  isBelowHeader?: boolean;
   tour: {
     name: string;
     lines: MapLine[];
@@ -46,24 +48,25 @@ type MapTabProps = {
     /** The panel's first row while the tour is shown and no point is open. It brings its own padding. */
     panelRow?: ReactNode;
   } | null;
-  onClearOutline: () => void;
-  onDownload: () => void;
+  onClearOutline?: () => void;
+  onDownload?: () => void;
   onOpenAreas: () => void;
   onOpenRegion: (id: string) => void;
   onOpenWeather: (point: LatLon) => void;
 };
 
-export function MapTab({
+export function FullMap({
   frame,
   reframeOn,
-  outlined,
+  outlined = null,
+  isBelowHeader = false,
   tour,
   onClearOutline,
   onDownload,
   onOpenAreas,
   onOpenRegion,
   onOpenWeather,
-}: MapTabProps): ReactNode {
+}: FullMapProps): ReactNode {
   const locale = useLocale();
   const store = useMapStore();
   const locating = useLocate();
@@ -119,6 +122,7 @@ export function MapTab({
         buttons={
           <MapButtons
             outlinedName={outlined && regionName(outlined, locale)}
+            isBelowHeader={isBelowHeader}
             isLocating={locating.isWaitingForFix}
             onClearOutline={onClearOutline}
             onDownload={onDownload}
