@@ -24,13 +24,16 @@ describe("tracks and routes", () => {
       name: null,
       segments: [[A, B]],
       hasUnusedRoute: false,
+      hasStrayFixes: false,
+      hasRepeatedTrack: false,
+      hasSeveralTracks: false,
       activityType: "BackcountrySki",
     });
   });
 
   it("keeps the segments of all tracks apart, and drops empty ones", () => {
-    const body = `<trk>${SEGMENT}<trkseg/><trkseg> </trkseg>${SEGMENT}</trk><trk/>${track(point(B))}`;
-    expect(read(gpx(body)).segments).toEqual([[A, B], [A, B], [B]]);
+    const body = `<trk>${SEGMENT}<trkseg/><trkseg> </trkseg><trkseg>${point(B)}${point(A)}</trkseg></trk><trk/>${track(point(B))}`;
+    expect(read(gpx(body)).segments).toEqual([[A, B], [B, A], [B]]);
   });
 
   it("prefers the track to the route, and says so", () => {
@@ -51,8 +54,10 @@ describe("tracks and routes", () => {
   );
 
   it("reads files that were joined end to end", () => {
-    const file = declared("UTF-8") + gpx(TRACK);
-    expect(read(file + file).segments).toHaveLength(2);
+    const files = [TRACK, track(point(B) + point(A))].map(
+      (body) => declared("UTF-8") + gpx(body),
+    );
+    expect(read(files.join("")).segments).toHaveLength(2);
   });
 
   it.each(

@@ -49,6 +49,11 @@ describe("share codes", () => {
     "« SKI-4821 »",
     "*SKI-4821*",
     "Code: SKI-4821",
+    "Code: SKI-4821 see you",
+    "#SKI-4821",
+    "Sat 0730 at the station, tour SKI-4821?",
+    "Treffpunkt 07:30, Code ski 4821, bis dann!",
+    "SKI-4821🎿 weather: https://weather.example/davos",
     "\u202ASKI\u2060-4821\u202C",
     "“https://tours.example/t/SKI-4821”",
     "https://tours.example/#/tour/SKI-4821",
@@ -57,6 +62,10 @@ describe("share codes", () => {
     "Look at my tour: https://tours.example/t/SKI-4821. See you!",
   ])("finds the code in %j", (text) => {
     expect(readShareCode(text)).toBe("SKI4821");
+  });
+
+  it("takes a code of another shape whole", () => {
+    expect(readShareCode("abc-1234-xy")).toBe("ABC1234XY");
   });
 
   it.each([

@@ -32,6 +32,13 @@ export type Importer = {
   importCode(text: string, signal?: AbortSignal): Promise<ImportResult>;
 };
 
+const GPX_NOTICES = [
+  "hasUnusedRoute",
+  "hasSeveralTracks",
+  "hasRepeatedTrack",
+  "hasStrayFixes",
+] as const;
+
 async function readFile(file: PickedFile): Promise<GpxTrack> {
   try {
     if (file.sizeBytes > MAX_GPX_BYTES) throw new GpxRefusal("tooLarge");
@@ -90,7 +97,8 @@ export function createImporter(
         activity: activityOf(track.activityType),
         source: "gpx",
       });
-      if (track.hasUnusedRoute) notices.show("tours.import.usedTrack");
+      for (const flag of GPX_NOTICES)
+        if (track[flag]) notices.show(`tours.import.notice.${flag}`);
       return result;
     } catch (error) {
       logger.warn("GPX import failed", error);

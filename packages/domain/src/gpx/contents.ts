@@ -15,7 +15,12 @@ import {
 type Labels = { name: string | null; type: string | null };
 
 /** All of a file's tracks, or all of its routes. */
-type Lines = Labels & { segments: TrackPoint[][]; readPoints: PointReader };
+type Lines = Labels & {
+  segments: TrackPoint[][];
+  /** For each trk or rte, the index of its first segment. */
+  startIndices: number[];
+  readPoints: PointReader;
+};
 
 export type Contents = {
   metadata: Labels;
@@ -26,7 +31,7 @@ export type Contents = {
 
 function noLines(cursor: Cursor): Lines {
   const readPoints = createPointReader(cursor);
-  return { name: null, type: null, segments: [], readPoints };
+  return { name: null, type: null, segments: [], startIndices: [], readPoints };
 }
 
 /** Keeps the first name and the first type that are not blank, and skips any other child. */
@@ -44,6 +49,8 @@ function readLabel(
 
 /** Reads a trk, a trkseg or a rte. Some writers put points straight into the trk. */
 function readLine(cursor: Cursor, line: Tag, lines: Lines): void {
+  if (line.localName !== "trkseg")
+    lines.startIndices.push(lines.segments.length);
   let segment: TrackPoint[] = [];
   for (let child; (child = nextChild(cursor, line));) {
     if (child.localName === "trkpt" || child.localName === "rtept") {

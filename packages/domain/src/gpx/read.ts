@@ -1,7 +1,10 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { getEncoding } from "encoding-sniffer/sniffer";
+import { METRES_PER_DEGREE_LAT } from "../geo";
 import { readContents } from "./contents";
 import { GpxRefusal } from "./refusal";
+import { removeRepeatedSegments } from "./repeatedSegments";
+import { MIN_STRAY_JUMP_M, removeStrayFixes } from "./strayFixes";
 import type { Track, TrackPoint } from "./track";
 
 export const MAX_GPX_BYTES = 5 * 1024 * 1024;
@@ -9,9 +12,18 @@ export const MAX_GPX_BYTES = 5 * 1024 * 1024;
 // Enough for the XML declaration. Further on, HTML in a description may name another charset.
 const SNIFFING = { defaultEncoding: "utf-8", maxBytes: 100 };
 
+/** A segment with no longer step cannot hold a stray fix. */
+const LONG_STEP_DEG = MIN_STRAY_JUMP_M / METRES_PER_DEGREE_LAT;
+
 export type GpxTrack = Track & {
   /** The file also holds a route, which was left out in favour of its track. */
   hasUnusedRoute: boolean;
+  /** Points far off the recording were left out. */
+  hasStrayFixes: boolean;
+  /** An exact copy of a segment was left out. */
+  hasRepeatedTrack: boolean;
+  /** `segments` come from more than one trk or rte. */
+  hasSeveralTracks: boolean;
   /** The file's own word for the activity, such as "BackcountrySki" or "hiking". */
   activityType: string | null;
 };
@@ -20,8 +32,21 @@ function hasLine(segments: TrackPoint[][]): boolean {
   return segments.some((segment) => segment.length >= 2);
 }
 
-function isOnEarth({ lat, lon }: TrackPoint): boolean {
-  return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+/** Throws for a point that is not on earth. Returns the longest step, as |Δlat| + |Δlon|. */
+function validateCoordinates(segment: TrackPoint[]): number {
+  let longestStepDeg = 0;
+  // One indexed pass without calls, since it visits every point and phones have no JIT.
+  for (let index = 0, point; (point = segment[index]); index++) {
+    const { lat, lon } = point;
+    const isOnEarth = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+    if (!isOnEarth) throw new GpxRefusal("badCoordinates");
+    const next = segment[index + 1] ?? point;
+    const stepDeg =
+      (next.lat > lat ? next.lat - lat : lat - next.lat) +
+      (next.lon > lon ? next.lon - lon : lon - next.lon);
+    if (stepDeg > longestStepDeg) longestStepDeg = stepDeg;
+  }
+  return longestStepDeg;
 }
 
 /** The file's tracks, or else its routes, as one track. Throws a `GpxRefusal`. */
@@ -38,13 +63,28 @@ export function readGpx(bytes: Uint8Array): GpxTrack {
       hasWaypoints && !hasPoints ? "waypointsOnly" : "tooFewPoints",
     );
   }
-  if (!used.segments.every((segment) => segment.every(isOnEarth))) {
-    throw new GpxRefusal("badCoordinates");
-  }
+  const cleaned = used.segments.map((segment) => {
+    const hasLongStep = validateCoordinates(segment) > LONG_STEP_DEG;
+    return hasLongStep && used === tracks ? removeStrayFixes(segment) : segment;
+  });
+  const segments = removeRepeatedSegments(cleaned);
+  const kept = new Set(segments);
+  const lineCount = used.startIndices.filter((start, index) =>
+    cleaned
+      .slice(start, used.startIndices[index + 1])
+      .some((segment) => segment.length >= 2 && kept.has(segment)),
+  ).length;
   return {
     name: metadata.name ?? used.name ?? tracks.name ?? routes.name,
-    segments: used.segments,
+    segments,
     hasUnusedRoute: used === tracks && routes.segments.length > 0,
+    hasStrayFixes: cleaned.some(
+      (segment, index) => segment.length !== used.segments[index]?.length,
+    ),
+    hasRepeatedTrack: cleaned.some(
+      (segment) => segment.length >= 2 && !kept.has(segment),
+    ),
+    hasSeveralTracks: lineCount > 1,
     activityType: used.type,
   };
 }

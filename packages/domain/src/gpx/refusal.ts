@@ -1,5 +1,6 @@
 export type GpxCause =
   | "tooLarge"
+  | "tooLong"
   | "tooFewPoints"
   | "waypointsOnly"
   | "cutOff"

@@ -7,4 +7,5 @@ export * from "./profile";
 export * from "./shareCode";
 export * from "./stretches";
 export * from "./tour";
+export * from "./trackTerrain";
 export * from "./types";

@@ -1,6 +1,6 @@
 import simplify from "simplify-js";
 import { lonShrink, METRES_PER_DEGREE_LAT, type LatLon } from "../geo";
-import type { TrackPoint } from "../gpx";
+import { stepLengthM, type TrackPoint } from "../gpx";
 import { MAX_SAMPLED_TRACK_M, type TrackSample } from "./types";
 
 const SAMPLE_STEP_M = 10;
@@ -10,13 +10,6 @@ const MAX_STORED_POINTS = 50_000;
 const OUTLINE_POINTS = 64;
 /** Douglas–Peucker is quadratic at worst, so it gets a bounded number of points at a time. */
 const POINTS_PER_SIMPLIFICATION = 200;
-
-/** On a flat earth, which is quick and close enough between neighbouring points. */
-export function stepLengthM(from: LatLon, to: LatLon): number {
-  const north = to.lat - from.lat;
-  const east = (to.lon - from.lon) * lonShrink((from.lat + to.lat) / 2);
-  return Math.sqrt(north * north + east * east) * METRES_PER_DEGREE_LAT;
-}
 
 export function trackLengthM(segments: LatLon[][]): number {
   let lengthM = 0;

@@ -1,5 +1,5 @@
-import type { TrackPoint } from "../gpx";
-import { sampledLengthM, stepLengthM, trackLengthM } from "./line";
+import { stepLengthM, type TrackPoint } from "../gpx";
+import { sampledLengthM, trackLengthM } from "./line";
 import type { TrackSample } from "./types";
 
 export type ProfilePoint = { atM: number; eleM: number };

@@ -137,7 +137,7 @@ describe("importing a file", () => {
     const { pick, tours, toasts } = await launch();
     await pick(gpx({ name: null, route: climb({ stepM: 5 }) }));
     expect(tours()).toMatchObject([{ name: "From file", distanceM: 1999 }]);
-    expect(toasts()).toEqual(["tours.import.usedTrack"]);
+    expect(toasts()).toEqual(["tours.import.notice.hasUnusedRoute"]);
   });
 
   const failToRead = () => Promise.reject(new Error("I/O error"));
