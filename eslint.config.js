@@ -86,7 +86,7 @@ const UNMARKED_LEVEL_SYNTAX = [
 /** These files add the freshness, word a past level, or explain the scale itself. */
 const UNMARKED_LEVEL_FILES = [
   "bulletin/{symbols,status,changes,list,map}/**",
-  "bulletin/{useForecastFormat,wording}.ts",
+  "bulletin/{useForecastFormat,useSlopeMatchFormat,wording}.ts",
   "bulletin/detail/{ChangeNote,Explanation,TrendStrip}.tsx",
   "knowledge/*/Scale{Card,Figure}.tsx",
 ];

@@ -22,6 +22,7 @@ export { ForecastBadge, LevelBadge } from "./symbols/LevelBadge";
 export { ProblemPictogram } from "./symbols/ProblemPictogram";
 export { OutdatedHatching } from "./symbols/OutdatedHatching";
 export { useForecastFormat, useIsBulletinOutdated } from "./useForecastFormat";
+export { useSlopeMatchFormat } from "./useSlopeMatchFormat";
 export { aspectsText, formatProblemNames, regionName } from "./wording";
 export type { Topic } from "./detail/Explanation";
 export { Hatching, usePatternId } from "./symbols/patterns";
