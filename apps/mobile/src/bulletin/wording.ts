@@ -18,6 +18,7 @@ import type { Locale } from "../providers";
 
 /** Past half the compass, "W to SE" could be read either way round. */
 const LONGEST_PLAIN_ARC = 4;
+const BOUND_STEP_FT = 100;
 
 export function regionName({ name }: Region, { t }: Locale): string {
   return name || t("bulletin.unnamedRegion");
@@ -55,19 +56,30 @@ export function bandText(
   band: ElevationBand | null,
   { t, format }: Locale,
 ): string {
-  const bound = (value: ElevationBound): string =>
-    value === "treeline"
-      ? t("bulletin.zone.treeline")
-      : format.quantity("elevationM", value);
+  // In feet a bound is rounded, always towards the wider zone.
+  function formatBound(
+    bound: ElevationBound,
+    round: (value: number) => number,
+  ): string {
+    if (bound === "treeline") return t("bulletin.zone.treeline");
+    const value = format.convert("elevationM", bound);
+    if (value === bound) return format.quantity("elevationM", bound);
+    const figure = format.number(round(value / BOUND_STEP_FT) * BOUND_STEP_FT);
+    return `${figure}\u00A0${format.unit("elevationM")}`;
+  }
   if (band?.above && band.below)
     return t("bulletin.zone.between", {
-      low: bound(band.above),
-      high: bound(band.below),
+      low: formatBound(band.above, Math.floor),
+      high: formatBound(band.below, Math.ceil),
     });
   if (band?.above)
-    return t("bulletin.zone.above", { bound: bound(band.above) });
+    return t("bulletin.zone.above", {
+      bound: formatBound(band.above, Math.floor),
+    });
   if (band?.below)
-    return t("bulletin.zone.below", { bound: bound(band.below) });
+    return t("bulletin.zone.below", {
+      bound: formatBound(band.below, Math.ceil),
+    });
   return t("bulletin.zone.allElevations");
 }
 

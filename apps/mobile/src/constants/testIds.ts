@@ -2,6 +2,7 @@
 export const TestIds = {
   chequer: "level-5-chequer",
   dangerMap: "danger-map",
+  dots: "upper-end-dots",
   hatching: "outdated-hatching",
   positionDot: "position-dot",
   pressedPoint: "pressed-point",

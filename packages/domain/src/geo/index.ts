@@ -1,3 +1,4 @@
 export * from "./locator";
+export * from "./merge";
 export * from "./shapes";
 export * from "./mercator";

@@ -76,7 +76,10 @@ export function shapeContains(
 export type InnerPoint = LatLon & { clearanceM: number };
 
 /** The point furthest from the shape's edge. A centroid can lie outside a bent valley. */
-export function innerPoint(shape: MultiPolygon): InnerPoint {
+export function innerPoint(
+  shape: MultiPolygon,
+  precisionM = INNER_POINT_PRECISION_M,
+): InnerPoint {
   const metresPerLon = lonShrink(bboxOfShape(shape)[1]) * METRES_PER_DEGREE_LAT;
   const toMetres = ([lon, lat]: Position): number[] => [
     lon * metresPerLon,
@@ -86,7 +89,7 @@ export function innerPoint(shape: MultiPolygon): InnerPoint {
     .map((rings) =>
       polylabel(
         rings.map((ring) => ring.map(toMetres)),
-        INNER_POINT_PRECISION_M,
+        precisionM,
       ),
     )
     .reduce((best, next) => (next.distance > best.distance ? next : best));

@@ -1,4 +1,4 @@
-import { findByName } from "@lavina/domain";
+import { searchRegions } from "@lavina/domain";
 import { useState, type ReactNode } from "react";
 import { FlatList, KeyboardAvoidingView, View } from "react-native";
 import { EmptyState, TextField } from "../../components";
@@ -13,7 +13,7 @@ type RegionSearchProps = { onOpenRegion: (id: string) => void };
 export function RegionSearch({ onOpenRegion }: RegionSearchProps): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState("");
-  const matches = findByName(useListedRegions(), query);
+  const matches = searchRegions(useListedRegions(), query);
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <FlatList

@@ -1,8 +1,9 @@
 import { ASPECTS, type Aspect } from "@lavina/domain";
 import type { ReactNode } from "react";
-import Svg, { Circle, Path, Text } from "react-native-svg";
+import Svg, { Circle, G, Path, Text } from "react-native-svg";
 import { Fonts, Palettes } from "../../constants";
 import { useLocale } from "../../providers";
+import { SeeTextMark } from "./SeeTextMark";
 
 const { card, ink, line } = Palettes.light;
 const ALL_LETTERS_FROM_SIZE = 80;
@@ -14,7 +15,7 @@ function pointAt(sector: number, radius: number): [number, number] {
 
 type CompassRoseProps = { aspects: readonly Aspect[]; size: number };
 
-/** Dark sectors are the critical ones, on white in both themes. With none stated, all are. */
+/** Dark sectors are the critical ones, on white in both themes. With none stated, it refers to the text. */
 export function CompassRose({ aspects, size }: CompassRoseProps): ReactNode {
   const { t } = useLocale();
   const isLarge = size >= ALL_LETTERS_FROM_SIZE;
@@ -22,7 +23,7 @@ export function CompassRose({ aspects, size }: CompassRoseProps): ReactNode {
   const letters: Aspect[] = isLarge ? ["N", "E", "S", "W"] : ["N"];
   const sectors = (isCritical: boolean): string =>
     ASPECTS.map((aspect, sector) =>
-      (aspects.length === 0 || aspects.includes(aspect)) === isCritical
+      aspects.includes(aspect) === isCritical
         ? `M0 0L${pointAt(sector - 0.5, radius).join(" ")}A${radius} ${radius} 0 0 1 ${pointAt(sector + 0.5, radius).join(" ")}z`
         : "",
     ).join("");
@@ -35,20 +36,18 @@ export function CompassRose({ aspects, size }: CompassRoseProps): ReactNode {
       viewBox={`-50 ${-50 - centreY} 100 100`}
     >
       <Circle cy={-centreY} r={50} fill={card} />
-      <Path
-        d={sectors(false)}
-        fill={line}
-        stroke={card}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-      <Path
-        d={sectors(true)}
-        fill={ink}
-        stroke={card}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
+      {aspects.length === 0 ? (
+        <SeeTextMark
+          x={0}
+          y={0}
+          outline={`M0 ${-radius}a${radius} ${radius} 0 0 1 0 ${2 * radius}a${radius} ${radius} 0 0 1 0 ${-2 * radius}`}
+        />
+      ) : (
+        <G stroke={card} strokeWidth={2} strokeLinejoin="round">
+          <Path d={sectors(false)} fill={line} />
+          <Path d={sectors(true)} fill={ink} />
+        </G>
+      )}
       {letters.map((aspect) => {
         const [x, y] = pointAt(
           ASPECTS.indexOf(aspect),

@@ -1,7 +1,8 @@
 import type { ElevationBand } from "@lavina/domain";
 import type { ReactNode } from "react";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 import { Palettes } from "../../constants";
+import { SeeTextMark } from "./SeeTextMark";
 
 const { card, ink, line } = Palettes.light;
 
@@ -12,14 +13,14 @@ function slice(from: number, to: number): string {
   return `M${corner(from, -1)}L${corner(from, 1)}L${corner(to, 1)}L${corner(to, -1)}z`;
 }
 
-function criticalSlice(band: ElevationBand | null): string {
-  if (band?.above && band.below) return slice(0.4, 0.72);
-  return slice(band?.below ? 0.52 : 0, band?.above ? 0.58 : 1);
+function criticalSlice(band: ElevationBand): string {
+  if (band.above && band.below) return slice(0.4, 0.72);
+  return slice(band.below ? 0.52 : 0, band.above ? 0.58 : 1);
 }
 
 type ElevationMountainProps = { band: ElevationBand | null; size: number };
 
-/** Dark is critical, on white in both themes. With no band stated, the whole mountain is. */
+/** Dark is critical, on white in both themes. With no band stated, it refers to the text. */
 export function ElevationMountain({
   band,
   size,
@@ -27,8 +28,14 @@ export function ElevationMountain({
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Circle cx={50} cy={50} r={50} fill={card} />
-      <Path d={slice(0, 1)} fill={line} stroke={card} strokeWidth={3} />
-      <Path d={criticalSlice(band)} fill={ink} stroke={card} strokeWidth={3} />
+      {band ? (
+        <G stroke={card} strokeWidth={3}>
+          <Path d={slice(0, 1)} fill={line} />
+          <Path d={criticalSlice(band)} fill={ink} />
+        </G>
+      ) : (
+        <SeeTextMark x={50} y={57} outline={slice(0, 1)} />
+      )}
     </Svg>
   );
 }

@@ -1,6 +1,6 @@
 import { useId, type ReactNode } from "react";
-import { Path, Pattern, Rect } from "react-native-svg";
-import { DangerColors } from "../../constants";
+import { Circle, Path, Pattern, Rect } from "react-native-svg";
+import { DangerColors, Palettes } from "../../constants";
 
 /** On the web all pictures share one set of ids, and those of a hidden screen draw nothing. */
 export function usePatternId(): string {
@@ -16,6 +16,17 @@ export function Chequer({ id, size }: PatternProps): ReactNode {
     <Pattern id={id} width={size} height={size} patternUnits="userSpaceOnUse">
       <Rect width={size} height={size} fill={DangerColors[4]} />
       <Path d={`M0 0h${half}v${size}h${half}v-${half}H0z`} fill="black" />
+    </Pattern>
+  );
+}
+
+/** The upper end of a level: "3+". */
+export function Dots({ id, size }: PatternProps): ReactNode {
+  const dot = { r: size / 8, fill: Palettes.light.ink };
+  return (
+    <Pattern id={id} width={size} height={size} patternUnits="userSpaceOnUse">
+      <Circle {...dot} cx={size * 0.25} cy={size * 0.25} />
+      <Circle {...dot} cx={size * 0.75} cy={size * 0.75} />
     </Pattern>
   );
 }

@@ -1,0 +1,97 @@
+import {
+  innerPoint,
+  mergeShapes,
+  type InnerPoint,
+  type MultiPolygon,
+} from "../geo";
+import { memoizeByIdentity } from "../memoize";
+import type { Region } from "./regions";
+import { SUBDIVISIONS, type Forecast, type Rating } from "./types";
+import { headlineRating } from "./levels";
+
+/** About one point on the overview map. */
+const LABEL_PRECISION_M = 1000;
+
+export type ForecastGroup = {
+  regionIds: string[];
+  /** The first region's. Its ratings and problems hold for all; its weather does not. */
+  forecast: Forecast;
+};
+
+export type AreaOutline = {
+  /** Its rings are the area's borders. */
+  polygon: MultiPolygon;
+  /** One for each contiguous part, the largest clearance first. */
+  labelPoints: InnerPoint[];
+};
+
+export type ForecastArea = ForecastGroup & AreaOutline;
+
+/** For sorting only: a level without a subdivision ranks as its middle. */
+export function getRatingRank({ level, subdivision }: Rating): number {
+  return (
+    level * SUBDIVISIONS.length + SUBDIVISIONS.indexOf(subdivision ?? "neutral")
+  );
+}
+
+function compareGroups(a: ForecastGroup, b: ForecastGroup): number {
+  return (
+    getRatingRank(headlineRating(b.forecast)) -
+      getRatingRank(headlineRating(a.forecast)) ||
+    b.regionIds.length - a.regionIds.length
+  );
+}
+
+/** Equal for equal items in any order. Regions often share one array, which is then read once. */
+const getContentKey = memoizeByIdentity((items: object[]) =>
+  items
+    .map((item) => JSON.stringify(item))
+    .sort()
+    .join(),
+);
+
+/** Groups the regions with equal ratings and problems, texts included. The highest level is first. */
+export function groupForecasts(regions: Forecast[]): ForecastGroup[] {
+  const groups = new Map<string, ForecastGroup>();
+  for (const forecast of regions) {
+    const key =
+      getContentKey(forecast.ratings) + getContentKey(forecast.problemDetails);
+    const group = groups.get(key) ?? { regionIds: [], forecast };
+    group.regionIds.push(forecast.id);
+    groups.set(key, group);
+  }
+  return [...groups.values()].sort(compareGroups);
+}
+
+/** The borders and label points of the regions taken together. Those without a shape are omitted. */
+export function outlineRegions(regions: Region[]): AreaOutline {
+  const polygon = mergeShapes(regions.flatMap(({ polygon }) => polygon ?? []));
+  const labelPoints = polygon.coordinates
+    .map((rings) =>
+      innerPoint({ ...polygon, coordinates: [rings] }, LABEL_PRECISION_M),
+    )
+    .sort((a, b) => b.clearanceM - a.clearanceM);
+  return { polygon, labelPoints };
+}
+
+/** The forecast areas, the highest level first. Computed once for each `regions` array. */
+export const getForecastAreas = memoizeByIdentity(
+  (regions: Region[]): ForecastArea[] =>
+    groupForecasts(regions.flatMap(({ forecast }) => forecast ?? [])).map(
+      (group) => ({
+        ...group,
+        ...outlineRegions(
+          regions.filter(({ id }) => group.regionIds.includes(id)),
+        ),
+      }),
+    ),
+);
+
+export function findForecastArea(
+  regions: Region[],
+  regionId: string,
+): ForecastArea | undefined {
+  return getForecastAreas(regions).find(({ regionIds }) =>
+    regionIds.includes(regionId),
+  );
+}

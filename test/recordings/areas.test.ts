@@ -1,0 +1,82 @@
+import {
+  getForecastAreas,
+  groupForecasts,
+  joinRegions,
+  searchRegions,
+  shapeContains,
+} from "@lavina/domain";
+import { createInstituteClient } from "@lavina/institute";
+import { readFileSync } from "node:fs";
+import { gunzipSync } from "node:zlib";
+import { readIssue } from "../support/issues";
+import { recording, recordingPath } from "../support/recordings";
+
+function sortGroups(groups) {
+  return groups.map((regionIds) => [...regionIds].sort()).sort();
+}
+
+it.each(["2025-12", "2026-02", "2026-04"])(
+  "recovers SLF's groups from every issue of %s, split by region",
+  async (month) => {
+    const file = readFileSync(
+      recordingPath(`bulletins/season/${month}.ndjson.gz`),
+    );
+    for (const line of gunzipSync(file).toString().trim().split("\n")) {
+      const { bulletins } = JSON.parse(line);
+      const { regions } = await readIssue(
+        ...bulletins.flatMap((bulletin) =>
+          bulletin.regions.map((region) => ({
+            ...bulletin,
+            regions: [region],
+          })),
+        ),
+      );
+      expect(
+        sortGroups(groupForecasts(regions).map((group) => group.regionIds)),
+      ).toEqual(
+        sortGroups(
+          bulletins.map(({ regions }) =>
+            regions.map(({ regionID }) => regionID),
+          ),
+        ),
+      );
+    }
+  },
+);
+
+describe("27 March", () => {
+  let regions;
+  beforeAll(async () => {
+    const { shapes } = await createInstituteClient({
+      baseUrl: "http://127.0.0.1",
+      fetch: async () =>
+        new Response(
+          recording("bulletins/regions/CH_micro-regions.geojson.json"),
+        ),
+    }).getRegionShapes();
+    const { bulletins } = JSON.parse(
+      recording("bulletins/issues/2026-03-27-en.json"),
+    );
+    regions = joinRegions(await readIssue(...bulletins), shapes);
+  });
+
+  it("has ten areas, with every label point in one of the area's regions", () => {
+    const areas = getForecastAreas(regions);
+    expect(areas).toHaveLength(10);
+    for (const { labelPoints, regionIds } of areas) {
+      for (const point of labelPoints)
+        expect(regionIds).toContain(
+          regions.find(({ polygon }) => shapeContains(polygon, point)).id,
+        );
+    }
+  });
+
+  it.each([
+    ["Crans-Montana", "CH-4121"],
+    ["Davos Dorf", "CH-5123"],
+    ["Saas-Fee", "CH-4223"],
+    ["Verbier", "CH-4115"],
+  ])("finds %s", (query, id) => {
+    expect(searchRegions(regions, query).map(({ id }) => id)).toEqual([id]);
+  });
+});
