@@ -26,8 +26,11 @@ export const DEFAULT_SETTINGS: Settings = {
   licensedRegions: [...TOPO_COUNTRIES],
 };
 
+const SWISS_GERMAN_CODE = "gsw";
+
 /** The supported language that a tag such as "de-CH" names. */
 export function languageOf(tag: string | null | undefined): Language | null {
   const code = tag?.toLowerCase().split(/[-_]/)[0];
+  if (code === SWISS_GERMAN_CODE) return "de";
   return LANGUAGES.find((language) => language === code) ?? null;
 }

@@ -4,9 +4,11 @@ import {
   countPastHours,
   DAY_MS,
   HOUR_MS,
+  isoTime,
   MINUTE_MS,
   nightsBetween,
-  summariseComing,
+  selectBestWeather,
+  summariseHours,
   weatherPoint,
 } from "../src";
 
@@ -22,19 +24,51 @@ it.each([
   expect(countPastHours(hourlyWeather(), after(hours))).toBe(past);
 });
 
-it("leaves a storm that is over out of the summary", () => {
+it("summarises only the hours in the range", () => {
   const hourly = hourlyWeather({
-    windKmh: (hour) => ({ 9: 120, 30: 45 })[hour] ?? 10,
+    windKmh: (hour) => ({ 9: 120, 30: 45, 31: 90 })[hour] ?? 10,
   });
-  expect(summariseComing(hourly, "windKmh", after(9.5)).highest.value).toBe(
-    120,
-  );
-  expect(summariseComing(hourly, "windKmh", after(10)).highest).toEqual({
+  expect(
+    summariseHours(hourly, "windKmh", { from: 10, to: 31 }).highest,
+  ).toEqual({
     time: "2027-01-08T14:00:00.000Z",
     value: 45,
   });
-  expect(summariseComing(hourly, "snowfallCm", after(10)).total).toBe(62);
-  expect(summariseComing(hourly, "snowfallCm", after(72))).toBeNull();
+});
+
+describe("selectBestWeather", () => {
+  const createCandidate = ({ ageHours, distanceM }) => ({
+    distanceM,
+    snapshot: {
+      fetchedAt: isoTime(after(-ageHours)),
+      hourly: hourlyWeather({}, after(-ageHours)),
+    },
+  });
+
+  it("prefers today's snapshot to an older, nearer one", () => {
+    const [older, newer] = [
+      createCandidate({ ageHours: 30, distanceM: 100 }),
+      createCandidate({ ageHours: 1, distanceM: 9000 }),
+    ];
+    expect(selectBestWeather([older, newer], after(0))).toBe(newer);
+  });
+
+  it("prefers the nearer of two snapshots of about the same age", () => {
+    const [near, far] = [
+      createCandidate({ ageHours: 3, distanceM: 100 }),
+      createCandidate({ ageHours: 1, distanceM: 9000 }),
+    ];
+    expect(selectBestWeather([far, near], after(0))).toBe(near);
+  });
+
+  it("never selects an expired snapshot", () => {
+    expect(
+      selectBestWeather(
+        [createCandidate({ ageHours: 72, distanceM: 0 })],
+        after(0),
+      ),
+    ).toBeNull();
+  });
 });
 
 it("never takes a missing hour for zero", () => {
@@ -46,7 +80,7 @@ it("never takes a missing hour for zero", () => {
         const hourly = hourlyWeather({
           tempC: (hour) => (missing.includes(hour) ? null : 7),
         });
-        const summary = summariseComing(hourly, "tempC", after(past));
+        const summary = summariseHours(hourly, "tempC", { from: past, to: 72 });
         const missingHours = missing.filter((hour) => hour >= past).length;
         if (missingHours === 72 - past) expect(summary).toBeNull();
         else

@@ -1,19 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import {
-  Banner,
-  Button,
-  OfflineStrip,
-  QueryPlaceholder,
-  Text,
-} from "../components";
+import { Banner, Button, QueryPlaceholder, Text } from "../components";
 import { useLocale } from "../providers";
 import { useKnowledgeStore } from "./store";
 
 type LibraryGateProps = { skeleton: number[]; children: ReactNode };
 
-/** Shows its children once articles are cached, with their age if the last sync failed. */
+/** Shows its children once articles are cached. */
 export function LibraryGate({
   skeleton,
   children,
@@ -22,10 +16,7 @@ export function LibraryGate({
   const { library } = useKnowledgeStore();
   const isCached = useStore(library, ({ cached }) => cached !== null);
   return isCached ? (
-    <>
-      <OfflineStrip query={library} />
-      {children}
-    </>
+    children
   ) : (
     <QueryPlaceholder
       query={library}
@@ -39,7 +30,7 @@ export function LibraryGate({
 export function LibraryStatus(): ReactNode {
   const { t, lang } = useLocale();
   const store = useKnowledgeStore();
-  const { cached, failure, isBusy } = useStore(store.library);
+  const { cached, isBusy } = useStore(store.library);
   const hasFailedToSave = useStore(store.hasFailedToSave);
   if (!cached) return null;
 
@@ -54,8 +45,7 @@ export function LibraryStatus(): ReactNode {
         <Text variant="caption" tone="muted" className="min-w-[40%] flex-1">
           {hasFailedToSave ? t("knowledge.notSaved") : progress}
         </Text>
-        {/* After a failure, the offline strip has the button. */}
-        {pendingCount > 0 && !failure && (
+        {pendingCount > 0 && (
           <Button
             variant="plain"
             label={t("common.retry")}

@@ -10,7 +10,7 @@ export function AboutScreen(): ReactNode {
     <DetailScreen title={t("more.about.title")}>
       <ScreenBody>
         <AppIdentity />
-        <Credits bulletinSource={SLF} />
+        <Credits bulletinSource={{ ...SLF, name: t("more.about.slf") }} />
         <ShareDiagnostics />
         <Licences />
       </ScreenBody>

@@ -2,12 +2,15 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { DetailScreen, ScreenBody } from "../components";
 import { useKnowledgeStore } from "../knowledge";
+import type { StackProps } from "../navigation/routes";
 import { useOfflineUsage } from "../offline";
 import { useLocale } from "../providers";
 import { StorageReport } from "../settings";
 import { useWeatherStore } from "../weather";
 
-export function StorageScreen(): ReactNode {
+export function StorageScreen({
+  navigation,
+}: StackProps<"Storage">): ReactNode {
   const { t } = useLocale();
   const { bytes } = useOfflineUsage();
   const knowledge = useKnowledgeStore();
@@ -20,6 +23,7 @@ export function StorageScreen(): ReactNode {
           tileFileBytes={bytes}
           articlesFetchedAtMs={articles?.fetchedAtMs}
           clearable={clearable}
+          onOpenAreas={() => navigation.navigate("OfflineAreas")}
         />
       </ScreenBody>
     </DetailScreen>

@@ -5,10 +5,10 @@ import { OfflineStrip, QueryPlaceholder, ScreenBody } from "../components";
 import type { Query } from "../lib";
 import { useLocale } from "../providers";
 import { WeatherCharts } from "./charts/WeatherCharts";
-import { NearbyWeather } from "./NearbyWeather";
 import { PlaceLine } from "./PlaceLine";
 import type { WeatherPlace } from "./store";
-import { WeatherSummary } from "./WeatherSummary";
+import { WeatherFallback } from "./WeatherFallback";
+import { WeatherNotes } from "./WeatherNotes";
 
 type WeatherReportProps = {
   place: WeatherPlace;
@@ -23,16 +23,17 @@ export function WeatherReport({
 }: WeatherReportProps): ReactNode {
   const { t } = useLocale();
   const { cached, failure } = useStore(query);
+  const fallback = failure && (
+    <WeatherFallback place={place} onOpen={onOpenNearby} />
+  );
   if (!cached)
     return (
       <ScreenBody>
-        {failure && "lat" in place && (
-          <NearbyWeather point={place} onOpen={onOpenNearby} />
-        )}
+        {fallback}
         <QueryPlaceholder
           query={query}
           failedTitle={t("weather.failed")}
-          skeleton={[44, 72, 40, 136, 136, 136, 136]}
+          skeleton={[44, 150, 40, 136, 136, 136, 136]}
         />
       </ScreenBody>
     );
@@ -40,7 +41,8 @@ export function WeatherReport({
     <WeatherCharts snapshot={cached.value}>
       <OfflineStrip query={query} />
       <PlaceLine place={place} snapshot={cached.value} />
-      <WeatherSummary hourly={cached.value.hourly} />
+      <WeatherNotes hourly={cached.value.hourly} />
+      {fallback}
     </WeatherCharts>
   );
 }

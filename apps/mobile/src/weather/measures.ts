@@ -1,4 +1,9 @@
-import type { WeatherMeasure } from "@lavina/domain";
+import {
+  summariseHours,
+  type HourlyWeather,
+  type HourRange,
+  type WeatherMeasure,
+} from "@lavina/domain";
 import type { Formatter, Quantity } from "../i18n";
 
 type Presentation = {
@@ -45,4 +50,17 @@ export function formatMeasure(
       ? snowfallDecimals(inUserUnits(measure, value, format))
       : 0;
   return format.quantity(quantity, value * factor, decimals);
+}
+
+/** With missing hours the sum is a lower bound, and null if that bound is zero. */
+export function formatSnowTotal(
+  hourly: HourlyWeather,
+  range: HourRange,
+  format: Formatter,
+): string | null {
+  const snowfall = summariseHours(hourly, "snowfallCm", range);
+  if (!snowfall) return null;
+  const total = formatMeasure("snowfallCm", snowfall.total, format);
+  if (snowfall.missingHours === 0) return total;
+  return snowfall.total > 0 ? `≥${total}` : null;
 }

@@ -1,12 +1,13 @@
 import {
-  summariseComing,
+  countPastHours,
+  summariseHours,
   type HourlyWeather,
   type WeatherMeasure,
 } from "@lavina/domain";
 import type { Locale } from "../providers";
 import { formatMeasure } from "./measures";
 
-/** What a screen reader says in place of a chart. Like the summary, it leaves out past hours. */
+/** What a screen reader says in place of a chart. It leaves out past hours. */
 export function spokenSummary(
   hourly: HourlyWeather,
   measure: WeatherMeasure,
@@ -14,7 +15,10 @@ export function spokenSummary(
   { t, format }: Locale,
 ): string {
   const title = t(`weather.measure.${measure}`);
-  const summary = summariseComing(hourly, measure, nowMs);
+  const summary = summariseHours(hourly, measure, {
+    from: countPastHours(hourly, nowMs),
+    to: hourly.time.length,
+  });
   if (!summary) return `${title}. ${t("weather.spoken.nothing")}`;
 
   const { first, last, lowest, highest, total, missingHours } = summary;

@@ -1,3 +1,4 @@
 export * from "./nights";
+export * from "./selection";
 export * from "./snapshot";
 export * from "./summary";

@@ -34,3 +34,10 @@ export function weatherPoint(point: LatLon): LatLon & { id: string } {
 export function countPastHours({ time }: HourlyWeather, nowMs: number): number {
   return time.filter((start) => Date.parse(start) + HOUR_MS <= nowMs).length;
 }
+
+export function isWeatherExpired(
+  hourly: HourlyWeather,
+  nowMs: number,
+): boolean {
+  return countPastHours(hourly, nowMs) === hourly.time.length;
+}

@@ -1,11 +1,10 @@
 import type { IsoTime } from "../time";
-import {
-  countPastHours,
-  type HourlyWeather,
-  type WeatherMeasure,
-} from "./snapshot";
+import type { HourlyWeather, WeatherMeasure } from "./snapshot";
 
 type Reading = { time: IsoTime; value: number };
+
+/** Indexes into a snapshot's hours. `to` is exclusive. */
+export type HourRange = { from: number; to: number };
 
 export type MeasureSummary = {
   first: Reading;
@@ -16,18 +15,16 @@ export type MeasureSummary = {
   missingHours: number;
 };
 
-/** What a measure does in the hours to come. Null when none of them has a value. */
-export function summariseComing(
+/** Null if no hour in the range has a value. */
+export function summariseHours(
   hourly: HourlyWeather,
   measure: WeatherMeasure,
-  nowMs: number,
+  { from, to }: HourRange,
 ): MeasureSummary | null {
-  const coming = hourly.time
+  const hours = hourly.time
     .map((time, hour) => ({ time, value: hourly[measure][hour] ?? null }))
-    .slice(countPastHours(hourly, nowMs));
-  const readings = coming.filter(
-    (hour): hour is Reading => hour.value !== null,
-  );
+    .slice(from, to);
+  const readings = hours.filter((hour): hour is Reading => hour.value !== null);
   const first = readings[0];
   const last = readings[readings.length - 1];
   if (!first || !last) return null;
@@ -37,6 +34,6 @@ export function summariseComing(
     lowest: readings.reduce((a, b) => (b.value < a.value ? b : a)),
     highest: readings.reduce((a, b) => (b.value > a.value ? b : a)),
     total: readings.reduce((sum, { value }) => sum + value, 0),
-    missingHours: coming.length - readings.length,
+    missingHours: hours.length - readings.length,
   };
 }

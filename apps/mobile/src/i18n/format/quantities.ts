@@ -48,6 +48,8 @@ export type QuantityFormatter = {
   /** The bare value in the user's units, for charts. */
   convert(quantity: Quantity, value: number): number;
   unit(quantity: Quantity): string;
+  /** A bulletin's elevation bound. Feet are rounded to the hundred that widens the zone. */
+  zoneBound(elevationM: number, side: "above" | "below"): string;
   /** "420 m" or "4.1 km". */
   distance(metres: number): string;
   percent(share: number): string;
@@ -97,6 +99,15 @@ export function createQuantityFormatter(
         decimals,
         formatter.unit(quantity),
       ),
+    zoneBound(elevationM, side) {
+      if (units === "metric")
+        return formatter.quantity("elevationM", elevationM);
+      const round = side === "above" ? Math.floor : Math.ceil;
+      const feet = round((elevationM * FEET_PER_METRE) / 100) * 100;
+      return (
+        formatter.number(feet) + NO_BREAK_SPACE + formatter.unit("elevationM")
+      );
+    },
     distance: (metres) =>
       formatter.quantity(
         metres < SHORT_DISTANCE_M ? "elevationM" : "distanceM",

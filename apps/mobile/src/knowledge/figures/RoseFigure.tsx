@@ -9,6 +9,7 @@ import { useSize } from "../../hooks";
 import { useIsCramped, useLocale } from "../../providers";
 import { Marker } from "../Marker";
 import { DRAWING_WIDTH, LegendRow, Pin } from "./drawing";
+import { useArticleFormat } from "./useArticleFormat";
 
 const MAX_PICTURE_SIZE = 160;
 const GAP = 8;
@@ -83,7 +84,8 @@ function Pinned({ size, caption, spotOf, children }: PinnedProps): ReactNode {
 
 /** An example of a core zone, with three slopes held against it. */
 export function RoseFigure(): ReactNode {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
+  const format = useArticleFormat();
   const [room, onLayout] = useSize();
   const size = Math.min(
     ((room?.width ?? DRAWING_WIDTH) - GAP) / 2,

@@ -3,6 +3,7 @@ import { Circle, Ellipse, G, Path } from "react-native-svg";
 import { useLocale, useTheme } from "../../providers";
 import { Marker } from "../Marker";
 import { Drawing, Label, LegendRow, Pin } from "./drawing";
+import { useArticleFormat } from "./useArticleFormat";
 
 const SLOW_FROM_M = 10;
 const FINE_SEARCH_FROM_M = 3;
@@ -140,7 +141,8 @@ function CloseUps(): ReactNode {
 }
 
 export function SearchFigure(): ReactNode {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
+  const format = useArticleFormat();
   const { colors } = useTheme();
   const distances = {
     slowFrom: format.distance(SLOW_FROM_M),

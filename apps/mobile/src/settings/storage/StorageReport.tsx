@@ -1,11 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from "react";
-import {
-  Button,
-  ConfirmSheet,
-  EmptyState,
-  Skeleton,
-  Text,
-} from "../../components";
+import { Button, ConfirmSheet, EmptyState, Skeleton } from "../../components";
 import { useNotices } from "../../lib";
 import { useLocale } from "../../providers";
 import { useSettingsStore } from "../store";
@@ -18,14 +12,16 @@ type StorageReportProps = {
   articlesFetchedAtMs: number | undefined;
   /** The stores whose data the institute can send again. */
   clearable: { clear(): Promise<void> }[];
+  onOpenAreas: () => void;
 };
 
 export function StorageReport({
   tileFileBytes,
   articlesFetchedAtMs,
   clearable,
+  onOpenAreas,
 }: StorageReportProps): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const settings = useSettingsStore();
   const notices = useNotices();
   const [usage, setUsage] = useState<Usage | "unreadable" | null>(null);
@@ -37,14 +33,16 @@ export function StorageReport({
   );
   useEffect(() => void measure(), [measure, articlesFetchedAtMs]);
 
-  async function clear(): Promise<void> {
+  async function clearStores(clearedBytes: number): Promise<void> {
     const outcomes = await Promise.allSettled(
       clearable.map((store) => store.clear()),
     );
     await measure();
     // Storage has told the user of any that failed.
     if (outcomes.every(({ status }) => status === "fulfilled"))
-      notices.show("more.storage.cleared");
+      notices.show("more.storage.cleared", {
+        size: format.bytes(clearedBytes),
+      });
   }
 
   if (!usage) return <Skeleton heights={[400, 50]} />;
@@ -63,25 +61,29 @@ export function StorageReport({
       </EmptyState>
     );
 
+  const clearableBytes = usage.weather + usage.articles;
   return (
     <>
       <UsageCard usage={{ ...usage, maps: usage.maps + tileFileBytes }} />
       <Button
         variant="secondary"
+        icon="map-outline"
+        label={t("more.storage.manageAreas")}
+        onPress={onOpenAreas}
+      />
+      <Button
+        variant="secondary"
         icon="trash-outline"
         label={t("more.storage.clear")}
-        isDisabled={usage.weather + usage.articles === 0}
+        isDisabled={clearableBytes === 0}
         onPress={() => setConfirming(true)}
       />
-      <Text variant="caption" tone="muted" className="px-2 text-center">
-        {t("more.storage.stays")}
-      </Text>
       {isConfirming && (
         <ConfirmSheet
           title={t("more.storage.confirm.title")}
           body={t("more.storage.confirm.body")}
           confirmLabel={t("more.storage.confirm.action")}
-          onConfirm={() => void clear()}
+          onConfirm={() => void clearStores(clearableBytes)}
           onClose={() => setConfirming(false)}
         />
       )}

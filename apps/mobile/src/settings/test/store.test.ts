@@ -63,3 +63,8 @@ it("counts the bytes of each row under one kind", async () => {
     reason: "unreadable",
   });
 });
+
+it("starts in German on a phone set to Swiss German", async () => {
+  setPhoneLanguage("gsw-CH");
+  expect((await launch()).language.getState()).toBe("de");
+});

@@ -9,22 +9,22 @@ import { spokenSummary } from "../spokenSummary";
 import { ChartCursor } from "./ChartCursor";
 import { ChartPicture } from "./ChartPicture";
 import { FRAME, plotOf } from "./plot";
+import { SnowTotal } from "./SnowTotal";
 import type { TimeAxis } from "./timeAxis";
+import type { Cursor } from "./useCursor";
 
 type ChartCardProps = {
   measure: WeatherMeasure;
   hourly: HourlyWeather;
   axis: TimeAxis;
-  hour: number;
-  onPickHour: (hour: number) => void;
+  cursor: Cursor;
 };
 
 export function ChartCard({
   measure,
   hourly,
   axis,
-  hour,
-  onPickHour,
+  cursor,
 }: ChartCardProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
@@ -42,7 +42,7 @@ export function ChartCard({
 
   const title = t(`weather.measure.${measure}`);
   const unit = format.unit(MEASURES[measure].quantity);
-  const value = hourly[measure][hour] ?? null;
+  const value = hourly[measure][cursor.hour] ?? null;
   const reading =
     value === null
       ? t("weather.noData")
@@ -74,10 +74,13 @@ export function ChartCard({
         {plot && (
           <>
             <ChartPicture plot={plot} axis={axis} />
-            <ChartCursor plot={plot} hour={hour} onPickHour={onPickHour} />
+            <ChartCursor plot={plot} cursor={cursor} />
           </>
         )}
       </View>
+      {measure === "snowfallCm" && (
+        <SnowTotal hourly={hourly} startMs={axis.startMs} hour={cursor.hour} />
+      )}
     </Card>
   );
 }

@@ -2,64 +2,62 @@ import { MINUTE_MS } from "@lavina/domain";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { FRAME, type Plot } from "./plot";
+import type { Cursor } from "./useCursor";
 
 const DRAG_SLOP = 8;
-const DOT_SIZE = 12;
+const LINE = { top: FRAME.top - 4, height: FRAME.bottom - FRAME.top + 4 };
+const ORIGIN = { position: "absolute", left: 0, top: 0 } as const;
 
-type ChartCursorProps = {
-  plot: Plot;
-  hour: number;
-  onPickHour: (hour: number) => void;
-};
+type ChartCursorProps = { plot: Plot; cursor: Cursor };
 
-/** Lies over a chart. A tap or a sideways drag moves it; a drag up or down is left to the page. */
+/** Overlays a chart. A tap or a horizontal drag moves it; a vertical drag scrolls the page. */
 export function ChartCursor({
   plot: { x, heights },
-  hour,
-  onPickHour,
+  cursor: { animatedHour, pickHour },
 }: ChartCursorProps): ReactNode {
+  const hourWidth = x(1) - x(0);
   const gesture = useMemo(() => {
-    const pick = (touch: { x: number }): void => onPickHour(x.invert(touch.x));
+    const handleTouch = (touch: { x: number }): void => {
+      "worklet";
+      pickHour((touch.x - FRAME.left) / hourWidth);
+    };
     return Gesture.Race(
       Gesture.Pan()
-        .runOnJS(true)
         .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
         .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
-        .onStart(pick)
-        .onUpdate(pick),
+        .onStart(handleTouch)
+        .onUpdate(handleTouch),
       Gesture.Tap()
-        .runOnJS(true)
         .maxDistance(DRAG_SLOP)
         .maxDuration(MINUTE_MS)
-        .onStart(pick),
+        .onStart(handleTouch),
     );
-  }, [x, onPickHour]);
-  const centre = x(hour + 0.5);
-  const y = heights[hour] ?? null;
+  }, [hourWidth, pickHour]);
+
+  const lineStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: FRAME.left + (animatedHour.get() + 0.5) * hourWidth },
+    ],
+  }));
+  const dotStyle = useAnimatedStyle(() => {
+    const y = heights[animatedHour.get()] ?? null;
+    return { opacity: y === null ? 0 : 1, transform: [{ translateY: y ?? 0 }] };
+  });
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} className="absolute inset-0">
-        <View
-          className="absolute w-[1.5px] bg-ink"
-          style={{
-            left: centre - 0.75,
-            top: FRAME.top - 4,
-            height: FRAME.bottom - FRAME.top + 4,
-          }}
-        />
-        {y !== null && (
+        <Animated.View style={[ORIGIN, lineStyle]}>
           <View
-            className="absolute rounded-full border-2 border-card bg-ink"
-            style={{
-              left: centre - DOT_SIZE / 2,
-              top: y - DOT_SIZE / 2,
-              width: DOT_SIZE,
-              height: DOT_SIZE,
-            }}
+            className="absolute -left-[0.75px] w-[1.5px] bg-ink"
+            style={LINE}
           />
-        )}
+          <Animated.View style={[ORIGIN, dotStyle]}>
+            <View className="absolute -left-[6px] -top-[6px] h-[12px] w-[12px] rounded-full border-2 border-card bg-ink" />
+          </Animated.View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -1,13 +1,15 @@
-import { HOUR_MS, type WeatherSnapshot } from "@lavina/domain";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import type { WeatherSnapshot } from "@lavina/domain";
+import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { ScreenBody } from "../../components";
 import { useNow } from "../../hooks";
+import { DayCards } from "../DayCards";
 import { CHART_ORDER } from "../measures";
 import { ChartCard } from "./ChartCard";
 import { ChartLegend } from "./ChartLegend";
 import { HourStepper } from "./HourStepper";
-import { clampHour, timeAxisOf } from "./timeAxis";
+import { timeAxisOf } from "./timeAxis";
+import { useCursor } from "./useCursor";
 
 type WeatherChartsProps = {
   snapshot: WeatherSnapshot;
@@ -23,22 +25,23 @@ export function WeatherCharts({
   const nowMs = useNow();
   const axis = useMemo(() => timeAxisOf(snapshot, nowMs), [snapshot, nowMs]);
   const { hourly } = snapshot;
-  const { startMs } = axis;
-
-  // A time rather than an index, so that the cursor keeps its hour when a newer snapshot arrives.
-  const [pickedMs, setPickedMs] = useState<number | null>(null);
-  const hour = clampHour(((pickedMs ?? nowMs) - startMs) / HOUR_MS);
-  const pickHour = useCallback(
-    (picked: number) => setPickedMs(startMs + clampHour(picked) * HOUR_MS),
-    [startMs],
-  );
+  const cursor = useCursor(axis.startMs, nowMs);
+  const { hour, pickHour } = cursor;
 
   return (
     <ScreenBody
       stickyHeaderIndices={[1]}
       contentContainerClassName="px-4 pb-6 pt-1"
     >
-      <View className="gap-3">{children}</View>
+      <View className="gap-3">
+        {children}
+        <DayCards
+          hourly={hourly}
+          axis={axis}
+          hour={hour}
+          onPickHour={pickHour}
+        />
+      </View>
       <View>
         <HourStepper axis={axis} hour={hour} onPickHour={pickHour} />
       </View>
@@ -49,8 +52,7 @@ export function WeatherCharts({
             measure={measure}
             hourly={hourly}
             axis={axis}
-            hour={hour}
-            onPickHour={pickHour}
+            cursor={cursor}
           />
         ))}
         <ChartLegend

@@ -32,10 +32,6 @@ export function spansOf<Value>(values: Value[]): (Span & { value: Value })[] {
   return spans;
 }
 
-export function clampHour(hour: number): number {
-  return Math.max(0, Math.min(WEATHER_HOURS - 1, Math.floor(hour)));
-}
-
 export function timeAxisOf(snapshot: WeatherSnapshot, nowMs: number): TimeAxis {
   const timesMs = snapshot.hourly.time.map(Date.parse);
   const startMs = Math.min(...timesMs);

@@ -60,7 +60,16 @@ async function launch(keyValueStore = memoryStore()) {
     },
     async placesAfterRestart() {
       const restarted = await launch(memoryStore(keyValueStore.rows));
-      return (await restarted.store.kept()).map(({ place }) => place);
+      const places = [
+        VALLEY,
+        ...Array.from({ length: 100 }, (_, index) => point(index)),
+      ];
+      await Promise.all(
+        places.map((place) => restarted.store.at(place).restore()),
+      );
+      return places.filter(
+        (place) => restarted.store.at(place).getState().cached,
+      );
     },
   };
 }
@@ -111,7 +120,7 @@ it("keeps the newest place when the phone’s clock was put back", async () => {
 it("keeps a region besides the 50 for as long as it is pinned", async () => {
   const app = await launch();
   await app.pin("CH-1111");
-  await app.store.refreshPinned();
+  await app.store.prefetch();
   await app.visit(0, 54);
   expect(await app.placesAfterRestart()).toHaveLength(51);
   expect(await app.placesAfterRestart()).toContainEqual(VALLEY);
@@ -132,11 +141,11 @@ it("catches up after a kill between storing a place and dropping the oldest", as
 it("fetches each pinned region once a minute at most, whatever becomes of the others", async () => {
   const { store, server, pin } = await launch();
   await pin("CH-without-shape", "CH-1111");
-  await Promise.all([store.refreshPinned(), store.refreshPinned()]);
-  await store.refreshPinned();
+  await Promise.all([store.prefetch(), store.prefetch()]);
+  await store.prefetch();
   expect(server.asked).toHaveLength(1);
   await pass(MINUTE_MS);
-  await store.refreshPinned();
+  await store.prefetch();
   expect(server.asked).toHaveLength(2);
 });
 
@@ -176,7 +185,7 @@ it("clears all weather, a reply on its way included, and nothing else", async ()
   const first = await launch();
   await first.pin("CH-1111");
   const others = await first.keyValueStore.getAllKeys();
-  await first.store.refreshPinned();
+  await first.store.prefetch();
   const { store, server, keyValueStore } = await launch(first.keyValueStore);
   const reply = server.reply();
   server.reply = () =>
@@ -186,4 +195,52 @@ it("clears all weather, a reply on its way included, and nothing else", async ()
   await store.clear();
   await pass(1000);
   expect(await keyValueStore.getAllKeys()).toEqual(others);
+});
+
+it("keeps its snapshot when a response is wholly in the past", async () => {
+  const { store, server } = await launch();
+  await store.at(VALLEY).refresh();
+  const { cached } = store.at(VALLEY).getState();
+  server.reply = () =>
+    Response.json({
+      elevationM: 2000,
+      hourly: hourlyWeather({}, Date.parse("2027-01-01T00:00Z")),
+    });
+  await store.at(VALLEY).refresh();
+  expect(store.at(VALLEY).getState()).toMatchObject({
+    cached,
+    failure: "badReply",
+  });
+});
+
+it("finds a region's best snapshot at a distant point within it", async () => {
+  const { store } = await launch();
+  const summit = { lat: 46.9, lon: 8.05 };
+  await store.at(summit).refresh();
+  expect(await store.findBestCached(VALLEY, Date.now())).toMatchObject({
+    place: summit,
+    isSamePlace: false,
+  });
+});
+
+it("finds no snapshot that is distant and outside the region", async () => {
+  const { store } = await launch();
+  await store.at({ lat: 47.5, lon: 7 }).refresh();
+  expect(await store.findBestCached(VALLEY, Date.now())).toBeNull();
+});
+
+it("prefetches the tour's point, and never evicts it", async () => {
+  const { store, visit, placesAfterRestart } = await launch();
+  store.setTourPoint(point(0));
+  await visit(1, 55);
+  expect(await placesAfterRestart()).toContainEqual(point(0));
+});
+
+it("fetches the pinned regions again after clearing", async () => {
+  const { store, pin, visit, placesAfterRestart } = await launch();
+  await pin(VALLEY.regionId);
+  await visit(1, 2);
+  await store.clear();
+  await pass(0);
+  expect(await placesAfterRestart()).toEqual([VALLEY]);
 });
