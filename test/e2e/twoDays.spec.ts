@@ -42,7 +42,9 @@ test("a tour planned online works offline the next morning, and is outdated a da
     await expect(page.getByRole("alert")).toBeHidden();
     await app.openRegion("Davos");
     await app.button("Weather here").click();
-    await expect(page.getByRole("group", { name: /^Coldest/ })).toBeVisible();
+    await expect(
+      page.getByRole("group", { name: /^Temperature/ }),
+    ).toBeVisible();
     await goBack();
     await goBack();
 

@@ -78,7 +78,10 @@ describe("data stored by release 1.0.0", () => {
 
   it("restores the weather", async () => {
     const { weather } = await launchWithFixture();
-    const [{ snapshot }] = await weather.kept();
+    const { snapshot } = await weather.findBestCached(
+      { regionId: "CH-1111" },
+      Date.now(),
+    );
     expect(snapshot.hourly.snowfallCm.slice(8, 11)).toEqual([1, null, 1]);
   });
 

@@ -24,9 +24,9 @@ export function startStores({
     bulletin.issue.subscribe(({ cached }, previous) => {
       if (cached === previous.cached) return;
       passIssueToTours();
-      void weather.refreshPinned();
+      void weather.prefetch();
     }),
-    bulletin.pinned.subscribe(() => void weather.refreshPinned()),
+    bulletin.pinned.subscribe(() => void weather.prefetch()),
     ...[bulletin, knowledge, map, shop, offline, tours].map((store) =>
       store.start(),
     ),
@@ -42,6 +42,6 @@ export async function refreshForOffline({
   await restored;
   await bulletin.refresh();
   if (bulletin.issue.getState().failure) return false;
-  await weather.refreshPinned();
+  await weather.prefetch();
   return true;
 }

@@ -69,6 +69,9 @@ const DayCard = memo(function DayCard({
     maxWindKmh === undefined
       ? null
       : formatMeasure("windKmh", maxWindKmh, format);
+  const snowTone = hourly.snowfallCm.slice(day.from, day.to).some(Boolean)
+    ? "accent"
+    : "muted";
   const unknown = t("weather.unknown");
 
   return (
@@ -87,8 +90,8 @@ const DayCard = memo(function DayCard({
       <Text variant="axis" tone="muted" className="pb-1.5">
         {coverage}
       </Text>
-      <Icon name="snow" size={16} tone="accent" />
-      <Text variant="heading" tone="accent" className="pb-1">
+      <Icon name="snow" size={16} tone={snowTone} />
+      <Text variant="heading" tone={snowTone} className="pb-1">
         {snow ?? NO_VALUE}
       </Text>
       <Text variant="note">{low ? `${low}/${high}` : NO_VALUE}</Text>

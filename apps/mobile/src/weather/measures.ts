@@ -35,7 +35,7 @@ export function inUserUnits(
 
 /** A little snow must not round away to none. */
 function snowfallDecimals(shown: number): number {
-  if (shown === 0 || shown >= 10) return 0;
+  if (shown === 0 || shown >= 3) return 0;
   return shown < 0.05 ? 2 : 1;
 }
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Card, Text } from "../../components";
 import { useNow, useSize } from "../../hooks";
 import { useIsCramped, useLocale } from "../../providers";
-import { formatMeasure, MEASURES } from "../measures";
+import { formatMeasure } from "../measures";
 import { spokenSummary } from "../spokenSummary";
 import { ChartCursor } from "./ChartCursor";
 import { ChartPicture } from "./ChartPicture";
@@ -41,12 +41,12 @@ export function ChartCard({
   );
 
   const title = t(`weather.measure.${measure}`);
-  const unit = format.unit(MEASURES[measure].quantity);
+  const rateSuffix = measure === "snowfallCm" ? "/h" : "";
   const value = hourly[measure][cursor.hour] ?? null;
   const reading =
     value === null
       ? t("weather.noData")
-      : formatMeasure(measure, value, format);
+      : formatMeasure(measure, value, format) + rateSuffix;
 
   return (
     <Card>
@@ -56,12 +56,9 @@ export function ChartCard({
         aria-label={`${title}: ${reading}`}
         className={`px-3.5 pt-2.5 ${isCramped ? "" : "flex-row justify-between gap-2"}`}
       >
-        <View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {measure === "snowfallCm" ? t("weather.perHour", { unit }) : unit}
-          </Text>
-        </View>
+        <Text variant="strong" className="shrink">
+          {title}
+        </Text>
         <Text variant="label">{reading}</Text>
       </View>
       <View

@@ -174,7 +174,7 @@ it.each([
   await first.visit(0, 0);
   const { store, visit } = await launch(first.keyValueStore);
   damage(first.keyValueStore, "lavina/weather/46,7");
-  expect(await store.kept()).toEqual([]);
+  expect(await store.findBestCached(point(0), Date.now())).toBeNull();
   await visit(0, 0);
   expect(store.at(point(0)).getState().cached.value.hourly).toEqual(
     hourlyWeather(),
