@@ -83,11 +83,12 @@ const UNMARKED_LEVEL_SYNTAX = [
     "Draw a level with ForecastBadge, useForecastFormat or OutdatedHatching, which add its freshness.",
 }));
 
-/** These files add the freshness, word a past level, or explain the scale itself. */
+/** These files add the freshness, draw nothing when outdated, word a past level, or explain the scale itself. */
 const UNMARKED_LEVEL_FILES = [
   "bulletin/{symbols,status,changes,list,map}/**",
   "bulletin/{useForecastFormat,useSlopeMatchFormat,wording}.ts",
   "bulletin/detail/{ChangeNote,Explanation,TrendStrip}.tsx",
+  "map/{MarkerSymbol.tsx,bulletin/forecastAreas.ts}",
   "knowledge/*/Scale{Card,Figure}.tsx",
 ];
 

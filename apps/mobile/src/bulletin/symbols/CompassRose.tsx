@@ -5,7 +5,7 @@ import { Fonts, Palettes } from "../../constants";
 import { useLocale } from "../../providers";
 import { SeeTextMark } from "./SeeTextMark";
 
-const { card, ink, line } = Palettes.light;
+const { accent, card, ink, line } = Palettes.light;
 const ALL_LETTERS_FROM_SIZE = 80;
 
 function pointAt(sector: number, radius: number): [number, number] {
@@ -13,10 +13,19 @@ function pointAt(sector: number, radius: number): [number, number] {
   return [Math.sin(angle) * radius, -Math.cos(angle) * radius];
 }
 
-type CompassRoseProps = { aspects: readonly Aspect[]; size: number };
+type CompassRoseProps = {
+  aspects: readonly Aspect[];
+  size: number;
+  /** A slope's own aspect, which gets a dot. */
+  markedAspect?: Aspect | null;
+};
 
 /** Dark sectors are the critical ones, on white in both themes. With none stated, it refers to the text. */
-export function CompassRose({ aspects, size }: CompassRoseProps): ReactNode {
+export function CompassRose({
+  aspects,
+  size,
+  markedAspect,
+}: CompassRoseProps): ReactNode {
   const { t } = useLocale();
   const isLarge = size >= ALL_LETTERS_FROM_SIZE;
   const [radius, centreY, fontSize] = isLarge ? [32, 0, 13] : [32, 9, 23];
@@ -27,6 +36,8 @@ export function CompassRose({ aspects, size }: CompassRoseProps): ReactNode {
         ? `M0 0L${pointAt(sector - 0.5, radius).join(" ")}A${radius} ${radius} 0 0 1 ${pointAt(sector + 0.5, radius).join(" ")}z`
         : "",
     ).join("");
+  const mark =
+    markedAspect && pointAt(ASPECTS.indexOf(markedAspect), radius * 0.68);
 
   return (
     <Svg
@@ -47,6 +58,16 @@ export function CompassRose({ aspects, size }: CompassRoseProps): ReactNode {
           <Path d={sectors(false)} fill={line} />
           <Path d={sectors(true)} fill={ink} />
         </G>
+      )}
+      {mark && (
+        <Circle
+          cx={mark[0]}
+          cy={mark[1]}
+          r={8}
+          fill={accent}
+          stroke={card}
+          strokeWidth={4}
+        />
       )}
       {letters.map((aspect) => {
         const [x, y] = pointAt(
