@@ -1,9 +1,7 @@
 import {
-  baselineFor,
   freshnessOf,
   type Freshness,
   type Issue,
-  type IssueDigest,
   type Region,
 } from "@lavina/domain";
 import { useMemo, type ReactNode } from "react";
@@ -18,8 +16,6 @@ type Bulletin = RegionIndex & {
   issue: Issue | null;
   /** Null without a bulletin. */
   freshness: Freshness | null;
-  /** The last issue that the user saw before this one. */
-  baseline: IssueDigest | null;
 };
 
 const [StoreProvider, useBulletinStore] =
@@ -37,16 +33,12 @@ export function BulletinProvider({
   const index = useStore(store.index);
   const cached = useStore(store.issue, (state) => state.cached);
   const issue = cached?.value ?? null;
-  const baseline = useStore(
-    store.seen,
-    (seen) => issue && baselineFor(seen, issue),
-  );
   const freshness = cached?.value.validity
     ? freshnessOf(cached.value.validity, cached.fetchedAtMs, nowMs)
     : null;
   const bulletin = useMemo(
-    () => ({ ...index, issue, freshness, baseline }),
-    [index, issue, freshness, baseline],
+    () => ({ ...index, issue, freshness }),
+    [index, issue, freshness],
   );
   return (
     <StoreProvider value={store}>

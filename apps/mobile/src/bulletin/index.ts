@@ -1,5 +1,5 @@
 export { BulletinProvider, useBulletin, useRegion } from "./BulletinProvider";
-export { useMarkSeen } from "./changes";
+export { useMarkRegionSeen } from "./changes";
 export { RegionForecast } from "./detail/RegionForecast";
 export { PinButton } from "./detail/PinButton";
 export { AllRegions } from "./list/AllRegions";

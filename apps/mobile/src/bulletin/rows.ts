@@ -1,4 +1,4 @@
-import { PROBLEM_TYPES, type Issue, type SeenIssues } from "@lavina/domain";
+import type { Issue } from "@lavina/domain";
 import type { Lakes, RegionShapes, Tagged } from "@lavina/institute";
 import * as v from "valibot";
 import {
@@ -8,7 +8,6 @@ import {
   mapRow,
   resetInvalidFields,
   StoredShape,
-  StoredTime,
   type CacheEntry,
   type Row,
   type Storage,
@@ -17,7 +16,6 @@ import {
   migrateIssueFromV1,
   packIssue,
   StoredIssue,
-  StoredRating,
   unpackIssue,
   type PackedIssue,
 } from "./storedIssue";
@@ -30,7 +28,6 @@ type BulletinRows = {
   shapes: Row<CacheEntry<RegionShapes>>;
   lakes: Row<CacheEntry<Lakes>>;
   pinned: Row<PinnedRegion[]>;
-  seen: Row<SeenIssues>;
 };
 
 const etag = v.nullable(v.string());
@@ -39,18 +36,6 @@ const StoredRegionShape = v.object({
   id: v.string(),
   name: v.string(),
   polygon: StoredShape,
-});
-
-const StoredDigest = v.object({
-  issuedAt: StoredTime,
-  regions: v.record(
-    v.string(),
-    v.object({
-      ...StoredRating.entries,
-      earlyLevel: StoredRating.entries.level,
-      problems: v.array(v.picklist(PROBLEM_TYPES)),
-    }),
-  ),
 });
 
 const StoredPin = v.object({ id: v.string(), name: v.string() });
@@ -88,13 +73,6 @@ const PINNED_ROW = defineRow<PinnedRegion[]>()({
   ),
 });
 
-const SEEN_ROW = defineRow<SeenIssues>()({
-  name: "seenIssues",
-  version: 1,
-  schema: v.array(StoredDigest),
-  notSavedNotice: null,
-});
-
 export function openBulletinRows(storage: Storage): BulletinRows {
   return {
     issue: mapRow(storage.openRow(ISSUE_ROW), {
@@ -104,6 +82,5 @@ export function openBulletinRows(storage: Storage): BulletinRows {
     shapes: storage.openRow(SHAPES_ROW),
     lakes: storage.openRow(LAKES_ROW),
     pinned: storage.openRow(PINNED_ROW),
-    seen: storage.openRow(SEEN_ROW),
   };
 }

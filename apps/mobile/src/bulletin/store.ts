@@ -1,6 +1,7 @@
 import {
   createLocator,
   DAY_MS,
+  deriveIssueId,
   Failure,
   joinRegions,
   mayReplace,
@@ -8,7 +9,6 @@ import {
   type Issue,
   type Locator,
   type Region,
-  type SeenIssues,
 } from "@lavina/domain";
 import type { Lakes, RegionShapes, Tagged } from "@lavina/institute";
 import { createStore } from "zustand";
@@ -25,6 +25,7 @@ import {
   type StoreContext,
 } from "../lib";
 import type { SettingsStore } from "../settings";
+import { createHistoryStore, type HistoryStore } from "./changes/historyStore";
 import { openBulletinRows, type PinnedRegion } from "./rows";
 
 const SHAPES_MAX_AGE_MS = 7 * DAY_MS;
@@ -42,7 +43,7 @@ export type BulletinStore = {
   /** Derived from the issue and the shapes. */
   index: ReadonlyStore<RegionIndex>;
   pinned: PersistedStore<PinnedRegion[]>;
-  seen: PersistedStore<SeenIssues>;
+  history: HistoryStore;
   restore(): Promise<unknown>;
   refresh(): Promise<void>;
   retry(): Promise<void>;
@@ -82,11 +83,13 @@ export function createBulletinStore(
       const reply = await institute.getIssue(lang, { cached, signal });
       if (cached && !mayReplace(cached, reply, Date.now()))
         throw new Failure("badReply", "The issue precedes the cached one");
-      return reply;
+      return cached && reply !== cached
+        ? { ...reply, id: deriveIssueId(reply, cached) }
+        : reply;
     },
   });
   const pinned = createPersistedStore(rows.pinned, []);
-  const seen = createPersistedStore(rows.seen, []);
+  const history = createHistoryStore(storage, issue);
 
   const index = createStore(() => indexRegions([]));
   for (const source of [issue, shapes] as Query<unknown>[]) {
@@ -116,10 +119,10 @@ export function createBulletinStore(
     lakes,
     index,
     pinned,
-    seen,
+    history,
     restore: () =>
       Promise.all(
-        [issue, shapes, lakes, pinned, seen].map((part) => part.restore()),
+        [issue, shapes, lakes, pinned, history].map((part) => part.restore()),
       ),
     refresh: () => issue.refresh().then(refreshShapes),
     retry: () => issue.retry().then(refreshShapes),

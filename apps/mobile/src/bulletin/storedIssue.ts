@@ -69,13 +69,18 @@ const Places = v.array(v.number());
 const Aspects = v.array(v.picklist(ASPECTS));
 const Bound = v.nullable(v.union([v.number(), v.literal("treeline")]));
 
-const StoredProblem = v.object({
+export const StoredDay = v.pipe(v.string(), v.isoDate());
+export const StoredPeriodRating = v.object({
+  ...StoredRating.entries,
+  period: v.picklist(PERIODS),
+});
+
+export const StoredProblemFacts = v.object({
   type: v.picklist(PROBLEM_TYPES),
   rating: v.nullable(StoredRating),
   period: v.picklist(PERIODS),
   aspects: Aspects,
   band: v.nullable(v.object({ above: Bound, below: Bound })),
-  text: Places,
 });
 
 const StoredWeatherPeriod = v.object({
@@ -113,10 +118,10 @@ const StoredForecast = v.object({
   elevationMin: v.nullable(v.number()),
   issuedAt: StoredTime,
   validUntil: StoredTime,
-  ratings: v.array(
-    v.object({ ...StoredRating.entries, period: v.picklist(PERIODS) }),
+  ratings: v.array(StoredPeriodRating),
+  problemDetails: v.array(
+    v.object({ ...StoredProblemFacts.entries, text: Places }),
   ),
-  problemDetails: v.array(StoredProblem),
   summary: Places,
   snowpack: Places,
   weatherPeriods: v.array(StoredWeatherPeriod),
@@ -125,7 +130,7 @@ const StoredForecast = v.object({
   outlook: Places,
   trend: v.array(
     v.object({
-      day: v.pipe(v.string(), v.isoDate()),
+      day: StoredDay,
       rating: v.nullable(StoredRating),
     }),
   ),
@@ -136,6 +141,7 @@ export const StoredIssue = v.object({
     v.object({ type: v.picklist(TEXT_BLOCK_TYPES), text: v.string() }),
   ),
   issue: v.object({
+    id: v.string(),
     etag: v.nullable(v.string()),
     lang: v.picklist(LANGUAGES),
     source: v.nullable(
@@ -163,6 +169,7 @@ export const StoredIssue = v.object({
 const IssueRowV1 = v.looseObject({
   value: v.looseObject({
     issue: v.looseObject({
+      validity: v.nullable(v.looseObject({ issuedAt: StoredTime })),
       regions: v.array(
         v.pipe(
           v.looseObject({ weather: v.unknown() }),
@@ -180,5 +187,8 @@ const IssueRowV1 = v.looseObject({
 
 /** Version 1 joined the two weather texts, the forecast first, and had no figures. */
 export function migrateIssueFromV1(data: unknown): unknown {
-  return v.parse(IssueRowV1, data);
+  const { value, ...entry } = v.parse(IssueRowV1, data);
+  // Other rows of release 1.0.0 identify an issue by its publication time.
+  const id = value.issue.validity?.issuedAt ?? "";
+  return { ...entry, value: { ...value, issue: { ...value.issue, id } } };
 }

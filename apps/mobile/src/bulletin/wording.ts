@@ -2,17 +2,14 @@ import {
   aspectArcs,
   ASPECTS,
   ratingLabel,
-  swissDaysBetween,
   type Aspect,
   type DayCourse,
   type ElevationBand,
   type ElevationBound,
-  type IsoTime,
   type LeadingProblem,
   type ProblemType,
   type Rating,
   type Region,
-  type RegionChange,
 } from "@lavina/domain";
 import type { Locale } from "../providers";
 
@@ -91,28 +88,6 @@ export function courseText(
     earlier: ratingLabel(earlier),
     later: ratingLabel(later),
   });
-}
-
-/** A bare "was 4" means yesterday, so an older level comes with its date. */
-export function changeText(
-  { since, was, moved }: RegionChange,
-  issuedAt: IsoTime,
-  { t, format }: Locale,
-): string {
-  if (!moved) return t("bulletin.change.newProblemChip");
-  if (!was) return t("bulletin.change.newlyRatedChip");
-  const level = moved === "level" ? was.level : ratingLabel(was);
-  const issuedMs = Date.parse(issuedAt);
-  const change =
-    swissDaysBetween(Date.parse(since), issuedMs) > 1
-      ? t("bulletin.change.wasOn", {
-          level,
-          date: format.date(since, issuedMs),
-        })
-      : t("bulletin.change.was", { level });
-  return moved === "earlyLevel"
-    ? t("bulletin.change.earlyChip", { change })
-    : change;
 }
 
 export function spokenRating(

@@ -8,7 +8,6 @@ import {
   MyRegions,
   RefreshButton,
   useBulletin,
-  useMarkSeen,
 } from "../bulletin";
 import { IconButton, TabScreen } from "../components";
 import type { TabProps } from "../navigation/routes";
@@ -26,7 +25,6 @@ export function BulletinScreen({
   );
   const search = (): void => navigation.navigate("RegionSearch");
   const tourRegionIds = useActiveTourRegionIds();
-  useMarkSeen();
 
   return (
     <TabScreen

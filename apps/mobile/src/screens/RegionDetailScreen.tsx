@@ -4,10 +4,11 @@ import {
   PinButton,
   RegionForecast,
   regionName,
-  useMarkSeen,
+  useMarkRegionSeen,
   useRegion,
 } from "../bulletin";
 import { Button, DetailScreen, ScreenBody } from "../components";
+import { useIsInView } from "../hooks";
 import { FurtherReading } from "../knowledge";
 import type { StackProps } from "../navigation/routes";
 import { useLocale } from "../providers";
@@ -19,7 +20,7 @@ export function RegionDetailScreen({
   const locale = useLocale();
   const { regionId } = route.params;
   const region = useRegion(regionId);
-  useMarkSeen();
+  useMarkRegionSeen(regionId, useIsInView());
 
   const actions = region.polygon && (
     <View className="flex-row flex-wrap gap-2">

@@ -1,119 +1,231 @@
-import type { IsoTime } from "../time";
-import { compareRatings, headlineRating, ratingDuring } from "./levels";
-import type { Forecast, Issue, ProblemType, Rating } from "./types";
+import { compareRatings, ratingDuring } from "./levels";
+import { coveringZone, isWet } from "./problems";
+import {
+  ASPECTS,
+  PROBLEM_TYPES,
+  type Aspect,
+  type Danger,
+  type ElevationBand,
+  type Period,
+  type PeriodRating,
+  type ProblemType,
+  type Rating,
+} from "./types";
 
-type RegionDigest = Rating & {
-  earlyLevel: Rating["level"];
-  problems: ProblemType[];
-};
+export type Direction = "up" | "down";
 
-/** As much of an issue as a later one is compared with. */
-export type IssueDigest = {
-  issuedAt: IsoTime;
-  regions: Record<string, RegionDigest>;
-};
+/** What a change applies to: one kind of avalanche, the region's own level, or one problem. */
+export type ChangeScope = "dry" | "wet" | "region" | ProblemType;
 
-/** The last two issues that the user saw, newest first. */
-export type SeenIssues = IssueDigest[];
+export type ForecastChange = {
+  direction: Direction;
+  scope: ChangeScope;
+  /** The danger level concerned: the current one for a rise, the previous one for a fall. */
+  level: number;
+} & (
+  | { type: "rating"; period: Period; from: Rating | null; to: Rating | null }
+  | { type: "problem"; scope: ProblemType }
+  | {
+      type: "elevation";
+      bound: keyof ElevationBand;
+      from: ElevationBand | null;
+      to: ElevationBand | null;
+    }
+  | { type: "aspects"; changed: Aspect[]; to: Aspect[] }
+);
 
-export type RegionChange = {
-  since: IsoTime;
-  /** Null if the region was not rated then. */
-  was: Rating | null;
-  /** Null if the region is not rated now. */
-  now: Rating | null;
-  /** With "earlyLevel", `was` and `now` are the levels at the start of the day. */
-  moved: "level" | "earlyLevel" | "subdivision" | null;
-  direction: "up" | "down" | null;
-  newProblems: ProblemType[];
-};
+/** The other types say that no problem stands out. */
+const NAMED_PROBLEMS = PROBLEM_TYPES.filter(
+  (type): boolean =>
+    type !== "no_distinct_avalanche_problem" && type !== "favourable_situation",
+);
 
-/** The last issue that the user saw before this one. */
-export function baselineFor(
-  seen: SeenIssues,
-  issue: Issue,
-): IssueDigest | null {
-  const issuedAt = issue.validity?.issuedAt;
+function isInScope(inner: ChangeScope, outer: ChangeScope): boolean {
+  if (inner === "region" || inner === "dry" || inner === "wet")
+    return inner === outer;
+  return outer === inner || outer === (isWet({ type: inner }) ? "wet" : "dry");
+}
+
+/** The part of `danger` in `scope`. A problem with no rating of its own takes the region's. */
+function selectScope(danger: Danger, scope: ChangeScope): Danger {
+  const problemDetails = danger.problemDetails.filter((problem) =>
+    isInScope(problem.type, scope),
+  );
+  const ratings = problemDetails.flatMap(
+    ({ rating, period }): PeriodRating[] => {
+      const effectiveRating = rating ?? ratingDuring(danger, period);
+      return effectiveRating ? [{ ...effectiveRating, period }] : [];
+    },
+  );
+  return { ratings, problemDetails };
+}
+
+function getLevel({ ratings }: Danger): number {
+  return Math.max(0, ...ratings.map((rating) => rating.level));
+}
+
+function isSameRating(a: Rating | null, b: Rating | null): boolean {
+  return a?.level === b?.level && a?.subdivision === b?.subdivision;
+}
+
+function diffRatings(
+  scope: ChangeScope,
+  previous: Danger,
+  current: Danger,
+): ForecastChange[] {
+  const isConstant = [previous, current].every((danger) =>
+    isSameRating(
+      ratingDuring(danger, "earlier"),
+      ratingDuring(danger, "later"),
+    ),
+  );
+  const periods: Period[] = isConstant ? ["allDay"] : ["earlier", "later"];
+  return periods.flatMap((period): ForecastChange[] => {
+    const from = ratingDuring(previous, period);
+    const to = ratingDuring(current, period);
+    const order =
+      from && to
+        ? compareRatings(to, from)
+        : (to?.level ?? 0) - (from?.level ?? 0);
+    if (order === 0) return [];
+    const direction = order > 0 ? "up" : "down";
+    const level = Math.max(from?.level ?? 0, to?.level ?? 0);
+    return [{ type: "rating", direction, scope, level, period, from, to }];
+  });
+}
+
+/** Null if the bound is equal. The treeline has no fixed height, so a move to or from it is a rise. */
+function compareBound(
+  bound: keyof ElevationBand,
+  previous: ElevationBand | null,
+  current: ElevationBand | null,
+): Direction | null {
+  const from = previous?.[bound] ?? null;
+  const to = current?.[bound] ?? null;
+  if (from === to) return null;
+  if (from === null) return "down";
+  if (typeof from !== "number" || typeof to !== "number") return "up";
+  const isWider = bound === "above" ? to < from : to > from;
+  return isWider ? "up" : "down";
+}
+
+/** Unstated aspects count as all. */
+function subtractAspects(minuend: Aspect[], subtrahend: Aspect[]): Aspect[] {
+  if (subtrahend.length === 0) return [];
+  return (minuend.length === 0 ? ASPECTS : minuend).filter(
+    (aspect) => !subtrahend.includes(aspect),
+  );
+}
+
+function diffZones(
+  scope: ChangeScope,
+  previous: Danger,
+  current: Danger,
+): ForecastChange[] {
+  const from = coveringZone(previous.problemDetails);
+  const to = coveringZone(current.problemDetails);
+  const levels = { up: getLevel(current), down: getLevel(previous) };
+  const changes: ForecastChange[] = [];
+  for (const bound of ["above", "below"] as const) {
+    const direction = compareBound(bound, from.band, to.band);
+    if (direction)
+      changes.push({
+        type: "elevation",
+        direction,
+        scope,
+        level: levels[direction],
+        bound,
+        from: from.band,
+        to: to.band,
+      });
+  }
+  for (const [direction, changed] of [
+    ["up", subtractAspects(to.aspects, from.aspects)],
+    ["down", subtractAspects(from.aspects, to.aspects)],
+  ] as const) {
+    if (changed.length > 0)
+      changes.push({
+        type: "aspects",
+        direction,
+        scope,
+        level: levels[direction],
+        changed,
+        to: to.aspects,
+      });
+  }
+  return changes;
+}
+
+function diffScope(
+  scope: Exclude<ChangeScope, "region">,
+  previousDanger: Danger,
+  currentDanger: Danger,
+): ForecastChange[] {
+  const previous = selectScope(previousDanger, scope);
+  const current = selectScope(currentDanger, scope);
+  const problems = [...previous.problemDetails, ...current.problemDetails];
+  if (problems.length === 0) return [];
+  if (previous.problemDetails.length > 0 && current.problemDetails.length > 0)
+    return [
+      ...diffRatings(scope, previous, current),
+      ...diffZones(scope, previous, current),
+    ];
+
+  // A kind that comes or goes is reported through its problems, if it has a named one.
+  if (scope === "dry" || scope === "wet")
+    return problems.some(({ type }) => NAMED_PROBLEMS.includes(type))
+      ? []
+      : diffRatings(scope, previous, current);
+  const direction = current.problemDetails.length > 0 ? "up" : "down";
+  const level = Math.max(getLevel(previous), getLevel(current));
+  return [{ type: "problem", direction, scope, level }];
+}
+
+/** Whether `change` only repeats `kindChange`, which is a change of dry or wet danger. */
+function isDuplicate(
+  change: ForecastChange,
+  kindChange: ForecastChange,
+): boolean {
+  const { scope } = change;
+  if (scope !== "region" && !isInScope(scope, kindChange.scope)) return false;
+  if (change.direction !== kindChange.direction) return false;
+  if (change.type !== "rating" || kindChange.type !== "rating")
+    return change.type === kindChange.type;
   return (
-    (issuedAt && seen.find((digest) => digest.issuedAt !== issuedAt)) || null
+    [change.period, "allDay"].includes(kindChange.period) &&
+    change.from?.level === kindChange.from?.level &&
+    change.to?.level === kindChange.to?.level
   );
 }
 
-function getEarlyLevel(forecast: Forecast): Rating["level"] {
-  return ratingDuring(forecast, "earlier")?.level ?? forecast.dangerLevel;
+/** At one level: whole levels, then subdivisions, problems, elevations and aspects. */
+function getWeight(change: ForecastChange): number {
+  if (change.type !== "rating")
+    return { problem: 3, elevation: 2, aspects: 1 }[change.type];
+  const { from, to } = change;
+  return 4 + (from && to ? Math.abs(to.level - from.level) : 0);
 }
 
-export function withSeen(seen: SeenIssues, issue: Issue): SeenIssues {
-  if (!issue.validity || seen[0]?.issuedAt === issue.validity.issuedAt)
-    return seen;
-  const regions = Object.fromEntries(
-    issue.regions.map((forecast) => [
-      forecast.id,
-      {
-        ...headlineRating(forecast),
-        earlyLevel: getEarlyLevel(forecast),
-        problems: forecast.problems,
-      },
-    ]),
-  );
-  return [{ issuedAt: issue.validity.issuedAt, regions }, ...seen.slice(0, 1)];
+/** Sort order: rises before falls, and within each the highest level first. */
+export function compareChanges(a: ForecastChange, b: ForecastChange): number {
+  if (a.direction !== b.direction) return a.direction === "up" ? -1 : 1;
+  return b.level - a.level || getWeight(b) - getWeight(a);
 }
 
-function namesADanger(type: ProblemType): boolean {
-  return (
-    type !== "no_distinct_avalanche_problem" && type !== "favourable_situation"
+/** Every change from `previous` to `current`, the worst rise first. Texts are not compared. */
+export function compareForecasts(
+  previous: Danger,
+  current: Danger,
+): ForecastChange[] {
+  const kindChanges = [
+    ...diffScope("dry", previous, current),
+    ...diffScope("wet", previous, current),
+  ];
+  const otherChanges = [
+    ...diffRatings("region", previous, current),
+    ...NAMED_PROBLEMS.flatMap((type) => diffScope(type, previous, current)),
+  ].filter(
+    (change) => !kindChanges.some((other) => isDuplicate(change, other)),
   );
-}
-
-export function changeSince(
-  baseline: IssueDigest,
-  regionId: string,
-  forecast: Forecast | null,
-): RegionChange | null {
-  const before = baseline.regions[regionId];
-  const since = baseline.issuedAt;
-  const was = before
-    ? { level: before.level, subdivision: before.subdivision }
-    : null;
-  const now = forecast && headlineRating(forecast);
-  if (!before && !forecast) return null;
-  if (!before || !forecast)
-    return {
-      since,
-      was,
-      now,
-      moved: "level",
-      direction: null,
-      newProblems: [],
-    };
-
-  const newProblems = [...new Set(forecast.problems)].filter(
-    (type) => namesADanger(type) && !before.problems.includes(type),
-  );
-  const isSameLevel = forecast.dangerLevel === before.level;
-  const earlyLevel = getEarlyLevel(forecast);
-  // From "2, then 3" to 3 all day, the highest level is constant but the morning is more dangerous.
-  if (isSameLevel && earlyLevel !== before.earlyLevel)
-    return {
-      since,
-      was: { level: before.earlyLevel, subdivision: null },
-      now: { level: earlyLevel, subdivision: null },
-      moved: "earlyLevel",
-      direction: earlyLevel > before.earlyLevel ? "up" : "down",
-      newProblems,
-    };
-
-  const order = compareRatings(headlineRating(forecast), before);
-  if (order === 0)
-    return newProblems.length > 0
-      ? { since, was, now, moved: null, direction: null, newProblems }
-      : null;
-  return {
-    since,
-    was,
-    now,
-    moved: isSameLevel ? "subdivision" : "level",
-    direction: order > 0 ? "up" : "down",
-    newProblems,
-  };
+  return [...kindChanges, ...otherChanges].sort(compareChanges);
 }

@@ -46,7 +46,7 @@ export function headlineRating({ dangerLevel, subdivision }: Forecast): Rating {
 
 /** An all-day rating holds in every period, so "later" never lowers it. */
 export function ratingDuring(
-  forecast: Forecast,
+  forecast: Pick<Forecast, "ratings">,
   period: Period,
 ): Rating | null {
   return highestRating(

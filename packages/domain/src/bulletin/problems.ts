@@ -6,6 +6,7 @@ import {
   type ElevationBand,
   type ElevationBound,
   type PeriodRating,
+  type ProblemFacts,
   type ProblemType,
 } from "./types";
 
@@ -17,7 +18,7 @@ export type LeadingProblem = AvalancheProblem & {
   types: ProblemType[];
 };
 
-function isWet({ type }: AvalancheProblem): boolean {
+export function isWet({ type }: { type: ProblemType }): boolean {
   return type === "wet_snow" || type === "gliding_snow";
 }
 
@@ -36,7 +37,7 @@ function widestBound(
 }
 
 /** The smallest zone that leaves out none of the problems' slopes. */
-function coveringZone(problems: AvalancheProblem[]): CoreZone {
+export function coveringZone(problems: ProblemFacts[]): CoreZone {
   const bands = problems.map((problem) => problem.band);
   return {
     aspects: problems.every((problem) => problem.aspects.length > 0)

@@ -55,6 +55,14 @@ export type AvalancheProblem<Text = TextBlock[]> = {
   text: Text;
 };
 
+export type ProblemFacts = Omit<AvalancheProblem, "text">;
+
+/** The part of a forecast that is the same in every language. */
+export type Danger = {
+  ratings: PeriodRating[];
+  problemDetails: ProblemFacts[];
+};
+
 export type TrendDay = { day: string; rating: Rating | null };
 
 export const PRECIPITATION_TYPES = ["snow", "snowRain", "rain"] as const;
@@ -122,6 +130,8 @@ export type UnratedRegion = { id: string; name: string; reason: UnratedReason };
 
 /** One publication of the bulletin, for the whole country. */
 export type Issue<Text = TextBlock[]> = {
+  /** Identifies the content: a translation has the same id, a correction another. */
+  id: string;
   lang: Language;
   /** Null when the bulletin names none, as SLF's own don't. */
   source: { name: string; website: string | null } | null;

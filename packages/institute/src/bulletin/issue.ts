@@ -1,4 +1,5 @@
 import {
+  computeIssueId,
   Failure,
   isoTime,
   languageOf,
@@ -100,10 +101,12 @@ function assemble(entries: Entry[], lang: Language): Issue {
   }
   const [first] = used;
   if (!first) throw new Failure("badReply", "No bulletin has valid ratings");
+  const validity = commonValidity([...used]);
   return {
+    id: computeIssueId({ validity, regions }),
     lang: languageOf(first.lang) ?? lang,
     source: first.source?.provider ?? null,
-    validity: commonValidity([...used]),
+    validity,
     regions,
     unrated,
   };
@@ -119,7 +122,14 @@ export function readIssue(
 ): ReadIssue {
   if (bulletins.length === 0) {
     return {
-      issue: { lang, source: null, validity: null, regions: [], unrated: [] },
+      issue: {
+        id: "",
+        lang,
+        source: null,
+        validity: null,
+        regions: [],
+        unrated: [],
+      },
       holdsLaterBulletins: false,
     };
   }

@@ -11,11 +11,11 @@ import { View } from "react-native";
 import { Chip, Flanked, Icon, Text, Touchable } from "../../components";
 import { useIsCramped, useLocale, type Locale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
-import { useRegionChange } from "../changes";
+import { useRegionChanges } from "../changes";
 import { CompassRose } from "../symbols/CompassRose";
 import { ForecastBadge } from "../symbols/LevelBadge";
 import { useForecastFormat } from "../useForecastFormat";
-import { bandText, changeText, courseText, regionName } from "../wording";
+import { bandText, courseText, regionName } from "../wording";
 
 function problemLine(
   problem: LeadingProblem,
@@ -66,13 +66,10 @@ export const RegionRow = memo(function RegionRow({
 }: RegionRowProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { issue, freshness } = useBulletin();
+  const { freshness } = useBulletin();
   const { speakRegion } = useForecastFormat();
-  const change = useRegionChange(region);
-  const changed =
-    change &&
-    issue?.validity &&
-    changeText(change, issue.validity.issuedAt, locale);
+  const change = useRegionChanges(region);
+  const changed = change?.text;
   const { forecast } = region;
   const course = forecast && dayCourse(forecast);
   const [first, second] = leadingProblems(forecast?.problemDetails ?? []);
@@ -110,11 +107,11 @@ export const RegionRow = memo(function RegionRow({
             {course && (
               <Chip icon="time-outline" text={courseText(course, locale)} />
             )}
-            {changed ? (
+            {change ? (
               <Chip
                 variant="strong"
                 icon={change.direction && `arrow-${change.direction}`}
-                text={changed}
+                text={change.text}
               />
             ) : null}
           </View>

@@ -1,4 +1,5 @@
 import bulletin from "./bulletin.json";
+import changes from "./changes.json";
 import common from "./common.json";
 import explain from "./explain.json";
 import knowledge from "./knowledge.json";
@@ -11,6 +12,7 @@ import weather from "./weather.json";
 
 export const it = {
   bulletin,
+  changes,
   common,
   explain,
   knowledge,

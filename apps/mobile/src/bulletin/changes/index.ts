@@ -1,0 +1,1 @@
+export { useMarkRegionSeen, useRegionChanges } from "./hooks";
