@@ -5,7 +5,7 @@ import {
   type TileLayer,
 } from "@lavina/domain";
 import * as v from "valibot";
-import { defineRow, resetInvalidFields } from "../lib";
+import { defineRow, resetInvalidFields } from "../lib/storage";
 
 export const ROUTE_LAYERS = ["skiRoutes", "snowshoeRoutes"] as const;
 export type RouteLayer = (typeof ROUTE_LAYERS)[number];
