@@ -36,7 +36,7 @@ export async function startInstitute(port = 0): Promise<Institute> {
   };
 
   const app = new Hono()
-    .use(cors({ exposeHeaders: ["ETag"], maxAge: 3600 }))
+    .use(cors({ exposeHeaders: ["ETag", "Date"], maxAge: 3600 }))
     .post("/dev/switches", async (c) =>
       c.json(Object.assign(switches, await c.req.json<Partial<Switches>>())),
     )
@@ -45,6 +45,7 @@ export async function startInstitute(port = 0): Promise<Institute> {
       await next();
       // The browser's own cache would hide a cut network.
       c.header("Cache-Control", "no-store");
+      c.header("Date", new Date(state.nowMs()).toUTCString());
     })
     .use("/api/*", faults(switches));
   for (const routes of ROUTES) app.route("/api", routes(state));

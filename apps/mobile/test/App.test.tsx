@@ -294,7 +294,7 @@ it("keeps a change chip when a slow refresh replaces the issue fetched in the ba
   await setAppState("active");
   await pass(2000);
   await pass(2000);
-  expect(screen.getByText("was 2")).toBeVisible();
+  expect(screen.getByText("Higher, was 2")).toBeVisible();
 });
 
 it("says on the map's point card that an update is due", async () => {

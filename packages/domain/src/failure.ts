@@ -7,6 +7,7 @@ export const FAILURE_CAUSES = [
   "serverError",
   "loginPage",
   "badReply",
+  "staleReply",
   "cancelled",
   "notSaved",
   "unreadable",

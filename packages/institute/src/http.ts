@@ -8,7 +8,11 @@ export const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
 const NO_CACHE_HEADERS = { "Cache-Control": "no-cache" };
 
 export type HttpOptions = { baseUrl: string; fetch?: typeof fetch };
-export type CallOptions = { signal?: AbortSignal };
+export type CallOptions = {
+  signal?: AbortSignal;
+  /** Receives the server's clock before the response is validated, if it has a `Date` header. */
+  onServerTime?(timeMs: number): void;
+};
 
 /** A value with the ETag that makes its next fetch conditional. */
 export type Tagged<Value> = Value & { etag: string | null };
@@ -87,6 +91,13 @@ async function readBody(
   return text;
 }
 
+/** A cache passes on the origin's `Date`, and adds the seconds since then as `Age`. */
+function readServerTimeMs(headers: Headers): number | null {
+  const dateMs = Date.parse(headers.get("Date") ?? "");
+  const ageMs = (Number(headers.get("Age")) || 0) * SECOND_MS;
+  return Number.isNaN(dateMs) ? null : dateMs + ageMs;
+}
+
 function parseJson({ summary, headers, text }: Reply): unknown {
   try {
     return JSON.parse(text);
@@ -144,10 +155,13 @@ export function createHttp({
   ): Promise<Reply> {
     const operation = `${init.method} ${route.path}`;
     try {
-      return await runWithTimeout(
+      const reply = await runWithTimeout(
         (signal) => fetchReply(route, { ...init, signal }),
         { operation, timeoutMs: REQUEST_TIMEOUT_MS, signal: options?.signal },
       );
+      const serverTimeMs = readServerTimeMs(reply.headers);
+      if (serverTimeMs !== null) options?.onServerTime?.(serverTimeMs);
+      return reply;
     } catch (error) {
       throw error instanceof Failure
         ? error

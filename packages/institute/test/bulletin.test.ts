@@ -212,6 +212,7 @@ describe("times", () => {
   it("prefers the bulletin valid now, and will ask for the whole reply again", async () => {
     const tomorrow = bulletin({
       publicationTime: "2027-01-06T17:00:00Z",
+      nextUpdate: "2027-01-08T07:00:00Z",
       validTime: {
         startTime: "2027-01-07T16:00:00Z",
         endTime: "2027-01-08T16:00:00Z",

@@ -1,9 +1,4 @@
-import {
-  freshnessOf,
-  type Freshness,
-  type Issue,
-  type Region,
-} from "@lavina/domain";
+import { type Freshness, type Issue, type Region } from "@lavina/domain";
 import { useMemo, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useNow } from "../hooks";
@@ -29,13 +24,9 @@ export function BulletinProvider({
   store,
   children,
 }: BulletinProviderProps): ReactNode {
-  const nowMs = useNow();
   const index = useStore(store.index);
-  const cached = useStore(store.issue, (state) => state.cached);
-  const issue = cached?.value ?? null;
-  const freshness = cached?.value.validity
-    ? freshnessOf(cached.value.validity, cached.fetchedAtMs, nowMs)
-    : null;
+  const issue = useStore(store.issue, (state) => state.cached?.value ?? null);
+  const freshness = useStore(store.freshness);
   const bulletin = useMemo(
     () => ({ ...index, issue, freshness }),
     [index, issue, freshness],
@@ -47,6 +38,12 @@ export function BulletinProvider({
   );
 }
 
+/** As `useNow`, but by the clock that decides freshness, so that "today" agrees with it. */
+export function useBulletinNow(): number {
+  useNow();
+  return useBulletinStore().clock.getNowMs();
+}
+
 /** A region keeps its pinned name even when today's data knows nothing of it. */
 export function resolveRegion(
   id: string,
@@ -56,11 +53,12 @@ export function resolveRegion(
   const known = regionById.get(id);
   if (known?.name) return known;
   const name = pinned.find((pin) => pin.id === id)?.name ?? "";
+  const hasShapes = [...regionById.values()].some(({ polygon }) => polygon);
   return {
     id,
     polygon: null,
     forecast: null,
-    unratedReason: "noRating",
+    unratedReason: hasShapes ? "removed" : "noRating",
     ...known,
     name,
   };

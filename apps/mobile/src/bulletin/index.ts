@@ -9,11 +9,8 @@ export { RegionSearch } from "./list/RegionSearch";
 export { DangerOverview } from "./map/DangerOverview";
 export { useMyRegions } from "./myRegions";
 export { BulletinGate } from "./status/BulletinGate";
-export {
-  BulletinStatus,
-  IssueTimes,
-  useUpdateDueText,
-} from "./status/BulletinStatus";
+export { BulletinStatus, useUpdateDueText } from "./status/BulletinStatus";
+export { IssueTimes } from "./status/IssueTimes";
 export { RefreshButton } from "./status/RefreshButton";
 export { createBulletinStore, type BulletinStore } from "./store";
 export { CompassRose } from "./symbols/CompassRose";

@@ -1,30 +1,20 @@
-import type { Issue } from "@lavina/domain";
-import type { Lakes, RegionShapes, Tagged } from "@lavina/institute";
+import type { Lakes, RegionShapes } from "@lavina/institute";
 import * as v from "valibot";
 import {
   createCacheSchema,
   defineRow,
   dropInvalidItems,
-  mapRow,
   resetInvalidFields,
   StoredShape,
   type CacheEntry,
   type Row,
   type Storage,
 } from "../lib";
-import {
-  migrateIssueFromV1,
-  packIssue,
-  StoredIssue,
-  unpackIssue,
-  type PackedIssue,
-} from "./storedIssue";
 
 /** The name is kept for days on which no bulletin names the region. */
 export type PinnedRegion = { id: string; name: string };
 
 type BulletinRows = {
-  issue: Row<CacheEntry<Tagged<Issue>>>;
   shapes: Row<CacheEntry<RegionShapes>>;
   lakes: Row<CacheEntry<Lakes>>;
   pinned: Row<PinnedRegion[]>;
@@ -39,14 +29,6 @@ const StoredRegionShape = v.object({
 });
 
 const StoredPin = v.object({ id: v.string(), name: v.string() });
-
-const ISSUE_ROW = defineRow<CacheEntry<PackedIssue>>()({
-  name: "bulletin",
-  version: 2,
-  migrations: { 1: migrateIssueFromV1 },
-  schema: createCacheSchema(StoredIssue),
-  notSavedNotice: "common.notSaved.bulletin",
-});
 
 const SHAPES_ROW = defineRow<CacheEntry<RegionShapes>>()({
   name: "regionShapes",
@@ -75,10 +57,6 @@ const PINNED_ROW = defineRow<PinnedRegion[]>()({
 
 export function openBulletinRows(storage: Storage): BulletinRows {
   return {
-    issue: mapRow(storage.openRow(ISSUE_ROW), {
-      encode: (entry) => ({ ...entry, value: packIssue(entry.value) }),
-      decode: (entry) => ({ ...entry, value: unpackIssue(entry.value) }),
-    }),
     shapes: storage.openRow(SHAPES_ROW),
     lakes: storage.openRow(LAKES_ROW),
     pinned: storage.openRow(PINNED_ROW),

@@ -1,16 +1,15 @@
 import {
   createLocator,
   DAY_MS,
-  deriveIssueId,
-  Failure,
+  getSuccessorDueMs,
   joinRegions,
-  mayReplace,
-  successorDueMs,
+  MINUTE_MS,
+  type Freshness,
   type Issue,
   type Locator,
   type Region,
 } from "@lavina/domain";
-import type { Lakes, RegionShapes, Tagged } from "@lavina/institute";
+import type { Lakes, RegionShapes } from "@lavina/institute";
 import { createStore } from "zustand";
 import {
   createQuery,
@@ -26,9 +25,15 @@ import {
 } from "../lib";
 import type { SettingsStore } from "../settings";
 import { createHistoryStore, type HistoryStore } from "./changes/historyStore";
+import { createBulletinClock, type BulletinClock } from "./clock";
+import { createFreshnessStore } from "./freshnessStore";
+import { createIssueQuery, type IssueQuery } from "./issueQuery";
+import { addRegionNames, NAMES_ROW, remapPins } from "./regionNames";
 import { openBulletinRows, type PinnedRegion } from "./rows";
 
 const SHAPES_MAX_AGE_MS = 7 * DAY_MS;
+/** A reply is 2 MB, and SLF promises no ETag. */
+const MIN_REFRESH_AGE_MS = 5 * MINUTE_MS;
 
 export type RegionIndex = {
   regions: Region[];
@@ -37,7 +42,9 @@ export type RegionIndex = {
 };
 
 export type BulletinStore = {
-  issue: Query<Tagged<Issue>>;
+  issue: IssueQuery;
+  clock: BulletinClock;
+  freshness: ReadonlyStore<Freshness | null>;
   shapes: Query<RegionShapes>;
   lakes: Query<Lakes>;
   /** Derived from the issue and the shapes. */
@@ -60,9 +67,10 @@ function indexRegions(regions: Region[]): RegionIndex {
 }
 
 export function createBulletinStore(
-  { institute, storage, connectivity, logger }: StoreContext,
+  context: StoreContext,
   { settings }: { settings: SettingsStore },
 ): BulletinStore {
+  const { institute, storage, connectivity, logger } = context;
   const rows = openBulletinRows(storage);
   const shapes = createQuery({
     row: rows.shapes,
@@ -75,35 +83,52 @@ export function createBulletinStore(
     logger,
     fetchValue: (cached, signal) => institute.getLakes({ cached, signal }),
   });
-  const issue = createQuery({
-    row: rows.issue,
-    logger,
-    async fetchValue(cached, signal) {
-      const lang = settings.language.getState();
-      const reply = await institute.getIssue(lang, { cached, signal });
-      if (cached && !mayReplace(cached, reply, Date.now()))
-        throw new Failure("badReply", "The issue precedes the cached one");
-      return cached && reply !== cached
-        ? { ...reply, id: deriveIssueId(reply, cached) }
-        : reply;
-    },
-  });
-  const pinned = createPersistedStore(rows.pinned, []);
+  const clock = createBulletinClock(storage);
+  const issue = createIssueQuery(context, settings.language, clock);
+  const freshness = createFreshnessStore(issue, clock);
   const history = createHistoryStore(storage, issue);
-
+  const pinned = createPersistedStore(rows.pinned, []);
+  const names = createPersistedStore(storage.openRow(NAMES_ROW), {});
   const index = createStore(() => indexRegions([]));
+  let isRestoring = false;
+
+  function updateIndex(): void {
+    if (isRestoring) return;
+    const currentIssue = issue.getState().cached?.value ?? null;
+    const regions = joinRegions(
+      currentIssue,
+      shapes.getState().cached?.value.shapes ?? [],
+      names.getState(),
+    );
+    index.setState(indexRegions(regions));
+    if (!currentIssue) return;
+    void names.update((known) => addRegionNames(known, currentIssue));
+    if (pinned.getState().length > 0)
+      void pinned.update((pins) => remapPins(pins, regions));
+  }
+
   for (const source of [issue, shapes] as Query<unknown>[]) {
     source.subscribe(({ cached }, previous) => {
-      if (cached?.value === previous.cached?.value) return;
-      index.setState(
-        indexRegions(
-          joinRegions(
-            issue.getState().cached?.value ?? null,
-            shapes.getState().cached?.value.shapes ?? [],
-          ),
-        ),
-      );
+      if (cached?.value !== previous.cached?.value) updateIndex();
     });
+  }
+
+  async function restore(): Promise<void> {
+    isRestoring = true;
+    await Promise.all(
+      [clock, issue, shapes, lakes, pinned, names, history].map((part) =>
+        part.restore(),
+      ),
+    );
+    isRestoring = false;
+    updateIndex();
+  }
+
+  /** By the phone's clock. An empty reply can be the gap between two issues, so it is overdue. */
+  function getDueAtMs({ validity }: Issue): number {
+    return validity
+      ? getSuccessorDueMs(validity) - clock.getNowMs() + Date.now()
+      : -Infinity;
   }
 
   async function refreshShapes(): Promise<void> {
@@ -120,10 +145,9 @@ export function createBulletinStore(
     index,
     pinned,
     history,
-    restore: () =>
-      Promise.all(
-        [issue, shapes, lakes, pinned, history].map((part) => part.restore()),
-      ),
+    clock,
+    freshness,
+    restore,
     refresh: () => issue.refresh().then(refreshShapes),
     retry: () => issue.retry().then(refreshShapes),
     start: () =>
@@ -139,10 +163,8 @@ export function createBulletinStore(
           void refreshShapes();
           if (!isRefreshing) void refreshIfOlder(lakes, SHAPES_MAX_AGE_MS);
         }),
-        // An empty response can be the gap between two issues, so it is retried like a late one.
-        startAutoRefresh(issue, connectivity, ({ validity }) =>
-          validity ? successorDueMs(validity) : -Infinity,
-        ),
+        freshness.start(),
+        startAutoRefresh(issue, connectivity, getDueAtMs, MIN_REFRESH_AGE_MS),
         startAutoRefresh({ ...shapes, refresh: refreshShapes }, connectivity),
       ),
   };

@@ -1,4 +1,3 @@
-// A v5 issue repeats its texts for every region. Stored, each block of text stands once.
 import {
   ASPECTS,
   DANGER_LEVELS,
@@ -10,62 +9,25 @@ import {
   TEXT_BLOCK_TYPES,
   UNRATED_REASONS,
   type Issue,
-  type TextBlock,
 } from "@lavina/domain";
 import type { Tagged } from "@lavina/institute";
 import * as v from "valibot";
-import { StoredTime } from "../lib";
-
-export type PackedIssue = {
-  blocks: TextBlock[];
-  issue: Tagged<Issue<number[]>>;
-};
-
-function mapTexts<From, To>(
-  issue: Tagged<Issue<From>>,
-  change: (text: From) => To,
-): Tagged<Issue<To>> {
-  return {
-    ...issue,
-    regions: issue.regions.map((forecast) => ({
-      ...forecast,
-      problemDetails: forecast.problemDetails.map((problem) => ({
-        ...problem,
-        text: change(problem.text),
-      })),
-      summary: change(forecast.summary),
-      snowpack: change(forecast.snowpack),
-      weatherReview: change(forecast.weatherReview),
-      weatherForecast: change(forecast.weatherForecast),
-      outlook: change(forecast.outlook),
-    })),
-  };
-}
-
-export function packIssue(issue: Tagged<Issue>): PackedIssue {
-  const blocks: TextBlock[] = [];
-  const places = new Map<string, number>();
-  function placeOf(block: TextBlock): number {
-    const key = block.type + block.text;
-    const place = places.get(key) ?? blocks.push(block) - 1;
-    places.set(key, place);
-    return place;
-  }
-  return { blocks, issue: mapTexts(issue, (text) => text.map(placeOf)) };
-}
-
-export function unpackIssue({ blocks, issue }: PackedIssue): Tagged<Issue> {
-  return mapTexts(issue, (places) =>
-    places.flatMap((place) => blocks[place] ?? []),
-  );
-}
+import {
+  createCacheSchema,
+  defineRow,
+  mapRow,
+  StoredTime,
+  type CacheEntry,
+  type Row,
+  type Storage,
+} from "../lib";
+import { packIssue, unpackIssue, type PackedIssue } from "./packedIssue";
 
 export const StoredRating = v.object({
   level: v.picklist(DANGER_LEVELS),
   subdivision: v.nullable(v.picklist(SUBDIVISIONS)),
 });
 
-const Places = v.array(v.number());
 const Aspects = v.array(v.picklist(ASPECTS));
 const Bound = v.nullable(v.union([v.number(), v.literal("treeline")]));
 
@@ -108,87 +70,151 @@ const StoredWeatherPeriod = v.object({
   ),
 });
 
-const StoredForecast = v.object({
-  id: v.string(),
-  name: v.string(),
+const StoredBlock = v.object({
+  type: v.picklist(TEXT_BLOCK_TYPES),
+  text: v.string(),
+});
+const StoredTrend = v.array(
+  v.object({ day: StoredDay, rating: v.nullable(StoredRating) }),
+);
+
+const StoredValidity = v.object({
+  issuedAt: StoredTime,
+  validFrom: StoredTime,
+  validUntil: StoredTime,
+  nextUpdate: v.nullable(StoredTime),
+});
+
+const HEADLINE_ENTRIES = {
   dangerLevel: StoredRating.entries.level,
   subdivision: StoredRating.entries.subdivision,
   problems: v.array(v.picklist(PROBLEM_TYPES)),
   aspects: Aspects,
   elevationMin: v.nullable(v.number()),
-  issuedAt: StoredTime,
-  validUntil: StoredTime,
   ratings: v.array(StoredPeriodRating),
-  problemDetails: v.array(
-    v.object({ ...StoredProblemFacts.entries, text: Places }),
+};
+
+const ISSUE_ENTRIES = {
+  etag: v.nullable(v.string()),
+  lang: v.picklist(LANGUAGES),
+  source: v.nullable(
+    v.object({ name: v.string(), website: v.nullable(v.string()) }),
   ),
-  summary: Places,
-  snowpack: Places,
-  weatherPeriods: v.array(StoredWeatherPeriod),
-  weatherReview: Places,
-  weatherForecast: Places,
-  outlook: Places,
-  trend: v.array(
+  validity: v.nullable(StoredValidity),
+  unrated: v.array(
     v.object({
-      day: StoredDay,
-      rating: v.nullable(StoredRating),
+      id: v.string(),
+      name: v.string(),
+      reason: v.picklist(UNRATED_REASONS),
     }),
   ),
-});
+};
 
-export const StoredIssue = v.object({
-  blocks: v.array(
-    v.object({ type: v.picklist(TEXT_BLOCK_TYPES), text: v.string() }),
-  ),
-  issue: v.object({
+const Index = v.number();
+
+const StoredIssue = v.pipe(
+  v.object({
+    ...ISSUE_ENTRIES,
     id: v.string(),
-    etag: v.nullable(v.string()),
-    lang: v.picklist(LANGUAGES),
-    source: v.nullable(
-      v.object({ name: v.string(), website: v.nullable(v.string()) }),
-    ),
-    validity: v.nullable(
+    texts: v.array(v.array(StoredBlock)),
+    trends: v.array(StoredTrend),
+    assessments: v.array(
       v.object({
-        issuedAt: StoredTime,
-        validFrom: StoredTime,
-        validUntil: StoredTime,
-        nextUpdate: v.nullable(StoredTime),
+        ...HEADLINE_ENTRIES,
+        ...StoredValidity.entries,
+        problemDetails: v.array(
+          v.object({ ...StoredProblemFacts.entries, text: Index }),
+        ),
       }),
     ),
-    regions: v.array(StoredForecast),
-    unrated: v.array(
+    regions: v.array(
       v.object({
         id: v.string(),
         name: v.string(),
-        reason: v.picklist(UNRATED_REASONS),
+        weatherPeriods: v.array(StoredWeatherPeriod),
+        summary: Index,
+        snowpack: Index,
+        weatherReview: Index,
+        weatherForecast: Index,
+        outlook: Index,
+        trend: Index,
+        assessment: Index,
       }),
     ),
   }),
-});
+  v.check(({ regions, assessments }) =>
+    regions.every((region) => region.assessment in assessments),
+  ),
+);
 
-const IssueRowV1 = v.looseObject({
-  value: v.looseObject({
-    issue: v.looseObject({
-      validity: v.nullable(v.looseObject({ issuedAt: StoredTime })),
+const BlockIndices = v.array(Index);
+
+const IssueRowV1 = createCacheSchema(
+  v.object({
+    blocks: v.array(StoredBlock),
+    issue: v.object({
+      ...ISSUE_ENTRIES,
       regions: v.array(
-        v.pipe(
-          v.looseObject({ weather: v.unknown() }),
-          v.transform(({ weather, ...forecast }) => ({
-            ...forecast,
-            weatherPeriods: [],
-            weatherReview: [],
-            weatherForecast: weather,
-          })),
-        ),
+        v.object({
+          ...HEADLINE_ENTRIES,
+          id: v.string(),
+          name: v.string(),
+          issuedAt: StoredTime,
+          problemDetails: v.array(
+            v.object({ ...StoredProblemFacts.entries, text: BlockIndices }),
+          ),
+          summary: BlockIndices,
+          snowpack: BlockIndices,
+          weather: BlockIndices,
+          outlook: BlockIndices,
+          trend: StoredTrend,
+        }),
       ),
     }),
   }),
+);
+
+/** Version 1 had no weather figures, and joined the two weather texts with the forecast first. */
+function migrateFromV1(data: unknown): CacheEntry<PackedIssue> {
+  const {
+    value: { blocks, issue },
+    fetchedAtMs,
+  } = v.parse(IssueRowV1, data);
+  const { validity } = issue;
+  const getText = (indices: number[]): typeof blocks =>
+    indices.flatMap((index) => blocks[index] ?? []);
+  const regions = validity
+    ? issue.regions.map(({ weather, ...forecast }) => ({
+        ...validity,
+        ...forecast,
+        problemDetails: forecast.problemDetails.map((problem) => ({
+          ...problem,
+          text: getText(problem.text),
+        })),
+        summary: getText(forecast.summary),
+        snowpack: getText(forecast.snowpack),
+        weatherPeriods: [],
+        weatherReview: [],
+        weatherForecast: getText(weather),
+        outlook: getText(forecast.outlook),
+      }))
+    : [];
+  // The other rows of release 1.0.0 identify an issue by its publication time.
+  const id = validity?.issuedAt ?? "";
+  return { value: packIssue({ ...issue, id, regions }), fetchedAtMs };
+}
+
+const ISSUE_ROW = defineRow<CacheEntry<PackedIssue>>()({
+  name: "bulletin",
+  version: 2,
+  migrations: { 1: migrateFromV1 },
+  schema: createCacheSchema(StoredIssue),
+  notSavedNotice: "common.notSaved.bulletin",
 });
 
-/** Version 1 joined the two weather texts, the forecast first, and had no figures. */
-export function migrateIssueFromV1(data: unknown): unknown {
-  const { value, ...entry } = v.parse(IssueRowV1, data);
-  // Other rows of release 1.0.0 identify an issue by its publication time.
-  const id = value.issue.validity?.issuedAt ?? "";
-  return { ...entry, value: { ...value, issue: { ...value.issue, id } } };
+export function openIssueRow(storage: Storage): Row<CacheEntry<Tagged<Issue>>> {
+  return mapRow(storage.openRow(ISSUE_ROW), {
+    encode: (entry) => ({ ...entry, value: packIssue(entry.value) }),
+    decode: (entry) => ({ ...entry, value: unpackIssue(entry.value) }),
+  });
 }

@@ -10,16 +10,27 @@ const POLL_INTERVAL_MS = HOUR_MS;
 
 /**
  * Refreshes now, on foreground, on reconnect and at `getDueAtMs`. After a failure, or while that
- * time is past, it retries with exponential back-off.
+ * time is past, it retries with exponential back-off. Otherwise a return to the foreground
+ * refreshes only a value that is at least `minAgeMs` old.
  */
 export function startAutoRefresh<Value>(
   query: Query<Value>,
   connectivity: Connectivity,
   getDueAtMs: (value: Value) => number = () => Infinity,
+  minAgeMs = 0,
 ): Stop {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
   const refresh = (): void => void query.refresh();
+
+  function isRecent(): boolean {
+    const { cached, failure, isRefreshing } = query.getState();
+    if (!cached || failure || isRefreshing) return false;
+    const ageMs = Date.now() - cached.fetchedAtMs;
+    return (
+      ageMs >= 0 && ageMs < minAgeMs && Date.now() < getDueAtMs(cached.value)
+    );
+  }
 
   function scheduleRefresh(): void {
     const { cached, failure } = query.getState();
@@ -44,7 +55,9 @@ export function startAutoRefresh<Value>(
     }),
     onForeground(() => {
       retryCount = 0;
-      refresh();
+      // Timers pause while Android sleeps, so the pending one may be late.
+      if (isRecent()) scheduleRefresh();
+      else refresh();
     }),
     onReconnect(connectivity, () => {
       retryCount = 0;

@@ -41,7 +41,8 @@ export async function refreshForOffline({
 }: Stores): Promise<boolean> {
   await restored;
   await bulletin.refresh();
-  if (bulletin.issue.getState().failure) return false;
+  const { failure } = bulletin.issue.getState();
+  if (failure && failure !== "staleReply") return false;
   await weather.prefetch();
   return true;
 }

@@ -1,34 +1,138 @@
-import { DAY_MS, HOUR_MS } from "../time";
-import { freshnessOf } from "./freshness";
-import type { Issue } from "./types";
+import { DAY_MS, HOUR_MS, isoTime, type IsoTime } from "../time";
+import { computeIssueId, deriveIssueId } from "./identity";
+import type { Forecast, Issue, Validity } from "./types";
 
-/** The evening issue is published a little before it takes effect. */
-const EARLY_PUBLICATION_MS = 2 * HOUR_MS;
+/** SLF publishes an issue at most 90 minutes before it takes effect. */
+export const MAX_PUBLICATION_LEAD_MS = 2 * HOUR_MS;
+/** How long replies must stay empty before an announced successor is given up. */
+const MIN_EMPTY_DURATION_MS = 2 * DAY_MS;
 
-/** Whether a reply may take the place of the issue that is held. */
-export function mayReplace(held: Issue, reply: Issue, nowMs: number): boolean {
-  if (!held.validity) return true;
-  const heldIsValid = freshnessOf(held.validity, nowMs, nowMs) !== "outdated";
-  if (!reply.validity) return !heldIsValid;
-
-  // A misdated issue must not shut out every later one.
-  if (Date.parse(held.validity.issuedAt) > nowMs + DAY_MS) return true;
-  // `validFrom` takes precedence: a late correction can have a later `issuedAt` than its successor.
-  if (reply.validity.validFrom > held.validity.validFrom)
-    return (
-      !heldIsValid ||
-      Date.parse(reply.validity.validFrom) <= nowMs + EARLY_PUBLICATION_MS
-    );
-
-  if (reply.validity.issuedAt < held.validity.issuedAt) return false;
-  if (!heldIsValid) return true;
-  return (
-    reply.validity.issuedAt > held.validity.issuedAt ||
-    countUnreadable(reply) <= countUnreadable(held)
-  );
+/**
+ * The one ordering of bulletins, within a reply and between replies. Positive if `a` supersedes
+ * `b`. The later start wins, once it has passed or the other bulletin has expired. The publication
+ * time only orders corrections, since an old issue can be republished after its successor.
+ */
+export function comparePrecedence(
+  a: Validity,
+  b: Validity,
+  now: IsoTime,
+): number {
+  if (a.validFrom === b.validFrom)
+    return Date.parse(a.issuedAt) - Date.parse(b.issuedAt);
+  if (a.validFrom < b.validFrom) return -comparePrecedence(b, a, now);
+  return a.validFrom <= now || b.validUntil <= now ? 1 : -1;
 }
 
-function countUnreadable(issue: Issue): number {
-  return issue.unrated.filter((region) => region.reason === "unreadable")
-    .length;
+/** An issue is due for an update, and expires, as soon as one of its bulletins does. */
+export function combineValidities(validities: Validity[]): Validity {
+  const min = (a: IsoTime, b: IsoTime): IsoTime => (a < b ? a : b);
+  const max = (a: IsoTime, b: IsoTime): IsoTime => (a > b ? a : b);
+  const listTimes = (key: keyof Validity): IsoTime[] =>
+    validities.flatMap((validity) => validity[key] ?? []);
+  const nextUpdates = listTimes("nextUpdate");
+  return {
+    issuedAt: listTimes("issuedAt").reduce(max),
+    validFrom: listTimes("validFrom").reduce(max),
+    validUntil: listTimes("validUntil").reduce(min),
+    nextUpdate: nextUpdates.length > 0 ? nextUpdates.reduce(min) : null,
+  };
+}
+
+/** True if the reply held only tendency bulletins: the season is on, but the issue is late. */
+export function isAwaited({ validity, unrated }: Issue): boolean {
+  return validity === null && unrated.length > 0;
+}
+
+/** An issue that is served on its own shortly before its start is ranked as if it had started. */
+function getRankingTime(issues: Issue[], nowMs: number): IsoTime {
+  const earlyStartsMs = issues
+    .map(({ regions }) =>
+      Math.min(...regions.map(({ validFrom }) => Date.parse(validFrom))),
+    )
+    .filter((startMs) => startMs <= nowMs + MAX_PUBLICATION_LEAD_MS);
+  return isoTime(Math.max(nowMs, ...earlyStartsMs));
+}
+
+function indexById(regions: Forecast[]): Map<string, Forecast> {
+  return new Map(regions.map((forecast) => [forecast.id, forecast]));
+}
+
+type DatedIssue = Issue & { validity: Validity };
+
+function isDated(issue: Issue): issue is DatedIssue {
+  return issue.validity !== null;
+}
+
+/** Each region takes the forecast with precedence, and the reply's on a tie. */
+function mergeIssues(
+  cached: DatedIssue,
+  reply: DatedIssue,
+  nowMs: number,
+): Issue | null {
+  const now = getRankingTime([cached, reply], nowMs);
+  const cachedById = indexById(cached.regions);
+  const replyById = indexById(reply.regions);
+
+  function isRetained(forecast: Forecast): boolean {
+    const reason = reply.unrated.find(({ id }) => id === forecast.id)?.reason;
+    if (reason === "notIssued" && now < forecast.validUntil) return true;
+    const order = comparePrecedence(
+      forecast,
+      replyById.get(forecast.id) ?? reply.validity,
+      now,
+    );
+    return order > 0 || (order === 0 && reason === "unreadable");
+  }
+
+  const retained = cached.regions.filter(isRetained);
+  const accepted = reply.regions.filter(
+    (forecast) =>
+      comparePrecedence(
+        forecast,
+        cachedById.get(forecast.id) ?? cached.validity,
+        now,
+      ) >= 0,
+  );
+  if (retained.length === 0 && accepted.length === reply.regions.length)
+    return reply;
+  if (accepted.length === 0) return null;
+
+  const regions = [...accepted, ...retained];
+  const validity = combineValidities(regions);
+  const retainedById = indexById(retained);
+  const unrated = reply.unrated.filter(({ id }) => !retainedById.has(id));
+  return {
+    ...reply,
+    id: computeIssueId({ validity, regions }),
+    validity,
+    regions,
+    unrated,
+  };
+}
+
+type ReplyTiming = {
+  nowMs: number;
+  /** The time from the first of an unbroken run of empty replies to this one. */
+  emptyDurationMs: number;
+};
+
+/** The issue to show after `reply`. Null if the reply has nothing that may replace `cached`. */
+export function applyReply(
+  cached: Issue | null,
+  reply: Issue,
+  { nowMs, emptyDurationMs }: ReplyTiming,
+): Issue | null {
+  if (!cached || !isDated(cached)) return reply;
+  if (!isDated(reply)) {
+    const { validUntil, nextUpdate } = cached.validity;
+    if (isAwaited(reply) || nowMs < Date.parse(validUntil)) return null;
+    return nextUpdate === null || emptyDurationMs >= MIN_EMPTY_DURATION_MS
+      ? reply
+      : null;
+  }
+  // Each language has its own publication time.
+  const isTranslation =
+    reply.lang !== cached.lang && reply.id === computeIssueId(cached);
+  const issue = isTranslation ? reply : mergeIssues(cached, reply, nowMs);
+  return issue && { ...issue, id: deriveIssueId(issue, cached) };
 }

@@ -29,7 +29,13 @@ export const PROBLEM_TYPES = [
 ] as const;
 export type ProblemType = (typeof PROBLEM_TYPES)[number];
 
-export const UNRATED_REASONS = ["noRating", "noSnow", "unreadable"] as const;
+/** "notIssued": the reply has only a tendency bulletin for the region. */
+export const UNRATED_REASONS = [
+  "noRating",
+  "noSnow",
+  "notIssued",
+  "unreadable",
+] as const;
 export type UnratedReason = (typeof UNRATED_REASONS)[number];
 
 export type Rating = { level: DangerLevel; subdivision: Subdivision | null };
@@ -94,30 +100,33 @@ export type WeatherPeriod = {
   maxSnowfallLimitM: number | "belowRegion" | null;
 };
 
-/** What an issue says of one region. The first fields are the day's headline. */
-export type Forecast<Text = TextBlock[]> = {
-  id: string;
-  name: string;
+/** A forecast's ratings and problems. The first fields are the day's headline. */
+export type Assessment<Text = TextBlock[]> = {
   dangerLevel: DangerLevel;
   subdivision: Subdivision | null;
   problems: ProblemType[];
   aspects: Aspect[];
   elevationMin: number | null;
-  issuedAt: IsoTime;
-  validUntil: IsoTime;
   ratings: PeriodRating[];
   problemDetails: AvalancheProblem<Text>[];
-  summary: Text;
-  snowpack: Text;
-  /** In time order. Empty unless the bulletin has structured weather. */
-  weatherPeriods: WeatherPeriod[];
-  /** Empty if `weatherPeriods` has a past period, whose figures this text only repeats. */
-  weatherReview: Text;
-  /** Empty if `weatherPeriods` has a forecast period. */
-  weatherForecast: Text;
-  outlook: Text;
-  trend: TrendDay[];
 };
+
+/** What an issue says of one region. */
+export type Forecast = Assessment &
+  Validity & {
+    id: string;
+    name: string;
+    summary: TextBlock[];
+    snowpack: TextBlock[];
+    /** In time order. Empty unless the bulletin has structured weather. */
+    weatherPeriods: WeatherPeriod[];
+    /** Empty if `weatherPeriods` has a past period, whose figures this text only repeats. */
+    weatherReview: TextBlock[];
+    /** Empty if `weatherPeriods` has a forecast period. */
+    weatherForecast: TextBlock[];
+    outlook: TextBlock[];
+    trend: TrendDay[];
+  };
 
 export type Validity = {
   issuedAt: IsoTime;
@@ -129,15 +138,15 @@ export type Validity = {
 export type UnratedRegion = { id: string; name: string; reason: UnratedReason };
 
 /** One publication of the bulletin, for the whole country. */
-export type Issue<Text = TextBlock[]> = {
+export type Issue = {
   /** Identifies the content: a translation has the same id, a correction another. */
   id: string;
   lang: Language;
   /** Null when the bulletin names none, as SLF's own don't. */
   source: { name: string; website: string | null } | null;
-  /** Null when no bulletin is being issued. */
+  /** Null when no bulletin is being issued, or it has not come yet. */
   validity: Validity | null;
-  regions: Forecast<Text>[];
+  regions: Forecast[];
   unrated: UnratedRegion[];
 };
 

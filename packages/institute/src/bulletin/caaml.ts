@@ -6,14 +6,15 @@ import {
   SUBDIVISIONS,
   type ElevationBound,
   type Period,
+  type Validity,
 } from "@lavina/domain";
 import * as v from "valibot";
 import { limitArray, orNull, readableItems, WireTime } from "../wire";
-import { WireWeather } from "./weather";
 
 /** Four issues of one bulletin for each of SLF's 149 regions. */
 const MAX_BULLETINS = 600;
 const MAX_REGIONS = 300;
+const MAX_NAME_LENGTH = 200;
 /** Applies to each other array of a bulletin. */
 const MAX_ITEMS = 30;
 
@@ -73,20 +74,37 @@ const WireTrendDay = v.object({
   dangerRating: orNull(WireRating),
 });
 
-/** What can be told of a bulletin even when its levels can't be read. */
-export const WireBulletinCover = v.object({
-  regions: readableItems(
-    v.object({ regionID: v.string(), name: OptionalText }),
+export const WireRegions = v.fallback(
+  readableItems(
+    v.pipe(
+      v.object({
+        regionID: v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH)),
+        name: orNull(v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH))),
+      }),
+      v.transform(({ regionID, name }) => ({ id: regionID, name: name ?? "" })),
+    ),
     MAX_REGIONS,
   ),
-  validTime: orNull(v.object({ startTime: WireTime, endTime: WireTime })),
-  publicationTime: orNull(WireTime),
-});
+  [],
+);
 
-export const WireBulletin = v.object({
-  ...WireBulletinCover.entries,
-  validTime: v.object({ startTime: WireTime, endTime: WireTime }),
-  nextUpdate: orNull(WireTime),
+export const WireValidity = orNull(
+  v.pipe(
+    v.object({
+      validTime: v.object({ startTime: WireTime, endTime: WireTime }),
+      publicationTime: orNull(WireTime),
+      nextUpdate: orNull(WireTime),
+    }),
+    v.transform(({ validTime, publicationTime, nextUpdate }): Validity => ({
+      issuedAt: publicationTime ?? validTime.startTime,
+      validFrom: validTime.startTime,
+      validUntil: validTime.endTime,
+      nextUpdate,
+    })),
+  ),
+);
+
+export const WireOrigin = v.object({
   lang: OptionalText,
   source: orNull(
     v.object({
@@ -96,35 +114,48 @@ export const WireBulletin = v.object({
       }),
     }),
   ),
-  dangerRatings: limitArray(WireRating, MAX_ITEMS),
-  avalancheProblems: orNull(readableItems(WireProblem, MAX_ITEMS)),
-  highlights: OptionalText,
-  avalancheActivity: orNull(WireTexts),
-  travelAdvisory: orNull(WireTexts),
-  snowpackStructure: orNull(WireTexts),
-  weatherForecast: orNull(WireTexts),
-  weatherReview: orNull(WireTexts),
-  tendency: orNull(v.union([readableItems(WireTexts, MAX_ITEMS), WireTexts])),
-  customData: orNull(
-    v.object({
-      CH: v.object({
-        dangerRatingEvolution: orNull(readableItems(WireTrendDay, MAX_ITEMS)),
-        weather: orNull(WireWeather),
-      }),
-    }),
-  ),
 });
 
-/** The bulletins of a JSON or GeoJSON reply, each still to be read on its own. */
+/** Null if a rating can't be read. v5 omits `dangerRatings` for a region that is not rated. */
+export const WireDanger = orNull(
+  v.object({
+    dangerRatings: v.nullish(limitArray(WireRating, MAX_ITEMS), []),
+    avalancheProblems: v.fallback(readableItems(WireProblem, MAX_ITEMS), []),
+  }),
+);
+
+export const WireTrend = v.fallback(readableItems(WireTrendDay, MAX_ITEMS), []);
+
+/** A section of text. `tendency` is an array of them. */
+export const WireSections = v.fallback(
+  v.pipe(
+    v.unknown(),
+    v.transform((sections) => [sections].flat()),
+    readableItems(WireTexts, MAX_ITEMS),
+  ),
+  [],
+);
+
+/** A bulletin whose parts are not validated yet. */
+export type RawBulletin = Partial<Record<string, unknown>> & {
+  customData?: { CH?: Partial<Record<string, unknown>> | null } | null;
+};
+
+const RawBulletin = v.fallback(
+  v.custom<RawBulletin>((input) => typeof input === "object" && input !== null),
+  {},
+);
+
+/** The bulletins of a JSON or GeoJSON reply. */
 export const WireReply = v.union([
   v.pipe(
-    v.object({ bulletins: limitArray(v.unknown(), MAX_BULLETINS) }),
+    v.object({ bulletins: limitArray(RawBulletin, MAX_BULLETINS) }),
     v.transform(({ bulletins }) => bulletins),
   ),
   v.pipe(
     v.object({
       features: limitArray(
-        v.object({ properties: v.unknown() }),
+        v.object({ properties: RawBulletin }),
         MAX_BULLETINS,
       ),
     }),
@@ -134,8 +165,5 @@ export const WireReply = v.union([
   ),
 ]);
 
-export type WireBulletin = v.InferOutput<typeof WireBulletin>;
-export type WireBulletinCover = v.InferOutput<typeof WireBulletinCover>;
 export type WireProblem = v.InferOutput<typeof WireProblem>;
 export type WireRating = v.InferOutput<typeof WireRating>;
-export type WireTexts = v.InferOutput<typeof WireTexts>;

@@ -25,24 +25,34 @@ export type BulletinCalls = {
 
 export function bulletinCalls(http: Http): BulletinCalls {
   return {
-    getIssue: (lang, { cached, signal } = {}) =>
-      http.getIfChanged(
+    getIssue(lang, { cached, signal, onServerTime } = {}) {
+      let serverTimeMs = 0;
+      return http.getIfChanged(
         {
           path: `/api/bulletin/caaml/${lang}/json`,
           schema: WireReply,
           maxBytes: 6_000_000,
         },
         (bulletins, etag) => {
-          const { issue, holdsLaterBulletins } = readIssue(
+          const nowMs = Math.max(Date.now(), serverTimeMs);
+          const { issue, hasUpcomingBulletins } = readIssue(
             bulletins,
             lang,
-            Date.now(),
+            nowMs,
           );
           // The same bytes will mean another issue later, so "not modified" must not be asked.
-          return { ...issue, etag: holdsLaterBulletins ? null : etag };
+          return { ...issue, etag: hasUpcomingBulletins ? null : etag };
         },
-        { signal, cached: cached?.lang === lang ? cached : null },
-      ),
+        {
+          signal,
+          cached: cached?.lang === lang ? cached : null,
+          onServerTime(timeMs) {
+            serverTimeMs = timeMs;
+            onServerTime?.(timeMs);
+          },
+        },
+      );
+    },
 
     getRegionShapes: (options) =>
       http.getIfChanged(

@@ -3,6 +3,7 @@ import {
   highestRating,
   problemBehind,
   swissDay,
+  type Assessment,
   type AvalancheProblem,
   type ElevationBand,
   type Forecast,
@@ -10,16 +11,22 @@ import {
   type Rating,
   type TextBlock,
   type TrendDay,
+  type UnratedReason,
+  type Validity,
 } from "@lavina/domain";
+import * as v from "valibot";
 import {
   LEVEL_BY_WORD,
-  type WireBulletin,
+  WireDanger,
+  WireSections,
+  WireTrend,
+  type RawBulletin,
   type WireProblem,
   type WireRating,
-  type WireTexts,
 } from "./caaml";
-import { htmlToBlocks } from "./html";
-import { toWeatherPeriods } from "./weather";
+import { createHtmlReader, type HtmlReader } from "./html";
+import { memoizeByJson } from "./memoize";
+import { createWeatherReader } from "./weather";
 
 function toRating(
   word: WireRating["mainValue"] | null,
@@ -41,25 +48,29 @@ function toBand(elevation: WireProblem["elevation"]): ElevationBand | null {
   };
 }
 
-function toProblem(wire: WireProblem): AvalancheProblem {
+function toProblem(wire: WireProblem, readHtml: HtmlReader): AvalancheProblem {
   return {
     type: wire.problemType,
     rating: toRating(wire.dangerRatingValue, wire.customData),
     period: wire.validTimePeriod,
     aspects: ASPECTS.filter((aspect) => wire.aspects?.includes(aspect)),
     band: toBand(wire.elevation),
-    text: htmlToBlocks(wire.comment ?? ""),
+    text: readHtml(wire.comment),
   };
 }
 
-function toBlocks(...sections: (WireTexts | null)[]): TextBlock[] {
-  return sections
-    .flatMap((section) => [section?.highlights, section?.comment])
-    .flatMap((html) => (html ? htmlToBlocks(html) : []));
+function parseSections(json: unknown, readHtml: HtmlReader): TextBlock[] {
+  return v
+    .parse(WireSections, json)
+    .flatMap(({ highlights, comment }) => [
+      ...readHtml(highlights),
+      ...readHtml(comment),
+    ]);
 }
 
-function toTrend(wire: WireBulletin): TrendDay[] {
-  return (wire.customData?.CH.dangerRatingEvolution ?? [])
+function parseTrend(json: unknown): TrendDay[] {
+  return v
+    .parse(WireTrend, json)
     .map(({ date, dangerRating }) => ({
       day: date.includes("T") ? swissDay(Date.parse(date)) : date,
       rating:
@@ -69,10 +80,12 @@ function toTrend(wire: WireBulletin): TrendDay[] {
     .sort((a, b) => Date.parse(a.day) - Date.parse(b.day));
 }
 
-export type SharedForecast = Omit<Forecast, "id" | "name">;
-
-/** What a bulletin says of each of its regions, or null if it gives no level. */
-export function toForecast(wire: WireBulletin): SharedForecast | null {
+function parseDanger(
+  json: unknown,
+  readHtml: HtmlReader,
+): Assessment | UnratedReason {
+  const wire = v.parse(WireDanger, json);
+  if (!wire) return "unreadable";
   const ratings = wire.dangerRatings.flatMap(
     ({ mainValue, customData, validTimePeriod }): PeriodRating[] => {
       const rating = toRating(mainValue, customData);
@@ -80,39 +93,67 @@ export function toForecast(wire: WireBulletin): SharedForecast | null {
     },
   );
   const headline = highestRating(ratings);
-  if (!headline) return null;
+  if (!headline)
+    return wire.dangerRatings.some(({ mainValue }) => mainValue === "no_snow")
+      ? "noSnow"
+      : "noRating";
 
-  const problemDetails = (wire.avalancheProblems ?? []).map(toProblem);
+  const problemDetails = wire.avalancheProblems.map((problem) =>
+    toProblem(problem, readHtml),
+  );
   const leading = problemBehind(headline, problemDetails);
   const above = leading?.band?.above;
-  const weatherPeriods = toWeatherPeriods(
-    wire.customData?.CH.weather ?? [],
-    wire.validTime.startTime,
-  );
   return {
     dangerLevel: headline.level,
     subdivision: headline.subdivision,
     problems: problemDetails.map((problem) => problem.type),
     aspects: leading?.aspects ?? [],
     elevationMin: typeof above === "number" ? above : null,
-    issuedAt: wire.publicationTime ?? wire.validTime.startTime,
-    validUntil: wire.validTime.endTime,
     ratings,
     problemDetails,
-    summary: toBlocks(
-      { highlights: wire.highlights, comment: null },
-      wire.avalancheActivity,
-      wire.travelAdvisory,
-    ),
-    snowpack: toBlocks(wire.snowpackStructure),
-    weatherPeriods,
-    weatherReview: weatherPeriods.some((period) => !period.isForecast)
-      ? []
-      : toBlocks(wire.weatherReview),
-    weatherForecast: weatherPeriods.some((period) => period.isForecast)
-      ? []
-      : toBlocks(wire.weatherForecast),
-    outlook: toBlocks(...[wire.tendency].flat()),
-    trend: toTrend(wire),
+  };
+}
+
+/** What a bulletin says of each of its regions, or why it gives no level. */
+type ForecastReader = (
+  raw: RawBulletin,
+  validity: Validity,
+) => Omit<Forecast, "id" | "name"> | UnratedReason;
+
+/** For one reply. Equal parts of its bulletins are converted once, and shared by reference. */
+export function createForecastReader(): ForecastReader {
+  const readHtml = createHtmlReader();
+  const readDanger = memoizeByJson((json) => parseDanger(json, readHtml));
+  const readSections = memoizeByJson((json) => parseSections(json, readHtml));
+  const readTrend = memoizeByJson(parseTrend);
+  const readWeather = createWeatherReader();
+
+  return (raw, validity) => {
+    const { dangerRatings, avalancheProblems, highlights, customData } = raw;
+    const assessment = readDanger({ dangerRatings, avalancheProblems });
+    if (typeof assessment === "string") return assessment;
+    const weatherPeriods = readWeather(
+      customData?.CH?.weather,
+      validity.validFrom,
+    );
+    return {
+      ...assessment,
+      ...validity,
+      summary: readSections([
+        { highlights },
+        raw.avalancheActivity,
+        raw.travelAdvisory,
+      ]),
+      snowpack: readSections(raw.snowpackStructure),
+      weatherPeriods,
+      weatherReview: weatherPeriods.some((period) => !period.isForecast)
+        ? []
+        : readSections(raw.weatherReview),
+      weatherForecast: weatherPeriods.some((period) => period.isForecast)
+        ? []
+        : readSections(raw.weatherForecast),
+      outlook: readSections(raw.tendency),
+      trend: readTrend(customData?.CH?.dangerRatingEvolution),
+    };
   };
 }

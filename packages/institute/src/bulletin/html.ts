@@ -1,8 +1,13 @@
-import type { TextBlock } from "@lavina/domain";
+import { Failure, type TextBlock } from "@lavina/domain";
 import { Parser } from "htmlparser2";
 
 const BREAKING_TAGS = /^(h[1-6]|p|li|ul|ol|br|div|tr)$/;
 const HIDDEN_TAGS = /^(script|style)$/;
+
+// SLF's longest text has 2,000 characters and two levels of tags. An issue's distinct texts have 110,000.
+const MAX_TEXT_LENGTH = 50_000;
+const MAX_TOTAL_LENGTH = 500_000;
+const MAX_TAG_DEPTH = 30;
 
 function blockTypeWithin(openTags: string[]): TextBlock["type"] {
   if (openTags.includes("h1")) return "heading";
@@ -11,15 +16,17 @@ function blockTypeWithin(openTags: string[]): TextBlock["type"] {
 }
 
 /** Bulletin HTML as plain text blocks. Older issues break their lines with "\n". */
-export function htmlToBlocks(html: string): TextBlock[] {
+function htmlToBlocks(html: string): TextBlock[] {
   const blocks: TextBlock[] = [];
   const openTags: string[] = [];
   let pending = "";
 
   function endBlock(): void {
+    if (pending === "") return;
+    const type = blockTypeWithin(openTags);
     for (const line of pending.split("\n")) {
-      const text = line.replace(/[ \t\r]+/g, " ").trim();
-      if (text) blocks.push({ type: blockTypeWithin(openTags), text });
+      const text = line.replace(/[ \t\r]{2,}|[\t\r]/g, " ").trim();
+      if (text) blocks.push({ type, text });
     }
     pending = "";
   }
@@ -27,7 +34,11 @@ export function htmlToBlocks(html: string): TextBlock[] {
   new Parser({
     onopentagname(tag) {
       if (BREAKING_TAGS.test(tag)) endBlock();
-      openTags.push(tag);
+      if (openTags.push(tag) > MAX_TAG_DEPTH)
+        throw new Failure(
+          "badReply",
+          `Bulletin HTML is nested deeper than ${MAX_TAG_DEPTH} tags`,
+        );
     },
     ontext(text) {
       if (!HIDDEN_TAGS.test(openTags.at(-1) ?? "")) pending += text;
@@ -39,4 +50,26 @@ export function htmlToBlocks(html: string): TextBlock[] {
     onend: endBlock,
   }).end(html);
   return blocks;
+}
+
+export type HtmlReader = (html: string | null | undefined) => TextBlock[];
+
+/** For one reply: converts each distinct text once, and throws a `Failure` past the limits. */
+export function createHtmlReader(): HtmlReader {
+  const blocksByHtml = new Map<string, TextBlock[]>();
+  let totalLength = 0;
+  return (html) => {
+    if (!html) return [];
+    const known = blocksByHtml.get(html);
+    if (known) return known;
+    totalLength += html.length;
+    if (html.length > MAX_TEXT_LENGTH || totalLength > MAX_TOTAL_LENGTH)
+      throw new Failure(
+        "badReply",
+        `Bulletin text is too long: ${html.length} characters, ${totalLength} in total`,
+      );
+    const blocks = htmlToBlocks(html);
+    blocksByHtml.set(html, blocks);
+    return blocks;
+  };
 }

@@ -1,150 +1,160 @@
 import {
+  combineValidities,
+  comparePrecedence,
   computeIssueId,
   Failure,
   isoTime,
   languageOf,
+  MAX_PUBLICATION_LEAD_MS,
+  MINUTE_MS,
   type IsoTime,
   type Issue,
   type Language,
-  type UnratedReason,
   type Validity,
 } from "@lavina/domain";
 import * as v from "valibot";
-import { orNull } from "../wire";
-import { WireBulletin, WireBulletinCover } from "./caaml";
-import { toForecast } from "./forecast";
+import {
+  WireOrigin,
+  WireRegions,
+  WireValidity,
+  type RawBulletin,
+} from "./caaml";
+import { createForecastReader } from "./forecast";
+import { memoizeByJson } from "./memoize";
 
-/** `bulletin` is null when its levels or times can't be read. */
-type Entry = { cover: WireBulletinCover; bulletin: WireBulletin | null };
+/** Four issues of SLF's 149 regions. */
+const MAX_REGION_ENTRIES = 600;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
-const TIMINGS = ["valid", "upcoming", "expired"] as const;
-type Timing = (typeof TIMINGS)[number];
+type Bulletin = {
+  raw: RawBulletin;
+  regions: { id: string; name: string }[];
+  /** Null if the times can't be read, and for a tendency bulletin. */
+  validity: Validity | null;
+  isTendency: boolean;
+};
 
-function readEntry(raw: unknown): Entry[] {
-  const bulletin = v.parse(orNull(WireBulletin), raw);
-  const cover = bulletin ?? v.parse(orNull(WireBulletinCover), raw);
-  return cover?.regions.length ? [{ cover, bulletin }] : [];
+/** SLF's reduced bulletin for the day after has no marker, so two of its three signs must agree. */
+function isTendencyBulletin(
+  { avalancheProblems }: RawBulletin,
+  { issuedAt, validFrom, nextUpdate }: Validity,
+): boolean {
+  const signs = [
+    nextUpdate !== null && nextUpdate < validFrom,
+    Date.parse(validFrom) - Date.parse(issuedAt) > MAX_PUBLICATION_LEAD_MS,
+    Array.isArray(avalancheProblems) &&
+      avalancheProblems.length > 0 &&
+      avalancheProblems.every((problem) => !problem?.problemType),
+  ];
+  return signs.filter(Boolean).length >= 2;
 }
 
-function timingOf(
-  { cover: { validTime } }: Entry,
-  now: IsoTime,
-): Timing | null {
-  if (!validTime) return null;
-  if (now < validTime.startTime) return "upcoming";
-  return now < validTime.endTime ? "valid" : "expired";
+function readBulletins(rawBulletins: RawBulletin[]): Bulletin[] {
+  const readValidity = memoizeByJson(v.parser(WireValidity));
+  let regionCount = 0;
+  return rawBulletins.map((raw) => {
+    const regions = v.parse(WireRegions, raw.regions);
+    regionCount += regions.length;
+    if (regionCount > MAX_REGION_ENTRIES)
+      throw new Failure(
+        "badReply",
+        `Bulletins name more than ${MAX_REGION_ENTRIES} regions`,
+      );
+    const { validTime, publicationTime, nextUpdate } = raw;
+    const validity = readValidity({ validTime, publicationTime, nextUpdate });
+    const isTendency = validity !== null && isTendencyBulletin(raw, validity);
+    return { raw, regions, validity: isTendency ? null : validity, isTendency };
+  });
 }
 
-function publishedMs({ cover }: Entry): number {
-  return (
-    Date.parse(cover.publicationTime ?? cover.validTime?.startTime ?? "") || 0
-  );
-}
-
-/** Of upcoming bulletins the first to start comes first; otherwise the last published. */
-function byPrecedence(timing: Timing): (a: Entry, b: Entry) => number {
-  const startMs = ({ cover }: Entry): number =>
-    Date.parse(cover.validTime?.startTime ?? "");
-  return (a, b) =>
-    (timing === "upcoming" && startMs(a) - startMs(b)) ||
-    publishedMs(b) - publishedMs(a) ||
-    startMs(b) - startMs(a) ||
-    0;
-}
-
-function unratedReason(bulletin: WireBulletin | null): UnratedReason {
-  if (!bulletin) return "unreadable";
-  return bulletin.dangerRatings.some((rating) => rating.mainValue === "no_snow")
-    ? "noSnow"
-    : "noRating";
-}
-
-/** Where bulletins differ, the issue ends with the first of them to end. */
-function commonValidity(bulletins: WireBulletin[]): Validity {
-  const earliest = (a: IsoTime, b: IsoTime): IsoTime => (a < b ? a : b);
-  const latest = (a: IsoTime, b: IsoTime): IsoTime => (a > b ? a : b);
-  const nextUpdates = bulletins.flatMap(
-    (bulletin) => bulletin.nextUpdate ?? [],
-  );
-  return {
-    issuedAt: bulletins
-      .map(
-        (bulletin) => bulletin.publicationTime ?? bulletin.validTime.startTime,
-      )
-      .reduce(latest),
-    validFrom: bulletins
-      .map((bulletin) => bulletin.validTime.startTime)
-      .reduce(latest),
-    validUntil: bulletins
-      .map((bulletin) => bulletin.validTime.endTime)
-      .reduce(earliest),
-    nextUpdate: nextUpdates.length > 0 ? nextUpdates.reduce(earliest) : null,
-  };
-}
-
-/** Each region takes the first entry that names it. */
-function assemble(entries: Entry[], lang: Language): Issue {
-  const regions: Issue["regions"] = [];
-  const unrated: Issue["unrated"] = [];
-  const used = new Set<WireBulletin>();
-  const takenIds = new Set<string>();
-  for (const { cover, bulletin } of entries) {
-    const forecast = bulletin && toForecast(bulletin);
-    for (const { regionID: id, name } of cover.regions) {
-      if (takenIds.has(id)) continue;
-      takenIds.add(id);
-      if (bulletin) used.add(bulletin);
-      if (forecast) regions.push({ id, name: name ?? "", ...forecast });
-      else
-        unrated.push({ id, name: name ?? "", reason: unratedReason(bulletin) });
+/** A publication time in the future is wrong. The earliest plausible one lets any correction win. */
+function clampPublicationTimes(
+  bulletins: Bulletin[],
+  nowMs: number,
+): Bulletin[] {
+  const latestPlausible = isoTime(nowMs + CLOCK_TOLERANCE_MS);
+  return bulletins.map((bulletin) => {
+    const { validity } = bulletin;
+    if (!validity || validity.issuedAt <= latestPlausible) return bulletin;
+    let issuedAt = validity.validFrom;
+    for (const { validity: other } of bulletins) {
+      if (other?.validFrom === validity.validFrom && other.issuedAt < issuedAt)
+        issuedAt = other.issuedAt;
     }
-  }
-  const [first] = used;
-  if (!first) throw new Failure("badReply", "No bulletin has valid ratings");
-  const validity = commonValidity([...used]);
-  return {
-    id: computeIssueId({ validity, regions }),
-    lang: languageOf(first.lang) ?? lang,
-    source: first.source?.provider ?? null,
-    validity,
-    regions,
-    unrated,
-  };
+    return { ...bulletin, validity: { ...validity, issuedAt } };
+  });
 }
 
-type ReadIssue = { issue: Issue; holdsLaterBulletins: boolean };
+/** Gives each region to the bulletin with precedence, and drops the bulletins left without one. */
+function selectBulletins(bulletins: Bulletin[], now: IsoTime): Bulletin[] {
+  const hasUnexpired = bulletins.some(
+    ({ validity }) => validity && now < validity.validUntil,
+  );
+  const candidates = bulletins.filter(
+    ({ validity }) => !validity || !hasUnexpired || now < validity.validUntil,
+  );
+  candidates.sort(({ validity: a }, { validity: b }) =>
+    a && b ? comparePrecedence(b, a, now) : Number(!a) - Number(!b),
+  );
+  const assignedIds = new Set<string>();
+  return candidates.flatMap((bulletin) => {
+    const regions = bulletin.regions.filter(
+      ({ id }) => !assignedIds.has(id) && assignedIds.add(id),
+    );
+    return regions.length > 0 ? [{ ...bulletin, regions }] : [];
+  });
+}
 
-/** Makes one issue of the bulletins that are valid now, else of the coming ones, else of the past ones. */
+type ReadIssue = {
+  issue: Issue;
+  /** The same reply will give another issue later. */
+  hasUpcomingBulletins: boolean;
+};
+
+/** An empty reply, or one of tendency bulletins only, gives an issue with no validity. */
 export function readIssue(
-  bulletins: unknown[],
+  rawBulletins: RawBulletin[],
   lang: Language,
   nowMs: number,
 ): ReadIssue {
-  if (bulletins.length === 0) {
-    return {
-      issue: {
-        id: "",
-        lang,
-        source: null,
-        validity: null,
-        regions: [],
-        unrated: [],
-      },
-      holdsLaterBulletins: false,
-    };
-  }
   const now = isoTime(nowMs);
-  const entries = bulletins.flatMap(readEntry);
-  const timings = new Set(entries.map((entry) => timingOf(entry, now)));
-  const timing = TIMINGS.find((candidate) => timings.has(candidate));
-  if (!timing)
-    throw new Failure("badReply", "No bulletin has regions and a validTime");
+  const bulletins = clampPublicationTimes(readBulletins(rawBulletins), nowMs);
+  const selected = selectBulletins(bulletins, now);
 
-  const chosen = entries
-    .filter((entry) => (timingOf(entry, now) ?? timing) === timing)
-    .sort(byPrecedence(timing));
+  const readForecast = createForecastReader();
+  const regions: Issue["regions"] = [];
+  const unrated: Issue["unrated"] = [];
+  const validities = new Set<Validity>();
+  for (const { raw, validity, isTendency, regions: members } of selected) {
+    const reasonIfUndated = isTendency ? "notIssued" : "unreadable";
+    const result = validity ? readForecast(raw, validity) : reasonIfUndated;
+    if (validity && result !== "unreadable") validities.add(validity);
+    for (const { id, name } of members) {
+      if (typeof result === "string")
+        unrated.push({ id, name, reason: result });
+      else regions.push({ id, name, ...result });
+    }
+  }
+
+  const validity =
+    validities.size > 0 ? combineValidities([...validities]) : null;
+  if (!validity && !bulletins.every((bulletin) => bulletin.isTendency))
+    throw new Failure(
+      "badReply",
+      "No bulletin has regions, a validTime and valid dangerRatings",
+    );
+  const origin = v.parse(WireOrigin, selected[0]?.raw ?? {});
   return {
-    issue: assemble(chosen, lang),
-    holdsLaterBulletins: timings.has("upcoming"),
+    issue: {
+      id: computeIssueId({ validity, regions }),
+      lang: languageOf(origin.lang) ?? lang,
+      source: origin.source?.provider ?? null,
+      validity,
+      regions,
+      unrated,
+    },
+    hasUpcomingBulletins: bulletins.some(
+      ({ validity }) => validity && now < validity.validFrom,
+    ),
   };
 }

@@ -44,7 +44,7 @@ const WirePeriod = v.object({
   ),
 });
 
-export const WireWeather = readableItems(WirePeriod, MAX_PERIODS);
+const WireWeather = v.fallback(readableItems(WirePeriod, MAX_PERIODS), []);
 
 function findMaxTemperature(
   hours: WireHour[],
@@ -74,28 +74,29 @@ function findMaxSnowfallLimit(
     : null;
 }
 
-export function toWeatherPeriods(
-  wire: v.InferOutput<typeof WireWeather>,
-  validFrom: IsoTime,
-): WeatherPeriod[] {
-  return wire
-    .map(({ period, newSnow, wind, timeSeries }) => ({
-      endsAt: period.end,
-      isForecast: period.end > validFrom,
-      newSnow: (newSnow ?? [])
-        .map(({ elevationM, snowCm, precipitationType }) => ({
-          elevationM,
-          snowCm,
-          precipitation: precipitationType,
-        }))
-        .sort((a, b) => b.elevationM - a.elevationM),
-      wind: wind && {
-        speedKmh: wind.speedKmh,
-        direction: wind.direction,
-        isHighlighted: wind.highlight !== null,
-      },
-      maxTemperature: findMaxTemperature(timeSeries?.temperatures ?? []),
-      maxSnowfallLimitM: findMaxSnowfallLimit(timeSeries?.snowfallLimit ?? []),
-    }))
-    .sort((a, b) => (a.endsAt < b.endsAt ? -1 : 1));
+export function createWeatherReader() {
+  return (json: unknown, validFrom: IsoTime): WeatherPeriod[] =>
+    v
+      .parse(WireWeather, json)
+      .map(({ period, newSnow, wind, timeSeries }) => ({
+        endsAt: period.end,
+        isForecast: period.end > validFrom,
+        newSnow: (newSnow ?? [])
+          .map(({ elevationM, snowCm, precipitationType }) => ({
+            elevationM,
+            snowCm,
+            precipitation: precipitationType,
+          }))
+          .sort((a, b) => b.elevationM - a.elevationM),
+        wind: wind && {
+          speedKmh: wind.speedKmh,
+          direction: wind.direction,
+          isHighlighted: wind.highlight !== null,
+        },
+        maxTemperature: findMaxTemperature(timeSeries?.temperatures ?? []),
+        maxSnowfallLimitM: findMaxSnowfallLimit(
+          timeSeries?.snowfallLimit ?? [],
+        ),
+      }))
+      .sort((a, b) => (a.endsAt < b.endsAt ? -1 : 1));
 }

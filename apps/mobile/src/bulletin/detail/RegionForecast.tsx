@@ -4,7 +4,8 @@ import { Banner, Card, EmptyState, Section } from "../../components";
 import { useLocale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
 import { BulletinGate } from "../status/BulletinGate";
-import { BulletinStatus, IssueTimes } from "../status/BulletinStatus";
+import { BulletinStatus } from "../status/BulletinStatus";
+import { IssueTimes } from "../status/IssueTimes";
 import { SourceCredit } from "../status/SourceCredit";
 import { ChangeNote } from "./ChangeNote";
 import { Explanation, type Topic } from "./Explanation";
@@ -95,7 +96,7 @@ export function RegionForecast({
       <ChangeNote region={region} />
       {actions}
       {forecast && <Details forecast={forecast} onExplain={setTopic} />}
-      <IssueTimes className="justify-center" />
+      <IssueTimes className="text-center" />
       <SourceCredit />
       {topic && (
         <Explanation topic={topic} onClose={close}>

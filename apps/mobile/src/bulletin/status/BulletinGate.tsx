@@ -1,3 +1,4 @@
+import { isAwaited } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { EmptyState, QueryPlaceholder } from "../../components";
 import { useLocale } from "../../providers";
@@ -14,8 +15,16 @@ export function BulletinGate({ children }: BulletinGateProps): ReactNode {
     return (
       <QueryPlaceholder
         query={store.issue}
-        failedTitle={t("bulletin.failed")}
+        failedTitle={t("status.failed")}
         skeleton={[20, 250, 28, 72, 72]}
+      />
+    );
+  if (isAwaited(issue))
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t("status.awaited.title")}
+        body={t("status.awaited.body")}
       />
     );
   if (!issue.validity)

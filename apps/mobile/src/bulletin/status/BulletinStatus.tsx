@@ -1,116 +1,123 @@
-import { swissDay } from "@lavina/domain";
+import { getSuccessorDueMs, swissDay } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Banner, OfflineStrip, Text } from "../../components";
-import { useNow } from "../../hooks";
+import { Icon, OfflineStrip, Text, useStaleDataText } from "../../components";
 import { useLocale, type Locale } from "../../providers";
-import { useBulletin, useBulletinStore } from "../BulletinProvider";
+import {
+  useBulletin,
+  useBulletinNow,
+  useBulletinStore,
+} from "../BulletinProvider";
 
-type IssueTimesProps = { className?: string };
-
-export function IssueTimes({ className = "" }: IssueTimesProps): ReactNode {
-  const { t, format } = useLocale();
-  const nowMs = useNow();
-  const validity = useBulletin().issue?.validity;
-  if (!validity) return null;
-  const times = [
-    t("bulletin.issued", { time: format.dateTime(validity.issuedAt, nowMs) }),
-    format.zoned(
-      t("bulletin.validUntil", {
-        time: format.dateTime(validity.validUntil, nowMs),
-      }),
-      nowMs,
-    ),
-  ];
-  return (
-    <View className={`flex-row flex-wrap gap-x-3 ${className}`}>
-      {times.map((time) => (
-        <Text key={time} variant="caption" tone="muted" className="shrink">
-          {time}
-        </Text>
-      ))}
-    </View>
-  );
-}
+type Warning = { title: string; body?: string; isUrgent?: boolean };
 
 function formatUpdateDue(
-  sinceMs: number,
+  since: string | number,
   nowMs: number,
   { t, format }: Locale,
 ): string {
-  const time = format.zoned(format.since(sinceMs, nowMs), nowMs);
-  return t("bulletin.updateDue", { time });
+  return t("status.updateDue", {
+    time: format.zoned(format.since(since, nowMs), nowMs),
+  });
 }
 
-/** The banner's text, for views too small for a banner. Null unless freshness is "updateDue". */
+/** The warning's text, for views too small for the whole status. Null unless an update is due. */
 export function useUpdateDueText(): string | null {
   const locale = useLocale();
-  const nowMs = useNow();
+  const nowMs = useBulletinNow();
   const { issue, freshness } = useBulletin();
   const nextUpdate = issue?.validity?.nextUpdate;
   return freshness === "updateDue" && nextUpdate
-    ? formatUpdateDue(Date.parse(nextUpdate), nowMs, locale)
+    ? formatUpdateDue(nextUpdate, nowMs, locale)
     : null;
 }
 
-type UpdateDueProps = { sinceMs: number };
-
-function UpdateDue({ sinceMs }: UpdateDueProps): ReactNode {
+function useWarning(): Warning | null {
   const locale = useLocale();
-  const nowMs = useNow();
-  return <Banner icon="time" title={formatUpdateDue(sinceMs, nowMs, locale)} />;
-}
-
-/** "No bulletin" has no end of validity, but the season can start on any evening. */
-function OffSeasonBanner(): ReactNode {
-  const nowMs = useNow();
+  const { t, format } = locale;
+  const nowMs = useBulletinNow();
+  const { freshness } = useBulletin();
   const { cached, failure } = useStore(useBulletinStore().issue);
-  if (!cached || !failure || swissDay(cached.fetchedAtMs) === swissDay(nowMs))
-    return null;
-  return <UpdateDue sinceMs={cached.fetchedAtMs} />;
+  const updateDueText = useUpdateDueText();
+  const formatMoment = (time: string): string =>
+    format.zoned(format.dayAndTime(time, nowMs), nowMs);
+  if (!cached) return null;
+
+  const { validity } = cached.value;
+  // "No bulletin" has no end of validity, but the season can start on any evening.
+  if (!validity)
+    return failure && swissDay(cached.fetchedAtMs) !== swissDay(nowMs)
+      ? { title: formatUpdateDue(cached.fetchedAtMs, nowMs, locale) }
+      : null;
+  if (freshness === "outdated")
+    return {
+      isUrgent: true,
+      title: t("status.outdated.title"),
+      body: t("status.outdated.body", {
+        when: formatMoment(validity.validUntil),
+      }),
+    };
+  if (updateDueText) return { title: updateDueText };
+  return nowMs < Date.parse(validity.validFrom)
+    ? {
+        title: t("status.notYetValid", {
+          when: formatMoment(validity.validFrom),
+        }),
+      }
+    : null;
 }
 
-function FreshnessBanner(): ReactNode {
+/** When the server was last asked for the overdue successor, or why asking failed. */
+function useConnectionText(): string | null {
   const { t, format } = useLocale();
-  const nowMs = useNow();
-  const { issue, freshness } = useBulletin();
-  if (!issue?.validity) return <OffSeasonBanner />;
-  const { validFrom, validUntil, nextUpdate } = issue.validity;
-
-  if (freshness === "outdated") {
-    const when = format.zoned(format.dayAndTime(validUntil, nowMs), nowMs);
-    return (
-      <Banner
-        isUrgent
-        icon="alert-circle"
-        title={t("bulletin.outdated.title")}
-        body={t("bulletin.outdated.body", { when })}
-      />
-    );
-  }
-  if (freshness === "updateDue" && nextUpdate)
-    return <UpdateDue sinceMs={Date.parse(nextUpdate)} />;
-  if (nowMs < Date.parse(validFrom)) {
-    return (
-      <Banner
-        icon="time"
-        title={t("bulletin.notYetValid", {
-          when: format.zoned(format.dayAndTime(validFrom, nowMs), nowMs),
-        })}
-      />
-    );
-  }
-  return null;
+  const nowMs = useBulletinNow();
+  const { issue } = useBulletinStore();
+  const { cached, failure } = useStore(issue);
+  const checkedAtMs = useStore(issue.checkedAtMs);
+  const staleDataText = useStaleDataText(issue);
+  const validity = cached?.value.validity;
+  const hasAnswered = failure === null || failure === "staleReply";
+  return hasAnswered && validity && checkedAtMs >= getSuccessorDueMs(validity)
+    ? t("status.lastChecked", { time: format.since(checkedAtMs, nowMs) })
+    : staleDataText;
 }
 
 /** Goes above any levels: says when the bulletin is outdated, due for an update, or could not be refreshed. */
 export function BulletinStatus(): ReactNode {
   const { issue } = useBulletinStore();
+  const warning = useWarning();
+  const connectionText = useConnectionText();
+  if (!warning) return <OfflineStrip query={issue} />;
+
+  const { title, body, isUrgent } = warning;
+  const tone = isUrgent ? "card" : "ink";
   return (
-    <>
-      <FreshnessBanner />
-      <OfflineStrip query={issue} />
-    </>
+    <View
+      accessible
+      role={isUrgent ? "alert" : "status"}
+      aria-live="polite"
+      className={`rounded-2xl px-3.5 py-2 ${isUrgent ? "bg-ink" : "bg-tint"}`}
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Icon
+          name={isUrgent ? "alert-circle" : "time"}
+          size={20}
+          tone={isUrgent ? "card" : "accent"}
+        />
+        <Text
+          variant={isUrgent ? "label" : "strong"}
+          tone={tone}
+          className="shrink"
+        >
+          {title}
+        </Text>
+      </View>
+      {[body, connectionText].filter(Boolean).map((line) => (
+        <Text key={line} variant="caption" tone={tone}>
+          {line}
+        </Text>
+      ))}
+    </View>
   );
 }

@@ -12,7 +12,7 @@ export function RefreshButton(): ReactNode {
     <IconButton
       variant="card"
       icon="refresh"
-      label={t("bulletin.refresh")}
+      label={t("status.refresh")}
       isBusy={isBusy}
       onPress={() => void store.retry()}
     />

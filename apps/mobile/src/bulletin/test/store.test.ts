@@ -64,10 +64,11 @@ async function launch(
 }
 
 it.each([
-  ["a login page", () => new Response("<html>Sign in</html>")],
+  ["a login page", () => new Response("<html>Sign in</html>"), "badReply"],
   [
     "a truncated body",
     () => new Response(JSON.stringify({ bulletins: [MORNING] }).slice(0, -9)),
+    "badReply",
   ],
   [
     "an older issue",
@@ -91,18 +92,18 @@ it.each([
   ],
 ])(
   "keeps a valid bulletin against %s, which does not count as a check",
-  async (_, reply) => {
+  async (_, reply, failure = "staleReply") => {
     const app = await launch();
     const { cached } = app.state();
     app.server.reply = reply;
     await pass(1000);
     await app.store.refresh();
-    expect(app.state()).toMatchObject({ cached, failure: "badReply" });
+    expect(app.state()).toMatchObject({ cached, failure });
   },
 );
 
-it("takes an empty reply for the off season once the bulletin has expired", async () => {
-  const app = await launch();
+it("takes an empty reply for the off season once a bulletin with no successor has expired", async () => {
+  const app = await launch(issueOf(bulletin({ nextUpdate: null })));
   app.server.reply = issueOf();
   jest.setSystemTime(Date.parse("2027-01-07T16:00:00Z"));
   await app.store.refresh();

@@ -14,17 +14,29 @@ import { Skeleton } from "./Skeleton";
 function getStaleDataKey(failure: FailureCause): TranslationKey {
   if (failure === "unreachable" || failure === "timeout")
     return "common.offline";
+  if (failure === "badReply" || failure === "staleReply")
+    return `common.rejected.${failure}`;
   return failure === "loginPage" ? "common.loginNeeded" : "common.serverFailed";
+}
+
+/** Why refreshing failed, and how old the cached data is. Null unless both apply. */
+export function useStaleDataText(query: Query<unknown>): string | null {
+  const { t, format } = useLocale();
+  const nowMs = useNow();
+  const { cached, failure } = useStore(query);
+  if (!cached || !failure) return null;
+  const time = format.dateTime(cached.fetchedAtMs, nowMs);
+  return format.zoned(t(getStaleDataKey(failure), { time }), nowMs);
 }
 
 type OfflineStripProps = { query: Query<unknown> };
 
 /** Says how old the data on screen is, once refreshing it has failed. */
 export function OfflineStrip({ query }: OfflineStripProps): ReactNode {
-  const { t, format } = useLocale();
-  const nowMs = useNow();
-  const { cached, failure, isBusy } = useStore(query);
-  if (!cached || !failure) return null;
+  const { t } = useLocale();
+  const text = useStaleDataText(query);
+  const isBusy = useStore(query, (state) => state.isBusy);
+  if (!text) return null;
   return (
     <View
       role="status"
@@ -33,12 +45,7 @@ export function OfflineStrip({ query }: OfflineStripProps): ReactNode {
     >
       <Icon name="cloud-offline-outline" size={18} tone="muted" />
       <Text variant="caption" tone="muted" className="min-w-[40%] flex-1">
-        {format.zoned(
-          t(getStaleDataKey(failure), {
-            time: format.dateTime(cached.fetchedAtMs, nowMs),
-          }),
-          nowMs,
-        )}
+        {text}
       </Text>
       <Button
         variant="plain"

@@ -7,6 +7,7 @@ import map from "./map.json";
 import more from "./more.json";
 import offline from "./offline.json";
 import shop from "./shop.json";
+import status from "./status.json";
 import tours from "./tours.json";
 import weather from "./weather.json";
 
@@ -20,6 +21,7 @@ export const it = {
   more,
   offline,
   shop,
+  status,
   tours,
   weather,
 };

@@ -1,0 +1,93 @@
+import {
+  applyReply,
+  Failure,
+  isAwaited,
+  type Issue,
+  type Language,
+} from "@lavina/domain";
+import type { Tagged } from "@lavina/institute";
+import isDeepEqual from "fast-deep-equal";
+import * as v from "valibot";
+import { createStore } from "zustand";
+import {
+  createPersistedStore,
+  createQuery,
+  defineRow,
+  type Query,
+  type ReadonlyStore,
+  type StoreContext,
+} from "../lib";
+import type { BulletinClock } from "./clock";
+import { openIssueRow } from "./storedIssue";
+
+/** When the current run of empty replies began. */
+const EMPTY_SINCE_ROW = defineRow<number | null>()({
+  name: "bulletinEmptySince",
+  version: 1,
+  schema: v.nullable(v.number()),
+  notSavedNotice: null,
+});
+
+export type IssueQuery = Query<Tagged<Issue>> & {
+  /** When the server last gave a readable reply, even a stale one. Zero until then: it is not stored. */
+  checkedAtMs: ReadonlyStore<number>;
+};
+
+/** A reply that may not replace the cached issue fails with "staleReply". */
+export function createIssueQuery(
+  { institute, storage, logger }: StoreContext,
+  language: ReadonlyStore<Language>,
+  clock: BulletinClock,
+): IssueQuery {
+  const checkedAtMs = createStore(() => 0);
+  const emptySinceMs = createPersistedStore(
+    storage.openRow(EMPTY_SINCE_ROW),
+    null,
+  );
+
+  async function measureEmptyDuration(
+    reply: Issue,
+    timeMs: number,
+  ): Promise<number> {
+    const isEmpty = !reply.validity && !isAwaited(reply);
+    await emptySinceMs.update((sinceMs) =>
+      isEmpty ? (sinceMs ?? timeMs) : null,
+    );
+    return timeMs - (emptySinceMs.getState() ?? timeMs);
+  }
+
+  async function fetchValue(
+    cached: Tagged<Issue> | null,
+    signal: AbortSignal,
+  ): Promise<Tagged<Issue>> {
+    let serverOffsetMs = 0;
+    const reply = await institute.getIssue(language.getState(), {
+      cached,
+      signal,
+      onServerTime: (timeMs) => (serverOffsetMs = timeMs - Date.now()),
+    });
+    const serverTimeMs = Date.now() + serverOffsetMs;
+    const emptyDurationMs = await measureEmptyDuration(reply, serverTimeMs);
+    clock.advanceTo(serverTimeMs);
+    const issue = applyReply(cached, reply, {
+      nowMs: clock.getNowMs(),
+      emptyDurationMs,
+    });
+    if (issue) clock.reset(serverOffsetMs);
+    checkedAtMs.setState(clock.getNowMs());
+    void clock.save();
+    if (!issue)
+      throw new Failure(
+        "staleReply",
+        `A reply valid from ${reply.validity?.validFrom} does not replace the issue valid from ${cached?.validity?.validFrom}`,
+      );
+    // SLF sends no ETag, and a new object would redraw every level on screen.
+    const value = { ...issue, etag: reply.etag };
+    return cached && isDeepEqual(value, cached) ? cached : value;
+  }
+
+  return {
+    ...createQuery({ row: openIssueRow(storage), logger, fetchValue }),
+    checkedAtMs,
+  };
+}
