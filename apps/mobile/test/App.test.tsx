@@ -213,20 +213,21 @@ it.each([
   },
 );
 
-it("dates the level that a change is from, when the user last looked days ago", async () => {
-  publish(4);
+it("dates a change by the day that the earlier forecast was for", async () => {
   await launch();
-  await pass(2000);
-  for (const [time, level, chip] of [
-    ["2027-01-08T22:00:00Z", 3, "was 4"],
-    ["2027-01-10T07:00:00Z", 2, "was 3 on Fri 8 Jan"],
-  ]) {
-    jest.setSystemTime(Date.parse(time));
-    publish(level);
-    await open("Refresh");
-    await pass(2000);
-    expect(screen.getByText(chip)).toBeVisible();
-  }
+  jest.setSystemTime(Date.parse("2027-01-10T07:00:00Z"));
+  const validTime = {
+    startTime: "2027-01-10T07:00:00Z",
+    endTime: "2027-01-10T16:00:00Z",
+  };
+  const issue = bulletin({
+    validTime,
+    publicationTime: null,
+    nextUpdate: null,
+  });
+  replies["/caaml/"] = () => Response.json({ bulletins: [issue] });
+  await open("Refresh");
+  expect(screen.getByText("Higher, was 2 on Thu 7 Jan")).toBeVisible();
 });
 
 it("shows the stored bulletin at once, says offline after 10 s, and takes the slow answer", async () => {
