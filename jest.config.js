@@ -60,6 +60,10 @@ module.exports = {
       testMatch: ["<rootDir>/apps/**/*.test.{ts,tsx}"],
       testEnvironment: "<rootDir>/test/support/jestEnvironment.js",
       resolver: "react-native-worklets/jest/resolver",
+      moduleNameMapper: {
+        "^@lodev09/react-native-true-sheet$":
+          "<rootDir>/test/support/trueSheetMock.tsx",
+      },
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
       transform: { "\\.[jt]sx?$": asOnPhone, "\\.mjs$": asOnPhone },

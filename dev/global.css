@@ -23,3 +23,8 @@ body .text-xl {
   font-size: min(1.1875rem, 33px);
   line-height: 1.26;
 }
+
+/* The sheet library repeats the title in a heading of its own, which only has to label the dialog. */
+[data-vaul-drawer] h2 {
+  display: none;
+}

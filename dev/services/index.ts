@@ -23,5 +23,6 @@ export function createBrowserServices(): Services {
     location: createLocation(switches),
     logger: createLogger(AsyncStorage),
     shareSheet,
+    haptics: { play: async () => undefined },
   };
 }

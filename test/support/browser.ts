@@ -6,6 +6,7 @@ import {
   SWITCHES_KEY,
   type Switches,
 } from "../../dev/switches";
+import { separateLocatorClicks } from "./singleTaps";
 
 function drive(page: Page, institute: Institute) {
   let beforeLaunch = {};
@@ -113,8 +114,12 @@ function drive(page: Page, institute: Institute) {
     async accessibilityFaults() {
       if (!(await page.evaluate(() => "axe" in window)))
         await page.evaluate(axe.source);
-      // Rows are spoken as a sentence ("north-west to east") on purpose, not as printed ("NW to E").
-      const rules = { "label-content-name-mismatch": { enabled: false } };
+      const rules = {
+        // Rows are spoken as a sentence ("north-west to east") on purpose, not as printed ("NW to E").
+        "label-content-name-mismatch": { enabled: false },
+        // A phone's scroll views need no `tabIndex` to be reached.
+        "scrollable-region-focusable": { enabled: false },
+      };
       const { violations } = await page.evaluate(
         (rules) => window.axe.run({ rules }),
         rules,
@@ -129,18 +134,32 @@ function drive(page: Page, institute: Institute) {
 
 export type App = ReturnType<typeof drive>;
 
+/** Runs in the page. A sheet would otherwise take half a second to open, and as long to close. */
+function skipSheetAnimations() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(`
+    [data-vaul-drawer], [data-vaul-overlay], [data-vaul-detached-wrapper] {
+      animation-duration: 1ms !important;
+      transition-duration: 1ms !important;
+    }`);
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Each test has an institute of its own, and fails on a dirty console or a request that leaves loopback. */
-export const test = base.extend<{ app: App }>({
-  app: async ({ page }, provide) => {
+export const test = base.extend<{ app: App; animatesSheets: boolean }>({
+  animatesSheets: [false, { option: true }],
+  app: async ({ page, animatesSheets }, provide) => {
+    if (!animatesSheets) await page.addInitScript(skipSheetAnimations);
+    separateLocatorClicks(page);
     const institute = await startInstitute();
-    const complaints = [];
-    page.on("pageerror", (error) => complaints.push(error.stack));
+    const consoleErrors = [];
+    page.on("pageerror", (error) => consoleErrors.push(error.stack));
     page.on("console", (message) => {
       const isBrowserNetworkLog = message
         .text()
         .startsWith("Failed to load resource");
       if (["error", "warning"].includes(message.type()) && !isBrowserNetworkLog)
-        complaints.push(message.text());
+        consoleErrors.push(message.text());
     });
     page.on("request", (request) => {
       if (
@@ -148,11 +167,11 @@ export const test = base.extend<{ app: App }>({
           new URL(request.url()).hostname,
         )
       )
-        complaints.push(request.url());
+        consoleErrors.push(request.url());
     });
     await provide(drive(page, institute));
     institute.close();
-    expect(complaints).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });
 

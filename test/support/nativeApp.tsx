@@ -48,6 +48,11 @@ export function press(name, role = "button") {
   return act(async () => fireEvent.press(first));
 }
 
+/** Drags the open sheet away, which has the same effect as Android's back button. */
+export function dismissSheet() {
+  return act(async () => fireEvent(screen.getByTestId("sheet"), "dragAway"));
+}
+
 /** Call it before each mount. Gives the function that changes the app's state. */
 export function controlAppState() {
   const listeners = new Set();

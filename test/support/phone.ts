@@ -43,6 +43,7 @@ export function storeContext({
     keyValueStore,
     logger: createLogger(memoryStore()),
     shareSheet: { shareText: jest.fn(async () => undefined) },
+    haptics: { play: jest.fn(async () => undefined) },
     institute: createInstituteClient({
       baseUrl,
       fetch: fetch ?? (baseUrl.endsWith(".test") ? offline : undefined),

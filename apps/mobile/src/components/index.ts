@@ -2,3 +2,4 @@ export * from "./feedback";
 export * from "./forms";
 export * from "./layout";
 export * from "./media";
+export * from "./sheet";

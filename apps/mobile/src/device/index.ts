@@ -7,6 +7,7 @@ import { createMapView } from "./mapView";
 import { createTileFiles } from "./tileFiles";
 import { createBilling } from "./billing";
 import { createGpxPicker } from "./gpxPicker";
+import { haptics } from "./haptics";
 import { location } from "./location";
 import { shareSheet } from "./shareSheet";
 
@@ -29,5 +30,6 @@ export function createDeviceServices(): Services {
     mapView: createMapView(),
     logger: createLogger(AsyncStorage),
     shareSheet,
+    haptics,
   };
 }

@@ -1,3 +1,4 @@
+export * from "./useHaptics";
 export * from "./useIosAnnouncement";
 export * from "./useIsInView";
 export * from "./useLaunch";

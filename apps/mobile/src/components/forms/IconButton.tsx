@@ -14,6 +14,8 @@ type IconButtonProps = {
   tone?: keyof Palette;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** For a stepper, where every tap counts, however fast. */
+  isRepeatable?: boolean;
 };
 
 export function IconButton({
@@ -24,6 +26,7 @@ export function IconButton({
   tone = variant === "plain" ? "accent" : "ink",
   isBusy = false,
   isDisabled = false,
+  isRepeatable = false,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
@@ -31,6 +34,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={variant === "floating" ? FloatingShadow : undefined}
       className={`h-[48px] w-[48px] items-center justify-center rounded-full ${variant === "plain" ? "" : "border border-line bg-card"}`}

@@ -3,3 +3,4 @@ export * from "./IconButton";
 export * from "./Segmented";
 export * from "./TextField";
 export * from "./Touchable";
+export { acceptTap } from "./doubleTap";

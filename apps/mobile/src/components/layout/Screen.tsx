@@ -1,5 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from "react";
 import {
   ScrollView,
   useWindowDimensions,
@@ -8,25 +15,18 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FontSizes } from "../../constants";
-import { useIsCramped, useLocale } from "../../providers";
-import { IconButton } from "../forms";
 import { Text } from "../media";
 
 const [TITLE_SIZE] = FontSizes["3xl"];
 /** Keeps the longest title on one line beside two buttons. */
 const LONGEST_TITLE_EMS = 8.3;
 const BUTTONS_WIDTH = 144;
-const [fontSize, lineHeight] = FontSizes["2xl"];
-/** As large as it gets while the longest word still fits between the buttons. */
-const CRAMPED_TITLE = {
-  variant: "title",
-  allowFontScaling: false,
-  style: { fontSize, lineHeight },
-} as const;
+
+const TabScrollViewContext = createContext<Ref<ScrollView>>(null);
 
 type ScreenProps = { title: string; actions?: ReactNode; children: ReactNode };
 
-/** The frame of a tab's first screen, with a large title. */
+/** The frame of a tab's first screen, with a large title. A tap on its tab scrolls its `ScreenBody` to the top. */
 export function TabScreen({
   title,
   actions,
@@ -34,6 +34,8 @@ export function TabScreen({
 }: ScreenProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   return (
     <View className="flex-1 bg-ground" style={{ paddingTop: top }}>
       <View className="min-h-[60px] flex-row items-center gap-2 px-4 pb-1 pt-2">
@@ -53,44 +55,29 @@ export function TabScreen({
         </Text>
         {actions}
       </View>
-      {children}
+      <TabScrollViewContext value={scrollView}>{children}</TabScrollViewContext>
     </View>
   );
 }
 
-/** The frame of a screen on the stack, with a way back. */
+/** The frame of a screen on the stack. `title` and `actions` go into the native header. */
 export function DetailScreen({
   title,
   actions,
   children,
 }: ScreenProps): ReactNode {
-  const { t } = useLocale();
   const navigation = useNavigation();
-  const isCramped = useIsCramped();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerRight: actions
+        ? () => <View className="flex-row">{actions}</View>
+        : undefined,
+    });
+  }, [navigation, title, actions]);
   return (
-    <View
-      className="flex-1 bg-ground"
-      style={{ paddingTop: top, paddingBottom: bottom }}
-    >
-      <View className="flex-row items-center gap-1 p-1">
-        <IconButton
-          icon="chevron-back"
-          label={t("common.back")}
-          onPress={() => navigation.goBack()}
-        />
-        <Text
-          role="heading"
-          variant="label"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
-          className="flex-1 text-center"
-          {...(isCramped && CRAMPED_TITLE)}
-        >
-          {title}
-        </Text>
-        <View className="min-w-[48px] flex-row">{actions}</View>
-      </View>
+    <View className="flex-1 bg-ground" style={{ paddingBottom: bottom }}>
       {children}
     </View>
   );
@@ -98,9 +85,10 @@ export function DetailScreen({
 
 /** A screen's scrolling column of cards. */
 export function ScreenBody(props: ScrollViewProps): ReactNode {
+  const scrollView = useContext(TabScrollViewContext);
   return (
     <ScrollView
-      tabIndex={0}
+      ref={scrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow gap-3 px-4 pb-6 pt-1"
       {...props}

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { storeContext } from "../../../../../test/support/phone";
 import { BulletinProvider, createBulletinStore } from "../../bulletin";
+import { SheetHost } from "../../components";
 import {
   createPositionStore,
   NoticesProvider,
@@ -64,7 +65,10 @@ async function openMap({ hasKey = true, ...tabProps } = {}) {
               <MapProvider value={map}>
                 <PreferencesProvider>
                   <RoomProvider>
-                    <NavigationContainer>{children}</NavigationContainer>
+                    <NavigationContainer>
+                      {children}
+                      <SheetHost />
+                    </NavigationContainer>
                   </RoomProvider>
                 </PreferencesProvider>
               </MapProvider>

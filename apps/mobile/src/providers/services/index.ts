@@ -1,6 +1,7 @@
 import type { InstituteClient } from "@lavina/institute";
 import { requiredContext } from "../requiredContext";
 import type { Connectivity } from "./connectivity";
+import type { Haptics } from "./haptics";
 import type { KeyValueStore } from "./keyValueStore";
 import type { LocationService } from "./location";
 import type { Logger } from "./logger";
@@ -15,6 +16,7 @@ export type * from "./billing";
 export type * from "./tileFiles";
 export type * from "./mapView";
 export type * from "./connectivity";
+export type * from "./haptics";
 export type * from "./keyValueStore";
 export type * from "./location";
 export type * from "./logger";
@@ -32,6 +34,7 @@ export type Services = {
   mapView: MapViewService;
   logger: Logger;
   shareSheet: ShareSheet;
+  haptics: Haptics;
 };
 
 export const [ServicesProvider, useServices] =

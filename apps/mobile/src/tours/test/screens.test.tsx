@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Modal } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { bulletin, problem } from "../../../../../test/support/caaml";
 import {
   controlAppState,
+  dismissSheet,
   layOut,
   mountApp,
   phoneServices,
@@ -143,7 +144,7 @@ it("announces an unknown share code to VoiceOver", async () => {
 it("asks before the back button discards a typed share code", async () => {
   await launchApp();
   await enterShareCode("SKI-12");
-  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+  await dismissSheet();
   await pressControl("Keep editing");
   expect(screen.getByLabelText("Code or link")).toHaveDisplayValue("SKI-12");
 });

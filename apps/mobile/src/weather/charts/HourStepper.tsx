@@ -46,12 +46,14 @@ export function HourStepper({
         </Text>
       </View>
       <IconButton
+        isRepeatable
         icon="caret-back"
         label={t("weather.hourEarlier")}
         isDisabled={hour === 0}
         onPress={() => onPickHour(hour - 1)}
       />
       <IconButton
+        isRepeatable
         icon="caret-forward"
         label={t("weather.hourLater")}
         isDisabled={hour === WEATHER_HOURS - 1}

@@ -1,0 +1,3 @@
+export * from "./Dialogs";
+export * from "./Sheet";
+export * from "./SheetHost";
