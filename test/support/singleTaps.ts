@@ -7,7 +7,7 @@ let isInstalled = false;
 
 /** Runs in the page. */
 function setNextClickTime(timeMs: number) {
-  addEventListener(
+  document.addEventListener(
     "click",
     (event) =>
       Object.defineProperty(event, "timeStamp", {
