@@ -74,7 +74,10 @@ const config: ExpoConfig = {
       {
         action: "VIEW",
         category: ["DEFAULT"],
-        data: ANDROID_GPX_MIME_TYPES.map((mimeType) => ({ scheme: "content", mimeType })),
+        data: ANDROID_GPX_MIME_TYPES.map((mimeType) => ({
+          scheme: "content",
+          mimeType,
+        })),
       },
       {
         action: "VIEW",

@@ -83,7 +83,7 @@ test("a setting that cannot be stored stays as it was, and says so", async ({
     };
   });
   await page.getByRole("radio", { name: "Imperial" }).click();
-  await expect(page.getByRole("dialog")).toContainText("could not be saved");
+  await expect(page.getByRole("status")).toContainText("could not be saved");
   await expect(page.getByRole("radio", { name: "Metric" })).toBeChecked();
 });
 

@@ -23,7 +23,8 @@ function assertInstituteUrl(url = "") {
 /** Without its key a build has no map. With a key that prebuild did not see, the map crashes. */
 function assertMapKey(variableName, nativeFile) {
   const key = process.env[variableName];
-  if (!key) throw new Error(`A production build needs ${variableName}. ${HINT}`);
+  if (!key)
+    throw new Error(`A production build needs ${variableName}. ${HINT}`);
   if (!fs.readFileSync(nativeFile, "utf8").includes(key))
     throw new Error(
       `${variableName} is not the key in ${nativeFile}. Run "npx expo prebuild --clean".`,

@@ -106,7 +106,7 @@ export function NativeSheet({
           grabber={false}
           accessibilityOptions={{ paneTitle: title }}
           // While it presents, the second tap of a double tap may hit the backdrop.
-          dismissible={phase !== "presenting" && !hasUnsavedText}
+          dismissible={phase === "presented" && !hasUnsavedText}
           dismissThreshold="short"
           header={<SheetHeader title={title} onClose={onClose} />}
           onDidPresent={() => setPhase("presented")}
