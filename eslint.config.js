@@ -87,7 +87,7 @@ const UNMARKED_LEVEL_SYNTAX = [
 const UNMARKED_LEVEL_FILES = [
   "bulletin/{symbols,status,changes,list,map}/**",
   "bulletin/{useForecastFormat,useSlopeMatchFormat,wording}.ts",
-  "bulletin/detail/{ChangeNote,Explanation,TrendStrip}.tsx",
+  "bulletin/detail/{ChangeNote,Explanation}.tsx",
   "map/{MarkerSymbol.tsx,bulletin/forecastAreas.ts}",
   "knowledge/*/Scale{Card,Figure}.tsx",
 ];

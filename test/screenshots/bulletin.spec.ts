@@ -23,7 +23,7 @@ test("bulletin", async ({ app, page, walk }) => {
   await page.getByTestId("position-dot").waitFor();
   await walk.stop("my-regions");
   await app.openRegion("Davos");
-  await walk.stop("region", "bulletin.section.trend");
+  await walk.stop("region", "detail.section.trend");
   for (const [title, button] of [
     ["level", "bulletin.levelNumber"],
     ["subdivision", "bulletin.level.3"],
@@ -38,7 +38,7 @@ test("bulletin", async ({ app, page, walk }) => {
   await walk.launch({ airplaneMode: true });
   await walk.stop("outdated", "common.offline");
   await app.openRegion("Davos");
-  await walk.stop("region-outdated", "bulletin.section.problems");
+  await walk.stop("region-outdated", "detail.section.problems");
 });
 
 test("bulletin-days", async ({ app, page, walk }) => {
@@ -55,7 +55,7 @@ test("bulletin-days", async ({ app, page, walk }) => {
   await walk.stop("region-unrated", "bulletin.unratedBody.noRating");
   await walk.tap("bulletin.mine.pin", "common.back");
   await walk.openRegion("Andermatt");
-  await walk.stop("region-spring", "bulletin.section.problems");
+  await walk.stop("region-spring", "detail.section.problems");
   await walk.tap("bulletin.mine.pin", "common.back");
   await walk.pick("bulletin.period.earlier");
   await walk.stop("spring", "bulletin.periodHint.earlier");

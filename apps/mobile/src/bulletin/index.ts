@@ -1,6 +1,9 @@
 export { BulletinProvider, useBulletin, useRegion } from "./BulletinProvider";
 export { useMarkRegionSeen } from "./changes";
 export { RegionForecast } from "./detail/RegionForecast";
+export { NationalTexts } from "./detail/NationalTexts";
+export { ShareButton } from "./detail/ShareButton";
+export { BulletinWeather } from "./detail/weather/BulletinWeather";
 export { PinButton } from "./detail/PinButton";
 export { AllRegions } from "./list/AllRegions";
 export { MyRegions } from "./list/MyRegions";

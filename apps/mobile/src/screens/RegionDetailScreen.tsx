@@ -1,13 +1,15 @@
+import type { ProblemType } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import {
   PinButton,
   RegionForecast,
   regionName,
+  ShareButton,
   useMarkRegionSeen,
   useRegion,
 } from "../bulletin";
-import { Button, DetailScreen, ScreenBody } from "../components";
+import { Button, DetailScreen } from "../components";
 import { useIsInView } from "../hooks";
 import { FurtherReading } from "../knowledge";
 import type { StackProps } from "../navigation/routes";
@@ -22,6 +24,13 @@ export function RegionDetailScreen({
   const region = useRegion(regionId);
   useMarkRegionSeen(regionId, useIsInView());
 
+  function showOnMap(problemType?: ProblemType): void {
+    navigation.popTo("Tabs", {
+      screen: "Map",
+      params: { regionId, problemType },
+    });
+  }
+
   const actions = region.polygon && (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -35,9 +44,7 @@ export function RegionDetailScreen({
         variant="secondary"
         icon="map-outline"
         label={locale.t("common.showOnMap")}
-        onPress={() =>
-          navigation.popTo("Tabs", { screen: "Map", params: { regionId } })
-        }
+        onPress={() => showOnMap()}
       />
     </View>
   );
@@ -45,23 +52,27 @@ export function RegionDetailScreen({
   return (
     <DetailScreen
       title={regionName(region, locale)}
-      actions={<PinButton region={region} />}
+      actions={
+        <>
+          <ShareButton region={region} />
+          <PinButton region={region} />
+        </>
+      }
     >
-      <ScreenBody>
-        <RegionForecast
-          region={region}
-          actions={actions}
-          renderFurtherReading={(topic, close) => (
-            <FurtherReading
-              topic={topic}
-              onOpenArticle={(articleId) => {
-                close();
-                navigation.navigate("Article", { articleId });
-              }}
-            />
-          )}
-        />
-      </ScreenBody>
+      <RegionForecast
+        region={region}
+        actions={actions}
+        onShowProblem={region.polygon ? showOnMap : undefined}
+        renderFurtherReading={(topic, close) => (
+          <FurtherReading
+            topic={topic}
+            onOpenArticle={(articleId) => {
+              close();
+              navigation.navigate("Article", { articleId });
+            }}
+          />
+        )}
+      />
     </DetailScreen>
   );
 }

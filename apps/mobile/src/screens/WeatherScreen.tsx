@@ -3,14 +3,14 @@ import { useStore } from "zustand";
 import { DetailScreen, IconButton } from "../components";
 import type { StackProps } from "../navigation/routes";
 import { useLocale } from "../providers";
-import { useFreshWeather, usePlaceName, WeatherReport } from "../weather";
+import { useFreshWeather, usePlaceRegion, WeatherReport } from "../weather";
 
 export function WeatherScreen({
   route: { params: place },
   navigation,
 }: StackProps<"Weather">): ReactNode {
   const { t } = useLocale();
-  const name = usePlaceName(place);
+  const name = usePlaceRegion(place)?.name;
   const query = useFreshWeather(place);
   const isBusy = useStore(query, (state) => state.isBusy);
   return (
@@ -29,6 +29,12 @@ export function WeatherScreen({
         place={place}
         query={query}
         onOpenNearby={(nearby) => navigation.replace("Weather", nearby)}
+        onPickPoint={(regionId) =>
+          navigation.popTo("Tabs", {
+            screen: "Map",
+            params: { regionId, hint: "weatherPoint" },
+          })
+        }
       />
     </DetailScreen>
   );

@@ -5,19 +5,10 @@ import {
 } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useBulletin } from "../bulletin";
-import { Text } from "../components";
+import { Button, Text } from "../components";
 import { useNow } from "../hooks";
 import { useLocale, type Locale } from "../providers";
 import type { WeatherPlace } from "./store";
-
-/** The name of the region that the place is, or lies in. Empty if there is none. */
-export function usePlaceName(place: WeatherPlace): string {
-  const { regionById, regionAt } = useBulletin();
-  const region =
-    "regionId" in place ? regionById.get(place.regionId) : regionAt(place);
-  return region?.name ?? "";
-}
 
 function coordinates({ lat, lon }: LatLon, { t }: Locale): string {
   const degrees = (value: number, towards: "N" | "E" | "S" | "W"): string =>
@@ -25,10 +16,21 @@ function coordinates({ lat, lon }: LatLon, { t }: Locale): string {
   return `${degrees(lat, lat < 0 ? "S" : "N")}, ${degrees(lon, lon < 0 ? "W" : "E")}`;
 }
 
-type PlaceLineProps = { place: WeatherPlace; snapshot: WeatherSnapshot };
+type PlaceLineProps = {
+  place: WeatherPlace;
+  snapshot: WeatherSnapshot;
+  /** False while the offline strip gives that time. */
+  showsUpdateTime: boolean;
+  onPickPoint: (regionId: string) => void;
+};
 
-/** Where, how high and from when the figures are. */
-export function PlaceLine({ place, snapshot }: PlaceLineProps): ReactNode {
+/** The elevation, position and age of the figures. */
+export function PlaceLine({
+  place,
+  snapshot,
+  showsUpdateTime,
+  onPickPoint,
+}: PlaceLineProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const nowMs = useNow();
@@ -41,21 +43,29 @@ export function PlaceLine({ place, snapshot }: PlaceLineProps): ReactNode {
     time: format.since(fetchedAt, nowMs),
   });
   return (
-    <View className="px-0.5">
-      <Text variant="heading">
-        {elevationM === null
-          ? t("weather.noElevation")
-          : t("weather.atElevation", {
-              elevation: format.quantity("elevationM", elevationM),
-            })}
-      </Text>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        {[where, format.zoned(updated, nowMs)].map((text) => (
-          <Text key={text} variant="caption" tone="muted" className="shrink">
-            {text}
-          </Text>
-        ))}
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-0.5">
+      <View className="min-w-[45%] max-w-full grow basis-32">
+        <Text variant="heading">
+          {elevationM === null
+            ? t("weather.noElevation")
+            : t("weather.atElevation", {
+                elevation: format.quantity("elevationM", elevationM),
+              })}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {showsUpdateTime
+            ? `${where} · ${format.zoned(updated, nowMs)}`
+            : where}
+        </Text>
       </View>
+      {"regionId" in place && (
+        <Button
+          variant="plain"
+          label={t("weather.pickPoint")}
+          onPress={() => onPickPoint(place.regionId)}
+          className="-mx-4"
+        />
+      )}
     </View>
   );
 }

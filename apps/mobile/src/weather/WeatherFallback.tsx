@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { BulletinWeather, useForecastFormat } from "../bulletin";
 import { ListRow, RowGroup } from "../components";
 import { useNow } from "../hooks";
 import { useLocale } from "../providers";
@@ -7,19 +8,25 @@ import {
   type NearbyWeather,
   type WeatherPlace,
 } from "./store";
+import { usePlaceRegion } from "./usePlaceRegion";
 
 type WeatherFallbackProps = {
   place: WeatherPlace;
   onOpen: (place: WeatherPlace) => void;
 };
 
-/** After a failed fetch, offers a cached snapshot nearby if it is more useful than that of `place`. */
+/**
+ * After a failed fetch, offers a cached snapshot nearby if it is more useful than that of `place`.
+ * Without any that is still valid, shows the bulletin's weather.
+ */
 export function WeatherFallback({
   place,
   onOpen,
 }: WeatherFallbackProps): ReactNode {
   const { t, format } = useLocale();
   const nowMs = useNow();
+  const { markText } = useForecastFormat();
+  const forecast = usePlaceRegion(place)?.forecast;
   const store = useWeatherStore();
   const [best, setBest] = useState<NearbyWeather | null | "loading">("loading");
   useEffect(
@@ -28,7 +35,15 @@ export function WeatherFallback({
   );
 
   if (best === "loading" || best?.isSamePlace) return null;
-  if (!best) return null;
+  if (!best)
+    return (
+      forecast && (
+        <BulletinWeather
+          title={markText(t("weather.fromBulletin"))}
+          forecast={forecast}
+        />
+      )
+    );
   const { elevationM, fetchedAt } = best.snapshot;
   const facts = [
     t("weather.nearby.distance", { distance: format.distance(best.distanceM) }),

@@ -14,12 +14,14 @@ type WeatherReportProps = {
   place: WeatherPlace;
   query: Query<WeatherSnapshot>;
   onOpenNearby: (place: WeatherPlace) => void;
+  onPickPoint: (regionId: string) => void;
 };
 
 export function WeatherReport({
   place,
   query,
   onOpenNearby,
+  onPickPoint,
 }: WeatherReportProps): ReactNode {
   const { t } = useLocale();
   const { cached, failure } = useStore(query);
@@ -40,7 +42,12 @@ export function WeatherReport({
   return (
     <WeatherCharts snapshot={cached.value}>
       <OfflineStrip query={query} />
-      <PlaceLine place={place} snapshot={cached.value} />
+      <PlaceLine
+        place={place}
+        snapshot={cached.value}
+        showsUpdateTime={!failure}
+        onPickPoint={onPickPoint}
+      />
       <WeatherNotes hourly={cached.value.hourly} />
       {fallback}
     </WeatherCharts>

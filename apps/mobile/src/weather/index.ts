@@ -1,4 +1,3 @@
-export { usePlaceName } from "./PlaceLine";
 export {
   createWeatherStore,
   useWeatherStore,
@@ -6,4 +5,5 @@ export {
   type WeatherStore,
 } from "./store";
 export { useFreshWeather } from "./useFreshWeather";
+export { usePlaceRegion } from "./usePlaceRegion";
 export { WeatherReport } from "./WeatherReport";

@@ -14,7 +14,8 @@ import { LevelBadge } from "../symbols/LevelBadge";
 import { ProblemPictogram } from "../symbols/ProblemPictogram";
 
 export type Topic =
-  | { kind: "level"; level: DangerLevel }
+  /** `wetProblem` is set if the level comes from wet or gliding snow. */
+  | { kind: "level"; level: DangerLevel; wetProblem?: ProblemType }
   | { kind: "subdivision"; level: DangerLevel }
   | { kind: "problem"; type: ProblemType }
   | { kind: "zone"; zone: CoreZone };
@@ -72,6 +73,20 @@ function present(topic: Topic, { t }: Locale): Presentation {
   }
 }
 
+/** The scale's own sentences describe dry slabs, so a wet level has others. */
+function getPartText(
+  topic: Topic,
+  { texts }: Presentation,
+  part: (typeof PARTS)[number],
+  { t }: Locale,
+): string {
+  const generalText = t(`explain.${texts}.${part}`);
+  if (topic.kind !== "level" || !topic.wetProblem) return generalText;
+  if (part === "meaning") return t(`explain.wetLevel.${topic.level}`);
+  if (part === "advice" && topic.level >= 4) return generalText;
+  return t(`explain.${topic.wetProblem}.${part}`);
+}
+
 type ExplanationProps = {
   topic: Topic;
   onClose: () => void;
@@ -85,17 +100,21 @@ export function Explanation({
   children,
 }: ExplanationProps): ReactNode {
   const locale = useLocale();
-  const { title, picture, texts } = present(topic, locale);
+  const presentation = present(topic, locale);
+  const { title, picture } = presentation;
   return (
     <Sheet title={title} onClose={onClose}>
       <View className="flex-row justify-center gap-3">{picture}</View>
       <Card className="gap-3 p-4">
+        <Text variant="caption" tone="muted">
+          {locale.t("explain.general")}
+        </Text>
         {PARTS.map((part) => (
           <View key={part}>
             <Text role="heading" variant="strong">
               {locale.t(`explain.${part}`)}
             </Text>
-            <Text>{locale.t(`explain.${texts}.${part}`)}</Text>
+            <Text>{getPartText(topic, presentation, part, locale)}</Text>
           </View>
         ))}
       </Card>

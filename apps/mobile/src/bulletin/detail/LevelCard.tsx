@@ -15,6 +15,7 @@ import { ForecastScale } from "../symbols/ForecastScale";
 import { useForecastFormat, useIsBulletinOutdated } from "../useForecastFormat";
 import { courseText } from "../wording";
 import type { Topic } from "./Explanation";
+import { SharedForecast } from "./SharedForecast";
 
 function Course(course: DayCourse): ReactNode {
   const locale = useLocale();
@@ -28,7 +29,7 @@ function Course(course: DayCourse): ReactNode {
           {courseText(course, locale)}
         </Text>
       </View>
-      <Text tone="muted">{locale.t("bulletin.courseHint")}</Text>
+      <Text tone="muted">{locale.t("detail.courseHint")}</Text>
     </View>
   );
 }
@@ -44,10 +45,14 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
   const rating = headlineRating(forecast);
   const { level, subdivision } = rating;
   const course = dayCourse(forecast);
-  // The scale's sentences describe dry slabs, so a level owed to wet snow is told by its problem.
   const leader = leadingProblems(forecast.problemDetails).find(
     (problem) => problem.rating?.level === level,
   );
+  const levelTopic: Topic = {
+    kind: "level",
+    level,
+    wetProblem: leader?.isWet ? leader.type : undefined,
+  };
 
   return (
     <Card className="gap-3 p-4">
@@ -55,7 +60,7 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
         leading={
           <Touchable
             aria-label={speakLevel(rating)}
-            onPress={() => onExplain({ kind: "level", level })}
+            onPress={() => onExplain(levelTopic)}
           >
             <ForecastBadge size={76} rating={rating} />
           </Touchable>
@@ -63,7 +68,7 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
       >
         <Touchable
           onPress={() =>
-            onExplain({ kind: subdivision ? "subdivision" : "level", level })
+            onExplain(subdivision ? { kind: "subdivision", level } : levelTopic)
           }
         >
           <Text variant="display">{formatLevel(rating)}</Text>
@@ -83,14 +88,8 @@ export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
         </Touchable>
       </Flanked>
       <ForecastScale level={level} />
-      <Text>
-        {t(
-          leader?.isWet
-            ? `explain.${leader.type}.meaning`
-            : `explain.level${level}.meaning`,
-        )}
-      </Text>
       {course && <Course {...course} />}
+      <SharedForecast regionId={forecast.id} />
     </Card>
   );
 }

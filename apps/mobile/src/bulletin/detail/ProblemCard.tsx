@@ -2,12 +2,14 @@ import {
   type AvalancheProblem,
   type CoreZone,
   type ProblemGroup,
+  type ProblemType,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import {
   Card,
   Icon,
+  IconButton,
   IconTile,
   ListRow,
   Text,
@@ -29,11 +31,13 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
   const isCramped = useIsCramped();
   const parts = [
     {
+      part: "aspects" as const,
       picture: <CompassRose aspects={zone.aspects} size={96} />,
       text: aspectsText(zone.aspects, locale),
       isStated: zone.aspects.length > 0,
     },
     {
+      part: "elevation" as const,
       picture: <ElevationMountain band={zone.band} size={96} />,
       text: bandText(zone.band, locale),
       isStated: zone.band !== null,
@@ -45,14 +49,14 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
       onPress={onPress}
       className="flex-row flex-wrap gap-2 px-3 pb-3 pt-1"
     >
-      {parts.map(({ picture, text, isStated }) => (
+      {parts.map(({ part, picture, text, isStated }) => (
         <View
-          key={text}
+          key={part}
           className={`items-center ${isCramped ? "w-full" : "flex-1"}`}
         >
           {picture}
           <Text variant="label" className="max-w-full pt-2 text-center">
-            {capitalize(text)}
+            {isStated ? capitalize(text) : locale.t("detail.zone.seeText")}
           </Text>
           {!isStated && (
             <Text
@@ -60,7 +64,7 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
               tone="muted"
               className="max-w-full text-center"
             >
-              {locale.t("bulletin.zone.notStated")}
+              {locale.t(`detail.zone.${part}NotStated`)}
             </Text>
           )}
         </View>
@@ -94,7 +98,12 @@ function ProblemTitle({
           <ProblemPictogram type={type} />
         </IconTile>
       }
-      trailing={<Icon name="information-circle-outline" tone="accent" />}
+      trailing={
+        // The padding leaves room for the map button, which cannot be nested in this one.
+        <View className="pl-[48px]">
+          <Icon name="information-circle-outline" tone="accent" />
+        </View>
+      }
       onPress={() => onExplain({ kind: "problem", type })}
     />
   );
@@ -110,18 +119,34 @@ function haveSameZone(a: CoreZone, b: CoreZone | undefined): boolean {
 type ProblemCardProps = {
   group: ProblemGroup;
   onExplain: (topic: Topic) => void;
+  onShowOnMap?: (type: ProblemType) => void;
 };
 
 /** Problems that share a text. Neighbours that also share their slopes share one rose. */
 export function ProblemCard({
   group: { problems, text },
   onExplain,
+  onShowOnMap,
 }: ProblemCardProps): ReactNode {
+  const { t } = useLocale();
   return (
     <Card>
       {problems.map((problem, index) => (
         <View key={index}>
-          <ProblemTitle problem={problem} onExplain={onExplain} />
+          <View>
+            <ProblemTitle problem={problem} onExplain={onExplain} />
+            {onShowOnMap && (
+              <View className="absolute right-[50px] top-2.5">
+                <IconButton
+                  icon="map-outline"
+                  label={t("detail.showProblem", {
+                    problem: t(`bulletin.problem.${problem.type}`),
+                  })}
+                  onPress={() => onShowOnMap(problem.type)}
+                />
+              </View>
+            )}
+          </View>
           {!haveSameZone(problem, problems[index + 1]) && (
             <Zone
               zone={problem}

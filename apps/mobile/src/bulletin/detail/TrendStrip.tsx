@@ -1,31 +1,29 @@
 import { getForecastDay, swissDay, type Forecast } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, Text } from "../../components";
+import { Text } from "../../components";
 import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
 import { ForecastBadge } from "../symbols/LevelBadge";
-import { spokenRating } from "../wording";
+import { useForecastFormat } from "../useForecastFormat";
 
 type TrendStripProps = { forecast: Forecast };
 
 export function TrendStrip({ forecast }: TrendStripProps): ReactNode {
-  const locale = useLocale();
-  const { t, format } = locale;
+  const { t, format } = useLocale();
+  const { speakLevel } = useForecastFormat();
   const nowMs = useNow();
   const ownDay = getForecastDay(forecast);
 
   return (
-    <Card role="list" className="flex-row flex-wrap p-1.5">
+    <View role="list" className="flex-row flex-wrap p-1.5">
       {forecast.trend.map(({ day, rating }) => {
         const isOutlook = day > ownDay;
         const isToday = day === swissDay(nowMs);
         const spoken = [
-          isToday ? t("bulletin.trend.today") : format.date(day, nowMs),
-          isOutlook && t("bulletin.trend.outlook"),
-          rating
-            ? spokenRating(rating, locale)
-            : t("bulletin.unrated.noRating"),
+          isToday ? t("detail.trend.today") : format.date(day, nowMs),
+          isOutlook && t("detail.trend.outlook"),
+          rating ? speakLevel(rating) : t("bulletin.unrated.noRating"),
         ];
         const frame = isOutlook
           ? "border-dashed border-muted"
@@ -44,14 +42,12 @@ export function TrendStrip({ forecast }: TrendStripProps): ReactNode {
             <ForecastBadge size={36} rating={rating} />
             {(isOutlook || isToday) && (
               <Text variant="axis" tone="muted" className="px-0.5">
-                {t(
-                  isOutlook ? "bulletin.trend.outlook" : "bulletin.trend.today",
-                )}
+                {t(isOutlook ? "detail.trend.outlook" : "detail.trend.today")}
               </Text>
             )}
           </View>
         );
       })}
-    </Card>
+    </View>
   );
 }

@@ -1,6 +1,8 @@
 import {
   articleAbout,
+  getForecastDay,
   problemsInRegions,
+  swissDay,
   type ProblemInRegions,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
@@ -66,7 +68,7 @@ export function ProblemsInBulletin({
   if (!issue?.validity) return null;
 
   const ifValid =
-    nowMs < Date.parse(issue.validity.validFrom) ? "next" : "today";
+    getForecastDay(issue.validity) > swissDay(nowMs) ? "tomorrow" : "today";
   const age = isOutdated ? "outdated" : ifValid;
   const withoutProblem = regions
     .filter(({ forecast }) => !forecast?.problemDetails.length)

@@ -1,6 +1,7 @@
 import bulletin from "./bulletin.json";
 import changes from "./changes.json";
 import common from "./common.json";
+import detail from "./detail.json";
 import explain from "./explain.json";
 import knowledge from "./knowledge.json";
 import map from "./map.json";
@@ -15,6 +16,7 @@ export const en = {
   bulletin,
   changes,
   common,
+  detail,
   explain,
   knowledge,
   map,
