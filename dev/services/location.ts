@@ -7,6 +7,7 @@ import type { StoreApi } from "zustand";
 import type { Switches } from "../switches";
 
 const ABOVE_DAVOS = { lat: 46.765, lon: 9.85, accuracyM: 35 };
+const WALKING_ACCURACY_M = 10;
 const ACCESS = {
   allowed: "granted",
   denied: "denied",
@@ -29,16 +30,25 @@ export function createLocation(switches: StoreApi<Switches>): LocationService {
     },
     watch(onFix, onLost) {
       function report(): void {
+        const { position, fixAgeMinutes } = switches.getState();
         if (access() === "granted")
           onFix({
-            ...ABOVE_DAVOS,
-            atMs: Date.now() - switches.getState().fixAgeMinutes * MINUTE_MS,
+            ...(position
+              ? { ...position, accuracyM: WALKING_ACCURACY_M }
+              : ABOVE_DAVOS),
+            atMs: Date.now() - fixAgeMinutes * MINUTE_MS,
           });
         else onLost();
       }
       const timer = setInterval(report, 3 * SECOND_MS);
+      const unsubscribe = switches.subscribe(({ position }, previous) => {
+        if (position?.lat !== previous.position?.lat) report();
+      });
       report();
-      return () => clearInterval(timer);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
     },
     openSettings: async () =>
       window.alert(

@@ -1,3 +1,4 @@
+import type { LatLon } from "@lavina/domain";
 import type { SwitchSet } from "./switchSet";
 
 export type Fault =
@@ -22,6 +23,8 @@ type PhoneSwitches = {
   location: "allowed" | "denied" | "off";
   wasAskedForLocation: boolean;
   fixAgeMinutes: number;
+  /** Null is a fixed point above Davos. */
+  position: LatLon | null;
 };
 
 export const phone: SwitchSet<PhoneSwitches> = {
@@ -32,6 +35,7 @@ export const phone: SwitchSet<PhoneSwitches> = {
     location: "allowed",
     wasAskedForLocation: false,
     fixAgeMinutes: 0,
+    position: null,
   },
   panel: {
     Network: {

@@ -4,6 +4,7 @@ import { instituteUrl, switches } from "../services/browserSwitches";
 import { clearTileFiles } from "../services/tileFiles";
 import { DEFAULT_SWITCHES, PANEL, type Switches } from "../switches";
 import { SampleTours } from "./SampleTours";
+import { TourWalk } from "./TourWalk";
 import "./workbench.css";
 
 async function apply(changes: Partial<Switches>): Promise<void> {
@@ -63,6 +64,7 @@ export function Workbench(): ReactNode {
           </fieldset>
         ))}
         <SampleTours />
+        <TourWalk />
         <fieldset>
           <legend>App</legend>
           <button onClick={restart}>Restart</button>

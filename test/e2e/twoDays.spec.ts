@@ -23,9 +23,11 @@ test("a tour planned online works offline the next morning, and is outdated a da
 
     await app.openTab("Tours");
     await importGpx(app, page);
-    await app.button(/^Download the corridor/).click();
+    await app.button(/^Get ready for no signal/).click();
     await downloadsOn(app, page).buyAndConfirm();
-    await expect(app.text(/^On this phone/)).toBeVisible({ timeout: 120_000 });
+    await expect(app.text(/^Ready for tomorrow/)).toBeVisible({
+      timeout: 120_000,
+    });
 
     await app.button(/^Planning check/).click();
     await bulletinCheckbox.click();
@@ -51,6 +53,7 @@ test("a tour planned online works offline the next morning, and is outdated a da
     await app.openTab("Tours");
     await app.button(/^Testhorn/).click();
     await expect(app.text(/% over 30°/)).toBeVisible();
+    await app.button("Show the checklist").click();
     await expect(bulletinCheckbox).toBeChecked();
     await app.button(/^Show on map/).click();
     await expect(map.fileTiles("slope").first()).toBeAttached();

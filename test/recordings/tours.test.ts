@@ -1,13 +1,12 @@
 import {
-  bulletinOnTrack,
+  analyzeTour,
   createLocator,
-  crossingOf,
-  dangerOnTheWay,
   joinRegions,
   newTour,
   packSamples,
   packTrack,
   readGpx,
+  sampledLengthM,
   unpackTrack,
 } from "@lavina/domain";
 import { createInstituteClient } from "@lavina/institute";
@@ -37,26 +36,57 @@ beforeAll(async () => {
 });
 afterAll(() => institute.close());
 
-it.each(files)(
-  "%s is sampled whole, and its card agrees with its detail",
-  async (file) => {
-    const { segments } = readGpx(readFileSync(recordingPath(file)));
-    const { tour, track } = newTour(segments, { name: file });
-    const terrain = await client.getTrackTerrain(unpackTrack(packTrack(track)));
-    expect(packSamples(terrain.segments).length).toBeLessThan(tour.distanceM);
+async function importFile(file) {
+  const { segments } = readGpx(readFileSync(recordingPath(file)));
+  const imported = newTour(segments, { name: file });
+  const track = unpackTrack(packTrack(imported.track));
+  const terrain = await client.getTrackTerrain(track);
+  const borders = { id: "", regionAt: createLocator(regions) };
+  return {
+    terrain,
+    tour: analyzeTour(imported.tour, { track, terrain, borders }),
+  };
+}
 
-    const regionAt = createLocator(regions);
-    const { legs, total } = bulletinOnTrack(terrain.segments, regionAt);
-    // Up to a tenth of a recording at one point a second is jitter.
-    expect(total.lengthM / tour.distanceM).toBeGreaterThan(0.89);
-    expect(
-      dangerOnTheWay(
-        crossingOf(track, regionAt, ""),
-        new Map(regions.map((region) => [region.id, region])),
-      ),
-    ).toEqual({
-      highest: legs[0].region?.forecast ?? null,
-      hasGap: total.unratedM > 0,
+it.each(files)("%s is sampled whole", async (file) => {
+  const { tour, terrain } = await importFile(file);
+  expect(packSamples(terrain.segments).length).toBeLessThan(tour.distanceM);
+  // Up to a tenth of a recording at one point a second is jitter.
+  expect(sampledLengthM(terrain.segments) / tour.distanceM).toBeGreaterThan(
+    0.89,
+  );
+});
+
+it("keeps a track's own ascent despite two false elevations", async () => {
+  const file = "swisstopo-tschierv-sent.gpx";
+  const expected = JSON.parse(recording("gpx/expected.json"))[file];
+  const { tour } = await importFile(`gpx/${file}`);
+  expect(tour.heights.ascentM).toBeCloseTo(
+    expected.withoutFalseElevations.ascentM,
+    -1,
+  );
+});
+
+describe("incomplete files", () => {
+  it.each([
+    "part-elevation",
+    "descent-without-elevation",
+    "stray-zero",
+    "twice",
+  ])("%s.gpx gives the complete tour's figures", async (name) => {
+    const { tour } = await importFile(`gpx/incomplete/${name}.gpx`);
+    expect(tour).toMatchObject({
+      distanceM: expect.closeTo(4400, -2),
+      heights: {
+        ascentM: expect.closeTo(811, -1.5),
+        descentM: expect.closeTo(480, -1.5),
+        maxEleM: expect.closeTo(2516, -1),
+      },
     });
-  },
-);
+  });
+
+  it("gap.gpx has a gap", async () => {
+    const { tour } = await importFile("gpx/incomplete/gap.gpx");
+    expect(tour.analysis.hasGaps).toBe(true);
+  });
+});

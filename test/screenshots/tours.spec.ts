@@ -3,6 +3,7 @@ import { climb, gpx } from "../support/tours";
 import { importGpx } from "../support/toursInBrowser";
 import { NEXT_MORNING, test } from "./walk";
 
+const ON_THE_SKI_TOUR = { lat: 46.7791, lon: 9.8941 };
 const LONG_NAME = "Piz Grialetsch – Scalettahorn – Chüealphorn";
 
 async function submitCode(page, code) {
@@ -20,8 +21,10 @@ test("tours", async ({ app, page, walk }) => {
   await submitCode(page, "SKI-0000");
   await walk.stop("wrong-code", "tours.code.unknown");
   await submitCode(page, SAMPLE_CODES.skiTour);
-  await walk.stop("tour", "tours.onTrack.critical");
-  await walk.tap("tours.corridor");
+  await walk.stop("tour", "tours.crux.match.named");
+  await walk.tap("tours.crux.number", "tours.crux.next");
+  await walk.stop("crux");
+  await walk.tap("common.back", "tours.ready.fetch");
   await walk.stop("corridor", "offline.quote.confirm");
   await walk.tap("common.close", "tours.delete.action");
   await walk.stop("delete", "tours.delete.title");
@@ -30,16 +33,24 @@ test("tours", async ({ app, page, walk }) => {
   await page.getByRole("checkbox").first().click();
   await walk.stop("check-conditions");
   await walk.tap("tours.check.next");
-  await walk.stop("check-terrain", "tours.crux.title");
+  await walk.stop("check-terrain", "tours.crux.total");
   await walk.tap("tours.check.next");
   await walk.stop("check-people", "tours.check.finish");
+  await app.set({ wasAskedForLocation: true, position: ON_THE_SKI_TOUR });
   await walk.tap("tours.check.finish", "common.showOnMap");
-  await walk.stop("on-the-map", "map.download");
+  await walk.stop("on-the-way", "tours.way.ahead");
+  await walk.tap("tours.way.ahead");
+  await walk.stop("position-on-profile", "tours.active.stop");
+  await walk.tap("common.back");
+  await app.set({ position: { ...ON_THE_SKI_TOUR, lon: 9.888 } });
+  await walk.stop("off-the-track", "tours.way.offHint");
+  await app.set({ fixAgeMinutes: 12 });
+  await walk.stop("old-position", "tours.way.elsewhere");
 
   await app.setTime(NEXT_MORNING);
   await walk.launch({ airplaneMode: true });
   await walk.openTab("tours");
-  const abroad = climb({ from: { lat: 47, lon: 10.8 } });
+  const abroad = climb({ from: { lat: 47, lon: 10.8 }, eleM: () => null });
   const file = gpx({ name: LONG_NAME, segments: [climb(), abroad] });
   await importGpx(app, page, file);
   await walk.stop("tour-offline", "tours.slope.whenOnline");
@@ -54,5 +65,5 @@ test("tours", async ({ app, page, walk }) => {
   await walk.stop("list");
   await app.text(walk.words("tours.active.label")).click();
   await walk.tap("tours.check.title");
-  await walk.stop("check-cleared", "tours.check.cleared.title");
+  await walk.stop("check-cleared", "tours.check.cleared.expired.title");
 });

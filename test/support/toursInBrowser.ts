@@ -1,3 +1,4 @@
+import { createTerrain, encodeGrid } from "./terrain";
 import { gpx } from "./tours";
 
 /** From the Tours tab. */
@@ -21,21 +22,40 @@ export async function importCode(app, page, code) {
   await field.press("Enter");
 }
 
-/** Makes any track flat at 2800 m, but for 200 m facing north at 36° and then 300 m facing south at 41°. */
-export function steepenGround(page) {
-  function groundAt(index) {
-    if (index >= 20 && index < 40) return [2800, 36, 0];
-    return index >= 100 && index < 130 ? [2800, 41, 180] : [2800, 10, 0];
-  }
-  return page.route("**/track-terrain", async (route) => {
+/** Flat and high, but for a north face of 36° and then a south face of 41° across the test track. */
+function getSteepenedTerrain({ northM }) {
+  if (northM >= 200 && northM < 400)
+    return { elevationM: 3100 - 0.75 * northM, slopeDeg: 36, aspectDeg: 0 };
+  if (northM >= 1000 && northM < 1300)
+    return { elevationM: 1950 + 0.85 * northM, slopeDeg: 41, aspectDeg: 180 };
+  const elevationM = northM < 200 ? 2950 : northM < 1000 ? 2800 : 3055;
+  return { elevationM, slopeDeg: 10, aspectDeg: 0 };
+}
+
+export async function steepenGround(page) {
+  await page.route("**/track-terrain", async (route) => {
     const response = await route.fetch();
     const json = await response.json();
     json.segments = json.segments.map((samples) =>
-      samples.map((sample, index) => [
-        ...sample.slice(0, 3),
-        ...groundAt(index),
-      ]),
+      samples.map((sample, index) => {
+        const { elevationM, slopeDeg, aspectDeg } = getSteepenedTerrain({
+          northM: 10 * index,
+        });
+        return [...sample.slice(0, 3), elevationM, slopeDeg, aspectDeg];
+      }),
     );
     await route.fulfill({ response, json });
+  });
+  await page.route("**/elevation/grid/**", (route) => {
+    const [z, x, y] = route
+      .request()
+      .url()
+      .split("/")
+      .slice(-3)
+      .map(parseFloat);
+    return route.fulfill({
+      headers: { "Access-Control-Allow-Origin": "*" },
+      body: encodeGrid(createTerrain(getSteepenedTerrain)({ z, x, y })),
+    });
   });
 }

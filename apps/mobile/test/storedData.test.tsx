@@ -1,9 +1,4 @@
-import {
-  balanceOf,
-  describeArea,
-  sampledLengthM,
-  unpackSamples,
-} from "@lavina/domain";
+import { balanceOf, describeArea, sampledLengthM } from "@lavina/domain";
 import { act, screen } from "@testing-library/react-native";
 import {
   controlAppState,
@@ -129,7 +124,7 @@ describe("data stored by release 1.0.0", () => {
 
   it("restores the active tour with its checklist", async () => {
     const { tours } = await launchWithFixture();
-    expect(tours.shelf.getState().tours).toMatchObject([
+    expect(tours.repository.getState().tours).toMatchObject([
       {
         id: tours.activeId.getState(),
         name: "Shared",
@@ -141,16 +136,16 @@ describe("data stored by release 1.0.0", () => {
 
   it("decodes the tour's track", async () => {
     const { tours } = await launchWithFixture();
-    const [points] = await tours.survey.readTrack(tours.activeId.getState());
+    const [points] = await tours.analysis.readTrack(tours.activeId.getState());
     expect(points).toHaveLength(21);
     expect(points.at(-1)).toEqual({ lat: 46.77799, lon: 9.84, eleM: 2600 });
   });
 
   it("decodes the tour's terrain samples", async () => {
     const { tours } = await launchWithFixture();
-    const terrain = tours.survey.terrainOf(tours.activeId.getState());
-    await terrain.restore();
-    const samples = unpackSamples(terrain.getState().cached.value.samples);
+    const { segments: samples } = await tours.analysis.readTerrain(
+      tours.activeId.getState(),
+    );
     expect(samples[0][0]).toMatchObject({ slope: "from35", aspect: "N" });
     expect(sampledLengthM(samples)).toBeCloseTo(2000, -1);
   });

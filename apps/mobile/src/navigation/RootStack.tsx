@@ -16,6 +16,7 @@ import { RegionSearchScreen } from "../screens/RegionSearchScreen";
 import { ShopScreen } from "../screens/ShopScreen";
 import { StorageScreen } from "../screens/StorageScreen";
 import { TourDetailScreen } from "../screens/TourDetailScreen";
+import { TourMapScreen } from "../screens/TourMapScreen";
 import { WeatherScreen } from "../screens/WeatherScreen";
 import { HEADER_OPTIONS } from "./headerOptions";
 import type { StackRoutes } from "./routes";
@@ -64,6 +65,7 @@ export function RootStack(): ReactNode {
       />
       <Stack.Screen name="Shop" getComponent={() => ShopScreen} />
       <Stack.Screen name="TourDetail" getComponent={() => TourDetailScreen} />
+      <Stack.Screen name="TourMap" getComponent={() => TourMapScreen} />
       <Stack.Screen
         name="PlanningCheck"
         getComponent={() => PlanningCheckScreen}

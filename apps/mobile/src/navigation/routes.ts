@@ -37,6 +37,7 @@ export type StackRoutes = {
   OfflineAreas: undefined;
   Shop: { neededTiles: number; forName: string } | undefined;
   TourDetail: { tourId: string };
+  TourMap: { tourId: string; cruxNumber?: number };
   PlanningCheck: { tourId: string };
   Storage: undefined;
   Disclaimer: undefined;

@@ -1,5 +1,5 @@
 import { bboxOfShape } from "@lavina/domain";
-import { useEffect, type ReactNode } from "react";
+import { useCallback, useEffect, type ReactNode } from "react";
 import { useBulletin } from "../bulletin";
 import { FullMap, useMapStore } from "../map";
 import type { TabProps } from "../navigation/routes";
@@ -11,7 +11,14 @@ export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
   const region = useBulletin().regionById.get(params?.regionId ?? "") ?? null;
   const regionBBox = region?.polygon ? bboxOfShape(region.polygon) : null;
   const areaBBox = useAreaBBox(params?.areaId);
-  const tour = useActiveTourOverlay();
+  const openTour = useCallback(
+    (tourId: string, cruxNumber?: number) =>
+      cruxNumber
+        ? navigation.navigate("TourMap", { tourId, cruxNumber })
+        : navigation.navigate("TourDetail", { tourId }),
+    [navigation],
+  );
+  const tour = useActiveTourOverlay(openTour);
   const tourBBox = tour && tour.id === params?.tourId ? tour.bbox : null;
 
   const map = useMapStore();

@@ -16,8 +16,8 @@ export function tourLinks({
   return {
     onOpenRegion: (regionId) =>
       navigation.navigate("RegionDetail", { regionId }),
-    onOpenMap: () =>
-      navigation.popTo("Tabs", { screen: "Map", params: { tourId } }),
+    onOpenTourMap: (cruxNumber) =>
+      navigation.navigate("TourMap", { tourId, cruxNumber }),
     onShortfall: (params) => navigation.navigate("Shop", params),
     onOpenAreas: () => navigation.navigate("OfflineAreas"),
   };
@@ -36,6 +36,12 @@ export function TourDetailScreen(props: StackProps<"TourDetail">): ReactNode {
           tour={tour}
           links={tourLinks(props)}
           onOpenCheck={() => navigation.navigate("PlanningCheck", route.params)}
+          onOpenMapTab={() =>
+            navigation.popTo("Tabs", {
+              screen: "Map",
+              params: { tourId: tour.id },
+            })
+          }
           onDeleted={() => navigation.popTo("Tabs", { screen: "Tours" })}
         />
       </DetailScreen>

@@ -39,7 +39,7 @@ function createStores(services: Services): Stores {
   const map = createMapStore(context, { settings });
   const shop = createShopStore(context);
   const offline = createOfflineStore(context, { settings, map, shop });
-  const tours = createToursStore(context, { bulletin });
+  const tours = createToursStore(context, { bulletin, weather });
 
   const restored = Promise.all([settings.restore(), bulletin.restore()]);
   return {

@@ -12,18 +12,10 @@ export function startStores({
   offline,
   tours,
 }: Stores): Stop {
-  function passIssueToTours(): void {
-    const validity = bulletin.issue.getState().cached?.value.validity;
-    if (validity) void tours.followIssue(validity.issuedAt);
-  }
-  // The background task may have fetched a new issue while the app was closed.
-  passIssueToTours();
-
   return stopAll(
     onForeground(() => settings.followSystemLanguage()),
     bulletin.issue.subscribe(({ cached }, previous) => {
       if (cached === previous.cached) return;
-      passIssueToTours();
       void weather.prefetch();
     }),
     bulletin.pinned.subscribe(() => void weather.prefetch()),
@@ -37,12 +29,14 @@ export function startStores({
 export async function refreshForOffline({
   bulletin,
   weather,
+  tours,
   restored,
 }: Stores): Promise<boolean> {
   await restored;
   await bulletin.refresh();
   const { failure } = bulletin.issue.getState();
   if (failure && failure !== "staleReply") return false;
+  await tours.restore();
   await weather.prefetch();
   return true;
 }

@@ -1,100 +1,119 @@
 import {
-  blankSamples,
-  bulletinOnTrack,
-  checklistUnder,
-  scaledTo,
-  unpackSamples,
-  type BulletinOnTrack,
+  analyzeTour,
+  clearStaleChecks,
+  createSampledTrack,
+  isTooLongToSample,
+  NO_TILES,
+  type AnalysisInputs,
   type Checklist,
+  type Crossing,
+  type SampledTrack,
   type Tour,
-  type TrackPoint,
-  type TrackSample,
 } from "@lavina/domain";
 import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useBulletin } from "../bulletin";
+import { useNow } from "../hooks";
 import { startAutoRefresh } from "../lib";
 import { useServices } from "../providers";
+import { createCheckContext } from "./check/checkContext";
 import { useToursStore } from "./store";
-import { isTooLongToSample } from "./survey";
 
 export function useTour(id: string | null): Tour | null {
   return useStore(
-    useToursStore().shelf,
+    useToursStore().repository,
     ({ tours }) => tours.find((tour) => tour.id === id) ?? null,
   );
 }
 
-/** Derived from the issue on screen, so that old ticks vanish even if storing that fails. */
+/** Derived from the issue on screen, so that stale ticks vanish even if storing that fails. */
 export function useChecklist({ checklist }: Tour): Checklist {
-  const issuedAt = useBulletin().issue?.validity?.issuedAt ?? null;
-  return checklistUnder(checklist, issuedAt);
+  const context = createCheckContext(useBulletin().issue, useNow());
+  return clearStaleChecks(checklist, context);
 }
 
-/** A track and what lies under it. Until `isSampled`, the samples know only where they are. */
-export type Ground = {
-  track: TrackPoint[][];
-  samples: TrackSample[][];
-  isSampled: boolean;
-};
+/** Null without a bulletin, and while the tour's regions are not known under today's borders. */
+export function useCrossing(tour: Tour | null): Crossing | null {
+  const { analysis } = useToursStore();
+  const { issue } = useBulletin();
+  const crossing = tour?.crossing;
+  return issue && crossing && crossing.bordersId === analysis.getBorders()?.id
+    ? crossing
+    : null;
+}
 
-type Loading<Value> = Value | "loading" | "lost";
+type StoredTrack = Pick<AnalysisInputs, "track" | "terrain">;
 
-/** Reads a tour's track, and keeps asking for its samples until they are there. */
-export function useGround(tour: Tour | null): Loading<Ground> {
-  const { survey } = useToursStore();
-  const { connectivity } = useServices();
-  const { id = "", distanceM = 0 } = tour ?? {};
-  const terrain = survey.terrainOf(id);
-  const packed = useStore(terrain, ({ cached }) => cached?.value.samples);
-  const trackRevision = useStore(survey.trackRevision);
-  const [read, setRead] = useState<{
+/** Undefined while loading, and null if the track is lost. */
+function useStoredTrack(id: string): StoredTrack | null | undefined {
+  const { analysis } = useToursStore();
+  const revision = useStore(analysis.revisions, (revisions) => revisions[id]);
+  const [result, setResult] = useState<{
     id: string;
-    track: TrackPoint[][] | null;
+    stored: StoredTrack | null;
   }>();
-  const track = read?.id === id ? read.track : undefined;
 
   useEffect(() => {
     if (!id) return;
     let isCurrent = true;
-    void Promise.all([survey.readTrack(id), terrain.restore()]).then(
-      ([track]) => isCurrent && setRead({ id, track }),
+    void Promise.all([analysis.readTrack(id), analysis.readTerrain(id)]).then(
+      ([track, terrain]) =>
+        isCurrent && setResult({ id, stored: track && { track, terrain } }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [survey, terrain, id, trackRevision]);
+  }, [analysis, id, revision]);
 
-  const isAsking = Boolean(
-    tour && track && !packed && !isTooLongToSample(tour),
+  return result?.id === id ? result.stored : undefined;
+}
+
+export type LoadedTour = { tour: Tour; sampledTrack: SampledTrack };
+
+/** Reads a tour's track, and keeps requesting its terrain until that is complete. */
+export function useLoadedTour(
+  tour: Tour | null,
+): LoadedTour | "loading" | "lost" {
+  const { analysis } = useToursStore();
+  const { connectivity } = useServices();
+  const { id = "", distanceM = 0 } = tour ?? {};
+  const stored = useStoredTrack(id);
+
+  const isComplete = stored?.terrain && tour?.analysis?.hasAllGrids;
+  const needsDownload = Boolean(
+    tour && stored && !isComplete && !isTooLongToSample(tour),
   );
   useEffect(
-    () => (isAsking ? startAutoRefresh(terrain, connectivity) : undefined),
-    [isAsking, terrain, connectivity],
+    () =>
+      needsDownload
+        ? startAutoRefresh(analysis.getDownload(id), connectivity)
+        : undefined,
+    [needsDownload, analysis, id, connectivity],
+  );
+
+  const sampledTrack = useMemo(
+    () =>
+      stored &&
+      createSampledTrack(
+        stored.track,
+        stored.terrain?.segments ?? null,
+        distanceM,
+      ),
+    [stored, distanceM],
   );
 
   return useMemo(() => {
-    if (!track) return track === null ? "lost" : "loading";
-    const samples = packed ? unpackSamples(packed) : blankSamples(track);
-    return {
-      track,
-      samples: scaledTo(samples, distanceM),
-      isSampled: Boolean(packed),
-    };
-  }, [track, packed, distanceM]);
-}
-
-/** A tour's ground with the current bulletin laid on it. */
-export type RatedGround = Ground & BulletinOnTrack;
-
-export function useRatedGround(tour: Tour): Loading<RatedGround> {
-  const ground = useGround(tour);
-  const { regionAt } = useBulletin();
-  return useMemo(
-    () =>
-      typeof ground === "string"
-        ? ground
-        : { ...ground, ...bulletinOnTrack(ground.samples, regionAt) },
-    [ground, regionAt],
-  );
+    if (stored === null) return "lost";
+    if (!tour || !stored || !sampledTrack) return "loading";
+    if (tour.analysis) return { tour, sampledTrack };
+    // The stored analysis is still queued, or cannot be written. The line's own cruxes need no grid.
+    const analyzed = analyzeTour(tour, {
+      ...stored,
+      borders: analysis.getBorders(),
+      getGrid: null,
+      gridTiles: NO_TILES,
+      hasAllGrids: false,
+    });
+    return { tour: analyzed, sampledTrack };
+  }, [analysis, tour, stored, sampledTrack]);
 }

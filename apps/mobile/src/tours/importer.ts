@@ -1,5 +1,6 @@
 import {
   activityOf,
+  countElevations,
   getFailureCause,
   Failure,
   GpxRefusal,
@@ -9,6 +10,7 @@ import {
   readGpx,
   readShareCode,
   type GpxTrack,
+  type Tour,
   type TourOrigin,
   type TrackPoint,
 } from "@lavina/domain";
@@ -16,9 +18,9 @@ import type { LimitFunction } from "p-limit";
 import type { TranslationKey } from "../i18n";
 import type { StoreContext } from "../lib";
 import type { PickedFile } from "../providers";
+import type { TrackAnalysisService } from "./analysisService";
+import type { TourRepository } from "./repository";
 import type { TourRows } from "./rows";
-import type { Shelf } from "./shelf";
-import type { Survey } from "./survey";
 
 /** The tour to open, or why nothing was stored. Null if the user cancelled. */
 export type ImportResult =
@@ -51,10 +53,37 @@ async function readFile(file: PickedFile): Promise<GpxTrack> {
 export function createImporter(
   { gpxPicker, institute, logger, notices }: StoreContext,
   rows: TourRows,
-  shelf: Shelf,
-  survey: Survey,
+  repository: TourRepository,
+  analysis: TrackAnalysisService,
   runExclusively: LimitFunction,
 ): Importer {
+  async function addTour(tour: Tour, track: TrackPoint[][]): Promise<void> {
+    // The track row is written first, so that no listed tour lacks one.
+    await analysis.writeTrack(tour.id, track);
+    if (await repository.put(tour.id, () => tour)) return;
+    await rows.track(tour.id).remove();
+    throw new Failure("notSaved", "Row tours could not be written");
+  }
+
+  /** Takes the new track if the stored one is damaged or has fewer elevations. */
+  async function updateTour(
+    { id, distanceM, heights }: Tour,
+    track: TrackPoint[][],
+  ): Promise<void> {
+    const stored = await analysis.readTrack(id);
+    if (
+      stored &&
+      countElevations(stored.flat()) >= countElevations(track.flat())
+    )
+      return notices.show("tours.import.alreadyHeld");
+    // The track row is written last, so that an interrupted update can be repeated.
+    const figures = { distanceM, heights, analysis: null };
+    if (!(await repository.update(id, (tour) => ({ ...tour, ...figures }))))
+      throw new Failure("notSaved", "Row tours could not be written");
+    await analysis.writeTrack(id, track);
+    notices.show("tours.import.updated");
+  }
+
   async function storeTour(
     segments: TrackPoint[][],
     origin: TourOrigin,
@@ -62,26 +91,14 @@ export function createImporter(
     const createdAt = isoTime(Date.now());
     const { tour, track } = newTour(segments, { ...origin, createdAt });
     const { id } = tour;
-    if (!(await shelf.put(id, (held) => held)))
+    if (!(await repository.put(id, (stored) => stored)))
       throw new Failure("unreadable", "Row tours could not be read");
-    const isHeld = shelf.getState().tours.some((held) => held.id === id);
+    if (repository.getState().tours.some((stored) => stored.id === id))
+      await updateTour(tour, track);
+    else await addTour(tour, track);
 
-    // The track row is written first, so that no listed tour lacks one. An existing tour's track
-    // is replaced only if it is damaged, since the new file may have no elevations.
-    if (!isHeld || !(await rows.track(id).read()))
-      await survey.writeTrack(id, track);
-    const isStored = await shelf.put(
-      id,
-      (held) => held ?? { ...tour, crossing: survey.crossing(track) },
-    );
-    if (!isStored) {
-      await rows.track(id).remove();
-      throw new Failure("notSaved", "Row tours could not be written");
-    }
-
-    if (isHeld) notices.show("tours.import.alreadyHeld");
-    void survey.locateTours();
-    void survey.sampleTours();
+    await analysis.updateAnalysis(id);
+    void analysis.downloadMissingTerrain(id);
     return { tourId: id };
   }
 

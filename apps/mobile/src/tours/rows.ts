@@ -1,17 +1,22 @@
 import {
   ACTIVITIES,
   ALL_CHECK_ITEMS,
+  CLEAR_REASONS,
+  EMPTY_CHECKLIST,
   isoTime,
   PACKED_PATTERN,
   TOUR_SOURCES,
   type SlopeShares,
+  type TileSet,
   type Tour,
 } from "@lavina/domain";
 import * as v from "valibot";
 import {
   createCacheSchema,
   defineRow,
+  dropInvalidItems,
   resetInvalidFields,
+  StoredTime,
   type CacheEntry,
   type Row,
   type Storage,
@@ -26,6 +31,31 @@ const StoredShares = v.object({
   unknown: v.number(),
 });
 
+const StoredAnalysis = v.object({
+  cruxes: Packed,
+  highestPoint: v.object({
+    lat: v.number(),
+    lon: v.number(),
+    eleM: v.nullable(v.number()),
+  }),
+  hasGaps: v.boolean(),
+  unknownNearbyM: v.number(),
+  gridTiles: v.pipe(
+    v.array(v.number()),
+    v.transform((edges): TileSet => edges),
+  ),
+  hasAllGrids: v.boolean(),
+});
+
+const StoredCheckItem = v.picklist(ALL_CHECK_ITEMS);
+
+const StoredChecklist = v.object({
+  ticked: v.array(StoredCheckItem),
+  expiresAt: v.record(StoredCheckItem, StoredTime),
+  issueId: v.nullable(v.string()),
+  clearReason: v.nullable(v.picklist(CLEAR_REASONS)),
+});
+
 const StoredTour = v.object({
   id: v.string(),
   name: v.string(),
@@ -38,6 +68,7 @@ const StoredTour = v.object({
       ascentM: v.number(),
       descentM: v.number(),
       maxEleM: v.number(),
+      isPartial: v.boolean(),
     }),
   ),
   slopeShares: v.nullable(StoredShares),
@@ -48,29 +79,65 @@ const StoredTour = v.object({
       leavesRegions: v.boolean(),
     }),
   ),
+  analysis: v.nullable(StoredAnalysis),
   outline: Packed,
-  checklist: v.object({
-    ticked: v.array(v.picklist(ALL_CHECK_ITEMS)),
-    issuedAt: v.nullable(v.string()),
-    wasCleared: v.boolean(),
-  }),
+  checklist: StoredChecklist,
 });
 
-export type PackedTerrain = { slopeShares: SlopeShares; samples: string };
+type PackedTerrain = { slopeShares: SlopeShares; samples: string };
+
+const AnyObject = v.record(v.string(), v.unknown());
+
+/** Damaged fields pass through unchanged, so that the salvage schema can reset them alone. */
+function migrateTourFromVersion1(data: unknown): unknown {
+  const { heights, checklist, ...tour } = v.parse(AnyObject, data);
+  return {
+    ...tour,
+    heights: v.is(AnyObject, heights)
+      ? { ...heights, isPartial: false }
+      : heights,
+    analysis: null,
+    checklist: v.is(AnyObject, checklist)
+      ? {
+          ticked: checklist.ticked,
+          expiresAt: {},
+          issueId: checklist.issuedAt,
+          clearReason: checklist.wasCleared ? "newIssue" : null,
+        }
+      : checklist,
+  };
+}
+
+/** Always resets `analysis`, since the next analysis restores the figures and the outline. */
+function createSalvageSchema(id: string): v.GenericSchema<unknown, Tour> {
+  const checklist = resetInvalidFields(
+    { ...StoredChecklist.entries, ticked: dropInvalidItems(StoredCheckItem) },
+    EMPTY_CHECKLIST,
+  );
+  return resetInvalidFields(
+    { ...StoredTour.entries, analysis: v.null(), checklist },
+    {
+      id,
+      name: "Tour",
+      activity: "skiTour",
+      source: "gpx",
+      createdAt: isoTime(0),
+      distanceM: 0,
+      heights: null,
+      slopeShares: null,
+      crossing: null,
+      analysis: null,
+      outline: "",
+      checklist: EMPTY_CHECKLIST,
+    },
+  );
+}
 
 const TOUR_ROW = defineRow<Tour>()({
   name: "tours",
-  version: 1,
+  version: 2,
+  migrations: { 1: migrateTourFromVersion1 },
   schema: StoredTour,
-  salvageSchema: resetInvalidFields(StoredTour.entries, {
-    activity: "skiTour",
-    source: "gpx",
-    createdAt: isoTime(0),
-    heights: null,
-    slopeShares: null,
-    crossing: null,
-    checklist: { ticked: [], issuedAt: null, wasCleared: false },
-  }),
 });
 
 const TRACK_ROW = defineRow<string>()({
@@ -123,7 +190,8 @@ export function tourRows(storage: Storage): TourRows {
       return [...dependentIds].filter((id) => !tourIds.has(id));
     },
     tour(id) {
-      const row = storage.openRow(TOUR_ROW, id);
+      const salvageSchema = v.lazy(() => createSalvageSchema(id));
+      const row = storage.openRow({ ...TOUR_ROW, salvageSchema }, id);
       return {
         ...row,
         write: (tour) => (tour ? row.write(tour) : row.remove()),

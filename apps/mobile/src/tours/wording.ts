@@ -1,54 +1,32 @@
-import type { Tour, TrackLengths } from "@lavina/domain";
-import type { TranslationKey } from "../i18n";
+import { estimateDurationMinutes, type Tour } from "@lavina/domain";
 import type { Locale } from "../providers";
 
 const NO_FIGURE = "–";
 
-/** As exact as the samples, and never rounded away to nothing. */
-export function lengthText(lengthM: number, { format }: Locale): string {
-  return format.distance(Math.max(1, Math.round(lengthM / 10)) * 10);
-}
-
-export function heightText(
+export function formatHeight(
   { heights }: Tour,
-  figure: keyof NonNullable<Tour["heights"]>,
+  figure: "ascentM" | "descentM" | "maxEleM",
   { format }: Locale,
 ): string {
-  return heights ? format.quantity("elevationM", heights[figure]) : NO_FIGURE;
+  if (!heights) return NO_FIGURE;
+  const text = format.quantity("elevationM", heights[figure]);
+  return heights.isPartial ? `≥${text}` : text;
 }
 
-function steepText(
-  { steepM, criticalM, unknownM, unratedM }: TrackLengths,
-  locale: Locale,
-): string {
-  const { t } = locale;
-  if (steepM === 0) return unknownM > 0 ? "" : t("tours.onTrack.noneSteep");
-  const steep = lengthText(steepM, locale);
-  if (criticalM > 0) {
-    const critical = lengthText(criticalM, locale);
-    return t("tours.onTrack.critical", { steep, critical });
-  }
-  return t(`tours.onTrack.${unratedM > 0 ? "steep" : "noneCritical"}`, {
-    steep,
-  });
-}
-
-/** Says "nothing steep" and "not critical" only where slope and bulletin are known. */
-export function lengthsText(
-  lengths: TrackLengths,
-  isSampled: boolean,
-  locale: Locale,
-): string {
-  const gapText = (key: TranslationKey, lengthM: number): string =>
-    lengthM > 0 ? locale.t(key, { length: lengthText(lengthM, locale) }) : "";
-  return [
-    gapText("tours.onTrack.noBulletin", lengths.unratedM),
-    steepText(lengths, locale),
-    gapText(
-      `tours.onTrack.${isSampled ? "unknown" : "notYetKnown"}`,
-      lengths.unknownM,
-    ),
+/** "About 3 h 10 min". Null while the ascent is unknown. */
+export function formatEstimatedTime(
+  { distanceM, heights, analysis }: Tour,
+  { t }: Locale,
+): string | null {
+  if (!heights) return null;
+  const totalMinutes = estimateDurationMinutes(distanceM, heights.ascentM);
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  const time = [
+    hours > 0 && t("tours.time.hours", { hours }),
+    minutes > 0 && t("tours.time.minutes", { minutes }),
   ]
     .filter(Boolean)
     .join(" ");
+  const isLowerBound = heights.isPartial || analysis?.hasGaps;
+  return t(isLowerBound ? "tours.time.atLeast" : "tours.time.about", { time });
 }

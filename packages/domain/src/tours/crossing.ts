@@ -6,7 +6,6 @@ import {
   type Locator,
   type MultiPolygon,
 } from "../geo";
-import { blankSamples } from "./line";
 import { fingerprint } from "./packing";
 import type { Crossing } from "./types";
 
@@ -61,21 +60,6 @@ export function bordersIdOf(shapes: RegionShape[]): string {
       for (const corner of ring) figures.push(corner[0], corner[1]);
   }
   return fingerprint(figures);
-}
-
-export function crossingOf(
-  segments: LatLon[][],
-  regionAt: Locator<Region>,
-  bordersId: string,
-): Crossing {
-  const crossed = new Set(
-    regionsAlong(blankSamples(segments).flat(), regionAt),
-  );
-  return {
-    bordersId,
-    regionIds: [...crossed].flatMap((region) => (region ? [region.id] : [])),
-    leavesRegions: crossed.has(null),
-  };
 }
 
 function dangerRank(region: Region | null): number {

@@ -7,6 +7,8 @@ const SAMPLE_STEP_M = 10;
 /** Half a sample step, so that thinning changes no slope. */
 const STORED_SPACING_M = 5;
 const MAX_STORED_POINTS = 50_000;
+/** Tracks are stored to about a metre, so a shorter line is a single point. */
+const MIN_LINE_M = 2;
 const OUTLINE_POINTS = 64;
 /** Douglas–Peucker is quadratic at worst, so it gets a bounded number of points at a time. */
 const POINTS_PER_SIMPLIFICATION = 200;
@@ -44,8 +46,10 @@ export function thinTrack(segments: TrackPoint[][]): TrackPoint[][] {
     trackLengthM(segments) / MAX_STORED_POINTS,
   );
   return segments
-    .filter((points) => points.length > 1)
-    .map((points) => thinLine(points, spacingM));
+    .map((points) => thinLine(points, spacingM))
+    .filter(
+      (points) => points.length > 2 || trackLengthM([points]) >= MIN_LINE_M,
+    );
 }
 
 export function trackOutline(segments: TrackPoint[][]): TrackPoint[][] {
@@ -94,23 +98,14 @@ function sampleLine(points: LatLon[], stepM: number): TrackSample[] {
 }
 
 /** Cuts a track into pieces of about 10 m, of whose ground nothing is known yet. */
-export function blankSamples(segments: LatLon[][]): TrackSample[][] {
-  const stepM =
-    SAMPLE_STEP_M * Math.max(1, trackLengthM(segments) / MAX_SAMPLED_TRACK_M);
+export function blankSamples(
+  segments: LatLon[][],
+  maxCount = MAX_SAMPLED_TRACK_M / SAMPLE_STEP_M,
+): TrackSample[][] {
+  const stepM = Math.max(SAMPLE_STEP_M, trackLengthM(segments) / maxCount);
   return segments.map((points) => sampleLine(points, stepM));
 }
 
 export function sampledLengthM(segments: TrackSample[][]): number {
   return segments.flat().reduce((sumM, { lengthM }) => sumM + lengthM, 0);
-}
-
-/** Thinning takes the jitter out of a recording. This makes its lengths add up to its distance again. */
-export function scaledTo(
-  segments: TrackSample[][],
-  distanceM: number,
-): TrackSample[][] {
-  const scale = distanceM / sampledLengthM(segments);
-  return segments.map((samples) =>
-    samples.map((sample) => ({ ...sample, lengthM: sample.lengthM * scale })),
-  );
 }

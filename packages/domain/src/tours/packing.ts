@@ -1,10 +1,15 @@
-// Tracks and samples as short texts. As in Google's encoded polylines, each figure is stored
+// Tracks, samples and cruxes as short texts. As in Google's encoded polylines, each figure is stored
 // as its difference from the one before, five bits to a character.
 import { ASPECTS } from "../bulletin";
 import type { LatLon } from "../geo";
 import type { TrackPoint } from "../gpx";
 import { SLOPE_CLASSES } from "../terrain";
-import type { TrackSample } from "./types";
+import {
+  CRUX_PLACEMENTS,
+  type Crux,
+  type CruxFace,
+  type TrackSample,
+} from "./types";
 
 /** About a metre. */
 const STEPS_PER_DEGREE = 1e5;
@@ -104,6 +109,48 @@ export function unpackSamples(packed: string): TrackSample[][] {
     slope: SLOPE_CLASSES[figures[4] ?? -1] ?? null,
     aspect: ASPECTS[figures[5] ?? -1] ?? null,
   }));
+}
+
+/** One segment for each crux and one item for each face. A region is its index in `regionIds`. */
+export function packCruxes(cruxes: Crux[], regionIds: string[]): string {
+  const items = cruxes.map((crux) =>
+    crux.faces.map((face) => ({ crux, face })),
+  );
+  return pack(items, ({ crux, face }) => [
+    crux.fromM,
+    crux.toM,
+    crux.steepestDeg,
+    Number(crux.isLowerBound),
+    CRUX_PLACEMENTS.indexOf(crux.placement),
+    face.regionId === null ? null : regionIds.indexOf(face.regionId),
+    face.aspect && ASPECTS.indexOf(face.aspect),
+    face.elevation?.lowM ?? null,
+    face.elevation?.highM ?? null,
+  ]);
+}
+
+export function unpackCruxes(packed: string, regionIds: string[]): Crux[] {
+  function unpackFace(figures: Figures): CruxFace {
+    const [regionIndex, sector, lowM = null, highM = null] = figures.slice(5);
+    return {
+      regionId: regionIds[regionIndex ?? -1] ?? null,
+      aspect: ASPECTS[sector ?? -1] ?? null,
+      elevation: lowM === null || highM === null ? null : { lowM, highM },
+    };
+  }
+  return unpack(packed, 9, (figures) => [...figures])
+    .filter((items) => items.length > 0)
+    .map((items) => {
+      const [fromM, toM, steepestDeg, isLowerBound, placement] = items[0] ?? [];
+      return {
+        fromM: fromM ?? 0,
+        toM: toM ?? 0,
+        steepestDeg: steepestDeg ?? 0,
+        isLowerBound: Boolean(isLowerBound),
+        placement: CRUX_PLACEMENTS[placement ?? 0] ?? "on",
+        faces: items.map(unpackFace),
+      };
+    });
 }
 
 /** A 64-bit hash, as letters and digits, of coordinates to the nearest metre. */

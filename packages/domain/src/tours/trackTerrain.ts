@@ -14,7 +14,7 @@ import {
   type ElevationGrid,
   type TerrainCell,
 } from "../terrain";
-import { tileSideM, type Tile } from "../tiles";
+import { collectTiles, tileSideM, type Tile, type TileSet } from "../tiles";
 import { blankSamples } from "./line";
 
 /** Slopes this close to a track count as the track's own. */
@@ -68,24 +68,29 @@ function getTileKey(column: number, row: number): number {
   );
 }
 
+function getIndex(column: number, row: number): number {
+  return (row % GRID_SIDE_CELLS) * GRID_SIDE_CELLS + (column % GRID_SIDE_CELLS);
+}
+
 /** Cells shrink to nothing towards the poles, where the map has no tiles. */
 function isOnMap({ lat }: LatLon): boolean {
   return Math.abs(lat) < 80;
 }
 
-/** The tiles whose grids `analyzeSamples` needs for these points, in walking order. */
-export function listGridTiles(points: LatLon[]): Tile[] {
+/** The tiles whose grids hold the terrain around these points, with one cell to spare. */
+export function getGridTiles(points: LatLon[]): TileSet {
   const tiles = new Map<number, Tile>();
   for (const point of points.filter(isOnMap)) {
     const { x, y, radius } = getNearbyCircle(point);
+    const reach = radius + 1;
     for (let corner = 0; corner < 4; corner++) {
-      const column = corner % 2 === 0 ? x - radius : x + radius;
-      const row = corner < 2 ? y - radius : y + radius;
+      const column = corner % 2 === 0 ? x - reach : x + reach;
+      const row = corner < 2 ? y - reach : y + reach;
       const key = getTileKey(column, row);
       if (!tiles.has(key)) tiles.set(key, getTile(column, row));
     }
   }
-  return [...tiles.values()];
+  return collectTiles([...tiles.values()]);
 }
 
 /** Returns a function that analyzes one sample. It calls `getGrid` once for each tile. */
@@ -166,10 +171,6 @@ export function createSampleAnalyzer(
     sample.aspectDeg = sample.cell?.aspectDeg ?? null;
     return sample;
   };
-}
-
-function getIndex(column: number, row: number): number {
-  return (row % GRID_SIDE_CELLS) * GRID_SIDE_CELLS + (column % GRID_SIDE_CELLS);
 }
 
 /** Samples each segment about every 10 m, and reads the terrain on and beside it. */

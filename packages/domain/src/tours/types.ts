@@ -1,6 +1,7 @@
 import type { Aspect } from "../bulletin";
 import type { Track, TrackPoint } from "../gpx";
-import type { SlopeClass } from "../terrain";
+import type { SlopeClass, SteepFace } from "../terrain";
+import type { TileSet } from "../tiles";
 import type { IsoTime } from "../time";
 import type { Checklist } from "./checklist";
 
@@ -19,6 +20,27 @@ export type TrackSample = TrackPoint & {
   aspect: Aspect | null;
 };
 
+/** `fromM` and `toM` are distances from the start of the track. Gaps add no distance. */
+export type TrackRange = { fromM: number; toM: number };
+
+export type PositionedSample = TrackSample &
+  TrackRange & { followsGap: boolean };
+
+/** "steeperBeside": the track is steep, and the ground beside it is in a steeper class. */
+export const CRUX_PLACEMENTS = ["on", "steeperBeside", "beside"] as const;
+
+/** A crux's steep ground of one aspect in one region. `regionId` is null outside all regions. */
+export type CruxFace = SteepFace & { regionId: string | null };
+
+/** A stretch of track with steep ground on or beside it. */
+export type Crux = TrackRange & {
+  steepestDeg: number;
+  /** Part of its surroundings is unknown, so it may be steeper than `steepestDeg`. */
+  isLowerBound: boolean;
+  placement: (typeof CRUX_PLACEMENTS)[number];
+  faces: CruxFace[];
+};
+
 /** Shares of the whole track's length. `unknown` lies outside the elevation model. */
 export type SlopeShares = {
   over30: number;
@@ -34,11 +56,33 @@ export type TrackTerrain = {
 
 export type SharedTour = Track & { activity: Activity | null };
 
-/** The regions that a track crosses, going by the borders with that fingerprint. */
+/** The regions of a track and of its cruxes, going by the borders with that fingerprint. */
 export type Crossing = {
   bordersId: string;
   regionIds: string[];
   leavesRegions: boolean;
+};
+
+export type TourHeights = {
+  ascentM: number;
+  descentM: number;
+  maxEleM: number;
+  /** Part of the track has no elevations, so the true figures may be higher. */
+  isPartial: boolean;
+};
+
+/** Derived from the track, the institute's samples and the grids. It holds for any bulletin. */
+export type TourAnalysis = {
+  /** `packCruxes`, with the region ids of the tour's `crossing`. */
+  cruxes: string;
+  /** The start, if no elevation is known. */
+  highestPoint: TrackPoint;
+  hasGaps: boolean;
+  /** The length of track whose surroundings are not, or not all, in the available grids. */
+  unknownNearbyM: number;
+  /** The grids that the tour keeps on the phone. */
+  gridTiles: TileSet;
+  hasAllGrids: boolean;
 };
 
 /** All of a tour but its track and samples, which are stored apart. */
@@ -50,11 +94,13 @@ export type Tour = {
   createdAt: IsoTime;
   distanceM: number;
   /** Null while neither the track nor the institute has given elevations. */
-  heights: { ascentM: number; descentM: number; maxEleM: number } | null;
+  heights: TourHeights | null;
   /** Null until the institute has answered. */
   slopeShares: SlopeShares | null;
   /** Null until the regions' borders are known. */
   crossing: Crossing | null;
+  /** Null until it has been derived. */
+  analysis: TourAnalysis | null;
   /** A packed track of a few dozen points, for the tour's card. */
   outline: string;
   checklist: Checklist;

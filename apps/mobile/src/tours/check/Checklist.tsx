@@ -4,10 +4,12 @@ import {
   type CheckStep,
   type Tour,
 } from "@lavina/domain";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import {
   Banner,
+  Button,
+  ConfirmSheet,
   Flanked,
   Icon,
   RowGroup,
@@ -18,6 +20,7 @@ import {
 import { useLocale } from "../../providers";
 import { useChecklist } from "../hooks";
 import { useToursStore } from "../store";
+import { SharePlanRow } from "./SharePlanRow";
 
 type StepPickerProps = { step: CheckStep; onChange: (step: CheckStep) => void };
 
@@ -36,18 +39,46 @@ export function StepPicker({ step, onChange }: StepPickerProps): ReactNode {
   );
 }
 
-type ClearedBannerProps = { tour: Tour };
+type TourProps = { tour: Tour };
 
-export function ClearedBanner({ tour }: ClearedBannerProps): ReactNode {
+export function ClearedBanner({ tour }: TourProps): ReactNode {
   const { t } = useLocale();
+  const { clearReason } = useChecklist(tour);
   return (
-    useChecklist(tour).wasCleared && (
+    clearReason && (
       <Banner
         icon="refresh"
-        title={t("tours.check.cleared.title")}
-        body={t("tours.check.cleared.body")}
+        title={t(`tours.check.cleared.${clearReason}.title`)}
+        body={t(`tours.check.cleared.${clearReason}.body`)}
       />
     )
+  );
+}
+
+export function ResetChecklistButton({ tour }: TourProps): ReactNode {
+  const { t } = useLocale();
+  const store = useToursStore();
+  const hasTicks = useChecklist(tour).ticked.length > 0;
+  const [isConfirming, setConfirming] = useState(false);
+  return (
+    <>
+      {hasTicks && (
+        <Button
+          variant="plain"
+          label={t("tours.check.reset.action")}
+          onPress={() => setConfirming(true)}
+        />
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          title={t("tours.check.reset.title")}
+          body={t("tours.check.reset.body")}
+          confirmLabel={t("tours.check.reset.confirm")}
+          onConfirm={() => void store.resetChecklist(tour.id)}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -89,6 +120,7 @@ export function CheckRows({ tour, items }: CheckRowsProps): ReactNode {
       {items.map((item) => (
         <CheckRow key={item} tour={tour} item={item} />
       ))}
+      {items.at(-1) === "contact" && <SharePlanRow tour={tour} />}
     </RowGroup>
   );
 }

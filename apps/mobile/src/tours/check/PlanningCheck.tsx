@@ -8,12 +8,12 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Banner, Button, ScreenBody, Skeleton, Text } from "../../components";
 import { useLocale } from "../../providers";
-import { useChecklist, useRatedGround } from "../hooks";
+import { useChecklist, useLoadedTour } from "../hooks";
 import { LostTrack } from "../LostTrack";
-import { StepPicker } from "./Checklist";
+import { ResetChecklistButton, StepPicker } from "./Checklist";
 import { STEP_CONTENTS, type StepProps } from "./steps";
 
-type PlanningCheckProps = Omit<StepProps, "ground"> & { onFinish: () => void };
+type PlanningCheckProps = StepProps & { onFinish: () => void };
 
 export function PlanningCheck({
   onFinish,
@@ -21,7 +21,7 @@ export function PlanningCheck({
 }: PlanningCheckProps): ReactNode {
   const { t } = useLocale();
   const [step, setStep] = useState<CheckStep>("conditions");
-  const ground = useRatedGround(stepProps.tour);
+  const loaded = useLoadedTour(stepProps.tour);
   const { ticked } = useChecklist(stepProps.tour);
 
   const number = CHECK_STEPS.indexOf(step) + 1;
@@ -48,13 +48,13 @@ export function PlanningCheck({
           {progress.join(" · ")}
         </Text>
       </View>
-      {ground === "lost" && <LostTrack />}
-      {ground === "loading" ? (
+      {loaded === "lost" && <LostTrack />}
+      {loaded === "loading" ? (
         <Skeleton heights={[150, 140, 70]} />
       ) : (
         <StepContent
           {...stepProps}
-          ground={ground === "lost" ? null : ground}
+          tour={loaded === "lost" ? stepProps.tour : loaded.tour}
         />
       )}
       {next ? (
@@ -73,6 +73,7 @@ export function PlanningCheck({
             body={t("tours.check.noVerdict")}
           />
           <Button label={t("tours.check.finish")} onPress={onFinish} />
+          <ResetChecklistButton tour={stepProps.tour} />
         </>
       )}
     </ScreenBody>

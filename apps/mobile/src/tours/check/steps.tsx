@@ -1,71 +1,39 @@
 import {
   CHECK_ITEMS,
-  highestPoint,
   type CheckStep,
   type LatLon,
   type Tour,
 } from "@lavina/domain";
-import { useMemo, type ComponentType, type ReactNode } from "react";
-import { BulletinStatus, RegionRow } from "../../bulletin";
+import type { ComponentType, ReactNode } from "react";
+import { BulletinStatus } from "../../bulletin";
 import { ListRow, RowGroup } from "../../components";
 import { useLocale } from "../../providers";
-import { LegRow } from "../detail/TrackBulletin";
-import type { RatedGround } from "../hooks";
-import { MissingBulletinRow, useHasBulletin } from "../MissingBulletinRow";
-import { CorridorRow, ShowOnMapRow, type TourLinks } from "../TourMapRows";
+import { CruxList } from "../cruxes/CruxList";
+import { useCruxes } from "../cruxes/useCruxes";
+import type { TourLinks } from "../links";
+import { TourRegions } from "../TourRegions";
 import { CheckRow, CheckRows, ClearedBanner } from "./Checklist";
-import { Cruxes } from "./Cruxes";
 
 export type StepProps = {
   tour: Tour;
-  /** Null if the track is lost. */
-  ground: RatedGround | null;
   links: TourLinks;
   onOpenWeather: (point: LatLon) => void;
 };
 
-function Conditions({
-  tour,
-  ground,
-  links,
-  onOpenWeather,
-}: StepProps): ReactNode {
+function Conditions({ tour, links, onOpenWeather }: StepProps): ReactNode {
   const { t, format } = useLocale();
-  const hasBulletin = useHasBulletin();
   const [bulletin, weather, ...others] = CHECK_ITEMS.conditions;
-  const top = useMemo(() => {
-    const own = highestPoint(ground?.track.flat() ?? []);
-    return own?.eleM === null
-      ? highestPoint(ground?.samples.flat() ?? [])
-      : own;
-  }, [ground]);
+  const top = tour.analysis?.highestPoint;
 
   return (
     <>
       <ClearedBanner tour={tour} />
       <BulletinStatus />
-      <RowGroup>
-        <CheckRow tour={tour} item={bulletin} />
-        {!hasBulletin && <MissingBulletinRow />}
-        {hasBulletin &&
-          ground?.legs.map((leg) =>
-            leg.region?.forecast ? (
-              <RegionRow
-                key={leg.region.id}
-                hasRoses
-                region={leg.region}
-                onOpen={links.onOpenRegion}
-              />
-            ) : (
-              <LegRow
-                key={leg.region?.id ?? ""}
-                leg={leg}
-                isSampled={ground.isSampled}
-                onOpenRegion={links.onOpenRegion}
-              />
-            ),
-          )}
-      </RowGroup>
+      <TourRegions
+        tour={tour}
+        header={<CheckRow tour={tour} item={bulletin} />}
+        onOpenRegion={links.onOpenRegion}
+      />
       <RowGroup>
         <CheckRow tour={tour} item={weather} />
         {top && (
@@ -86,22 +54,27 @@ function Conditions({
   );
 }
 
-function Terrain({ tour, ground, links }: StepProps): ReactNode {
+function Terrain({ tour, links }: StepProps): ReactNode {
+  const { t } = useLocale();
   const [route, cruxes, ...others] = CHECK_ITEMS.terrain;
+  const tourCruxes = useCruxes(tour);
   return (
     <>
       <RowGroup>
         <CheckRow tour={tour} item={route} />
-        {ground && <ShowOnMapRow tour={tour} links={links} />}
-        {ground && (
-          <CorridorRow tour={tour} track={ground.track} links={links} />
-        )}
+        <ListRow
+          icon="map-outline"
+          title={t("common.showOnMap")}
+          onPress={links.onOpenTourMap}
+        />
       </RowGroup>
       <BulletinStatus />
-      <RowGroup>
-        <CheckRow tour={tour} item={cruxes} />
-        {ground && <Cruxes ground={ground} />}
-      </RowGroup>
+      <CruxList
+        tour={tour}
+        tourCruxes={tourCruxes}
+        header={<CheckRow tour={tour} item={cruxes} />}
+        onOpenCrux={links.onOpenTourMap}
+      />
       <CheckRows tour={tour} items={others} />
     </>
   );

@@ -1,7 +1,8 @@
-import { elevationProfile, type Tour } from "@lavina/domain";
-import { useMemo, type ReactNode } from "react";
+import { getProfilePoint, type RatedCrux } from "@lavina/domain";
+import { memo, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, {
+  Circle,
   ClipPath,
   Defs,
   G,
@@ -9,36 +10,67 @@ import Svg, {
   Path,
   Text as SvgText,
 } from "react-native-svg";
-import { OutdatedHatching, usePatternId } from "../../bulletin";
+import { usePatternId } from "../../bulletin";
 import { Fonts, FontSizes, Palettes } from "../../constants";
 import { useSize } from "../../hooks";
+import { MARKER_SIZE_PT, MarkerSymbol } from "../../map";
 import { useLocale, useTheme } from "../../providers";
-import type { RatedGround } from "../hooks";
+import type { LoadedTour } from "../hooks";
+import { useTrackLocation } from "../useTrackLocation";
 import {
-  elevationRange,
+  getElevationRange,
   INSET_PT,
-  profilePaths,
-  type ProfilePaths,
-} from "./profilePaths";
+  layOutProfile,
+  PIN_RADIUS_PT,
+  type ProfileLayout,
+} from "./profileLayout";
 
-const HEIGHT_PT = 122;
-const PLOT_HEIGHT_PT = 104;
+const HEIGHT_PT = 138;
+const PLOT_HEIGHT_PT = 120;
 const DISTANCE_ANCHORS = ["start", "middle", "end"] as const;
 const AXIS_PT = 34;
-/** Added to a colour in hex. */
-export const CRITICAL_ALPHA = "B3";
 
 /** With the default "evenodd", Android caches a clip path and ignores later changes to it. */
 const CLIP_RULE = "nonzero";
 
-type DrawingProps = { paths: ProfilePaths; width: number; distanceM: number };
+type CruxPinsProps = Pick<ProfileLayout, "pins">;
 
-function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
+function CruxPins({ pins }: CruxPinsProps): ReactNode {
+  const { colors } = useTheme();
+  return pins.map(({ number, x, target }) => (
+    <G key={number}>
+      <Path
+        d={`M${x} ${PIN_RADIUS_PT}L${target.x} ${2.6 * PIN_RADIUS_PT}V${target.y}`}
+        fill="none"
+        stroke={colors.muted}
+      />
+      <Circle cx={x} cy={PIN_RADIUS_PT} r={PIN_RADIUS_PT} fill={colors.ink} />
+      <SvgText
+        x={x}
+        y={PIN_RADIUS_PT + 5}
+        textAnchor="middle"
+        fill={colors.card}
+        fontFamily={Fonts.display}
+        fontSize={FontSizes.sm[0]}
+      >
+        {number}
+      </SvgText>
+    </G>
+  ));
+}
+
+type DrawingProps = { layout: ProfileLayout; width: number; distanceM: number };
+
+const Drawing = memo(function Drawing({
+  layout,
+  width,
+  distanceM,
+}: DrawingProps): ReactNode {
   const { format } = useLocale();
   const { colors } = useTheme();
   const id = usePatternId();
   const stroke = {
-    d: paths.line,
+    d: layout.line,
     fill: "none",
     strokeWidth: 4,
     strokeLinecap: "round",
@@ -49,11 +81,6 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
     fontFamily: Fonts.medium,
     fontSize: FontSizes.xs[0],
   };
-  const critical = {
-    d: paths.criticalColumns,
-    clipPath: `url(#${id}area)`,
-    clipRule: CLIP_RULE,
-  } as const;
   return (
     <Svg
       width={width}
@@ -62,15 +89,15 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
     >
       <Defs>
         <ClipPath id={`${id}area`}>
-          <Path d={paths.area} />
+          <Path d={layout.area} />
         </ClipPath>
-        {paths.paints.map(({ color, columns }, index) => (
+        {layout.slopePaints.map(({ color, columns }, index) => (
           <ClipPath key={color} id={`${id}paint${index}`}>
             <Path d={columns} />
           </ClipPath>
         ))}
       </Defs>
-      {paths.gridLines.map(({ y, figure }) => (
+      {layout.gridLines.map(({ y, figure }) => (
         <G key={figure}>
           <Line x1={0} x2={width} y1={y} y2={y} stroke={colors.line} />
           <SvgText x={-AXIS_PT} y={y + 4} {...axis}>
@@ -89,16 +116,28 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
           {format.quantity("distanceM", (distanceM * halves) / 2)}
         </SvgText>
       ))}
-      <Path d={paths.area} fill={colors.tint} />
-      {paths.criticalColumns !== "" && (
-        <>
-          <Path {...critical} fill={colors.muted + CRITICAL_ALPHA} />
-          <OutdatedHatching {...critical} size={6} color={colors.card} />
-        </>
+      <Path d={layout.area} fill={colors.tint} />
+      {layout.cruxPaints.map(({ color, columns }) => (
+        <Path
+          key={color}
+          d={columns}
+          fill={color}
+          clipPath={`url(#${id}area)`}
+          clipRule={CLIP_RULE}
+        />
+      ))}
+      {layout.gapLines !== "" && (
+        <Path
+          d={layout.gapLines}
+          stroke={colors.ink}
+          strokeWidth={2}
+          strokeDasharray="4 4"
+        />
       )}
+      <CruxPins pins={layout.pins} />
       <Path {...stroke} stroke={Palettes.light.ink} strokeWidth={5.5} />
       <Path {...stroke} stroke={colors.accent} />
-      {paths.paints.map(({ color }, index) => (
+      {layout.slopePaints.map(({ color }, index) => (
         <Path
           {...stroke}
           key={color}
@@ -109,47 +148,70 @@ function Drawing({ paths, width, distanceM }: DrawingProps): ReactNode {
       ))}
     </Svg>
   );
-}
+});
 
-type ElevationProfileProps = { tour: Tour; ground: RatedGround };
+type ElevationProfileProps = { loaded: LoadedTour; cruxes: RatedCrux[] };
 
 export function ElevationProfile({
-  tour,
-  ground,
+  loaded,
+  cruxes,
 }: ElevationProfileProps): ReactNode {
   const { t, format } = useLocale();
+  const { tour, sampledTrack } = loaded;
+  const { profile } = sampledTrack;
   const [size, onLayout] = useSize();
-  const parts = useMemo(
-    () => elevationProfile(ground.track, ground.samples),
-    [ground.track, ground.samples],
+  const progress = useTrackLocation(loaded)?.progress;
+  const { lowM, highM } = useMemo(
+    () => getElevationRange(profile.parts),
+    [profile],
   );
-  const { lowM, highM } = useMemo(() => elevationRange(parts), [parts]);
-  const paths = useMemo(
+  const layout = useMemo(
     () =>
       size &&
-      profilePaths(
-        parts,
-        ground,
+      layOutProfile(
+        sampledTrack,
+        cruxes,
         { width: size.width - AXIS_PT, height: PLOT_HEIGHT_PT },
         (eleM) => format.convert("elevationM", eleM),
       ),
-    [parts, ground, size, format],
+    [sampledTrack, cruxes, size, format],
   );
-  if (parts.length === 0) return null;
+  if (profile.parts.length === 0) return null;
 
+  const point = progress && getProfilePoint(profile, progress.atM);
+  const position = point && layout?.project(point);
+  const label = [
+    t("tours.profile", {
+      low: format.quantity("elevationM", lowM),
+      high: format.quantity("elevationM", highM),
+    }),
+    point && t("tours.way.position", { distance: format.distance(point.atM) }),
+  ];
   return (
     <View
       accessible
       role="img"
       onLayout={onLayout}
       style={{ height: HEIGHT_PT }}
-      aria-label={t("tours.profile", {
-        low: format.quantity("elevationM", lowM),
-        high: format.quantity("elevationM", highM),
-      })}
+      aria-label={label.filter(Boolean).join(". ")}
     >
-      {size && paths && (
-        <Drawing paths={paths} width={size.width} distanceM={tour.distanceM} />
+      {size && layout && (
+        <Drawing
+          layout={layout}
+          width={size.width}
+          distanceM={tour.distanceM}
+        />
+      )}
+      {position && (
+        <View
+          className="absolute"
+          style={{
+            left: AXIS_PT + position.x - MARKER_SIZE_PT / 2,
+            top: position.y - MARKER_SIZE_PT / 2,
+          }}
+        >
+          <MarkerSymbol symbol={{ kind: "position" }} />
+        </View>
       )}
     </View>
   );

@@ -1,149 +1,123 @@
 import {
+  ASCENT_PER_HOUR_M,
+  DISTANCE_PER_HOUR_M,
+  isTooLongToSample,
   MAX_SAMPLED_TRACK_M,
+  type RatedCrux,
   type SlopeShares,
   type Tour,
-  type TrackLengths,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
-import { useIsBulletinOutdated } from "../../bulletin";
-import { Button, Card, Text } from "../../components";
-import { useLocale, useTheme } from "../../providers";
-import type { RatedGround } from "../hooks";
+import { Card, Text } from "../../components";
+import { useLocale } from "../../providers";
+import type { LoadedTour } from "../hooks";
 import { STEEP_BANDS, UNKNOWN_SLOPE_COLOR } from "../slopeBands";
-import { useToursStore } from "../store";
-import { isTooLongToSample } from "../survey";
-import { lengthText } from "../wording";
-import { CRITICAL_ALPHA, ElevationProfile } from "./ElevationProfile";
+import { Swatch } from "../Swatch";
+import { TerrainDownloadStatus, UnknownSlope } from "../TerrainDownloadStatus";
+import { formatEstimatedTime } from "../wording";
+import { ElevationProfile } from "./ElevationProfile";
 
-type KeyProps = { color: string; figure: string; label?: string };
+type ShareProps = { color: string; share: number; label: string };
 
-function Key({ color, figure, label }: KeyProps): ReactNode {
+function Share({ color, share, label }: ShareProps): ReactNode {
+  const { format } = useLocale();
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
-      <View
-        className="h-3.5 w-3.5 rounded border border-black/20"
-        style={{ backgroundColor: color }}
-      />
+      <Swatch color={color} />
       <Text variant="caption" tone="muted" className="shrink">
-        <Text variant="strong">{figure}</Text>
-        {label ? ` ${label}` : null}
+        <Text variant="strong">{format.percent(share)}</Text>
+        {` ${label}`}
       </Text>
     </View>
   );
 }
 
-type SharesProps = { shares: SlopeShares; lengths: TrackLengths };
+type SharesProps = { shares: SlopeShares };
 
-function Shares({
-  shares,
-  lengths: { criticalM, unratedM },
-}: SharesProps): ReactNode {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const { colors } = useTheme();
-  const isOutdated = useIsBulletinOutdated();
+function Shares({ shares }: SharesProps): ReactNode {
+  const { t } = useLocale();
   return (
     <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
       {STEEP_BANDS.map(({ share, color, degrees }) => (
-        <Key
+        <Share
           key={share}
           color={color}
-          figure={format.percent(shares[share])}
+          share={shares[share]}
           label={t("tours.slope.over", { degrees })}
         />
       ))}
       {shares.unknown > 0 && (
-        <Key
+        <Share
           color={UNKNOWN_SLOPE_COLOR}
-          figure={format.percent(shares.unknown)}
+          share={shares.unknown}
           label={t("tours.slope.unknownShare")}
         />
       )}
-      {criticalM > 0 && (
-        <Key
-          color={colors.muted + CRITICAL_ALPHA}
-          figure={lengthText(criticalM, locale)}
-          label={t(
-            `tours.slope.${isOutdated ? "criticalOutdated" : "critical"}`,
-          )}
-        />
-      )}
-      {criticalM > 0 && unratedM > 0 && (
-        <Text variant="caption" className="w-full">
-          {t("tours.card.partlyNoBulletin")}
-        </Text>
-      )}
     </View>
   );
 }
 
-type NoSlopeProps = { title: string; why: string; children?: ReactNode };
+type TourProps = { tour: Tour };
 
-function NoSlope({ title, why, children }: NoSlopeProps): ReactNode {
-  return (
-    <View className="flex-row flex-wrap items-center justify-end">
-      <View className="min-w-[60%] flex-1">
-        <Key color={UNKNOWN_SLOPE_COLOR} figure={title} />
-        <Text variant="caption" tone="muted">
-          {why}
-        </Text>
-      </View>
-      {children}
-    </View>
-  );
-}
-
-type SlopeCardProps = { tour: Tour; ground: RatedGround };
-
-function SlopeKeys({ tour, ground }: SlopeCardProps): ReactNode {
+function SlopeLegend({ tour }: TourProps): ReactNode {
   const { t, format } = useLocale();
-  const terrain = useToursStore().survey.terrainOf(tour.id);
-  const { cached, failure, isBusy } = useStore(terrain);
-  const shares = cached?.value.slopeShares;
-
-  if (shares && shares.unknown < 1)
-    return <Shares shares={shares} lengths={ground.total} />;
-  if (shares || isTooLongToSample(tour)) {
-    const length = format.quantity("distanceM", MAX_SAMPLED_TRACK_M, 0);
+  const shares = tour.slopeShares;
+  if (shares && shares.unknown < 1) return <Shares shares={shares} />;
+  if (!shares && !isTooLongToSample(tour))
     return (
-      <NoSlope
-        title={t("tours.slope.unknown")}
-        why={t(`tours.slope.${shares ? "outsideModel" : "tooLong"}`, {
-          length,
-        })}
+      <TerrainDownloadStatus
+        tourId={tour.id}
+        title={t("tours.slope.notYetKnown")}
       />
     );
-  }
-  const title = t("tours.slope.notYetKnown");
-  if (!failure) return <NoSlope title={title} why={t("tours.slope.asking")} />;
+  const length = format.quantity("distanceM", MAX_SAMPLED_TRACK_M, 0);
   return (
-    <NoSlope
-      title={title}
-      why={t(
-        failure === "unreachable"
-          ? "tours.slope.whenOnline"
-          : `common.failure.${failure}`,
-      )}
-    >
-      <Button
-        variant="plain"
-        className="-mr-3"
-        label={t("common.retry")}
-        isBusy={isBusy}
-        onPress={() => void terrain.retry()}
-      />
-    </NoSlope>
+    <UnknownSlope
+      title={t("tours.slope.unknown")}
+      reason={t(shares ? "tours.slope.outsideModel" : "tours.slope.tooLong", {
+        length,
+      })}
+    />
   );
 }
 
-/** The elevation profile, and the key to its colours and the map's. */
-export function SlopeCard({ tour, ground }: SlopeCardProps): ReactNode {
+function EstimatedTime({ tour }: TourProps): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const time = formatEstimatedTime(tour, locale);
+  const rule = t("tours.time.rule", {
+    ascent: format.quantity("elevationM", ASCENT_PER_HOUR_M),
+    distance: format.distance(DISTANCE_PER_HOUR_M).replace(/[.,]0\b/, ""),
+  });
   return (
-    <Card className="gap-2 p-3">
-      <ElevationProfile tour={tour} ground={ground} />
-      <SlopeKeys tour={tour} ground={ground} />
+    time && (
+      <View accessible className="border-t border-line px-3 py-2.5">
+        <Text variant="strong">{time}</Text>
+        <Text variant="caption" tone="muted">
+          {rule}
+        </Text>
+      </View>
+    )
+  );
+}
+
+type SlopeCardProps = { loaded: LoadedTour; cruxes: RatedCrux[] };
+
+/** The elevation profile, the legend of its colours and the map's, and the estimated time. */
+export function SlopeCard({ loaded, cruxes }: SlopeCardProps): ReactNode {
+  const { t } = useLocale();
+  const { tour } = loaded;
+  return (
+    <Card>
+      <View className="gap-2 p-3">
+        {tour.heights?.isPartial && (
+          <Text variant="note">{t("tours.stats.partial")}</Text>
+        )}
+        <ElevationProfile loaded={loaded} cruxes={cruxes} />
+        <SlopeLegend tour={tour} />
+      </View>
+      <EstimatedTime tour={tour} />
     </Card>
   );
 }

@@ -1,11 +1,14 @@
 import {
   ALL_CHECK_ITEMS,
   CHECK_ITEMS,
+  isTooLongToSample,
   type CheckStep,
   type Tour,
 } from "@lavina/domain";
 import { useState, type ReactNode } from "react";
+import { BulletinStatus, IssueTimes } from "../../bulletin";
 import {
+  Button,
   ListRow,
   RowGroup,
   ScreenBody,
@@ -14,21 +17,24 @@ import {
   Stats,
 } from "../../components";
 import { useLocale } from "../../providers";
-import { useIsActive } from "../activeTour";
-import { CheckRows, ClearedBanner, StepPicker } from "../check/Checklist";
-import { useChecklist, useRatedGround } from "../hooks";
-import { LostTrack } from "../LostTrack";
 import {
-  CorridorRow,
-  DeactivateRow,
-  ShowOnMapRow,
-  type TourLinks,
-} from "../TourMapRows";
-import { heightText } from "../wording";
+  CheckRows,
+  ResetChecklistButton,
+  StepPicker,
+} from "../check/Checklist";
+import { CruxList } from "../cruxes/CruxList";
+import { useCruxes } from "../cruxes/useCruxes";
+import { useChecklist, useLoadedTour } from "../hooks";
+import type { TourLinks } from "../links";
+import { LostTrack } from "../LostTrack";
+import { MapPreview } from "../map/MapPreview";
+import { TourRegions } from "../TourRegions";
+import { formatHeight } from "../wording";
+import { ActiveTourRows } from "./ActiveTourRows";
+import { GapBanner } from "./GapBanner";
+import { ReadyRow } from "./ReadyRow";
 import { SlopeCard } from "./SlopeCard";
-import { TourMap } from "./TourMap";
 import { TourSettings } from "./TourSettings";
-import { TrackBulletin } from "./TrackBulletin";
 
 type TourProps = { tour: Tour };
 
@@ -37,9 +43,9 @@ function TourStats({ tour }: TourProps): ReactNode {
   const { t, format } = locale;
   const figures = [
     ["distance", format.distance(tour.distanceM)],
-    ["ascent", heightText(tour, "ascentM", locale)],
-    ["descent", heightText(tour, "descentM", locale)],
-    ["highest", heightText(tour, "maxEleM", locale)],
+    ["ascent", formatHeight(tour, "ascentM", locale)],
+    ["descent", formatHeight(tour, "descentM", locale)],
+    ["highest", formatHeight(tour, "maxEleM", locale)],
   ] as const;
   return (
     <Stats
@@ -51,76 +57,117 @@ function TourStats({ tour }: TourProps): ReactNode {
   );
 }
 
-function TourChecklist({ tour }: TourProps): ReactNode {
+type TourChecklistProps = TourProps & { onOpenCheck: () => void };
+
+/** Leads to the planning check, and unfolds its items for ticking them in place. */
+function TourChecklist({ tour, onOpenCheck }: TourChecklistProps): ReactNode {
   const { t } = useLocale();
+  const { ticked, clearReason } = useChecklist(tour);
+  const [isExpanded, setExpanded] = useState(false);
   const [step, setStep] = useState<CheckStep>("conditions");
-  return (
-    <Section title={t("tours.check.list")}>
-      <StepPicker step={step} onChange={setStep} />
-      <CheckRows tour={tour} items={CHECK_ITEMS[step]} />
-      {step === "conditions" && <ClearedBanner tour={tour} />}
-    </Section>
-  );
-}
-
-type TourDetailProps = TourProps & {
-  links: TourLinks;
-  onOpenCheck: () => void;
-  onDeleted: () => void;
-};
-
-export function TourDetail({
-  tour,
-  links,
-  onOpenCheck,
-  onDeleted,
-}: TourDetailProps): ReactNode {
-  const { t } = useLocale();
-  const loaded = useRatedGround(tour);
-  const isActive = useIsActive(tour);
-  const { ticked, wasCleared } = useChecklist(tour);
-
-  if (loaded === "loading") {
-    return (
-      <ScreenBody>
-        <Skeleton heights={[256, 72, 190, 28, 160]} />
-      </ScreenBody>
-    );
-  }
-  const ground = loaded === "lost" ? null : loaded;
   const progress = { done: ticked.length, total: ALL_CHECK_ITEMS.length };
   return (
-    <ScreenBody>
-      {ground ? (
-        <TourMap tour={tour} ground={ground} onOpenMap={links.onOpenMap} />
-      ) : (
-        <LostTrack />
-      )}
-      <TourStats tour={tour} />
-      {ground && <SlopeCard tour={tour} ground={ground} />}
-      <Section title={t("tours.beforeYouGo")}>
-        {ground && (
-          <TrackBulletin ground={ground} onOpenRegion={links.onOpenRegion} />
-        )}
-      </Section>
+    <>
       <RowGroup>
         <ListRow
           icon="checkbox-outline"
           title={t("tours.check.title")}
           subtitle={
-            wasCleared
-              ? t("tours.check.cleared.short")
+            clearReason
+              ? t(`tours.check.cleared.${clearReason}.short`)
               : t("tours.check.progress", progress)
           }
           onPress={onOpenCheck}
         />
-        {ground && (
-          <CorridorRow tour={tour} track={ground.track} links={links} />
-        )}
-        {ground && <ShowOnMapRow tour={tour} links={links} />}
-        {isActive && <DeactivateRow />}
+        <Button
+          variant="plain"
+          icon={isExpanded ? "chevron-up" : "chevron-down"}
+          label={t(
+            isExpanded ? "tours.check.hideList" : "tours.check.showList",
+          )}
+          onPress={() => setExpanded(!isExpanded)}
+        />
       </RowGroup>
-      <TourChecklist tour={tour} />
+      {isExpanded && (
+        <>
+          <StepPicker step={step} onChange={setStep} />
+          <CheckRows tour={tour} items={CHECK_ITEMS[step]} />
+          <ResetChecklistButton tour={tour} />
+        </>
+      )}
+    </>
+  );
+}
+
+type TourDetailProps = TourChecklistProps & {
+  links: TourLinks;
+  onOpenMapTab: () => void;
+  onDeleted: () => void;
+};
+
+export function TourDetail({
+  tour: storedTour,
+  links,
+  onOpenCheck,
+  onOpenMapTab,
+  onDeleted,
+}: TourDetailProps): ReactNode {
+  const { t } = useLocale();
+  const result = useLoadedTour(storedTour);
+  const loaded = typeof result === "string" ? null : result;
+  const tour = loaded?.tour ?? storedTour;
+  const tourCruxes = useCruxes(tour);
+  const { cruxes } = tourCruxes;
+
+  if (result === "loading") {
+    return (
+      <ScreenBody>
+        <Skeleton heights={[256, 72, 240, 110]} />
+      </ScreenBody>
+    );
+  }
+  return (
+    <ScreenBody>
+      {loaded ? (
+        <>
+          <MapPreview
+            sampledTrack={loaded.sampledTrack}
+            cruxes={cruxes}
+            onPress={links.onOpenTourMap}
+          />
+          <GapBanner gaps={loaded.sampledTrack.gaps} />
+        </>
+      ) : (
+        <LostTrack />
+      )}
+      <TourStats tour={tour} />
+      {loaded && <SlopeCard loaded={loaded} cruxes={cruxes} />}
+      <BulletinStatus />
+      <TourRegions
+        tour={tour}
+        footer={<IssueTimes className="px-3.5 py-2" />}
+        onOpenRegion={links.onOpenRegion}
+      />
+      <Section title={t("tours.crux.title")}>
+        <CruxList
+          tour={tour}
+          tourCruxes={tourCruxes}
+          onOpenCrux={links.onOpenTourMap}
+        />
+      </Section>
+      <Section title={t("tours.beforeYouGo")}>
+        {loaded && tour.analysis && !isTooLongToSample(tour) && (
+          <RowGroup>
+            <ReadyRow
+              {...loaded}
+              weatherPoint={tour.analysis.highestPoint}
+              links={links}
+            />
+          </RowGroup>
+        )}
+      </Section>
+      <TourChecklist tour={tour} onOpenCheck={onOpenCheck} />
+      <ActiveTourRows tour={tour} onOpenMapTab={onOpenMapTab} />
       <TourSettings tour={tour} onDeleted={onDeleted} />
     </ScreenBody>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { Banner, Button } from "../../components";
+import { Banner, Button, Text } from "../../components";
 import { useIsInView } from "../../hooks";
 import type { TranslationKey } from "../../i18n";
 import { useLocale } from "../../providers";
@@ -62,6 +62,13 @@ export function ImportButtons({
           onPress={() => void importGpx()}
         />
       </View>
+      <Text
+        variant="caption"
+        tone="muted"
+        className={isMainAction ? "text-center" : "-mt-1 px-0.5"}
+      >
+        {t("tours.import.sentToInstitute")}
+      </Text>
 
       {asksForCode && (
         <ShareCodeSheet

@@ -1,11 +1,15 @@
 import {
   dangerOnTheWay,
   headlineRating,
-  type DangerOnTheWay,
+  isFullyExamined,
+  SLOPE_CLASS_MIN_DEG,
+  slopeClassOf,
+  type Crux,
   type Tour,
 } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { ForecastBadge, useBulletin, useForecastFormat } from "../../bulletin";
 import {
   Card,
@@ -16,20 +20,14 @@ import {
   Touchable,
   type IconName,
 } from "../../components";
-import { useLocale } from "../../providers";
+import { Palettes, SlopeColors } from "../../constants";
+import { useLocale, type Locale } from "../../providers";
 import { useIsActive } from "../activeTour";
-import { useToursStore } from "../store";
-import { heightText } from "../wording";
+import { useCruxes } from "../cruxes/useCruxes";
+import { formatCruxSummary, hasMatch } from "../cruxes/wording";
+import { useCrossing } from "../hooks";
+import { formatHeight } from "../wording";
 import { TrackShape } from "./TrackShape";
-
-/** Null without a bulletin, and while the tour's regions are not known under today's borders. */
-function useDangerOnTheWay({ crossing }: Tour): DangerOnTheWay | null {
-  const { survey } = useToursStore();
-  const { issue, regionById } = useBulletin();
-  return issue && crossing && crossing.bordersId === survey.bordersId()
-    ? dangerOnTheWay(crossing, regionById)
-    : null;
-}
 
 type FigureProps = { icon: IconName; text: string };
 
@@ -38,6 +36,53 @@ function Figure({ icon, text }: FigureProps): ReactNode {
     <View className="flex-row items-center gap-1">
       <Icon name={icon} size={16} tone="muted" />
       <Text variant="strong">{text}</Text>
+    </View>
+  );
+}
+
+type SteepestClassProps = { color: string; text: string };
+
+function describeSteepestClass(
+  tour: Tour,
+  cruxes: Crux[],
+  { t }: Locale,
+): SteepestClassProps | null {
+  const slopeClass = slopeClassOf(
+    cruxes.reduce(
+      (maxDeg, { steepestDeg }) => Math.max(maxDeg, steepestDeg),
+      0,
+    ),
+  );
+  if (slopeClass === "under30") return null;
+  const slope = isFullyExamined(tour)
+    ? t(`map.slopeClass.${slopeClass}`)
+    : `≥${SLOPE_CLASS_MIN_DEG[slopeClass]}°`;
+  const isOnTrack = cruxes.some(
+    ({ steepestDeg, placement }) =>
+      placement === "on" && slopeClassOf(steepestDeg) === slopeClass,
+  );
+  return {
+    color: SlopeColors[slopeClass],
+    text: isOnTrack ? slope : t("tours.card.nearby", { slope }),
+  };
+}
+
+/** A wedge, not a square, so that it is not taken for a danger level. */
+function SteepestClass({ color, text }: SteepestClassProps): ReactNode {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <Svg aria-hidden width={18} height={16}>
+        <Path
+          d="M1 14H17V2Z"
+          fill={color}
+          stroke={Palettes.light.ink}
+          strokeOpacity={0.35}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <Text variant="strong" className="shrink">
+        {text}
+      </Text>
     </View>
   );
 }
@@ -52,17 +97,27 @@ export const TourCard = memo(function TourCard({
   const { t, format } = locale;
   const { formatLevel, speakLevel } = useForecastFormat();
   const isActive = useIsActive(tour);
-  const danger = useDangerOnTheWay(tour);
+  const { regionById } = useBulletin();
+  const crossing = useCrossing(tour);
+  const { cruxes } = useCruxes(tour);
+  const danger = crossing && dangerOnTheWay(crossing, regionById);
   const rating = danger?.highest ? headlineRating(danger.highest) : null;
 
   const activity = t(`tours.activity.${tour.activity}`);
   const distance = format.distance(tour.distanceM);
-  const ascent = heightText(tour, "ascentM", locale);
-  const descent = heightText(tour, "descentM", locale);
+  const ascent = formatHeight(tour, "ascentM", locale);
+  const descent = formatHeight(tour, "descentM", locale);
   const isDownhill = tour.activity === "freeride" && tour.heights !== null;
   const noLevel = t(`tours.card.${danger ? "noBulletin" : "levelUnknown"}`);
   const highest = (level: string): string => t("tours.card.highest", { level });
   const gap = rating && danger?.hasGap && t("tours.card.partlyNoBulletin");
+  const steepest = describeSteepestClass(tour, cruxes, locale);
+  const cruxSummary = [
+    formatCruxSummary(tour, cruxes, locale),
+    hasMatch(cruxes, "noZone") && t("tours.card.noZone"),
+  ]
+    .filter(Boolean)
+    .join(" · ");
   const sentence = [
     tour.name,
     isActive && t("tours.active.label"),
@@ -72,6 +127,8 @@ export const TourCard = memo(function TourCard({
     isDownhill && `${t("tours.stats.descent")} ${descent}`,
     rating ? speakLevel(rating, highest) : noLevel,
     gap,
+    steepest && t("tours.card.steepest", { slope: steepest.text }),
+    cruxSummary,
   ];
 
   return (
@@ -101,6 +158,7 @@ export const TourCard = memo(function TourCard({
               <Figure icon="swap-horizontal" text={distance} />
               <Figure icon="arrow-up" text={ascent} />
               {isDownhill && <Figure icon="arrow-down" text={descent} />}
+              {steepest && <SteepestClass {...steepest} />}
             </View>
           </Flanked>
         </View>
@@ -109,6 +167,7 @@ export const TourCard = memo(function TourCard({
             <Text variant="note">
               {rating ? formatLevel(rating, highest) : noLevel}
             </Text>
+            <Text variant="caption">{cruxSummary}</Text>
             {gap ? <Text variant="caption">{gap}</Text> : null}
           </Flanked>
         </View>

@@ -12,8 +12,8 @@ type TourListProps = { onOpen: (tourId: string) => void };
 
 export function TourList({ onOpen }: TourListProps): ReactNode {
   const { t } = useLocale();
-  const { shelf, activeId } = useToursStore();
-  const { tours, status } = useStore(shelf);
+  const { repository, activeId } = useToursStore();
+  const { tours, status } = useStore(repository);
   const firstId = useStore(activeId);
 
   if (status === "loading") {

@@ -1,8 +1,14 @@
-import { blankSamples } from "@lavina/domain";
+import { blankSamples, Failure } from "@lavina/domain";
 import { bulletin, feature, square } from "../../../../../test/support/caaml";
+import { createGrid, encodeGrid } from "../../../../../test/support/terrain";
+import { memoryTileFiles } from "../../../../../test/support/tileFiles";
 import { climb } from "../../../../../test/support/tours";
 
-/** A fake server whose terrain samples all face north at 36°. Mutate its fields to change responses. */
+const GRID_FILE = encodeGrid(
+  createGrid((_, row) => ({ elevationM: 1500 + row, slopeDeg: 38 })),
+);
+
+/** A fake server whose terrain faces north, at 36° under a track and 38° beside it. Mutate its fields to change responses. */
 export function createFakeInstitute(fields = {}) {
   const server = {
     isOnline: true,
@@ -16,6 +22,13 @@ export function createFakeInstitute(fields = {}) {
         throw new Error("Network request failed: isOnline is false");
       return createResponse(url, init, server);
     },
+    createTileFiles: (disk = new Map()) =>
+      memoryTileFiles(disk, async (url) => {
+        await server.fetch(url, {}).catch((error) => {
+          throw new Failure("unreachable", "isOnline is false", error);
+        });
+        return GRID_FILE;
+      }),
     ...fields,
   };
   return server;

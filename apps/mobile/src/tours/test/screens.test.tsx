@@ -10,6 +10,8 @@ import {
   press,
   strayTexts,
 } from "../../../../../test/support/nativeApp";
+import { climb, DAVOS } from "../../../../../test/support/tours";
+import { storesFor } from "../../stores";
 import { stopTheClock } from "../../map/test/fixtures";
 import { createFakeInstitute } from "./fakeInstitute";
 
@@ -24,15 +26,16 @@ async function pressControl(name, role = "button") {
   expect(strayTexts()).toEqual([]);
 }
 
-async function launchApp(options) {
+async function launchApp({ server = createFakeInstitute(), ...options } = {}) {
   const services = phoneServices({
-    fetch: createFakeInstitute().fetch,
+    fetch: server.fetch,
+    tileFiles: server.createTileFiles(),
     ...options,
   });
   const setAppState = controlAppState();
   await mountApp(services);
   await advanceTimers(0);
-  return { ...services, setAppState };
+  return { ...services, stores: storesFor(services), setAppState };
 }
 
 async function enterShareCode(code) {
@@ -48,10 +51,79 @@ async function importTour() {
 
 stopTheClock();
 
-it("shows the critical length of an imported tour", async () => {
+it("lists a crux with its angle, aspect, length, elevation and problem", async () => {
+  const avalancheProblems = [problem("wind_slab", 3, { aspects: ["N"] })];
+  await launchApp({
+    server: createFakeInstitute({ bulletin: bulletin({ avalancheProblems }) }),
+  });
+  await importTour();
+  expect(screen.getByRole("button", { name: /^Crux 1/ })).toHaveAccessibleName(
+    /up to 38°, north, 2000\sm long, 1500–1630\sm, On the track, Named: Wind slab\s3$/,
+  );
+});
+
+it("says that the slopes beside the track are unknown without grids", async () => {
+  await launchApp({
+    tileFiles: createFakeInstitute({ isOnline: false }).createTileFiles(),
+  });
+  await importTour();
+  expect(
+    screen.getByText("Slopes beside the track not yet known"),
+  ).toBeVisible();
+});
+
+it("leaves the active tour alone when the small map is tapped", async () => {
+  const { stores } = await launchApp();
+  await importTour();
+  await pressControl(/^The track, coloured by slope/);
+  expect(stores.tours.activeId.getState()).toBeNull();
+});
+
+it("resets the check", async () => {
   await launchApp();
   await importTour();
-  expect(screen.getByText(/^2\.0\skm over 30°, of which 2\.0/)).toBeVisible();
+  await pressControl(/Show the checklist/);
+  await pressControl(/Bulletin read/, "checkbox");
+  await pressControl("Reset the check");
+  await pressControl("Reset");
+  expect(screen.getByText("0 of 16 done")).toBeVisible();
+});
+
+it("shares the plan as text", async () => {
+  const { shareSheet } = await launchApp();
+  await importTour();
+  for (const name of [/^Planning check/, /^Next/, /^Next/, /Send the plan/])
+    await pressControl(name);
+  expect(shareSheet.shareText.mock.lastCall[0]).toMatch(
+    /^My plan: Shared.*Start: 46\.76000.*Highest point: 46\.77799.*About 2\sh.*level 3, valid until.*1414/s,
+  );
+});
+
+describe("on the way", () => {
+  it.each([
+    ["the crux", { position: climb()[5] }, "Here: up to 38°, north"],
+    [
+      "the climb left",
+      { position: climb()[5] },
+      "You are at 2150 m · 450 m to climb",
+    ],
+    [
+      "an old fix",
+      { position: climb()[5], fixAgeMinutes: 12 },
+      /^Last located 12 min ago$/,
+    ],
+    [
+      "a fix off the track",
+      { position: { ...DAVOS, lon: 9.845 } },
+      "380 m off the track",
+    ],
+  ])("the map's panel shows %s", async (_, location, expected) => {
+    const { switches } = await launchApp();
+    switches.setState({ wasAskedForLocation: true, ...location });
+    await importTour();
+    await pressControl(/^Show on map/);
+    expect(screen.getByText(expected)).toBeVisible();
+  });
 });
 
 it("clips the profile with the nonzero rule, which Android does not cache", async () => {
@@ -81,16 +153,16 @@ it("returns to the empty list after deleting the only tour", async () => {
   expect(screen.getByText("No tours yet")).toBeVisible();
 });
 
-it("marks the terrain step as outdated even if no stretch is critical", async () => {
+it("marks the terrain step as outdated even if no crux is named", async () => {
   const avalancheProblems = [problem("wind_slab", 3, { aspects: ["S"] })];
   const server = createFakeInstitute({
     bulletin: bulletin({ avalancheProblems }),
   });
-  const { setAppState } = await launchApp({ fetch: server.fetch });
+  const { setAppState } = await launchApp({ server });
   await importTour();
   await pressControl(/^Planning check/);
   await pressControl("Next: Terrain");
-  expect(screen.getByText(/at other aspects or elevations/)).toBeVisible();
+  expect(screen.getByText(/none in named slopes/)).toBeVisible();
   expect(screen.queryByText(/Outdated/)).toBeNull();
 
   await setAppState("background");
@@ -98,6 +170,7 @@ it("marks the terrain step as outdated even if no stretch is critical", async ()
   await setAppState("active");
   await advanceTimers(100);
   expect(screen.getByText(/Outdated/)).toBeVisible();
+  expect(screen.queryByText(/none in named slopes/)).toBeNull();
 });
 
 it("draws the active tour again after an import repairs its track", async () => {

@@ -7,32 +7,35 @@ import {
 } from "../lib";
 import type { TourRows } from "./rows";
 
-type ShelfState = {
+type RepositoryState = {
   /** Newest first. */
   tours: Tour[];
   /** "unreadable": there may be tours that are not listed. */
   status: "loading" | "ready" | "unreadable";
 };
 
-/** The tours that are held, without their tracks. */
-export type Shelf = ReadonlyStore<ShelfState> & {
+/** The stored tours, without their tracks. */
+export type TourRepository = ReadonlyStore<RepositoryState> & {
   /** Reads whatever has not been read yet. */
   restore(): Promise<void>;
   /** Adds, changes or (with null) removes a tour. Resolves to whether that was stored. */
-  put(id: string, change: (held: Tour | null) => Tour | null): Promise<boolean>;
+  put(
+    id: string,
+    change: (stored: Tour | null) => Tour | null,
+  ): Promise<boolean>;
   /** As `put`, but leaves a deleted tour deleted. */
   update(id: string, change: (tour: Tour) => Tour): Promise<boolean>;
 };
 
-export function createShelf(rows: TourRows): Shelf {
-  const { setState, ...store } = createStore<ShelfState>(() => ({
+export function createTourRepository(rows: TourRows): TourRepository {
+  const { setState, ...store } = createStore<RepositoryState>(() => ({
     tours: [],
     status: "loading",
   }));
   const entries = new Map<string, PersistedStore<Tour | null>>();
   let restoring: Promise<void> | undefined;
 
-  function entryOf(id: string): PersistedStore<Tour | null> {
+  function getEntry(id: string): PersistedStore<Tour | null> {
     const entry = entries.get(id) ?? createPersistedStore(rows.tour(id), null);
     entries.set(id, entry);
     return entry;
@@ -47,7 +50,7 @@ export function createShelf(rows: TourRows): Shelf {
   async function readAll(): Promise<void> {
     const ids = await rows.ids().catch(() => null);
     const wereRead = await Promise.all(
-      (ids ?? []).map((id) => entryOf(id).restore()),
+      (ids ?? []).map((id) => getEntry(id).restore()),
     );
     const isComplete = ids !== null && wereRead.every(Boolean);
     if (!isComplete) restoring = undefined;
@@ -57,8 +60,8 @@ export function createShelf(rows: TourRows): Shelf {
     });
   }
 
-  const put: Shelf["put"] = async (id, change) => {
-    const entry = entryOf(id);
+  const put: TourRepository["put"] = async (id, change) => {
+    const entry = getEntry(id);
     const before = entry.getState();
     const isStored = await entry.update(change);
     if (entry.getState() !== before) setState({ tours: listTours() });

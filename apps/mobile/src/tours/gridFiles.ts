@@ -1,0 +1,88 @@
+import {
+  getGridPath,
+  getTourGridPath,
+  listTiles,
+  SECOND_MS,
+  type AnalysisInputs,
+  type ElevationGrid,
+  type TileSet,
+} from "@lavina/domain";
+import {
+  decodeGrid,
+  describeFileRequest,
+  isWholeGrid,
+  runWithTimeout,
+} from "@lavina/institute";
+import pLimit from "p-limit";
+import type { StoreContext } from "../lib";
+
+const PARALLEL_DOWNLOAD_COUNT = 3;
+const DOWNLOAD_TIMEOUT_MS = 30 * SECOND_MS;
+
+async function readGridFile(
+  { tileFiles, logger }: StoreContext,
+  path: string,
+): Promise<ElevationGrid | null> {
+  try {
+    const bytes = await tileFiles.read(path);
+    return bytes && decodeGrid(bytes);
+  } catch (error) {
+    logger.warn("Grid file read failed", error);
+    return null;
+  }
+}
+
+/** An offline area's grid serves until the tour has its own copy, which outlives the area. */
+export async function readTourGrids(
+  context: StoreContext,
+  gridTiles: TileSet,
+): Promise<Pick<AnalysisInputs, "getGrid" | "hasAllGrids">> {
+  const grids = new Map<string, ElevationGrid>();
+  let hasAllGrids = true;
+  for (const tile of listTiles(gridTiles)) {
+    const path = getTourGridPath(tile);
+    const tourGrid = await readGridFile(context, path);
+    if (!tourGrid) hasAllGrids = false;
+    const grid = tourGrid ?? (await readGridFile(context, getGridPath(tile)));
+    if (grid) grids.set(path, grid);
+  }
+  return {
+    getGrid:
+      grids.size > 0
+        ? (tile) => grids.get(getTourGridPath(tile)) ?? null
+        : null,
+    hasAllGrids,
+  };
+}
+
+/** Skips the grids that are already stored, and starts no further one after a failure. */
+export async function downloadTourGrids(
+  context: StoreContext,
+  gridTiles: TileSet,
+  signal: AbortSignal,
+): Promise<void> {
+  const { institute, tileFiles } = context;
+  const limit = pLimit(PARALLEL_DOWNLOAD_COUNT);
+  await limit.map(listTiles(gridTiles), async (tile) => {
+    const path = getTourGridPath(tile);
+    if (await readGridFile(context, path)) return;
+    const url = institute.gridUrl(tile);
+    try {
+      await runWithTimeout(
+        (downloadSignal) =>
+          tileFiles.download(
+            { url, path, isWhole: isWholeGrid },
+            downloadSignal,
+          ),
+        {
+          operation: describeFileRequest(url),
+          timeoutMs: DOWNLOAD_TIMEOUT_MS,
+          signal,
+        },
+      );
+    } catch (error) {
+      limit.clearQueue();
+      throw error;
+    }
+  });
+}
