@@ -12,8 +12,8 @@ export const MAX_GPX_BYTES = 5 * 1024 * 1024;
 // Enough for the XML declaration. Further on, HTML in a description may name another charset.
 const SNIFFING = { defaultEncoding: "utf-8", maxBytes: 100 };
 
-/** A segment with no longer step cannot hold a stray fix. */
-const LONG_STEP_DEG = MIN_STRAY_JUMP_M / METRES_PER_DEGREE_LAT;
+/** No step inside a square of this radius is as long as `MIN_STRAY_JUMP_M`. */
+const CHECKED_RADIUS_DEG = MIN_STRAY_JUMP_M / METRES_PER_DEGREE_LAT / 3;
 
 export type GpxTrack = Track & {
   /** The file also holds a route, which was left out in favour of its track. */
@@ -32,21 +32,27 @@ function hasLine(segments: TrackPoint[][]): boolean {
   return segments.some((segment) => segment.length >= 2);
 }
 
-/** Throws for a point that is not on earth. Returns the longest step, as |Δlat| + |Δlon|. */
-function validateCoordinates(segment: TrackPoint[]): number {
-  let longestStepDeg = 0;
-  // One indexed pass without calls, since it visits every point and phones have no JIT.
+/**
+ * Throws for a point that is not on earth, and returns whether any step is long enough for a stray
+ * fix. A point close to an already checked one takes only four comparisons.
+ */
+function scanCoordinates(segment: TrackPoint[]): boolean {
+  let hasLongStep = false;
+  let [west, south, east, north] = [0, 0, 0, 0];
   for (let index = 0, point; (point = segment[index]); index++) {
     const { lat, lon } = point;
-    const isOnEarth = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+    if (lat > south && lat < north && lon > west && lon < east) continue;
+
+    const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
     if (!isOnEarth) throw new GpxRefusal("badCoordinates");
-    const next = segment[index + 1] ?? point;
-    const stepDeg =
-      (next.lat > lat ? next.lat - lat : lat - next.lat) +
-      (next.lon > lon ? next.lon - lon : lon - next.lon);
-    if (stepDeg > longestStepDeg) longestStepDeg = stepDeg;
+    hasLongStep ||=
+      stepLengthM(segment[index - 1] ?? point, point) >= MIN_STRAY_JUMP_M;
+    west = Math.max(lon - CHECKED_RADIUS_DEG, -180);
+    east = Math.min(lon + CHECKED_RADIUS_DEG, 180);
+    south = Math.max(lat - CHECKED_RADIUS_DEG, -90);
+    north = Math.min(lat + CHECKED_RADIUS_DEG, 90);
   }
-  return longestStepDeg;
+  return hasLongStep;
 }
 
 /** The file's tracks, or else its routes, as one track. Throws a `GpxRefusal`. */
@@ -64,7 +70,7 @@ export function readGpx(bytes: Uint8Array): GpxTrack {
     );
   }
   const cleaned = used.segments.map((segment) => {
-    const hasLongStep = validateCoordinates(segment) > LONG_STEP_DEG;
+    const hasLongStep = scanCoordinates(segment);
     return hasLongStep && used === tracks ? removeStrayFixes(segment) : segment;
   });
   const segments = removeRepeatedSegments(cleaned);

@@ -15,10 +15,12 @@ import {
   type TerrainCell,
 } from "../terrain";
 import { collectTiles, tileSideM, type Tile, type TileSet } from "../tiles";
-import { blankSamples } from "./line";
+import { blankSamples, trackLengthM } from "./line";
 
 /** Slopes this close to a track count as the track's own. */
 export const NEARBY_RADIUS_M = 40;
+
+const TILE_SEARCH_STEP_M = 50;
 
 /** At this zoom a tile is one grid cell, so tile coordinates are world-wide columns and rows. */
 const CELL_ZOOM = GRID_MAX_ZOOM + Math.log2(GRID_SIDE_CELLS);
@@ -77,12 +79,14 @@ function isOnMap({ lat }: LatLon): boolean {
   return Math.abs(lat) < 80;
 }
 
-/** The tiles whose grids hold the terrain around these points, with one cell to spare. */
-export function getGridTiles(points: LatLon[]): TileSet {
+/** The tiles whose grids hold the terrain along a track. */
+export function getGridTiles(segments: LatLon[][]): TileSet {
+  const pointCount = trackLengthM(segments) / TILE_SEARCH_STEP_M;
+  const points = blankSamples(segments, pointCount).flat();
   const tiles = new Map<number, Tile>();
   for (const point of points.filter(isOnMap)) {
     const { x, y, radius } = getNearbyCircle(point);
-    const reach = radius + 1;
+    const reach = radius * (1 + TILE_SEARCH_STEP_M / NEARBY_RADIUS_M);
     for (let corner = 0; corner < 4; corner++) {
       const column = corner % 2 === 0 ? x - reach : x + reach;
       const row = corner < 2 ? y - reach : y + reach;
