@@ -1,24 +1,19 @@
-import { byDanger, type Tour } from "@lavina/domain";
+import { byDanger, isAwaited, type Issue, type Tour } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { ForecastBadge, RegionRow, useBulletin } from "../bulletin";
 import { ListRow, RowGroup } from "../components";
+import type { TranslationKey } from "../i18n";
 import { useLocale } from "../providers";
 import { useCrossing } from "./hooks";
 
-function MissingBulletinRow(): ReactNode {
-  const { t } = useLocale();
-  const isOffSeason = useBulletin().issue?.validity === null;
-  return (
-    <ListRow
-      leading={<ForecastBadge rating={null} />}
-      title={t(
-        isOffSeason ? "bulletin.offSeason.title" : "tours.card.levelUnknown",
-      )}
-      subtitle={t(
-        isOffSeason ? "bulletin.offSeason.body" : "tours.regions.notLoaded",
-      )}
-    />
-  );
+function getMissingBulletinKeys(
+  issue: Issue | null,
+): [title: TranslationKey, body: TranslationKey] {
+  if (!issue || issue.validity)
+    return ["tours.card.levelUnknown", "tours.regions.notLoaded"];
+  return isAwaited(issue)
+    ? ["status.awaited.title", "status.awaited.body"]
+    : ["bulletin.offSeason.title", "bulletin.offSeason.body"];
 }
 
 type TourRegionsProps = {
@@ -40,10 +35,15 @@ export function TourRegions({
   const { issue, regionById } = useBulletin();
   const crossing = useCrossing(tour);
   if (!crossing || !issue?.validity) {
+    const [title, body] = getMissingBulletinKeys(issue);
     return (
       <RowGroup>
         {header}
-        <MissingBulletinRow />
+        <ListRow
+          leading={<ForecastBadge rating={null} />}
+          title={t(title)}
+          subtitle={t(body)}
+        />
       </RowGroup>
     );
   }

@@ -1,6 +1,7 @@
 import {
   analyzeTour,
   clearStaleChecks,
+  createCheckContext,
   createSampledTrack,
   isTooLongToSample,
   NO_TILES,
@@ -16,7 +17,6 @@ import { useBulletin } from "../bulletin";
 import { useNow } from "../hooks";
 import { startAutoRefresh } from "../lib";
 import { useServices } from "../providers";
-import { createCheckContext } from "./check/checkContext";
 import { useToursStore } from "./store";
 
 export function useTour(id: string | null): Tour | null {
@@ -28,7 +28,8 @@ export function useTour(id: string | null): Tour | null {
 
 /** Derived from the issue on screen, so that stale ticks vanish even if storing that fails. */
 export function useChecklist({ checklist }: Tour): Checklist {
-  const context = createCheckContext(useBulletin().issue, useNow());
+  const { issue, freshness } = useBulletin();
+  const context = createCheckContext(issue, freshness, useNow());
   return clearStaleChecks(checklist, context);
 }
 

@@ -1,5 +1,6 @@
 import {
   clearStaleChecks,
+  createCheckContext,
   EMPTY_CHECKLIST,
   toggleCheck,
   type CheckContext,
@@ -24,7 +25,6 @@ import {
   createTrackAnalysisService,
   type TrackAnalysisService,
 } from "./analysisService";
-import { createCheckContext } from "./check/checkContext";
 import { createImporter, type Importer } from "./importer";
 import { createProgressTracker, type ProgressTracker } from "./progressTracker";
 import { createTourRepository, type TourRepository } from "./repository";
@@ -105,7 +105,11 @@ export function createToursStore(
     change: (checklist: Checklist, context: CheckContext) => Checklist,
   ): Promise<boolean> {
     const issue = bulletin.issue.getState().cached?.value ?? null;
-    const checkContext = createCheckContext(issue, Date.now());
+    const checkContext = createCheckContext(
+      issue,
+      bulletin.freshness.getState(),
+      Date.now(),
+    );
     return repository.update(id, (tour) => {
       const checklist = change(tour.checklist, checkContext);
       return checklist === tour.checklist ? tour : { ...tour, checklist };

@@ -4,7 +4,7 @@ import { measureTrack, type TrackPoint } from "../gpx";
 import { NO_TILES, sizeOf, type TileSet } from "../tiles";
 import { regionsAlong } from "./crossing";
 import { findCruxes } from "./cruxes";
-import { blankSamples, trackLengthM, trackOutline } from "./line";
+import { trackLengthM, trackOutline } from "./line";
 import { packCruxes, packTrack } from "./packing";
 import { createSampledTrack, type SampledTrack } from "./sampledTrack";
 import { getHeights, isTooLongToSample } from "./tour";
@@ -21,7 +21,7 @@ const MAX_GRID_COUNT = 400;
 /** The grids to keep for a track. Empty if it is too long to be examined. */
 export function planTourGrids(track: TrackPoint[][]): TileSet {
   if (isTooLongToSample({ distanceM: trackLengthM(track) })) return NO_TILES;
-  const tiles = getGridTiles(blankSamples(track).flat());
+  const tiles = getGridTiles(track);
   return sizeOf(tiles) > MAX_GRID_COUNT ? NO_TILES : tiles;
 }
 

@@ -1,3 +1,4 @@
+import type { Freshness, Issue } from "../bulletin";
 import {
   DAY_MS,
   HOUR_MS,
@@ -52,6 +53,21 @@ export type CheckContext = {
   /** `id` identifies the issue's content, whatever its language. */
   issue: { id: string; validUntil: IsoTime } | null;
 };
+
+export function createCheckContext(
+  issue: Issue | null,
+  freshness: Freshness | null,
+  phoneNowMs: number,
+): CheckContext {
+  if (!issue?.validity) return { nowMs: phoneNowMs, issue: null };
+  const { validUntil } = issue.validity;
+  // The freshness corrects a phone clock that is behind.
+  const minNowMs = freshness === "outdated" ? Date.parse(validUntil) : 0;
+  return {
+    nowMs: Math.max(phoneNowMs, minNowMs),
+    issue: { id: issue.id, validUntil },
+  };
+}
 
 function isInStep(item: CheckItem, step: CheckStep): boolean {
   return CHECK_ITEMS[step].some((other) => other === item);
