@@ -17,6 +17,7 @@ import {
   Text,
   Touchable,
 } from "../../components";
+import { useHaptics } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useChecklist } from "../hooks";
 import { useToursStore } from "../store";
@@ -88,6 +89,13 @@ export function CheckRow({ tour, item }: CheckRowProps): ReactNode {
   const { t } = useLocale();
   const store = useToursStore();
   const isTicked = useChecklist(tour).ticked.includes(item);
+  const playHaptic = useHaptics();
+
+  function toggleItem(): void {
+    playHaptic("toggle");
+    void store.toggle(tour.id, item);
+  }
+
   const box = (
     <View
       className={`mx-2 h-7 w-7 items-center justify-center rounded-lg border-2 ${isTicked ? "border-accent bg-accent" : "border-muted"}`}
@@ -99,7 +107,7 @@ export function CheckRow({ tour, item }: CheckRowProps): ReactNode {
     <Touchable
       role="checkbox"
       aria-checked={isTicked}
-      onPress={() => void store.toggle(tour.id, item)}
+      onPress={toggleItem}
       className="px-3.5 py-3"
     >
       <Flanked leading={box}>

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 import { useStore } from "zustand";
 import { BulletinStatus } from "../../bulletin";
@@ -15,6 +16,8 @@ export function TourList({ onOpen }: TourListProps): ReactNode {
   const { repository, activeId } = useToursStore();
   const { tours, status } = useStore(repository);
   const firstId = useStore(activeId);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   if (status === "loading") {
     return (
@@ -38,6 +41,7 @@ export function TourList({ onOpen }: TourListProps): ReactNode {
   }
   return (
     <FlatList
+      ref={listRef}
       data={[
         ...tours.filter(({ id }) => id === firstId),
         ...tours.filter(({ id }) => id !== firstId),

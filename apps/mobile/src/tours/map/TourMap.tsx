@@ -43,6 +43,7 @@ function SelectedCrux({
       trailing={
         cruxes.length > 1 && (
           <IconButton
+            isRepeatable
             icon="arrow-forward"
             label={t("tours.crux.next")}
             onPress={() => onSelectCrux((crux.number % cruxes.length) + 1)}
