@@ -1,9 +1,4 @@
-export {
-  BulletinProvider,
-  useBulletin,
-  useBulletinStore,
-  useRegion,
-} from "./BulletinProvider";
+export { BulletinProvider, useBulletin, useRegion } from "./BulletinProvider";
 export { useMarkRegionSeen } from "./changes";
 export { RegionForecast } from "./detail/RegionForecast";
 export { NationalTexts } from "./detail/NationalTexts";

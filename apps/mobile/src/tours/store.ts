@@ -6,6 +6,7 @@ import {
   type CheckContext,
   type CheckItem,
   type Checklist,
+  type FailureCause,
   type LatLon,
   type Tour,
 } from "@lavina/domain";
@@ -43,6 +44,8 @@ export type ToursStore = Importer & {
   toggle(id: string, item: CheckItem): Promise<boolean>;
   resetChecklist(id: string): Promise<boolean>;
   remove(id: string): Promise<boolean>;
+  /** Fetches the bulletin, and the weather at a tour's point. Resolves to why either failed. */
+  refreshForecasts(point: LatLon): Promise<FailureCause | null>;
   restore(): Promise<unknown>;
   start(): Stop;
 };
@@ -147,6 +150,14 @@ export function createToursStore(
         await removeDependentRows(id);
         return true;
       }),
+
+    async refreshForecasts(point) {
+      const weatherQuery = weather.at(point);
+      await Promise.all([bulletin.retry(), weatherQuery.retry()]);
+      return (
+        bulletin.issue.getState().failure ?? weatherQuery.getState().failure
+      );
+    },
 
     start() {
       void refreshTours();

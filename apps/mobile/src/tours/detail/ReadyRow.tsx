@@ -8,7 +8,7 @@ import {
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useStore } from "zustand";
-import { useBulletin, useBulletinStore } from "../../bulletin";
+import { useBulletin } from "../../bulletin";
 import {
   Chip,
   Flanked,
@@ -24,6 +24,7 @@ import { useLocale, useTheme } from "../../providers";
 import { useWeatherStore } from "../../weather";
 import type { LoadedTour } from "../hooks";
 import type { TourLinks } from "../links";
+import { useToursStore } from "../store";
 
 const MAX_WEATHER_AGE_MS = DAY_MS;
 const PARTS = ["map", "bulletin", "weather"] as const;
@@ -49,7 +50,7 @@ export function ReadyRow({
   const nowMs = useNow();
   const notices = useNotices();
   const { issue, freshness } = useBulletin();
-  const bulletinStore = useBulletinStore();
+  const store = useToursStore();
   const weather = useWeatherStore().at(weatherPoint);
   const plan = useMemo(() => planCorridor(track), [track]);
   const mapStatus = useDownloadStatus(plan);
@@ -69,10 +70,8 @@ export function ReadyRow({
     // The map costs tiles, so it is only ever offered.
     if (mapStatus === "missing") setQuoteOpen(true);
     setFetching(true);
-    await Promise.all([bulletinStore.retry(), weather.retry()]);
+    const failure = await store.refreshForecasts(weatherPoint);
     setFetching(false);
-    const failure =
-      bulletinStore.issue.getState().failure ?? weather.getState().failure;
     if (failure) notices.show(`common.failure.${failure}`);
   }
 
