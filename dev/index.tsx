@@ -2,6 +2,7 @@ import { App } from "@lavina/mobile/App";
 import { registerRootComponent } from "expo";
 import "./global.css";
 import { createBrowserServices } from "./services";
+import { clearOtherSourcesCache } from "./services/bulletinSource";
 import { Workbench } from "./workbench/Workbench";
 
 const WORKBENCH_FROM_WIDTH = 820;
@@ -9,6 +10,7 @@ const WORKBENCH_FROM_WIDTH = 820;
 if (window.top === window && window.innerWidth >= WORKBENCH_FROM_WIDTH) {
   registerRootComponent(Workbench);
 } else {
+  clearOtherSourcesCache();
   const services = createBrowserServices();
   registerRootComponent(() => <App services={services} />);
 }

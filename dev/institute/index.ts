@@ -26,11 +26,15 @@ const ROUTES = [
 export type Institute = InstituteState & { url: string; close(): void };
 
 /** The stand-in institute, on loopback. Port 0 takes any free one. */
-export async function startInstitute(port = 0): Promise<Institute> {
+export async function startInstitute(
+  port = 0,
+  liveUrl?: string,
+): Promise<Institute> {
   const switches = { ...DEFAULT_SWITCHES };
   const state: InstituteState = {
     switches,
     recordings: {},
+    liveUrl,
     requests: [],
     nowMs: () => switches.nowMs ?? Date.now(),
   };

@@ -17,14 +17,19 @@ async function main(): Promise<void> {
     options: {
       bulletin: { type: "string" },
       regions: { type: "string" },
+      live: { type: "string" },
       port: { type: "string", default: "8081" },
     },
   });
+  if (values.live !== undefined && !/^https?:\/\/./.test(values.live))
+    throw new Error(
+      `--live needs an http or https URL, but got "${values.live}".`,
+    );
   const recordings = {
     bulletin: readRecording(values.bulletin),
     regions: readRecording(values.regions),
   };
-  const institute = await startInstitute(Number(values.port) + 1);
+  const institute = await startInstitute(Number(values.port) + 1, values.live);
   Object.assign(institute.recordings, recordings);
   warmUpTiles();
   console.log(
@@ -33,6 +38,11 @@ async function main(): Promise<void> {
 
   const expo = runExpo("dev", ["start", "--localhost", "--port", values.port], {
     EXPO_PUBLIC_INSTITUTE_URL: institute.url,
+    EXPO_PUBLIC_BULLETIN_SOURCE: [
+      values.live,
+      values.bulletin,
+      values.regions,
+    ].join(""),
   });
   expo.on("exit", (code) => process.exit(code ?? 0));
   for (const signal of ["SIGINT", "SIGTERM"] as const)

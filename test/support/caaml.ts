@@ -77,3 +77,40 @@ export function weatherPeriod(fields = {}, end = "2027-01-07T16:00:00.000Z") {
     ...fields,
   };
 }
+
+/** The 08:00 update of the default bulletin. */
+export function morningBulletin(fields = {}) {
+  return bulletin({
+    publicationTime: "2027-01-07T07:00:00Z",
+    validTime: {
+      startTime: "2027-01-07T07:00:00Z",
+      endTime: "2027-01-07T16:00:00Z",
+    },
+    nextUpdate: "2027-01-07T16:00:00Z",
+    ...fields,
+  });
+}
+
+/** The evening issue of 7 January 2027. */
+export function nextEveningBulletin(fields = {}) {
+  return bulletin({
+    publicationTime: "2027-01-07T16:00:00Z",
+    validTime: {
+      startTime: "2027-01-07T16:00:00Z",
+      endTime: "2027-01-08T16:00:00Z",
+    },
+    nextUpdate: "2027-01-08T07:00:00Z",
+    ...fields,
+  });
+}
+
+/** The reduced bulletin for 8 January that comes with the default one. */
+export function tendencyBulletin(fields = {}) {
+  return nextEveningBulletin({
+    publicationTime: "2027-01-06T16:00:00Z",
+    nextUpdate: "2027-01-07T07:00:00Z",
+    dangerRatings: [rating(2)],
+    avalancheProblems: [problem(undefined, 2)],
+    ...fields,
+  });
+}

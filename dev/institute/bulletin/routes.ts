@@ -1,9 +1,13 @@
 import { languageOf } from "@lavina/domain";
 import { Hono, type Context } from "hono";
 import { etag } from "hono/etag";
+import { proxy } from "hono/proxy";
 import { overviewLakes, sampleRegions } from "../geography";
 import type { InstituteState } from "../state";
 import { sampleBulletins } from "./sample";
+
+const BULLETIN_PATH = "/bulletin/caaml/:lang/json";
+const REGIONS_PATH = "/warningregion/warnregionDefinition/current/geojson";
 
 const conditional = etag({
   retainedHeaders: ["etag", "access-control-allow-origin"],
@@ -18,6 +22,18 @@ function recorded(
     : c.body(recording, 200, { "Content-Type": "application/json" });
 }
 
+async function forwardRequest(c: Context, baseUrl: string): Promise<Response> {
+  const url = baseUrl.replace(/\/+$/, "") + c.req.path;
+  try {
+    return await proxy(url);
+  } catch (error) {
+    console.error(
+      `GET ${url} failed: ${String((error as Error).cause ?? error)}`,
+    );
+    return c.text("Bad gateway", 502);
+  }
+}
+
 export function bulletinRoutes(state: InstituteState): Hono {
   const regions = sampleRegions.map(({ id, name, polygon }) => ({
     type: "Feature",
@@ -30,8 +46,15 @@ export function bulletinRoutes(state: InstituteState): Hono {
     geometry,
   }));
 
-  return new Hono()
-    .get("/bulletin/caaml/:lang/json", conditional, (c) => {
+  const routes = new Hono();
+  const { liveUrl } = state;
+  if (liveUrl)
+    routes.on("GET", [BULLETIN_PATH, REGIONS_PATH], (c) =>
+      forwardRequest(c, liveUrl),
+    );
+
+  return routes
+    .get(BULLETIN_PATH, conditional, (c) => {
       const lang = languageOf(c.req.param("lang"));
       if (!lang) return c.notFound();
       return (
@@ -42,7 +65,7 @@ export function bulletinRoutes(state: InstituteState): Hono {
       );
     })
     .get(
-      "/warningregion/warnregionDefinition/current/geojson",
+      REGIONS_PATH,
       conditional,
       (c) =>
         recorded(c, state.recordings.regions) ??

@@ -77,7 +77,7 @@ function wireProblem(
 }
 
 /** One bulletin for each rated region, in SLF's v5 dialect. */
-export function sampleBulletins(
+function createIssue(
   { bulletin, revisedAtMs }: Switches,
   lang: Language,
   nowMs: number,
@@ -139,4 +139,36 @@ export function sampleBulletins(
       },
     };
   });
+}
+
+/** SLF's reduced bulletins, published a day before their start. */
+function createTendencies(
+  switches: Switches,
+  lang: Language,
+  nowMs: number,
+): object[] {
+  const publishedMs = schedule(nowMs).startMs - DAY_MS;
+  return createIssue(switches, lang, nowMs).map((bulletin) => ({
+    ...bulletin,
+    publicationTime: isoTime(publishedMs),
+    nextUpdate: isoTime(schedule(publishedMs).nextMs),
+    avalancheProblems: [{ comment: TEXTS[lang].stories.normal.outlook }],
+  }));
+}
+
+export function sampleBulletins(
+  switches: Switches,
+  lang: Language,
+  nowMs: number,
+): object[] {
+  switch (switches.lateIssue) {
+    case "no":
+      return createIssue(switches, lang, nowMs);
+    case "previous":
+      return createIssue(switches, lang, schedule(nowMs).startMs - 1);
+    case "empty":
+      return [];
+    case "tendency":
+      return createTendencies(switches, lang, nowMs);
+  }
 }

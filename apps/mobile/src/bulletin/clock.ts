@@ -1,17 +1,26 @@
+import { MINUTE_MS } from "@lavina/domain";
 import * as v from "valibot";
 import { defineRow, type Storage } from "../lib";
+
+/** A smaller step back is an ordinary time synchronisation. */
+const MAX_STEP_BACK_MS = MINUTE_MS;
 
 type ClockState = {
   /** Added to the phone's clock. Never negative. */
   offsetMs: number;
   /** The latest time that the clock has shown. */
   latestMs: number;
+  wasSetBack: boolean;
 };
 
 const CLOCK_ROW = defineRow<ClockState>()({
   name: "bulletinClock",
   version: 1,
-  schema: v.object({ offsetMs: v.number(), latestMs: v.number() }),
+  schema: v.object({
+    offsetMs: v.number(),
+    latestMs: v.number(),
+    wasSetBack: v.boolean(),
+  }),
   notSavedNotice: null,
 });
 
@@ -23,6 +32,8 @@ export type BulletinClock = {
   restore(): Promise<void>;
   save(): Promise<void>;
   getNowMs(): number;
+  /** If so, an unknown time has passed, and `getNowMs` is only a lower bound. */
+  wasSetBack(): boolean;
   /** Moves the clock forward to `timeMs`, and never back. */
   advanceTo(timeMs: number): void;
   /** Returns to the phone's clock plus `offsetMs`. Only a successful check may do this. */
@@ -31,12 +42,17 @@ export type BulletinClock = {
 
 export function createBulletinClock(storage: Storage): BulletinClock {
   const row = storage.openRow(CLOCK_ROW);
-  let state: ClockState = { offsetMs: 0, latestMs: 0 };
+  let state: ClockState = { offsetMs: 0, latestMs: 0, wasSetBack: false };
 
   function advanceTo(timeMs: number): void {
     const phoneMs = Date.now();
+    const stepBackMs = state.latestMs - (phoneMs + state.offsetMs);
     const latestMs = Math.max(phoneMs + state.offsetMs, state.latestMs, timeMs);
-    state = { offsetMs: latestMs - phoneMs, latestMs };
+    state = {
+      offsetMs: latestMs - phoneMs,
+      latestMs,
+      wasSetBack: state.wasSetBack || stepBackMs > MAX_STEP_BACK_MS,
+    };
   }
 
   return {
@@ -49,9 +65,14 @@ export function createBulletinClock(storage: Storage): BulletinClock {
       advanceTo(0);
       return state.latestMs;
     },
+    wasSetBack: () => state.wasSetBack,
     advanceTo,
     reset(offsetMs) {
-      state = { offsetMs: Math.max(offsetMs, 0), latestMs: 0 };
+      state = {
+        offsetMs: Math.max(offsetMs, 0),
+        latestMs: 0,
+        wasSetBack: false,
+      };
       advanceTo(0);
     },
   };

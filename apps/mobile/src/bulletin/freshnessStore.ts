@@ -28,7 +28,11 @@ export function createFreshnessStore(
 
   function getState(): Freshness | null {
     const validity = issue.getState().cached?.value.validity;
-    return validity ? getFreshness(validity, clock.getNowMs()) : null;
+    if (!validity) return null;
+    const freshness = getFreshness(validity, clock.getNowMs());
+    return freshness === "current" && clock.wasSetBack()
+      ? "updateDue"
+      : freshness;
   }
 
   function start(): Stop {
@@ -39,7 +43,7 @@ export function createFreshnessStore(
       const freshness = getState();
       if (freshness === notified.getState()) return;
       // After a restart with the clock set back, the bulletin must not be fresher than it is now.
-      if (freshness !== "current") void clock.save();
+      if (freshness && freshness !== "current") void clock.save();
       setState(freshness, true);
     }
     update();

@@ -70,6 +70,7 @@ export function createIssueQuery(
     const emptyDurationMs = await measureEmptyDuration(reply, serverTimeMs);
     clock.advanceTo(serverTimeMs);
     const issue = applyReply(cached, reply, {
+      serverTimeMs,
       nowMs: clock.getNowMs(),
       emptyDurationMs,
     });

@@ -126,8 +126,9 @@ export function createBulletinStore(
 
   /** By the phone's clock. An empty reply can be the gap between two issues, so it is overdue. */
   function getDueAtMs({ validity }: Issue): number {
-    return validity
-      ? getSuccessorDueMs(validity) - clock.getNowMs() + Date.now()
+    const offsetMs = clock.getNowMs() - Date.now();
+    return validity && !clock.wasSetBack()
+      ? getSuccessorDueMs(validity) - offsetMs
       : -Infinity;
   }
 

@@ -43,14 +43,25 @@ export function isAwaited({ validity, unrated }: Issue): boolean {
   return validity === null && unrated.length > 0;
 }
 
-/** An issue that is served on its own shortly before its start is ranked as if it had started. */
-function getRankingTime(issues: Issue[], nowMs: number): IsoTime {
+type ReplyTiming = {
+  serverTimeMs: number;
+  /** The later of the server's clock and the phone's. */
+  nowMs: number;
+  /** The time from the first of an unbroken run of empty replies to this one. */
+  emptyDurationMs: number;
+};
+
+/** The server's time, except that a whole issue counts as started from shortly before its start. */
+function getRankingTime(
+  issues: Issue[],
+  { serverTimeMs, nowMs }: ReplyTiming,
+): IsoTime {
   const earlyStartsMs = issues
     .map(({ regions }) =>
       Math.min(...regions.map(({ validFrom }) => Date.parse(validFrom))),
     )
     .filter((startMs) => startMs <= nowMs + MAX_PUBLICATION_LEAD_MS);
-  return isoTime(Math.max(nowMs, ...earlyStartsMs));
+  return isoTime(Math.max(serverTimeMs, ...earlyStartsMs));
 }
 
 function indexById(regions: Forecast[]): Map<string, Forecast> {
@@ -67,9 +78,9 @@ function isDated(issue: Issue): issue is DatedIssue {
 function mergeIssues(
   cached: DatedIssue,
   reply: DatedIssue,
-  nowMs: number,
+  timing: ReplyTiming,
 ): Issue | null {
-  const now = getRankingTime([cached, reply], nowMs);
+  const now = getRankingTime([cached, reply], timing);
   const cachedById = indexById(cached.regions);
   const replyById = indexById(reply.regions);
 
@@ -110,29 +121,24 @@ function mergeIssues(
   };
 }
 
-type ReplyTiming = {
-  nowMs: number;
-  /** The time from the first of an unbroken run of empty replies to this one. */
-  emptyDurationMs: number;
-};
-
 /** The issue to show after `reply`. Null if the reply has nothing that may replace `cached`. */
 export function applyReply(
   cached: Issue | null,
   reply: Issue,
-  { nowMs, emptyDurationMs }: ReplyTiming,
+  timing: ReplyTiming,
 ): Issue | null {
   if (!cached || !isDated(cached)) return reply;
   if (!isDated(reply)) {
     const { validUntil, nextUpdate } = cached.validity;
-    if (isAwaited(reply) || nowMs < Date.parse(validUntil)) return null;
-    return nextUpdate === null || emptyDurationMs >= MIN_EMPTY_DURATION_MS
+    if (isAwaited(reply) || timing.nowMs < Date.parse(validUntil)) return null;
+    return nextUpdate === null ||
+      timing.emptyDurationMs >= MIN_EMPTY_DURATION_MS
       ? reply
       : null;
   }
   // Each language has its own publication time.
   const isTranslation =
     reply.lang !== cached.lang && reply.id === computeIssueId(cached);
-  const issue = isTranslation ? reply : mergeIssues(cached, reply, nowMs);
+  const issue = isTranslation ? reply : mergeIssues(cached, reply, timing);
   return issue && { ...issue, id: deriveIssueId(issue, cached) };
 }

@@ -26,7 +26,7 @@ export type BulletinCalls = {
 export function bulletinCalls(http: Http): BulletinCalls {
   return {
     getIssue(lang, { cached, signal, onServerTime } = {}) {
-      let serverTimeMs = 0;
+      let serverTimeMs: number | undefined;
       return http.getIfChanged(
         {
           path: `/api/bulletin/caaml/${lang}/json`,
@@ -34,7 +34,7 @@ export function bulletinCalls(http: Http): BulletinCalls {
           maxBytes: 6_000_000,
         },
         (bulletins, etag) => {
-          const nowMs = Math.max(Date.now(), serverTimeMs);
+          const nowMs = serverTimeMs ?? Date.now();
           const { issue, hasUpcomingBulletins } = readIssue(
             bulletins,
             lang,

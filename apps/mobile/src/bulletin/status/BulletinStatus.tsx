@@ -28,9 +28,10 @@ export function useUpdateDueText(): string | null {
   const nowMs = useBulletinNow();
   const { issue, freshness } = useBulletin();
   const nextUpdate = issue?.validity?.nextUpdate;
-  return freshness === "updateDue" && nextUpdate
+  if (freshness !== "updateDue") return null;
+  return nextUpdate && nowMs >= Date.parse(nextUpdate)
     ? formatUpdateDue(nextUpdate, nowMs, locale)
-    : null;
+    : locale.t("status.clockSetBack");
 }
 
 function useWarning(): Warning | null {

@@ -1,0 +1,357 @@
+import { compareWithBaselines, HOUR_MS, isAwaited } from "@lavina/domain";
+import { launchBulletinStore } from "../../../../../test/support/bulletinStore";
+import {
+  bulletin,
+  feature,
+  morningBulletin,
+  nextEveningBulletin,
+  problem,
+  rating,
+  tendencyBulletin,
+} from "../../../../../test/support/caaml";
+import { resolveRegion } from "../BulletinProvider";
+
+const atLevel = (level) => ({ dangerRatings: [rating(level)] });
+const NEBENTAL = { regions: [{ regionID: "CH-2222", name: "Nebental" }] };
+const EVENING = bulletin(atLevel(2));
+const MORNING = morningBulletin(atLevel(3));
+
+let app;
+beforeEach(async () => {
+  app = await launchBulletinStore("2027-01-06T18:00+01:00");
+});
+afterEach(() => app.stop());
+
+function receiveAt(swissTime, ...bulletins) {
+  app.setTrueTime(`2027-01-${swissTime}+01:00`);
+  return app.receive(...bulletins);
+}
+
+describe("an announced update", () => {
+  beforeEach(() => app.receive(EVENING));
+
+  it("stays due after a check that still returns the evening issue", async () => {
+    await receiveAt("07T08:02", EVENING);
+    app.setTrueTime("2027-01-07T14:00+01:00");
+    expect(app.getShown()).toEqual([2, "updateDue"]);
+  });
+
+  const REPUBLISHED = { ...EVENING, publicationTime: "2027-01-07T07:05:00Z" };
+  it.each([
+    ["alone", [REPUBLISHED]],
+    ["before it", [REPUBLISHED, MORNING]],
+    ["after it", [MORNING, REPUBLISHED]],
+  ])("outranks the evening issue republished %s", async (_, bulletins) => {
+    await receiveAt("07T08:01", MORNING);
+    await receiveAt("07T08:06", ...bulletins);
+    expect(app.getShown()).toEqual([3, "current"]);
+  });
+
+  it("is kept when it arrives early and the evening issue is served again", async () => {
+    await receiveAt("07T07:30", MORNING);
+    await receiveAt("07T07:40", EVENING);
+    expect(app.getShown()).toEqual([3, "current"]);
+  });
+});
+
+describe("empty replies", () => {
+  beforeEach(async () => {
+    await receiveAt("07T08:01", MORNING);
+    await receiveAt("07T17:00");
+  });
+
+  it("leave the bulletin as outdated", async () => {
+    await app.restart();
+    expect(app.getShown()).toEqual([3, "outdated"]);
+  });
+
+  it("end the bulletin once they span two days, across a restart", async () => {
+    await receiveAt("09T16:59");
+    expect(app.getIssue().validity).not.toBeNull();
+    await app.restart();
+    await receiveAt("09T17:00");
+    expect(app.getIssue().validity).toBeNull();
+  });
+
+  it("are counted anew after a reply that is not empty", async () => {
+    await receiveAt("08T12:00", tendencyBulletin());
+    await receiveAt("09T17:00");
+    expect(app.getShown()).toEqual([3, "outdated"]);
+  });
+
+  it("are not timed by the phone's clock", async () => {
+    app.setClockError(72 * HOUR_MS);
+    await receiveAt("07T17:05");
+    expect(app.getShown()).toEqual([3, "outdated"]);
+  });
+});
+
+describe("a correction", () => {
+  const CORRECTED = bulletin({
+    ...atLevel(4),
+    publicationTime: "2027-01-06T18:00:00Z",
+  });
+
+  it("replaces a bulletin whose publication time is a day ahead", async () => {
+    await app.receive(
+      { ...EVENING, publicationTime: "2027-01-07T16:00:00Z" },
+      bulletin(NEBENTAL),
+    );
+    await receiveAt("06T19:05", CORRECTED, bulletin(NEBENTAL));
+    expect(app.getShown()).toEqual([4, "current"]);
+  });
+
+  it("is not undone by the original", async () => {
+    await receiveAt("06T19:05", CORRECTED);
+    await receiveAt("06T19:10", EVENING);
+    expect(app.getShown()).toEqual([4, "current"]);
+  });
+
+  it("does not keep the superseded level of a region that it makes unreadable", async () => {
+    await app.receive(EVENING, bulletin(NEBENTAL));
+    await receiveAt(
+      "06T19:05",
+      { ...CORRECTED, ...atLevel("?") },
+      { ...CORRECTED, ...NEBENTAL },
+    );
+    expect(app.getRegion()).toMatchObject({
+      forecast: null,
+      unratedReason: "unreadable",
+    });
+  });
+});
+
+describe("tendency bulletins", () => {
+  it("leave the old issue as outdated", async () => {
+    await receiveAt("07T08:01", MORNING);
+    await receiveAt("07T17:02", tendencyBulletin());
+    expect(app.getShown()).toEqual([3, "outdated"]);
+  });
+
+  it("mean that the bulletin has not come yet, if none is stored", async () => {
+    await receiveAt("07T17:02", tendencyBulletin());
+    expect(isAwaited(app.getIssue())).toBe(true);
+  });
+
+  it.each([[[MORNING]], [[]]])(
+    "do not stop the app from asking",
+    async (stored) => {
+      await receiveAt("07T08:01", ...stored);
+      await receiveAt("07T17:02", tendencyBulletin());
+      app.server.bulletins = [nextEveningBulletin(atLevel(4))];
+      await jest.advanceTimersByTimeAsync(120_000);
+      expect(app.getShown()).toEqual([4, "current"]);
+    },
+  );
+});
+
+describe("beside one valid bulletin", () => {
+  it.each([
+    ["upcoming", nextEveningBulletin(atLevel(1))],
+    ["a tendency", tendencyBulletin()],
+    ["unreadable", morningBulletin(atLevel("?"))],
+  ])(
+    "a region whose bulletin is %s keeps its valid level",
+    async (_, other) => {
+      await receiveAt("07T08:01", MORNING, morningBulletin(NEBENTAL));
+      await receiveAt(
+        "07T16:30",
+        other,
+        morningBulletin({ ...NEBENTAL, ...atLevel(4) }),
+      );
+      expect([app.getShown(), app.getShown("CH-2222")]).toEqual([
+        [3, "current"],
+        [4, "current"],
+      ]);
+    },
+  );
+
+  it("a bulletin with no dangerRatings is not rated", async () => {
+    await app.receive(
+      bulletin({ dangerRatings: undefined }),
+      bulletin(NEBENTAL),
+    );
+    expect(app.getRegion()).toMatchObject({
+      forecast: null,
+      unratedReason: "noRating",
+    });
+  });
+});
+
+describe("clocks", () => {
+  beforeEach(() => app.receive(EVENING));
+
+  it("takes the morning issue on a phone that is three hours slow", async () => {
+    app.setClockError(-3 * HOUR_MS);
+    await receiveAt("07T08:05", MORNING);
+    expect(app.getShown()).toEqual([3, "current"]);
+  });
+
+  it.each([
+    ["slow", -3, "17:00"],
+    ["fast", 3, "14:00"],
+  ])(
+    "expires by the later clock on a %s phone, after a restart",
+    async (_, hours, time) => {
+      app.setClockError(hours * HOUR_MS);
+      await receiveAt("07T08:05", MORNING);
+      app.setTrueTime(`2027-01-07T${time}+01:00`);
+      await app.restart();
+      expect(app.getShown()).toEqual([3, "outdated"]);
+    },
+  );
+
+  it("asks for the update at the server's 08:00 on a slow phone", async () => {
+    app.setClockError(-3 * HOUR_MS);
+    await receiveAt("07T07:50", EVENING);
+    app.server.bulletins = [MORNING];
+    await jest.advanceTimersByTimeAsync(10 * 60_000);
+    expect(app.getShown()).toEqual([3, "current"]);
+  });
+
+  it("is not current once the clock was set back while the app was closed", async () => {
+    app.stop();
+    app.setTrueTime("2027-01-08T06:00+01:00");
+    app.setClockError(-1000 * HOUR_MS);
+    await app.restart();
+    expect(app.getShown()).toEqual([2, "updateDue"]);
+  });
+
+  describe("set back after the bulletin was outdated", () => {
+    beforeEach(async () => {
+      app.setClockError(48 * HOUR_MS);
+      await app.restart();
+      app.setClockError(0);
+      await app.restart();
+    });
+
+    it("stays outdated offline", () => {
+      expect(app.getShown()).toEqual([2, "outdated"]);
+    });
+
+    it("is current again after a successful check", async () => {
+      await app.receive(EVENING);
+      expect(app.getShown()).toEqual([2, "current"]);
+    });
+  });
+});
+
+describe("an issue's id", () => {
+  const withText = (comment, fields = {}) =>
+    bulletin({
+      avalancheProblems: [problem("wind_slab", 3, { comment })],
+      ...fields,
+    });
+
+  it.each([
+    ["a refetch", withText("Drifts.")],
+    [
+      "a republication",
+      withText("Drifts.", { publicationTime: "2027-01-06T16:30:00Z" }),
+    ],
+    [
+      "a translation published earlier",
+      withText("Triebschnee.", {
+        lang: "de",
+        publicationTime: "2027-01-06T15:30:00Z",
+      }),
+    ],
+  ])("stays the same for %s", async (_, next) => {
+    await app.receive(withText("Drifts."));
+    const { id } = app.getIssue();
+    await app.receive(next);
+    expect(app.getIssue()).toMatchObject({ id, lang: next.lang });
+  });
+
+  it.each([
+    ["level", withText("Drifts.", atLevel(4))],
+    ["text", withText("Large drifts.")],
+  ])(
+    "changes for a corrected %s under the same publication time",
+    async (_, next) => {
+      await app.receive(withText("Drifts."));
+      const { id } = app.getIssue();
+      await app.receive(next);
+      expect(app.getIssue().id).not.toBe(id);
+    },
+  );
+});
+
+describe("a region's change", () => {
+  function getLeadingChange() {
+    const { baselines } = app.store.history.getState();
+    return compareWithBaselines(baselines, "CH-1111", app.getRegion().forecast)
+      ?.changes[0];
+  }
+  beforeEach(async () => {
+    await app.receive(EVENING);
+    await receiveAt("07T08:01", MORNING);
+  });
+
+  it("outlives the next issue and a restart while the region is unseen", async () => {
+    app.store.history.markSeen("CH-2222");
+    await receiveAt("07T17:01", nextEveningBulletin(atLevel(3)));
+    await app.restart();
+    expect(getLeadingChange()).toMatchObject({ from: { level: 2 } });
+  });
+
+  it("stays for the rest of the issue once it is seen", () => {
+    app.store.history.markSeen("CH-1111");
+    expect(getLeadingChange()).toMatchObject({ from: { level: 2 } });
+  });
+
+  it("ends with the next issue once it is seen", async () => {
+    app.store.history.markSeen("CH-1111");
+    await receiveAt("07T17:01", nextEveningBulletin(atLevel(3)));
+    expect(getLeadingChange()).toBeUndefined();
+  });
+
+  it("is a rise from the previous issue, even if that was never seen", async () => {
+    app.store.history.markSeen("CH-1111");
+    await receiveAt("07T09:00", morningBulletin(atLevel(1)));
+    await receiveAt("07T17:01", nextEveningBulletin(atLevel(2)));
+    expect(getLeadingChange()).toMatchObject({
+      direction: "up",
+      from: { level: 1 },
+    });
+  });
+});
+
+describe("a starred region", () => {
+  const PIN = { id: "CH-1110", name: "Hochtal" };
+  async function receiveWithPin(pin) {
+    await app.store.pinned.update(() => [pin]);
+    await app.receive(EVENING);
+    await app.restart();
+    return app.store.pinned.getState();
+  }
+
+  it("follows its name to a new id", async () => {
+    expect(await receiveWithPin(PIN)).toEqual([
+      { id: "CH-1111", name: "Hochtal" },
+    ]);
+  });
+
+  it("does not move to a namesake while both have a shape", async () => {
+    app.server.features.push(feature({ id: PIN.id }));
+    await app.receive(EVENING);
+    expect(await receiveWithPin(PIN)).toEqual([PIN]);
+  });
+
+  it("is reported as removed when nothing has its id or name", async () => {
+    const pins = await receiveWithPin({ ...PIN, name: "Altes Tal" });
+    expect(
+      resolveRegion(PIN.id, app.store.index.getState().regionById, pins),
+    ).toMatchObject({
+      name: "Altes Tal",
+      unratedReason: "removed",
+    });
+  });
+});
+
+it("remembers a region's name for a day on which it is not rated", async () => {
+  await app.receive(EVENING);
+  await receiveAt("07T08:01", morningBulletin(NEBENTAL));
+  await app.restart();
+  expect(app.getRegion()).toMatchObject({ name: "Hochtal", forecast: null });
+});
