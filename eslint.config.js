@@ -8,7 +8,7 @@ const SRC = "./apps/mobile/src";
 
 /** Each may import only those on later lines. */
 const FEATURES = [
-  ["tours"],
+  ["tours", "emergency"],
   ["offline"],
   ["shop"],
   ["map"],

@@ -11,6 +11,21 @@ async function toAccess({
   return status === Location.PermissionStatus.GRANTED ? "granted" : "denied";
 }
 
+/** Sea level lies 45 to 55 m above the WGS 84 ellipsoid throughout the Alps. */
+const ALPINE_GEOID_HEIGHT_M = 50;
+
+function getElevationM({
+  altitude,
+  altitudeAccuracy,
+}: Location.LocationObjectCoords): number | undefined {
+  // Without a measurement, Android reports an altitude of 0 and iOS a negative accuracy.
+  if (!altitude || (altitudeAccuracy ?? 0) < 0) return undefined;
+  // Android's altitude is above the ellipsoid, and that of iOS above sea level.
+  return Platform.OS === "android"
+    ? altitude - ALPINE_GEOID_HEIGHT_M
+    : altitude;
+}
+
 export const location: LocationService = {
   getAccess: async () =>
     toAccess(await Location.getForegroundPermissionsAsync()),
@@ -30,6 +45,7 @@ export const location: LocationService = {
           lat: coords.latitude,
           lon: coords.longitude,
           accuracyM: coords.accuracy,
+          elevationM: getElevationM(coords),
           atMs: timestamp,
         }),
       onLost,

@@ -9,6 +9,7 @@ import { CategoryScreen } from "../screens/CategoryScreen";
 import { DangerMapScreen } from "../screens/DangerMapScreen";
 import { DisclaimerScreen } from "../screens/DisclaimerScreen";
 import { DownloadScreen } from "../screens/DownloadScreen";
+import { EmergencyScreen } from "../screens/EmergencyScreen";
 import { OfflineAreasScreen } from "../screens/OfflineAreasScreen";
 import { PlanningCheckScreen } from "../screens/PlanningCheckScreen";
 import { RegionDetailScreen } from "../screens/RegionDetailScreen";
@@ -70,6 +71,7 @@ export function RootStack(): ReactNode {
         name="PlanningCheck"
         getComponent={() => PlanningCheckScreen}
       />
+      <Stack.Screen name="Emergency" getComponent={() => EmergencyScreen} />
       <Stack.Screen name="Storage" getComponent={() => StorageScreen} />
       <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />

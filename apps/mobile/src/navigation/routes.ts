@@ -39,6 +39,7 @@ export type StackRoutes = {
   TourDetail: { tourId: string };
   TourMap: { tourId: string; cruxNumber?: number };
   PlanningCheck: { tourId: string };
+  Emergency: undefined;
   Storage: undefined;
   Disclaimer: undefined;
   About: undefined;

@@ -70,3 +70,21 @@ it.each([
   await location.openSettings(access);
   expect(Linking[way]).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  ["ios", 2400, 8, 2400],
+  ["ios", 2400, -1, undefined],
+  ["android", 2450, 8, 2400],
+  ["android", 0, 0, undefined],
+])(
+  "on %s, reads the altitude %d with accuracy %d as the elevation %s",
+  (platform, altitude, altitudeAccuracy, expectedM) => {
+    Platform.OS = platform;
+    const onFix = jest.fn();
+    Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+    location.watch(onFix, jest.fn());
+    const [, report] = Location.watchPositionAsync.mock.lastCall;
+    report({ coords: { altitude, altitudeAccuracy } });
+    expect(onFix.mock.lastCall[0].elevationM).toBe(expectedM);
+  },
+);

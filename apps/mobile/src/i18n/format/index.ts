@@ -1,12 +1,15 @@
 import type { Language, Units } from "@lavina/domain";
 import type { Translate } from "../translate";
+import { coordinateFormatter } from "./coordinates";
 import { createQuantityFormatter, type QuantityFormatter } from "./quantities";
 import { createTimeFormatter, type TimeFormatter } from "./times";
 
 export type { Quantity } from "./quantities";
 
 /** Every figure and time on screen comes from here. */
-export type Formatter = QuantityFormatter & TimeFormatter;
+export type Formatter = QuantityFormatter &
+  TimeFormatter &
+  typeof coordinateFormatter;
 
 export function createFormatter(
   lang: Language,
@@ -16,5 +19,6 @@ export function createFormatter(
   return {
     ...createQuantityFormatter(lang, units, t),
     ...createTimeFormatter(t),
+    ...coordinateFormatter,
   };
 }

@@ -2,7 +2,12 @@ import type { LatLon } from "@lavina/domain";
 
 export type LocationAccess = "notAsked" | "granted" | "denied" | "switchedOff";
 
-export type Fix = LatLon & { accuracyM: number | null; atMs: number };
+export type Fix = LatLon & {
+  accuracyM: number | null;
+  /** Above sea level. Absent if the GPS gives none. */
+  elevationM?: number;
+  atMs: number;
+};
 
 export type LocationService = {
   /** Never prompts. */

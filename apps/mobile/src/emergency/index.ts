@@ -1,0 +1,3 @@
+export { EmergencyNumbers } from "./EmergencyNumbers";
+export { PositionCard } from "./PositionCard";
+export { ReportChecklist } from "./ReportChecklist";
