@@ -8,8 +8,8 @@ import {
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Flanked, Icon, Text, Touchable } from "../../components";
-import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
+import { useBulletinNow } from "../BulletinProvider";
 import { ForecastBadge } from "../symbols/LevelBadge";
 import { ForecastScale } from "../symbols/ForecastScale";
 import { useForecastFormat, useIsBulletinOutdated } from "../useForecastFormat";
@@ -39,7 +39,7 @@ type LevelCardProps = { forecast: Forecast; onExplain: (topic: Topic) => void };
 export function LevelCard({ forecast, onExplain }: LevelCardProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const nowMs = useNow();
+  const nowMs = useBulletinNow();
   const isOutdated = useIsBulletinOutdated();
   const { formatLevel, speakLevel } = useForecastFormat();
   const rating = headlineRating(forecast);

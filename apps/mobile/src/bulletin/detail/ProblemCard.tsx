@@ -8,10 +8,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import {
   Card,
+  Flanked,
   Icon,
   IconButton,
   IconTile,
-  ListRow,
   Text,
   Touchable,
 } from "../../components";
@@ -73,39 +73,58 @@ function Zone({ zone, onPress }: ZoneProps): ReactNode {
   );
 }
 
-type ProblemProps = {
-  problem: AvalancheProblem;
+type ProblemActions = {
   onExplain: (topic: Topic) => void;
+  onShowOnMap?: (type: ProblemType) => void;
 };
+
+type ProblemTitleProps = ProblemActions & { problem: AvalancheProblem };
 
 function ProblemTitle({
   problem: { type, period, rating },
   onExplain,
-}: ProblemProps): ReactNode {
+  onShowOnMap,
+}: ProblemTitleProps): ReactNode {
   const { t } = useLocale();
+  const isCramped = useIsCramped();
   const { formatLevelNumber } = useForecastFormat();
+  const name = t(`bulletin.problem.${type}`);
   const during = t(`bulletin.during.${period}`);
   return (
-    <ListRow
-      title={t(`bulletin.problem.${type}`)}
-      subtitle={
-        rating
-          ? formatLevelNumber(rating, (level) => `${during} · ${level}`)
-          : during
-      }
-      leading={
-        <IconTile>
-          <ProblemPictogram type={type} />
-        </IconTile>
-      }
-      trailing={
-        // The padding leaves room for the map button, which cannot be nested in this one.
-        <View className="pl-[48px]">
-          <Icon name="information-circle-outline" tone="accent" />
+    <View className="flex-row items-center pr-1">
+      <Touchable
+        onPress={() => onExplain({ kind: "problem", type })}
+        className="flex-1 py-3 pl-3.5"
+      >
+        <Flanked
+          leading={
+            <IconTile>
+              <ProblemPictogram type={type} />
+            </IconTile>
+          }
+        >
+          <Text variant="label">
+            {name}
+            {"\u00A0"}
+            <Icon name="information-circle-outline" size={16} tone="accent" />
+          </Text>
+          <Text variant="caption" tone="muted">
+            {rating
+              ? formatLevelNumber(rating, (level) => `${during} · ${level}`)
+              : during}
+          </Text>
+        </Flanked>
+      </Touchable>
+      {onShowOnMap && (
+        <View className={isCramped ? "absolute right-1 top-2.5" : ""}>
+          <IconButton
+            icon="map-outline"
+            label={t("detail.showProblem", { problem: name })}
+            onPress={() => onShowOnMap(type)}
+          />
         </View>
-      }
-      onPress={() => onExplain({ kind: "problem", type })}
-    />
+      )}
+    </View>
   );
 }
 
@@ -116,11 +135,7 @@ function haveSameZone(a: CoreZone, b: CoreZone | undefined): boolean {
   );
 }
 
-type ProblemCardProps = {
-  group: ProblemGroup;
-  onExplain: (topic: Topic) => void;
-  onShowOnMap?: (type: ProblemType) => void;
-};
+type ProblemCardProps = ProblemActions & { group: ProblemGroup };
 
 /** Problems that share a text. Neighbours that also share their slopes share one rose. */
 export function ProblemCard({
@@ -128,25 +143,15 @@ export function ProblemCard({
   onExplain,
   onShowOnMap,
 }: ProblemCardProps): ReactNode {
-  const { t } = useLocale();
   return (
     <Card>
       {problems.map((problem, index) => (
         <View key={index}>
-          <View>
-            <ProblemTitle problem={problem} onExplain={onExplain} />
-            {onShowOnMap && (
-              <View className="absolute right-[50px] top-2.5">
-                <IconButton
-                  icon="map-outline"
-                  label={t("detail.showProblem", {
-                    problem: t(`bulletin.problem.${problem.type}`),
-                  })}
-                  onPress={() => onShowOnMap(problem.type)}
-                />
-              </View>
-            )}
-          </View>
+          <ProblemTitle
+            problem={problem}
+            onExplain={onExplain}
+            onShowOnMap={onShowOnMap}
+          />
           {!haveSameZone(problem, problems[index + 1]) && (
             <Zone
               zone={problem}

@@ -36,8 +36,9 @@ export function ShareButton({ region }: ShareButtonProps): ReactNode {
     const facts = [
       rating && formatLevelNumber(rating),
       period !== "allDay" && t(`bulletin.periodInText.${period}`),
-      aspectsText(aspects, locale, "words"),
-      bandText(band, locale),
+      aspects.length > 0 && aspectsText(aspects, locale, "words"),
+      band && bandText(band, locale),
+      (aspects.length === 0 || !band) && t("detail.share.zoneInText"),
     ];
     return `• ${t(`bulletin.problem.${type}`)}: ${facts.filter(Boolean).join(", ")}`;
   }

@@ -2,8 +2,8 @@ import { getForecastDay, swissDay, type Forecast } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "../../components";
-import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
+import { useBulletinNow } from "../BulletinProvider";
 import { ForecastBadge } from "../symbols/LevelBadge";
 import { useForecastFormat } from "../useForecastFormat";
 
@@ -12,7 +12,7 @@ type TrendStripProps = { forecast: Forecast };
 export function TrendStrip({ forecast }: TrendStripProps): ReactNode {
   const { t, format } = useLocale();
   const { speakLevel } = useForecastFormat();
-  const nowMs = useNow();
+  const nowMs = useBulletinNow();
   const ownDay = getForecastDay(forecast);
 
   return (
