@@ -5,7 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { instituteUrl, switches } from "./browserSwitches";
 import { createConnectivity } from "./connectivity";
 import { createMapView } from "./mapView";
-import { createTileFiles } from "./tileFiles";
+import { CACHE_PREFIX, createTileFiles } from "./tileFiles";
 import { createBilling } from "./billing";
 import { createGpxPicker } from "./gpxPicker";
 import { createLocation } from "./location";
@@ -18,6 +18,7 @@ export function createBrowserServices(): Services {
     connectivity: createConnectivity(switches),
     mapView: createMapView(switches),
     tileFiles: createTileFiles(switches),
+    cacheFiles: createTileFiles(switches, CACHE_PREFIX),
     billing: createBilling(switches),
     gpxPicker: createGpxPicker(),
     location: createLocation(switches),

@@ -1,7 +1,7 @@
 import { Failure } from "@lavina/domain";
 import { classifyStatus, describeFileRequest } from "@lavina/institute";
 import type { TileFiles } from "@lavina/mobile/src/providers";
-import { clear, createStore, delMany, get, set } from "idb-keyval";
+import { clear, createStore, get, promisifyRequest, set } from "idb-keyval";
 import type { StoreApi } from "zustand";
 import type { Switches } from "../switches";
 
@@ -28,10 +28,30 @@ async function fetchBytes(
   }
 }
 
-/** The phone's tile folder, in IndexedDB. */
-export function createTileFiles(switches: StoreApi<Switches>): TileFiles {
+/** Each cache file's key starts with this. */
+export const CACHE_PREFIX = "cache/";
+
+function removeKeys(keys: string[]): Promise<void> {
+  return files("readwrite", (store) => {
+    for (const key of keys) {
+      store.delete(key);
+      store.delete(IDBKeyRange.bound(`${key}/`, `${key}/\uffff`));
+    }
+    return promisifyRequest(store.transaction);
+  });
+}
+
+/** A directory of the phone, in IndexedDB. A file's key is `prefix` and its path. */
+export function createTileFiles(
+  switches: StoreApi<Switches>,
+  prefix = "",
+): TileFiles {
+  const readFile = async (path: string): Promise<Uint8Array | null> =>
+    (await get<Uint8Array>(prefix + path, files)) ?? null;
+  const writeFile = (path: string, bytes: Uint8Array): Promise<void> =>
+    set(prefix + path, bytes, files);
   return {
-    urlOf: (path) => ROOT + path,
+    urlOf: (path) => ROOT + prefix + path,
     async download({ url, path, isWhole }, signal) {
       const { fileDelayMs } = switches.getState();
       if (fileDelayMs > 0)
@@ -43,22 +63,23 @@ export function createTileFiles(switches: StoreApi<Switches>): TileFiles {
           "badReply",
           `${operation}: invalid or incomplete file`,
         );
-      await set(path, bytes, files).catch((error: unknown) => {
+      await writeFile(path, bytes).catch((error: unknown) => {
         throw new Failure("notSaved", `${operation}: file write failed`, error);
       });
       return bytes.length;
     },
-    read: async (path) => (await get<Uint8Array>(path, files)) ?? null,
+    read: readFile,
+    write: writeFile,
     async imageUri(path) {
-      const bytes = await get<Uint8Array>(path, files);
+      const bytes = await readFile(path);
       if (!bytes) return null;
       const text = Array.from(bytes, (byte) => String.fromCharCode(byte)).join(
         "",
       );
       return `data:image/png;base64,${btoa(text)}`;
     },
-    exists: async (path) => (await get(path, files)) !== undefined,
-    remove: (paths) => delMany(paths, files),
+    exists: async (path) => (await readFile(path)) !== null,
+    remove: (paths) => removeKeys(paths.map((path) => prefix + path)),
     getFreeBytes: () => switches.getState().freeMegabytes * 1e6,
   };
 }

@@ -83,9 +83,7 @@ test("Acceptance 5: 300 tiles leave 200, and show topo and slope in airplane mod
   await expect(map.fileTiles("slope").first()).toBeVisible();
   await expect(map.serverTiles("slope")).toHaveCount(0);
   await map.longPress(195, 380);
-  await expect(
-    app.text(/^From your download, in cells of 13\sm/),
-  ).toBeVisible();
+  await expect(app.text(/^From this phone, in cells of 13\sm/)).toBeVisible();
 });
 
 test("Acceptance 6: cancelling at 50 % credits about 150 tiles back", async ({
@@ -153,7 +151,8 @@ test("a download cut off by a restart is credited, and can be resumed, renamed a
   await expect(downloads.area("Davos")).toContainText("Downloading");
 
   await app.launch({ fileDelayMs: 0 });
-  await downloads.openAreas();
+  await app.openTab("More");
+  await app.button(/^Davos.*Failed at/).click();
   await expect(downloads.area("Davos")).toContainText(
     "Lavina was closed during the download.",
   );
@@ -176,6 +175,27 @@ test("a download cut off by a restart is credited, and can be resumed, renamed a
   await expect(app.text("Downloaded tiles are not refunded")).toBeVisible();
   await app.button("Delete").click();
   await expect(app.text("No offline areas yet.")).toBeVisible();
+});
+
+test("an order cannot be changed while it waits for the server", async ({
+  app,
+  page,
+}) => {
+  const downloads = downloadsOn(app, page);
+  await downloads.launch();
+  await app.button("Download area").click();
+  const corner = await page.getByTestId("draw-layer-se").boundingBox();
+  const expected = await downloads.stat("Tiles").textContent();
+  await app.set({ fault: "hang", faultPath: "catalogue" });
+  await downloads.confirm();
+
+  await page.getByRole("radio", { name: "16" }).click();
+  await page.mouse.move(corner.x + 24, corner.y + 24);
+  await page.mouse.down();
+  await page.mouse.move(corner.x - 100, corner.y - 100, { steps: 4 });
+  await page.mouse.up();
+  await expect(downloads.stat("Tiles")).toHaveText(expected);
+  await expect(app.button("Rename Davos")).toBeDisabled();
 });
 
 test("size, space and connection each refuse a download, with the figures", async ({

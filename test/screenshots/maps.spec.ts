@@ -1,5 +1,5 @@
 import { mapOn } from "../support/map";
-import { test } from "./walk";
+import { NEXT_MORNING, test } from "./walk";
 
 test("map", async ({ page, walk }) => {
   const map = mapOn(page);
@@ -15,22 +15,36 @@ test("map", async ({ page, walk }) => {
   await walk.stop("route-warning", "map.routes.warningTitle");
   await walk.tap("map.routes.accept");
   await walk.pick("map.layers.snowshoeRoutes", "switch");
-  await walk.tap("common.close", "map.emergency.title");
-  await walk.stop("emergency", "map.emergency.showPosition");
-  await walk.tap("map.emergency.showPosition");
-  await walk.stop("emergency-located", "map.emergency.measured");
   await walk.tap("common.close");
   await map.longPress(150, 130);
   await walk.stop("point", "map.point.elevation");
 
   await openMap({ airplaneMode: true, fixAgeMinutes: 12 });
-  await walk.stop("offline", "map.slopeGap.disconnected");
+  await walk.stop("offline", "map.mapGap.disconnected");
   await map.longPress(150, 130);
   await walk.stop("point-offline", "map.point.unavailable");
   await openMap({ airplaneMode: false, location: "denied" });
   await walk.stop("location-denied", "map.position.denied");
   await openMap({ hasMapKey: false });
   await walk.stop("no-key", "map.noKey.title");
+});
+
+test("bulletin-layer", async ({ app, page, walk }) => {
+  const map = mapOn(page);
+  await map.startAt({ lat: 46.77, zoom: 15 }, { bulletin: true });
+  await walk.launch();
+  await walk.openTab("map");
+  await map.fileTiles("bulletin").nth(5).waitFor();
+  await walk.stop("slopes", "map.bulletin.notSafe");
+  await map.longPress(90, 200);
+  await walk.stop("point", "map.point.aspect");
+  await walk.tap("map.point.close");
+  await map.zoom("out");
+  await walk.stop("areas", "map.bulletin.areas");
+  await app.setTime(NEXT_MORNING);
+  await walk.launch({ fault: "error", faultPath: "bulletin" });
+  await walk.openTab("map");
+  await walk.stop("outdated", "map.bulletin.expired");
 });
 
 test("download-refusals", async ({ app, page, walk }) => {
@@ -69,7 +83,12 @@ test("areas", async ({ app, page, walk }) => {
   await walk.stop("bought", "shop.backToDownload");
   await walk.tap("shop.backToDownload", "offline.quote.confirm");
   await walk.stop("downloading", "offline.status.downloading");
-  await walk.tap("common.cancel");
+  await app.set({ airplaneMode: true });
+  await walk.stop("waiting", "offline.areas.resumesItself");
+  await walk.launch({ airplaneMode: false });
+  await walk.openTab("more");
+  await walk.stop("failed-on-more", "offline.failure.signal");
+  await walk.tap("offline.areas.title", "common.cancel");
   await walk.stop("cancelled", "offline.status.cancelled");
   await app.set({ fileDelayMs: 0 });
   await walk.tap("offline.areas.resume");
@@ -88,6 +107,8 @@ test("areas", async ({ app, page, walk }) => {
   await walk.tap("common.showOnMap");
   await mapOn(page).fileTiles("slope").first().waitFor();
   await walk.stop("on-the-map");
+  await mapOn(page).zoom("in");
+  await walk.stop("past-its-zoom", "map.zoomOut");
 });
 
 test("shop", async ({ app, walk }) => {

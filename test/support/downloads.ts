@@ -42,7 +42,7 @@ export function downloadsOn(app: App, page: Page) {
       for (const [start, end] of [
         [
           { x: 10, y: 10 },
-          { x: 30, y: 30 },
+          { x: 50, y: 50 },
         ],
         [from, to],
       ]) {

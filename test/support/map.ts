@@ -9,9 +9,10 @@ export function mapOn(page: Page) {
 
   return {
     surface,
-    serverTiles: (layer: string) => drawn(`[src*="/tiles/${layer}/"]`),
+    /** Those that hold `layer`, alone or with others. */
+    serverTiles: (layer: string) => drawn(`[src^="http"][src*="${layer}"]`),
     fileTiles: (layer: string) => drawn(`[data-file*="/${layer}/"]`),
-    shade: surface.locator(".map-rectangle"),
+    regionOutlines: surface.locator(".map-region"),
     lines: surface.locator(".map-line"),
 
     /** Call before launch: the Map tab opens as if it had been left there. */

@@ -2,11 +2,12 @@ import {
   balanceOf,
   describeArea,
   Failure,
+  getDownloadedLayers,
   planRectangle,
 } from "@lavina/domain";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { createStore } from "zustand";
-import { createQuery } from "../../apps/mobile/src/lib";
+import { createMapStore } from "../../apps/mobile/src/map/store";
 import { createOfflineStore } from "../../apps/mobile/src/offline/store";
 import { createShopStore } from "../../apps/mobile/src/shop/store";
 import { createBilling } from "../../dev/services/billing";
@@ -57,6 +58,7 @@ export function offlinePhone() {
     areas: () =>
       phone.wallet().areas.map((area) => describeArea(phone.wallet(), area)),
     area: (name) => phone.areas().find((area) => area.name === name),
+    getLayers: (tile) => getDownloadedLayers(phone.wallet().downloaded, tile),
     isDead: () => run.isDead,
 
     async wait(seconds = 0) {
@@ -154,17 +156,17 @@ function startApp(phone) {
   phone.notices = context.notices;
   phone.logger = context.logger;
   phone.shop = createShopStore(context);
-  phone.offline = createOfflineStore(context, {
-    shop: phone.shop,
-    settings: createStore(() => ({ licensedRegions: ["CH"] })),
-    map: {
-      catalogue: createQuery({
-        logger: context.logger,
-        fetchValue: () => phone.getCatalogue(),
-      }),
-      setHeldTiles: (held) => (phone.heldTiles = held),
-    },
-  });
+  context.institute.getTileCatalogue = () => phone.getCatalogue();
+  const { wallet } = phone.shop;
+  const settings = {
+    ...createStore(() => ({ licensedRegions: ["CH"] })),
+    language: createStore(() => "en"),
+  };
+  // The catalogue has storage of its own, so that `killAfter` does not count its writes.
+  const mapContext = { ...context, storage: storeContext().storage };
+  const map = createMapStore(mapContext, { settings, bulletin: {}, wallet });
+  phone.map = map;
+  phone.offline = createOfflineStore(context, { settings, map, wallet });
   const stops = [
     phone.shop.wallet.subscribe((...states) => phone.onWalletChange(...states)),
     phone.shop.start(),

@@ -4,6 +4,7 @@ import { createLogger, createStoreContext } from "../../apps/mobile/src/lib";
 import { createConnectivity } from "../../dev/services/connectivity";
 import { createLocation } from "../../dev/services/location";
 import { DEFAULT_SWITCHES } from "../../dev/switches";
+import { memoryTileFiles } from "./tileFiles";
 
 /** AsyncStorage in memory. Set `failsToRead` or `failsToWrite` to break it. */
 export function memoryStore(rows = new Map()) {
@@ -50,6 +51,8 @@ export function storeContext({
     }),
     connectivity: createConnectivity(switches),
     location: createLocation(switches),
+    tileFiles: memoryTileFiles(new Map(), offline),
+    cacheFiles: memoryTileFiles(new Map(), offline),
     ...services,
   });
 }

@@ -24,6 +24,7 @@ export function catalogueOf(layerVersion) {
   ];
   return {
     layerVersion,
+    topoMaps: [],
     layers: ids.map((id) => ({ id, typicalBytes: 20_000 })),
   };
 }
@@ -50,7 +51,16 @@ export function memoryTileFiles(disk, serve) {
     },
     read: async (path) => disk.get(path) ?? null,
     exists: async (path) => disk.has(path),
-    remove: async (paths) => paths.forEach((path) => disk.delete(path)),
+    write: async (path, bytes) => void disk.set(path, bytes),
+    async remove(paths) {
+      for (const path of paths) {
+        const isDirectory = !path.includes(".");
+        const files = isDirectory
+          ? [...disk.keys()].filter((key) => key.startsWith(`${path}/`))
+          : [path];
+        files.forEach((file) => disk.delete(file));
+      }
+    },
     getFreeBytes: () => 64e9,
   };
 }

@@ -39,23 +39,27 @@ export function terrainRoutes({ switches }: InstituteState): Hono {
         ),
     )
     .get("/app/v1/tiles/:layer/:z{\\d+}/:x{\\d+}/:y{\\d+\\.png}", async (c) => {
-      const layer = layersOf(switches.layerVersion).find(
-        ({ id }) => id === c.req.param("layer"),
+      const ids = [
+        ...(c.req.query("under")?.split(",") ?? []),
+        c.req.param("layer"),
+      ];
+      const layers = layersOf(switches.layerVersion).filter(
+        (layer) => ids.includes(layer.id) && tileOf(c.req.param(), layer),
       );
-      const tile = layer && tileOf(c.req.param(), layer);
-      if (!tile) return c.notFound();
-      const isTopo = layer.id === "topo";
+      const tile = layers[0] && tileOf(c.req.param(), layers[0]);
+      if (!tile || layers.length < ids.length) return c.notFound();
       const asked: readonly string[] =
         c.req.query("countries")?.split(",") ?? TOPO_COUNTRIES;
       const countries = TOPO_COUNTRIES.filter(
-        (country) => isTopo && asked.includes(country),
+        (country) => ids.includes("topo") && asked.includes(country),
       );
-      if (isTopo && !hasTopo(boxOfTile(tile), countries)) return c.notFound();
-      return c.body(
-        await orderTile({ layer: layer.id, tile, countries }),
-        200,
-        { "Content-Type": "image/png" },
-      );
+      const drawn = layers
+        .map(({ id }) => id)
+        .filter((id) => id !== "topo" || hasTopo(boxOfTile(tile), countries));
+      if (drawn.length === 0) return c.notFound();
+      return c.body(await orderTile({ layers: drawn, tile, countries }), 200, {
+        "Content-Type": "image/png",
+      });
     })
     .get("/app/v1/elevation", (c) => {
       const lat = degreesOf(c.req.query("lat"), 90);

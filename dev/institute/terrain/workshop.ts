@@ -44,7 +44,7 @@ export const orderTile = (order: TileOrder): Promise<Bytes> =>
 export function warmUpTiles(): void {
   for (let x = 0; x < THREADS; x++)
     void orderTile({
-      layer: "base",
+      layers: ["base"],
       tile: { ...NEAR_DAVOS, x: NEAR_DAVOS.x + x },
       countries: [],
     });

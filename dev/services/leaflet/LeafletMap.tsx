@@ -11,8 +11,10 @@ import {
 import { onLongPress } from "./longPress";
 import "./map.css";
 import { Marker } from "./Marker";
-import { circle, line, rectangle, toLatLng } from "./shapes";
+import { circle, line, polygon, toLatLng } from "./shapes";
 import { tileLayer } from "./tileLayer";
+
+const TILE_PANE_Z_INDEX = 200;
 
 function useLayers<Item>(
   map: L.Map | null,
@@ -26,12 +28,28 @@ function useLayers<Item>(
   }, [map, items, toLayer]);
 }
 
-type TilesProps = { map: L.Map | null; overlay: MapViewProps["tiles"][number] };
+type StackedProps<Item> = {
+  map: L.Map | null;
+  item: Item;
+  toLayer: (item: Item, pane: string) => L.Layer;
+};
 
-/** As on iOS, an overlay keeps what it was mounted with. */
-function Tiles({ map, overlay }: TilesProps): null {
-  const [mounted] = useState([overlay]);
-  useLayers(map, mounted, tileLayer);
+/** As on iOS, a tile overlay or polygon keeps what it was mounted with. */
+function Stacked<Item extends { zIndex: number }>({
+  map,
+  item,
+  toLayer,
+}: StackedProps<Item>): null {
+  const [mounted] = useState(item);
+  useEffect(() => {
+    if (!map) return;
+    const pane = `stack${mounted.zIndex}`;
+    if (!map.getPane(pane))
+      map.createPane(pane).style.zIndex =
+        `${TILE_PANE_Z_INDEX + mounted.zIndex}`;
+    const layer = toLayer(mounted, pane).addTo(map);
+    return () => void layer.remove();
+  }, [map, mounted, toLayer]);
   return null;
 }
 
@@ -83,7 +101,6 @@ export function LeafletMap(props: MapViewProps): ReactNode {
     map?.setView(toLatLng(camera), camera.zoom, { animate: false });
   }, [map, camera]);
 
-  useLayers(map, props.rectangles, rectangle);
   useLayers(map, props.circles, circle);
   useLayers(map, props.lines, line);
 
@@ -94,7 +111,15 @@ export function LeafletMap(props: MapViewProps): ReactNode {
       style={{ pointerEvents: isInteractive ? "auto" : "none" }}
     >
       {props.tiles.map((overlay) => (
-        <Tiles key={overlay.key} map={map} overlay={overlay} />
+        <Stacked
+          key={overlay.key}
+          map={map}
+          item={overlay}
+          toLayer={tileLayer}
+        />
+      ))}
+      {props.polygons.map((item) => (
+        <Stacked key={item.key} map={map} item={item} toLayer={polygon} />
       ))}
       {map &&
         props.markers.map((marker, index) => (

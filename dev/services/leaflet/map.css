@@ -6,7 +6,7 @@
   user-select: none;
 }
 
-.map-rectangle {
+.map-unknown {
   shape-rendering: crispEdges;
 }
 

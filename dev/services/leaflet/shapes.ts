@@ -2,7 +2,7 @@ import type { LatLon } from "@lavina/domain";
 import type {
   MapCircle,
   MapLine,
-  MapRectangle,
+  MapPolygon,
 } from "@lavina/mobile/src/providers";
 import * as L from "leaflet";
 
@@ -24,11 +24,19 @@ function filled(fillColor: string, className: string): L.PathOptions {
   };
 }
 
-export function rectangle({ bbox, color }: MapRectangle): L.Layer {
-  const [west, south, east, north] = bbox;
-  return L.rectangle(
-    L.latLngBounds([south, west], [north, east]),
-    filled(color, "map-rectangle"),
+export function polygon(
+  { key, rings, color, border }: MapPolygon,
+  pane: string,
+): L.Layer {
+  return L.polygon(
+    rings.map((ring) => ring.map(([lon, lat]) => toLatLng({ lat, lon }))),
+    {
+      ...filled(color, `map-${key.split("/")[0]}`),
+      pane,
+      stroke: border !== undefined,
+      color: border?.color,
+      weight: border?.widthPt ?? 0,
+    },
   );
 }
 

@@ -2,7 +2,7 @@ import type { TileOverlay } from "@lavina/mobile/src/providers";
 import * as L from "leaflet";
 import { readTileFile } from "../tileFiles";
 
-const TOP_Z_INDEX = 100;
+const RETRY_DELAY_MS = 5000;
 
 /** A browser cannot open "file:" URLs, so these tiles come from the stand-in file system. */
 class FileTileLayer extends L.GridLayer {
@@ -30,13 +30,20 @@ class FileTileLayer extends L.GridLayer {
   }
 }
 
-export function tileLayer({ urlTemplate, depth }: TileOverlay): L.GridLayer {
-  const options = {
-    zIndex: TOP_Z_INDEX - depth,
-    updateWhenZooming: false,
-    updateWhenIdle: false,
-  };
+/** As Google's view does. */
+function retryTile({ tile }: L.TileErrorEvent): void {
+  const url = tile.src;
+  setTimeout(() => {
+    if (tile.isConnected) tile.src = url;
+  }, RETRY_DELAY_MS);
+}
+
+export function tileLayer(
+  { urlTemplate }: TileOverlay,
+  pane: string,
+): L.GridLayer {
+  const options = { pane, updateWhenZooming: false, updateWhenIdle: false };
   return urlTemplate.startsWith("file:")
     ? new FileTileLayer(urlTemplate, options)
-    : L.tileLayer(urlTemplate, options);
+    : L.tileLayer(urlTemplate, options).on("tileerror", retryTile);
 }

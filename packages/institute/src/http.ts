@@ -39,8 +39,6 @@ type Reply = {
 /** Every call validates its response and rejects only with a `Failure`. */
 export type Http = {
   getUrl(path: string): string;
-  /** Sends a HEAD request, and rejects unless the Content-Type is an image. */
-  checkImage(route: Route, options?: CallOptions): Promise<void>;
   get<Value>(endpoint: Endpoint<Value>, options?: CallOptions): Promise<Value>;
   post<Value>(
     endpoint: Endpoint<Value>,
@@ -171,15 +169,6 @@ export function createHttp({
 
   return {
     getUrl,
-    async checkImage(route, options) {
-      const init = { method: "HEAD", headers: NO_CACHE_HEADERS };
-      const { summary, headers } = await sendRequest(route, init, options);
-      if (!headers.get("Content-Type")?.startsWith("image/"))
-        throw new Failure(
-          classifyInvalidBody(headers),
-          `${summary}, body is not an image`,
-        );
-    },
     async get(endpoint, options) {
       const init = { method: "GET", headers: NO_CACHE_HEADERS };
       const reply = await sendRequest(endpoint, init, options);

@@ -62,12 +62,20 @@ it("rejects a layerVersion that is not a safe integer", async () => {
 });
 
 it("names the licensed countries for the topo layer only", () => {
-  const { tileUrlTemplate } = answering({});
-  expect(tileUrlTemplate("topo", ["AT", "CH"])).toBe(
+  const { getTileUrlTemplate } = answering({});
+  expect(getTileUrlTemplate(["topo"], ["AT", "CH"])).toBe(
     "https://institute.test/api/app/v1/tiles/topo/{z}/{x}/{y}.png?countries=CH,AT",
   );
-  expect(tileUrlTemplate("slope", ["CH"])).toBe(
+  expect(getTileUrlTemplate(["slope"], ["CH"])).toBe(
     "https://institute.test/api/app/v1/tiles/slope/{z}/{x}/{y}.png",
+  );
+});
+
+it("names the top layer of a combined tile in the path, and the others in the query", () => {
+  expect(
+    answering({}).getTileUrlTemplate(["base", "topo", "slope"], ["CH"]),
+  ).toBe(
+    "https://institute.test/api/app/v1/tiles/slope/{z}/{x}/{y}.png?under=base,topo&countries=CH",
   );
 });
 

@@ -45,9 +45,9 @@ export const SlopeColors = {
 
 /** Steep ground that the bulletin applies to. A problem that states no zone names all of it. */
 export const SlopeMatchColors = {
-  named: "#5F35A0",
-  noZone: "#9370CF",
-  borderline: "#BFA6E8",
+  named: "#4F2A9E",
+  noZone: "#8465D6",
+  borderline: "#B5A3F0",
 } as const;
 
 export const Fonts = {

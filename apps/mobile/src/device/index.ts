@@ -4,7 +4,7 @@ import { createLogger } from "../lib";
 import type { Services } from "../providers";
 import { createConnectivity } from "./connectivity";
 import { createMapView } from "./mapView";
-import { createTileFiles } from "./tileFiles";
+import { createCacheFiles, createTileFiles } from "./tileFiles";
 import { createBilling } from "./billing";
 import { createGpxPicker } from "./gpxPicker";
 import { haptics } from "./haptics";
@@ -27,6 +27,7 @@ export function createDeviceServices(): Services {
     gpxPicker: createGpxPicker(),
     billing: createBilling(),
     tileFiles: createTileFiles(),
+    cacheFiles: createCacheFiles(),
     mapView: createMapView(),
     logger: createLogger(AsyncStorage),
     shareSheet,

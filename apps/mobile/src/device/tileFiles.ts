@@ -1,7 +1,7 @@
 import { Failure } from "@lavina/domain";
 import { classifyStatus, describeFileRequest } from "@lavina/institute";
 import { Directory, File, Paths } from "expo-file-system";
-import { deleteAsync } from "expo-file-system/legacy";
+import { deleteAsync, getInfoAsync } from "expo-file-system/legacy";
 import type { TileFiles } from "../providers";
 
 /** Far above any tile or grid, and small enough to read into memory. */
@@ -19,18 +19,21 @@ function toDownloadFailure(operation: string, error: unknown): Failure {
     : new Failure("unreachable", `${operation}: connection failed`, error);
 }
 
-export function createTileFiles(): TileFiles {
-  // Not the cache folder, which the system empties when it likes.
-  const root = new Directory(Paths.document, "tiles");
+let downloadCount = 0;
+
+function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+function openDirectory(root: Directory): TileFiles {
   const urlOf = (path: string): string =>
     `${root.uri.replace(/\/$/, "")}/${path}`;
-  let arrivals = 0;
 
   return {
     urlOf,
     async download({ url, path, isWhole }, signal) {
       // Android writes straight into its target, so a file moves into place only once it is whole.
-      const arriving = new File(Paths.cache, `tile-${arrivals++}.part`);
+      const arriving = new File(Paths.cache, `tile-${downloadCount++}.part`);
       const arrivingUri = arriving.uri;
       const operation = describeFileRequest(url);
       try {
@@ -48,10 +51,7 @@ export function createTileFiles(): TileFiles {
             `${operation}: invalid or incomplete file`,
           );
         const target = new File(root, path);
-        target.parentDirectory.create({
-          intermediates: true,
-          idempotent: true,
-        });
+        createParentDirectory(target);
         await arriving.move(target, { overwrite: true });
         return bytes.length;
       } catch (error) {
@@ -61,13 +61,19 @@ export function createTileFiles(): TileFiles {
           : new Failure("notSaved", `${operation}: file write failed`, error);
       }
     },
+    async write(path, bytes) {
+      const file = new File(root, path);
+      createParentDirectory(file);
+      file.write(bytes);
+    },
     async read(path) {
       const file = new File(root, path);
       return file.exists ? file.bytes() : null;
     },
     imageUri: async (path) =>
       new File(root, path).exists ? urlOf(path) : null,
-    exists: async (path) => new File(root, path).exists,
+    // `File.exists` would block the screen while a whole area is checked.
+    exists: async (path) => (await getInfoAsync(urlOf(path))).exists,
     async remove(paths) {
       // `File.delete` would block the screen.
       for (const path of paths)
@@ -75,4 +81,12 @@ export function createTileFiles(): TileFiles {
     },
     getFreeBytes: () => Paths.availableDiskSpace,
   };
+}
+
+export function createTileFiles(): TileFiles {
+  return openDirectory(new Directory(Paths.document, "tiles"));
+}
+
+export function createCacheFiles(): TileFiles {
+  return openDirectory(new Directory(Paths.cache, "map"));
 }

@@ -28,5 +28,13 @@ export function createTranslate(lang: Language): Translate {
   i18n.pluralization.register(lang, (_, count) => [
     count === 1 || (lang === "fr" && count === 0) ? "one" : "other",
   ]);
+  // The default fills one placeholder after another, and so also those inside a user's text.
+  i18n.interpolate = (_, message, values) =>
+    message.replace(i18n.placeholder, (placeholder, name: string) =>
+      String(
+        values[name] ??
+          i18n.missingPlaceholder(i18n, placeholder, message, values),
+      ),
+    );
   return (key, values) => i18n.t(key, values);
 }

@@ -1,7 +1,7 @@
 import { ratingLabel } from "@lavina/domain";
 import type { ReactNode } from "react";
 import Svg, { Circle, Path, Rect, Text } from "react-native-svg";
-import { DangerColors, Fonts, Palettes } from "../constants";
+import { Fonts, Palettes } from "../constants";
 import type { MapSymbol } from "../providers";
 
 /** A marker is a square of this size, centred on its point. */
@@ -79,16 +79,15 @@ function renderShapes(symbol: MapSymbol): ReactNode {
     case "level":
       return (
         <>
-          <Rect x={-20} y={-15} width={40} height={30} rx={15} fill={ink} />
           <Rect
-            x={-17}
+            x={-16}
             y={-12}
-            width={34}
+            width={32}
             height={24}
             rx={12}
             fill={card}
-            stroke={DangerColors[symbol.rating.level]}
-            strokeWidth={4}
+            stroke={ink}
+            strokeWidth={1.5}
           />
           <Label text={ratingLabel(symbol.rating)} color="black" />
         </>

@@ -1,7 +1,8 @@
-export type { GridReading, HeldTiles } from "./heldTiles";
+export { FullMap } from "./full/FullMap";
+export { getRegionCloseUp, getRegionFrame } from "./full/regionFrame";
 export { getSymbolKey, MARKER_SIZE_PT, MarkerSymbol } from "./MarkerSymbol";
+export type { Viewport } from "./plan/viewport";
 export { fixAgeText, isOld } from "./position/fixAge";
 export * from "./store";
 export { MapText } from "./surface/MapText";
 export { TerrainMap } from "./surface/TerrainMap";
-export { FullMap } from "./full/FullMap";

@@ -1,5 +1,10 @@
-import type { MapCamera, TileCatalogue } from "@lavina/domain";
-import { createStore } from "zustand";
+import {
+  isTopoExpected,
+  type MapCamera,
+  type TileCatalogue,
+  type Wallet,
+} from "@lavina/domain";
+import type { BulletinStore } from "../bulletin";
 import {
   createQuery,
   createPersistedStore,
@@ -13,31 +18,38 @@ import {
 } from "../lib";
 import { requiredContext } from "../providers";
 import type { SettingsStore } from "../settings";
+import { createPainter, type Painter } from "./bulletin/painter";
 import { CATALOGUE_ROW } from "./catalogueRow";
-import type { HeldTiles } from "./heldTiles";
-import { createReach, type ReachStore } from "./reach";
-import {
-  FIRST_VIEW,
-  MAP_VIEW_ROW,
-  type LayerChoice,
-  type MapView,
-} from "./view";
+import { createDownloads, type Downloads } from "./downloads";
+import { createFileCache } from "./fileCache";
+import { createGrids, type Grids } from "./grids";
+import { createServerStatus, type ServerStatus } from "./serverStatus";
+import { FIRST_VIEW, MAP_VIEW_ROW, type MapView } from "./view";
 
 export type MapStore = {
   catalogue: Query<TileCatalogue>;
   view: Omit<PersistedStore<MapView>, "update">;
-  reach: ReachStore;
-  heldTiles: ReadonlyStore<HeldTiles | null>;
-  setHeldTiles(held: HeldTiles): void;
+  server: ReadonlyStore<ServerStatus>;
+  downloads: Downloads;
+  grids: Grids;
+  lakes: BulletinStore["lakes"];
+  painter: Painter;
   rememberCamera(camera: MapCamera): Promise<void>;
-  chooseLayer(layer: LayerChoice, isOn: boolean): Promise<boolean>;
+  chooseLayers(choices: Partial<MapView["choices"]>): Promise<boolean>;
   start(): Stop;
 };
 
+type Dependencies = {
+  settings: SettingsStore;
+  bulletin: BulletinStore;
+  wallet: ReadonlyStore<Wallet>;
+};
+
 export function createMapStore(
-  { institute, storage, connectivity, logger }: StoreContext,
-  { settings }: { settings: SettingsStore },
+  context: StoreContext,
+  { settings, bulletin, wallet }: Dependencies,
 ): MapStore {
+  const { institute, storage, connectivity, logger } = context;
   const catalogue = createQuery({
     row: storage.openRow(CATALOGUE_ROW),
     logger,
@@ -48,36 +60,38 @@ export function createMapStore(
       }),
   });
   const view = createPersistedStore(storage.openRow(MAP_VIEW_ROW), FIRST_VIEW);
-  const slopeProbe = createQuery({
-    logger,
-    fetchValue: (_, signal) =>
-      institute.checkSlopeTile(FIRST_VIEW.camera, { signal }),
-  });
-  const reach = createReach(slopeProbe, catalogue, connectivity);
-  const heldTiles = createStore<HeldTiles | null>(() => null);
+  const server = createServerStatus(catalogue, connectivity);
+  const cache = createFileCache(context);
+  const grids = createGrids(context, cache);
   let canRememberCamera = true;
 
   return {
     catalogue,
     view,
-    reach,
-    heldTiles,
-    setHeldTiles: (held) => heldTiles.setState(held, true),
+    server,
+    grids,
+    lakes: bulletin.lakes,
+    painter: createPainter(context, cache, grids),
+    downloads: createDownloads(context, wallet, (tile) => {
+      const { cached } = catalogue.getState();
+      const countries = settings.getState().licensedRegions;
+      return cached !== null && isTopoExpected(cached.value, countries, tile);
+    }),
     async rememberCamera(camera) {
-      // On a full phone, one complaint is enough: not one for each move of the map.
+      // On a full phone, one notice is enough: not one for each move of the map.
       canRememberCamera &&= await view.update((last) =>
         last.camera === camera ? last : { ...last, camera },
       );
     },
-    chooseLayer: (layer, isOn) =>
+    chooseLayers: (choices) =>
       view.update((last) => ({
         ...last,
-        choices: { ...last.choices, [layer]: isOn },
+        choices: { ...last.choices, ...choices },
       })),
     start() {
       void view.restore();
       return stopAll(
-        reach.start(),
+        server.start(),
         startAutoRefresh(catalogue, connectivity),
         settings.language.subscribe(() => void catalogue.restart()),
       );

@@ -2,21 +2,26 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useServices } from "../providers";
 import { useSettings } from "../settings";
-import { zoomsOf, type MapSources } from "./plan/sources";
+import { getLayerZooms, type MapSources } from "./plan/sources";
 import { useMapStore } from "./store";
-import { wantedLayers, type MapView } from "./view";
+import { listChosenLayers } from "./view";
 
-const PLAIN_TOPO: MapView["choices"] = {
-  topo: true,
-  slope: false,
-  skiRoutes: false,
-  snowshoeRoutes: false,
-  tour: false,
+const PLAIN_TOPO = { topo: true, slope: false };
+
+export type LayerOptions = {
+  /** The topo map alone, whatever layers the user has chosen. */
+  isPlain?: boolean;
+  /** Overrides the user's choice for the slope layer. */
+  showsSlope?: boolean;
 };
 
-export function useMapSources(isPlain = false): MapSources {
+export function useMapSources({
+  isPlain,
+  showsSlope,
+}: LayerOptions = {}): MapSources {
   const store = useMapStore();
   const settings = useSettings();
+  const { institute, tileFiles } = useServices();
   const choices = useStore(store.view, (view) =>
     isPlain ? PLAIN_TOPO : view.choices,
   );
@@ -24,20 +29,38 @@ export function useMapSources(isPlain = false): MapSources {
     store.catalogue,
     ({ cached }) => cached?.value ?? null,
   );
-  const held = useStore(store.heldTiles);
-  const reach = useStore(store.reach);
-  const serverTemplate = useServices().institute.tileUrlTemplate;
+  const { areas, downloaded } = useStore(store.downloads.wallet);
+  const server = useStore(store.server);
 
   const countries = settings.licensedRegions;
   const layers = useMemo(
     () =>
-      wantedLayers(choices, settings).filter((layer) =>
-        zoomsOf(layer, catalogue),
-      ),
-    [choices, settings, catalogue],
+      listChosenLayers(
+        { ...choices, slope: showsSlope ?? choices.slope },
+        settings,
+      ).filter((layer) => getLayerZooms(layer, catalogue)),
+    [choices, showsSlope, settings, catalogue],
   );
   return useMemo(
-    () => ({ layers, countries, catalogue, held, reach, serverTemplate }),
-    [layers, countries, catalogue, held, reach, serverTemplate],
+    () => ({
+      layers,
+      countries,
+      catalogue,
+      areas,
+      downloaded,
+      server,
+      getServerTemplate: institute.getTileUrlTemplate,
+      getFileUrl: tileFiles.urlOf,
+    }),
+    [
+      layers,
+      countries,
+      catalogue,
+      areas,
+      downloaded,
+      server,
+      institute,
+      tileFiles,
+    ],
   );
 }

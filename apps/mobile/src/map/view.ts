@@ -1,4 +1,5 @@
 import {
+  LAYERS,
   TILE_LAYERS,
   type MapCamera,
   type Settings,
@@ -7,11 +8,8 @@ import {
 import * as v from "valibot";
 import { defineRow, resetInvalidFields } from "../lib/storage";
 
-export const ROUTE_LAYERS = ["skiRoutes", "snowshoeRoutes"] as const;
-export type RouteLayer = (typeof ROUTE_LAYERS)[number];
-
-/** The base map is always drawn, beneath the rest. */
-export type LayerChoice = Exclude<TileLayer, "base"> | "tour";
+/** "bulletin" and "tour" are drawn on the phone. */
+export type LayerChoice = TileLayer | "bulletin" | "tour";
 
 /** What the Map tab remembers. */
 export type MapView = {
@@ -19,14 +17,19 @@ export type MapView = {
   choices: Record<LayerChoice, boolean>;
 };
 
+function mapTileLayers<Value>(
+  getValue: (layer: TileLayer) => Value,
+): Record<TileLayer, Value> {
+  const entries = TILE_LAYERS.map((layer) => [layer, getValue(layer)]);
+  return Object.fromEntries(entries) as Record<TileLayer, Value>;
+}
+
 /** The mountains south of Davos. */
 export const FIRST_VIEW: MapView = {
   camera: { lat: 46.765, lon: 9.85, zoom: 13 },
   choices: {
-    topo: true,
-    slope: true,
-    skiRoutes: false,
-    snowshoeRoutes: false,
+    ...mapTileLayers((layer) => LAYERS[layer].isOnByDefault),
+    bulletin: false,
     tour: true,
   },
 };
@@ -35,14 +38,19 @@ function within(limit: number): v.GenericSchema<unknown, number> {
   return v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 }
 
+/** A layer that is newer than the stored row takes its default, so adding one needs no migration. */
+function createChoiceSchema(
+  choice: LayerChoice,
+): v.OptionalSchema<v.BooleanSchema<undefined>, boolean> {
+  return v.optional(v.boolean(), FIRST_VIEW.choices[choice]);
+}
+
 const StoredMapView = v.object({
   camera: v.object({ lat: within(90), lon: within(180), zoom: v.number() }),
   choices: v.object({
-    topo: v.boolean(),
-    slope: v.boolean(),
-    skiRoutes: v.boolean(),
-    snowshoeRoutes: v.boolean(),
-    tour: v.boolean(),
+    ...mapTileLayers(createChoiceSchema),
+    bulletin: createChoiceSchema("bulletin"),
+    tour: createChoiceSchema("tour"),
   }),
 });
 
@@ -53,19 +61,15 @@ export const MAP_VIEW_ROW = defineRow<MapView>()({
   salvageSchema: resetInvalidFields(StoredMapView.entries, FIRST_VIEW),
 });
 
-export function isRouteLayer(layer: string): layer is RouteLayer {
-  return ROUTE_LAYERS.some((route) => route === layer);
-}
-
 /** Every map takes its layers from here, so none shows a route before the warning is accepted. */
-export function wantedLayers(
-  choices: MapView["choices"],
+export function listChosenLayers(
+  choices: Partial<MapView["choices"]>,
   { routeWarningAccepted, licensedRegions }: Settings,
 ): TileLayer[] {
   return TILE_LAYERS.filter((layer) => {
     if (layer === "base") return true;
     if (layer === "topo" && licensedRegions.length === 0) return false;
-    if (isRouteLayer(layer) && !routeWarningAccepted) return false;
+    if (LAYERS[layer].isRoute && !routeWarningAccepted) return false;
     return choices[layer];
   });
 }

@@ -13,7 +13,7 @@ export function DownloadScreen({
       <AreaPicker
         onShortfall={(shortfall) => navigation.navigate("Shop", shortfall)}
         // Goes back to the list, or puts the list in this screen's place.
-        onStarted={() => navigation.popTo("OfflineAreas")}
+        onOpenAreas={() => navigation.popTo("OfflineAreas")}
       />
     </DetailScreen>
   );

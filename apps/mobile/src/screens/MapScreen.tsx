@@ -1,44 +1,59 @@
-import { bboxOfShape } from "@lavina/domain";
-import { useCallback, useEffect, type ReactNode } from "react";
+import { useCallback, useEffect, useMemo, type ReactNode } from "react";
 import { useBulletin } from "../bulletin";
-import { FullMap, useMapStore } from "../map";
+import { FullMap, getRegionCloseUp, getRegionFrame, useMapStore } from "../map";
 import type { TabProps } from "../navigation/routes";
 import { useAreaBBox } from "../offline";
 import { useActiveTourOverlay } from "../tours";
 
 export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
   const { params } = route;
-  const region = useBulletin().regionById.get(params?.regionId ?? "") ?? null;
-  const regionBBox = region?.polygon ? bboxOfShape(region.polygon) : null;
-  const areaBBox = useAreaBBox(params?.areaId);
+  const { regionId = "", problemType, areaId, tourId, hint } = params ?? {};
+  const polygon = useBulletin().regionById.get(regionId)?.polygon;
+  const regionFrame = useMemo(
+    () => polygon && (problemType ? getRegionCloseUp : getRegionFrame)(polygon),
+    [polygon, problemType],
+  );
+  const areaBBox = useAreaBBox(areaId);
   const openTour = useCallback(
-    (tourId: string, cruxNumber?: number) =>
+    (id: string, cruxNumber?: number) =>
       cruxNumber
-        ? navigation.navigate("TourMap", { tourId, cruxNumber })
-        : navigation.navigate("TourDetail", { tourId }),
+        ? navigation.navigate("TourMap", { tourId: id, cruxNumber })
+        : navigation.navigate("TourDetail", { tourId: id }),
     [navigation],
   );
   const tour = useActiveTourOverlay(openTour);
-  const tourBBox = tour && tour.id === params?.tourId ? tour.bbox : null;
+  const tourBBox = tour && tour.id === tourId ? tour.bbox : null;
 
   const map = useMapStore();
   useEffect(() => {
-    if (params?.tourId) void map.chooseLayer("tour", true);
+    if (params?.tourId) void map.chooseLayers({ tour: true });
+    if (params?.regionId && !params.hint)
+      void map.chooseLayers({ bulletin: true });
   }, [map, params]);
 
   return (
     <FullMap
-      frame={regionBBox ?? areaBBox ?? tourBBox}
+      frame={regionFrame ?? areaBBox ?? tourBBox}
       reframeOn={params}
-      outlined={region}
-      tour={tour}
-      onClearOutline={() => navigation.setParams({ regionId: undefined })}
-      onDownload={() => navigation.navigate("Download")}
-      onOpenAreas={() => navigation.navigate("OfflineAreas")}
-      onOpenRegion={(regionId) =>
-        navigation.navigate("RegionDetail", { regionId })
+      focus={
+        polygon && {
+          polygon,
+          problemType,
+          onClear: () => navigation.replaceParams({}),
+        }
       }
-      onOpenWeather={(point) => navigation.navigate("Weather", point)}
+      isPickingWeather={hint === "weatherPoint"}
+      tour={tour}
+      onDownload={() => navigation.navigate("Download")}
+      onOpenEmergency={() => navigation.navigate("Emergency")}
+      onOpenAreas={() => navigation.navigate("OfflineAreas")}
+      onOpenRegion={(id) =>
+        navigation.navigate("RegionDetail", { regionId: id })
+      }
+      onOpenWeather={(point) => {
+        if (hint) navigation.replaceParams({});
+        navigation.navigate("Weather", point);
+      }}
     />
   );
 }

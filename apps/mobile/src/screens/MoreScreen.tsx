@@ -7,7 +7,7 @@ import {
   TabScreen,
 } from "../components";
 import type { TabProps } from "../navigation/routes";
-import { useOfflineUsage } from "../offline";
+import { FailedDownloads, useOfflineUsage } from "../offline";
 import { useLocale } from "../providers";
 import { Preferences } from "../settings";
 import { useBalance } from "../shop";
@@ -23,6 +23,10 @@ export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
           <Preferences />
         </Section>
         <Section title={t("more.group.offline")}>
+          <FailedDownloads
+            onOpenAreas={() => navigation.navigate("OfflineAreas")}
+            onShortfall={(shortfall) => navigation.navigate("Shop", shortfall)}
+          />
           <RowGroup>
             <ListRow
               icon="download-outline"

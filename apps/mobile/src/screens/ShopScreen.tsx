@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button, DetailScreen, ScreenBody, Text } from "../components";
 import type { StackProps } from "../navigation/routes";
 import { useLocale } from "../providers";
@@ -22,13 +23,6 @@ export function ShopScreen({
     <DetailScreen title={t("shop.title")}>
       <ScreenBody>
         <BalanceCard shortfall={shortfall} />
-        {shortfall && balance >= shortfall.neededTiles && (
-          <Button
-            icon="download-outline"
-            label={t("shop.backToDownload")}
-            onPress={() => navigation.goBack()}
-          />
-        )}
         <WaitingPurchases />
         <Packs neededTiles={shortfall?.neededTiles} />
         <RestorePurchases />
@@ -37,6 +31,15 @@ export function ShopScreen({
         </Text>
         <History />
       </ScreenBody>
+      {shortfall && balance >= shortfall.neededTiles && (
+        <View className="border-t border-line px-4 py-3">
+          <Button
+            icon="download-outline"
+            label={t("shop.backToDownload")}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      )}
     </DetailScreen>
   );
 }

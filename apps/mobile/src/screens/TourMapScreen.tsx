@@ -19,6 +19,7 @@ export function TourMapScreen({
           tour={tour}
           cruxNumber={route.params.cruxNumber}
           onSelectCrux={selectCrux}
+          onOpenEmergency={() => navigation.navigate("Emergency")}
           onOpenAreas={() => navigation.navigate("OfflineAreas")}
           onOpenRegion={(regionId) =>
             navigation.navigate("RegionDetail", { regionId })

@@ -14,6 +14,8 @@ import { useBalance, useShopStore, useWallet } from "./store";
 import { tilesText } from "./wording";
 
 const EXAMPLE_ZOOM = 15;
+/** The corridor of a track of about 6 km. */
+const TILES_PER_DAY_TOUR = 100;
 const ALPS_LAT = 46.5;
 /** Each zoom level has a quarter of the tiles of the next. */
 const SHARE_AT_HIGHEST_ZOOM = 3 / 4;
@@ -55,6 +57,9 @@ function PackCard({ productId, isSuggested }: PackCardProps): ReactNode {
     >
       <Flanked leading={<TileMosaic side={MOSAIC_SIDES[productId]} />}>
         <Text variant="title">{tilesText(tiles, locale)}</Text>
+        <Text>
+          {t("shop.dayTours", { number: tiles / TILES_PER_DAY_TOUR })}
+        </Text>
         <Text variant="caption" tone="muted">
           {t("shop.covers", {
             width: format.figure(format.convert("distanceM", sideM)),

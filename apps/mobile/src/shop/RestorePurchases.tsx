@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react";
+import { useStore } from "zustand";
 import { Banner, Button } from "../components";
 import { useLocale } from "../providers";
 import type { RestoreResult } from "./checkout";
-import { useShopStore } from "./store";
+import { useShopStore, useWallet } from "./store";
 import { tilesText } from "./wording";
 
 export function RestorePurchases(): ReactNode {
@@ -10,6 +11,12 @@ export function RestorePurchases(): ReactNode {
   const { t } = locale;
   const shop = useShopStore();
   const [result, setResult] = useState<RestoreResult | "asking" | null>(null);
+  const hasUnrecorded = useStore(shop.unrecorded, ({ length }) => length > 0);
+  const hasUnverified = useWallet(({ purchases }) =>
+    purchases.some(({ verified }) => !verified),
+  );
+  const isWaitingResult = result !== "asking" && result?.found === "waiting";
+  if (isWaitingResult && !hasUnrecorded && !hasUnverified) setResult(null);
 
   async function restore(): Promise<void> {
     setResult("asking");

@@ -113,6 +113,21 @@ export function createCheckout(
     return settlement;
   }
 
+  /** Does nothing if the purchases have changed since `listed` was requested. */
+  async function dropDeclined(
+    purchases: Wallet["purchases"],
+    listed: StoreTransaction[],
+  ): Promise<void> {
+    let hasDropped = false;
+    const isSaved = await wallet.update((last) => {
+      if (last.purchases !== purchases) return last;
+      const next = dropLapsed(last, listed, now());
+      hasDropped = next !== last;
+      return next;
+    });
+    if (isSaved && hasDropped) notices.show("shop.failure.declined");
+  }
+
   async function reconcileTransactions(): Promise<void> {
     await wallet.restore();
     // A purchase made while the store is answering is not in its list, and has not lapsed.
@@ -135,9 +150,7 @@ export function createCheckout(
         ),
       true,
     );
-    await wallet.update((last) =>
-      last.purchases === before ? dropLapsed(last, listed, now()) : last,
-    );
+    await dropDeclined(before, listed);
     await Promise.all(
       listed.map(async (transaction) => {
         const id = transaction.storeTransactionId;

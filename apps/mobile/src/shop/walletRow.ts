@@ -46,14 +46,14 @@ function mapTileSets(
       charged: convert(area.charged),
     })),
     paidTiles: convert(wallet.paidTiles),
-    held: wallet.held.map((edition) => ({
+    downloaded: wallet.downloaded.map((edition) => ({
       ...edition,
       tiles: convert(edition.tiles),
     })),
-    heldGrids: convert(wallet.heldGrids),
-    litter: {
-      tiles: convert(wallet.litter.tiles),
-      grids: convert(wallet.litter.grids),
+    downloadedGrids: convert(wallet.downloadedGrids),
+    orphanedFiles: {
+      tiles: convert(wallet.orphanedFiles.tiles),
+      grids: convert(wallet.orphanedFiles.grids),
     },
   };
 }
@@ -118,9 +118,9 @@ const StoredWallet = v.object({
   purchases: v.array(StoredPurchase),
   areas: v.array(StoredArea),
   paidTiles: Deltas,
-  held: v.array(StoredEdition),
-  heldGrids: Deltas,
-  litter: v.object({ tiles: Deltas, grids: Deltas }),
+  downloaded: v.array(StoredEdition),
+  downloadedGrids: Deltas,
+  orphanedFiles: v.object({ tiles: Deltas, grids: Deltas }),
 });
 
 function createSalvageSchema(): v.GenericSchema<unknown, Wallet> {
@@ -158,7 +158,9 @@ function createSalvageSchema(): v.GenericSchema<unknown, Wallet> {
         },
       ),
     ),
-    held: dropInvalidItems(v.object({ ...StoredEdition.entries, layers })),
+    downloaded: dropInvalidItems(
+      v.object({ ...StoredEdition.entries, layers }),
+    ),
   };
   return v.pipe(
     resetInvalidFields(entries, EMPTY_WALLET),
@@ -168,9 +170,21 @@ function createSalvageSchema(): v.GenericSchema<unknown, Wallet> {
   );
 }
 
+/** Version 2 also lets a downloaded tile lack some of its area's layers. */
+function renameFileLists(data: unknown): unknown {
+  const { held, heldGrids, litter, ...rest } = v.parse(v.looseObject({}), data);
+  return {
+    ...rest,
+    downloaded: held,
+    downloadedGrids: heldGrids,
+    orphanedFiles: litter,
+  };
+}
+
 const WALLET_ROW = defineRow<Wallet>()({
   name: "wallet",
-  version: 1,
+  version: 2,
+  migrations: { 1: renameFileLists },
   schema: StoredWallet,
   salvageSchema: v.lazy(createSalvageSchema),
   // The default says "try again", which would invite a second payment.

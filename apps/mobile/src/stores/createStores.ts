@@ -36,9 +36,10 @@ function createStores(services: Services): Stores {
   const bulletin = createBulletinStore(context, { settings });
   const weather = createWeatherStore(context, { bulletin });
   const knowledge = createKnowledgeStore(context, { settings });
-  const map = createMapStore(context, { settings });
   const shop = createShopStore(context);
-  const offline = createOfflineStore(context, { settings, map, shop });
+  const { wallet } = shop;
+  const map = createMapStore(context, { settings, bulletin, wallet });
+  const offline = createOfflineStore(context, { settings, map, wallet });
   const tours = createToursStore(context, { bulletin, weather });
 
   const restored = Promise.all([settings.restore(), bulletin.restore()]);

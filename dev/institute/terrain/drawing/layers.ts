@@ -20,7 +20,8 @@ import { drawSlope } from "./slope";
 import { BASE_STYLE, TOPO_STYLE } from "./styles";
 
 export type TileOrder = {
-  layer: TileLayer;
+  /** Bottom first. */
+  layers: TileLayer[];
   tile: Tile;
   countries: TopoCountry[];
 };
@@ -28,7 +29,7 @@ export type TileOrder = {
 /** Dashes are in line widths. */
 const ROUTE_STYLES = {
   ski: { color: Palettes.light.accent, dash: [] },
-  snowshoe: { color: "#5B2C9F", dash: [1.8, 2.4] },
+  snowshoe: { color: "#0B7A6B", dash: [1.8, 2.4] },
 };
 
 function drawBase(sheet: Sheet): void {
@@ -74,9 +75,12 @@ const PAINTERS: Record<
 };
 
 export function drawTile({
-  layer,
+  layers,
   tile,
   countries,
 }: TileOrder): Uint8Array<ArrayBuffer> {
-  return drawPng(tile, (sheet) => PAINTERS[layer](sheet, countries));
+  return drawPng(
+    tile,
+    layers.map((layer) => (sheet) => PAINTERS[layer](sheet, countries)),
+  );
 }

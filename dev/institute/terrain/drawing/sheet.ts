@@ -34,15 +34,26 @@ const ZEROS = new Float32Array(TILE_PX ** 2);
 const BLANK = { heightsM: ZEROS, risesEast: ZEROS, risesSouth: ZEROS };
 
 const canvas = createCanvas(TILE_PX, TILE_PX);
+const layerCanvas = createCanvas(TILE_PX, TILE_PX);
 const surfaces = createMemo<Surface>(24);
 
 export function drawPng(
   tile: Tile,
-  draw: (sheet: Sheet) => void,
+  layers: ((sheet: Sheet) => void)[],
 ): Uint8Array<ArrayBuffer> {
-  const pen = canvas.getContext("2d");
-  pen.reset();
-  draw({ pen, zoom: tile.z, box: boxOfTile(tile), pixelM: pixelSizeM(tile.z) });
+  const output = canvas.getContext("2d");
+  const pen = layerCanvas.getContext("2d");
+  output.reset();
+  for (const draw of layers) {
+    pen.reset();
+    draw({
+      pen,
+      zoom: tile.z,
+      box: boxOfTile(tile),
+      pixelM: pixelSizeM(tile.z),
+    });
+    output.drawImage(layerCanvas, 0, 0);
+  }
   return new Uint8Array(
     canvas.encodeSync("png", { compressionLevel: 1, filters: PngFilter.None }),
   );

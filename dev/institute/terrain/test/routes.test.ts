@@ -89,6 +89,21 @@ describe("tiles", () => {
     expect(shareWithAlpha(await pixelsOf("base", point, z), 255)).toBe(1);
   });
 
+  test.each([DAVOS, AOSTA])(
+    "slope over base and topo is one opaque tile at %j",
+    async (point) => {
+      const pixels = await pixelsOf("slope", point, 12, "?under=base,topo");
+      expect(shareWithAlpha(pixels, 255)).toBe(1);
+    },
+  );
+
+  test("a combined tile does not exist below the slope layer's zooms", async () => {
+    const reply = await get(
+      `tiles/slope/${tileAt(DAVOS, 9).path}.png?under=base`,
+    );
+    expect(reply.status).toBe(404);
+  });
+
   test.each([ON_FRENCH_BORDER, ON_AUSTRIAN_BORDER])(
     "topo ends at the border, and meets its neighbour with no gap, at %j",
     async (point) => {

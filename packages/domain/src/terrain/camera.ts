@@ -6,6 +6,7 @@ import {
   type BBox,
   type LatLon,
 } from "../geo";
+import { tileSideM } from "../tiles";
 
 /** Both map views draw a tile this wide at a whole zoom level. */
 const TILE_SIZE_PT = 256;
@@ -15,6 +16,10 @@ export type MapCamera = LatLon & { zoom: number };
 export type ViewSize = { width: number; height: number };
 /** In points from the view's top left corner. */
 export type ViewPoint = { x: number; y: number };
+
+export function getMetresPerPoint({ lat, zoom }: MapCamera): number {
+  return tileSideM(lat, zoom) / TILE_SIZE_PT;
+}
 
 export function coordinateAt(
   { lat, lon, zoom }: MapCamera,

@@ -1,15 +1,13 @@
-import type { BBox, MultiPolygon } from "../geo";
+import {
+  shapeContains,
+  tileXToLon,
+  tileYToLat,
+  type BBox,
+  type MultiPolygon,
+} from "../geo";
 import type { TopoCountry } from "../settings";
-
-/** Bottom layer first. */
-export const TILE_LAYERS = [
-  "base",
-  "topo",
-  "slope",
-  "skiRoutes",
-  "snowshoeRoutes",
-] as const;
-export type TileLayer = (typeof TILE_LAYERS)[number];
+import type { Tile } from "../tiles";
+import type { TileLayer } from "./layers";
 
 export type TileCatalogue = {
   layerVersion: number;
@@ -31,3 +29,16 @@ export type TileCatalogue = {
   /** Where the elevation model, and so the slope layer, has data. */
   slopeCoverage: BBox;
 };
+
+/** Whether the tile's centre lies on a topo map of one of `countries`, so that it must have a topo image. */
+export function isTopoExpected(
+  { topoMaps }: TileCatalogue,
+  countries: readonly TopoCountry[],
+  { z, x, y }: Tile,
+): boolean {
+  const centre = { lat: tileYToLat(y + 0.5, z), lon: tileXToLon(x + 0.5, z) };
+  return topoMaps.some(
+    ({ country, polygon }) =>
+      countries.includes(country) && shapeContains(polygon, centre),
+  );
+}

@@ -1,3 +1,4 @@
+export * from "./bounds";
 export * from "./corridor";
 export * from "./paths";
 export * from "./plan";

@@ -136,6 +136,10 @@ export function tilesAtZoom(set: TileSet, zoom: number): TileSet {
   return tilesWithin([keyOf(zoom, 0, 0), keyOf(zoom + 1, 0, 0)], set);
 }
 
+export function getTilesUpToZoom(set: TileSet, zoom: number): TileSet {
+  return tilesWithin([0, keyOf(zoom + 1, 0, 0)], set);
+}
+
 /** Lowest zoom first, then from the north-west. */
 export function firstTiles(set: TileSet, count: number): TileSet {
   const edges: number[] = [];

@@ -1,6 +1,6 @@
 export * from "./areas";
 export * from "./downloads";
-export * from "./holdings";
+export * from "./files";
 export { balanceOf, EARLIER_ENTRIES } from "./ledger";
 export * from "./purchases";
 export * from "./quote";

@@ -1,9 +1,20 @@
 import type { TileCatalogue } from "../terrain";
-import { MAX_AREA_TILES, sizeOf, tilesOutside, type AreaPlan } from "../tiles";
-import { filesToFetch, isUnderWay } from "./areas";
-import { filesNotHeld, filesOf, hasFiles, uniteFiles } from "./holdings";
+import { MAX_AREA_TILES, sizeOf, type AreaPlan } from "../tiles";
+import {
+  filesToFetch,
+  getMissingEssentials,
+  getUnpaidTiles,
+  isUnderWay,
+} from "./areas";
+import {
+  ANY_EDITION,
+  filesOf,
+  getMissingFiles,
+  hasFiles,
+  uniteFiles,
+} from "./files";
 import { balanceOf } from "./ledger";
-import type { MapFiles, Wallet } from "./types";
+import type { Edition, MapFiles, Wallet } from "./types";
 
 /** A download must leave this much space free. */
 export const SPARE_BYTES = 100_000_000;
@@ -11,18 +22,22 @@ const TYPICAL_GRID_BYTES = 50_000;
 
 export type Quote = {
   tileCount: number;
-  /** The tiles that are not paid for yet. */
+  /** The tiles that are neither paid for nor debited by a running download. */
   costTiles: number;
   /** Null until the institute has said how large its tiles are. */
   bytes: number | null;
-  /** All of it is on the phone, with today's layers. */
-  isHeld: boolean;
+  /** All of it works offline, in today's version. */
+  isDownloaded: boolean;
 };
 
 export type Refusal =
   | { reason: "tooLarge"; tileCount: number }
   | { reason: "noSpace"; neededBytes: number; freeBytes: number }
   | { reason: "shortfall"; neededTiles: number };
+
+export function getEdition({ layerVersion, layers }: TileCatalogue): Edition {
+  return { layerVersion, layers: layers.map(({ id }) => id) };
+}
 
 export function estimateBytes(
   { tiles, grids }: MapFiles,
@@ -40,12 +55,13 @@ export function quoteFor(
   plan: AreaPlan,
   catalogue: TileCatalogue | null,
 ): Quote {
-  const missing = filesNotHeld(wallet, filesOf(plan), catalogue?.layerVersion);
+  const edition = catalogue ? getEdition(catalogue) : ANY_EDITION;
+  const missing = getMissingFiles(wallet, filesOf(plan), edition);
   return {
     tileCount: sizeOf(plan.tiles),
-    costTiles: sizeOf(tilesOutside(missing.tiles, wallet.paidTiles)),
+    costTiles: sizeOf(getUnpaidTiles(wallet, plan.tiles)),
     bytes: catalogue && estimateBytes(missing, catalogue),
-    isHeld: !hasFiles(missing),
+    isDownloaded: !hasFiles(getMissingEssentials(wallet, plan, edition)),
   };
 }
 
@@ -68,7 +84,7 @@ export function refusalOf(
 
   // The downloads ahead in the queue will take their space first.
   const coming = uniteFiles([
-    filesNotHeld(wallet, filesOf(plan), catalogue.layerVersion),
+    getMissingFiles(wallet, filesOf(plan), getEdition(catalogue)),
     ...wallet.areas
       .filter(isUnderWay)
       .map((area) => filesToFetch(wallet, area)),

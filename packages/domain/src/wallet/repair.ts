@@ -1,12 +1,12 @@
 import { uniteTiles } from "../tiles";
 import type { IsoTime } from "../time";
 import {
-  addLitter,
+  addOrphanedFiles,
   filesOf,
   filesOutside,
   forgetFiles,
   uniteFiles,
-} from "./holdings";
+} from "./files";
 import { balanceOf, EARLIER_ENTRIES } from "./ledger";
 import type { LedgerEntry, Wallet } from "./types";
 
@@ -66,15 +66,18 @@ function clearNegativeBalance(wallet: Wallet, at: IsoTime): Wallet {
 /** Files of a lost area are scheduled for deletion. Their tiles stay paid, so ordering them again is free. */
 function releaseOrphanedFiles(wallet: Wallet): Wallet {
   const downloaded = {
-    tiles: uniteTiles(wallet.held.map(({ tiles }) => tiles)),
-    grids: wallet.heldGrids,
+    tiles: uniteTiles(wallet.downloaded.map(({ tiles }) => tiles)),
+    grids: wallet.downloadedGrids,
   };
   const orphaned = filesOutside(
     downloaded,
     uniteFiles(wallet.areas.map(filesOf)),
   );
   const paidTiles = uniteTiles([wallet.paidTiles, downloaded.tiles]);
-  return addLitter(forgetFiles({ ...wallet, paidTiles }, orphaned), orphaned);
+  return addOrphanedFiles(
+    forgetFiles({ ...wallet, paidTiles }, orphaned),
+    orphaned,
+  );
 }
 
 /** Restores the invariants of a wallet from which damaged parts were dropped. */

@@ -1,6 +1,6 @@
 import type { FailureCause } from "../failure";
 import type { TileLayer } from "../terrain";
-import { NO_TILES, type AreaPlan, type TileSet } from "../tiles";
+import { NO_TILES, type AreaPlan, type Tile, type TileSet } from "../tiles";
 import type { IsoTime } from "../time";
 
 export const PRODUCT_IDS = ["tiles500", "tiles4000"] as const;
@@ -52,7 +52,7 @@ export type Area = AreaPlan &
     status: AreaStatus;
     /** Why it failed. Null on a failed area means that the app was closed. */
     failure: FailureCause | null;
-    /** Debited, and neither fetched nor credited back yet. Empty once a download has ended. */
+    /** Debited, and neither fetched nor credited back yet. No tile is charged to two areas, and none to an ended download. */
     charged: TileSet;
     estimatedBytes: number;
     /** What its own downloads brought in, which gives the size of its tiles. */
@@ -63,6 +63,8 @@ export type Area = AreaPlan &
 /** Tiles, each with all its layers, and the elevation grids that come with some of them. */
 export type MapFiles = { tiles: TileSet; grids: TileSet };
 
+export type MapFile = { kind: TileLayer | "grid"; tile: Tile };
+
 /** All that a purchase or a download changes, so that one write changes it together. */
 export type Wallet = {
   nextId: number;
@@ -72,11 +74,11 @@ export type Wallet = {
   areas: Area[];
   /** Paid for and part of some area. They stay free when their files are old or gone. */
   paidTiles: TileSet;
-  /** The tiles on the phone, each in the one edition that it was last fetched in. */
-  held: (Edition & { tiles: TileSet })[];
-  heldGrids: TileSet;
+  /** The tiles on the phone, each in one edition: its version, and the layers that it has. */
+  downloaded: (Edition & { tiles: TileSet })[];
+  downloadedGrids: TileSet;
   /** Files that may be on the phone and belong to no area. */
-  litter: MapFiles;
+  orphanedFiles: MapFiles;
 };
 
 export const EMPTY_WALLET: Wallet = {
@@ -85,7 +87,7 @@ export const EMPTY_WALLET: Wallet = {
   purchases: [],
   areas: [],
   paidTiles: NO_TILES,
-  held: [],
-  heldGrids: NO_TILES,
-  litter: { tiles: NO_TILES, grids: NO_TILES },
+  downloaded: [],
+  downloadedGrids: NO_TILES,
+  orphanedFiles: { tiles: NO_TILES, grids: NO_TILES },
 };

@@ -1,11 +1,4 @@
-import {
-  GRID_SIDE_CELLS,
-  readCell,
-  type ElevationGrid,
-  type TerrainReading,
-} from "@lavina/domain";
-
-export { GRID_SIDE_CELLS };
+import { GRID_SIDE_CELLS, type ElevationGrid } from "@lavina/domain";
 
 const CELLS = GRID_SIDE_CELLS ** 2;
 /** "LVG1" */
@@ -41,17 +34,6 @@ export function decodeGrid(bytes: Uint8Array): ElevationGrid | null {
     elevationsM: new Int16Array(buffer, GRID_START.length, CELLS),
     slopesDeg: new Uint8Array(buffer, SLOPES_AT, CELLS),
   };
-}
-
-/** A cell's elevation and its steepest slope. Null where the grid has no data. */
-export function readGridCell(
-  bytes: Uint8Array,
-  column: number,
-  row: number,
-): TerrainReading | null {
-  const grid = decodeGrid(bytes);
-  const cell = grid && readCell(grid, row * GRID_SIDE_CELLS + column);
-  return cell && { elevationM: cell.elevationM, slopeDeg: cell.slopeDeg };
 }
 
 /** The method and path of a tile or grid request, for a failure message. Tile numbers reveal a position. */

@@ -1,10 +1,7 @@
 import {
-  latToTileY,
-  lonToTileX,
   TOPO_COUNTRIES,
   type Language,
   type LatLon,
-  type MapCamera,
   type TerrainReading,
   type TileCatalogue,
   type TileLayer,
@@ -36,10 +33,14 @@ export type TerrainCalls = {
     lang: Language,
     options?: CallOptions & { cached?: Tagged<TileCatalogue> | null },
   ): Promise<Tagged<TileCatalogue>>;
-  /** Holds `{z}`, `{x}` and `{y}`. Only the topo layer depends on the countries. */
-  tileUrlTemplate(layer: TileLayer, countries: readonly TopoCountry[]): string;
-  /** Resolves if the slope tile under this camera is being served, without fetching it. */
-  checkSlopeTile(camera: MapCamera, options?: CallOptions): Promise<void>;
+  /**
+   * The address of one image that holds all of `layers`, given bottom first. It has `{z}`, `{x}`
+   * and `{y}`. Only the topo layer depends on `countries`.
+   */
+  getTileUrlTemplate(
+    layers: readonly TileLayer[],
+    countries: readonly TopoCountry[],
+  ): string;
   /** Null outside the elevation model. */
   getTerrainAt(
     point: LatLon,
@@ -60,24 +61,17 @@ export function terrainCalls(http: Http): TerrainCalls {
         options,
       ),
 
-    tileUrlTemplate(layer, countries) {
+    getTileUrlTemplate(layers, countries) {
       const inOrder = TOPO_COUNTRIES.filter((code) => countries.includes(code));
-      const query = layer === "topo" ? `?countries=${inOrder.join(",")}` : "";
-      return http.getUrl(`/api/app/v1/tiles/${layer}/{z}/{x}/{y}.png${query}`);
-    },
-
-    checkSlopeTile({ lat, lon, zoom }, options) {
-      const z = Math.floor(zoom);
-      const x = Math.floor(lonToTileX(lon, z));
-      const y = Math.floor(latToTileY(lat, z));
-      return http.checkImage(
-        {
-          path: "/api/app/v1/tiles/slope/{z}/{x}/{y}.png",
-          params: { z, x, y },
-          maxBytes: 50_000,
-        },
-        options,
-      );
+      // The path names the top layer, so a server that ignores `under` cannot omit slope.
+      const path = `/api/app/v1/tiles/${layers.at(-1)}/{z}/{x}/{y}.png`;
+      const query = [
+        layers.length > 1 && `under=${layers.slice(0, -1).join(",")}`,
+        layers.includes("topo") && `countries=${inOrder.join(",")}`,
+      ]
+        .filter(Boolean)
+        .join("&");
+      return http.getUrl(query ? `${path}?${query}` : path);
     },
 
     getTerrainAt: ({ lat, lon }, options) =>

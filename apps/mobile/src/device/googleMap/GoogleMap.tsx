@@ -11,7 +11,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import MapView, { PROVIDER_GOOGLE, type Camera } from "react-native-maps";
 import type { MapViewProps } from "../../providers";
 import { Markers } from "./Markers";
-import { Circles, Lines, Rectangles, toLatLng } from "./shapes";
+import { Circles, FilledPolygon, Lines, toLatLng } from "./shapes";
 import { Tiles } from "./Tiles";
 
 function toCamera(camera: MapCamera): Camera {
@@ -79,9 +79,11 @@ function NativeMap(props: NativeMapProps): ReactNode {
         }
       >
         {props.tiles.map((overlay) => (
-          <Tiles key={overlay.key} overlay={overlay} />
+          <Tiles key={overlay.key} overlay={overlay} maxZoom={props.maxZoom} />
         ))}
-        <Rectangles rectangles={props.rectangles} />
+        {props.polygons.map((polygon) => (
+          <FilledPolygon key={polygon.key} polygon={polygon} />
+        ))}
         <Circles circles={props.circles} />
         <Lines lines={props.lines} />
         <Markers markers={props.markers} />

@@ -2,18 +2,18 @@ import { useEffect, useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { UrlTile } from "react-native-maps";
 import type { TileOverlay } from "../../providers";
+import { Z_INDEX_STEP } from "./shapes";
 
-/** Negative, because Android keeps every polygon at 0. */
-const Z_INDEX_PER_DEPTH = -10;
 const A_FEW_FRAMES_MS = 100;
 
-type TilesProps = { overlay: TileOverlay };
+type TilesProps = { overlay: TileOverlay; maxZoom: number };
 
 /**
  * Only these props work on both platforms. `tileCachePath`, `offlineMode` and `opacity` do nothing
- * on iOS, and `minimumZ` can crash Android.
+ * on iOS, and `minimumZ` can crash Android. `maximumNativeZ` selects Android's tile provider that
+ * patches/react-native-maps changes.
  */
-export function Tiles({ overlay }: TilesProps): ReactNode {
+export function Tiles({ overlay, maxZoom }: TilesProps): ReactNode {
   // iOS may lose the zIndex that a layer mounts with, but keeps one that changes afterwards.
   const [isAttached, setAttached] = useState(Platform.OS !== "ios");
   useEffect(() => {
@@ -26,8 +26,8 @@ export function Tiles({ overlay }: TilesProps): ReactNode {
     <UrlTile
       urlTemplate={overlay.urlTemplate}
       tileSize={overlay.tileSizePx}
-      maximumNativeZ={overlay.maxZoom}
-      zIndex={overlay.depth * Z_INDEX_PER_DEPTH - (isAttached ? 0 : 1)}
+      maximumNativeZ={maxZoom}
+      zIndex={overlay.zIndex * Z_INDEX_STEP - (isAttached ? 0 : 1)}
     />
   );
 }

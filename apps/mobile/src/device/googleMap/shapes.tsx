@@ -2,13 +2,15 @@ import type { LatLon } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { Circle, Polygon, Polyline, type LatLng } from "react-native-maps";
-import type { MapViewProps } from "../../providers";
+import type { MapPolygon, MapViewProps } from "../../providers";
 
 // Every shape is keyed by its content: when a map is shown again, Android brings its shapes back
 // as they were first mounted.
 
-const CIRCLE_Z_INDEX = 1;
-const FIRST_LINE_Z_INDEX = 2;
+/** Leaves a gap below each tile overlay, which iOS uses while mounting it. */
+export const Z_INDEX_STEP = 10;
+const CIRCLE_Z_INDEX = 1000;
+const FIRST_LINE_Z_INDEX = CIRCLE_Z_INDEX + 1;
 /** Metres on iOS. Pixels on Android, where round caps turn the dashes into dots. */
 const DASH_PATTERN = Platform.select({ ios: [50, 50], default: [1, 14] });
 
@@ -16,24 +18,26 @@ export function toLatLng({ lat, lon }: LatLon): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-export function Rectangles({
-  rectangles,
-}: Pick<MapViewProps, "rectangles">): ReactNode {
-  return rectangles.map(({ bbox: [west, south, east, north], color }) => (
+type FilledPolygonProps = { polygon: MapPolygon };
+
+/** On Android, `zIndex` takes effect only with patches/react-native-maps. */
+export const FilledPolygon = memo(function FilledPolygon({
+  polygon: { rings, zIndex, color, border },
+}: FilledPolygonProps): ReactNode {
+  const [outerRing = [], ...holes] = rings.map((ring) =>
+    ring.map(([lon, lat]) => toLatLng({ lat, lon })),
+  );
+  return (
     <Polygon
-      key={[west, south, east, north, color].join()}
-      coordinates={[
-        { lat: north, lon: west },
-        { lat: north, lon: east },
-        { lat: south, lon: east },
-        { lat: south, lon: west },
-      ].map(toLatLng)}
+      coordinates={outerRing}
+      holes={holes}
       fillColor={color}
-      strokeColor="transparent"
-      strokeWidth={0}
+      strokeColor={border?.color ?? "transparent"}
+      strokeWidth={border?.widthPt ?? 0}
+      zIndex={zIndex * Z_INDEX_STEP}
     />
-  ));
-}
+  );
+});
 
 export function Circles({ circles }: Pick<MapViewProps, "circles">): ReactNode {
   return circles.map(({ centre, radiusM, color }) => (

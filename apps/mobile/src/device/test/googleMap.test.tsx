@@ -20,15 +20,19 @@ jest.mock("react-native-maps", () => ({
 
 const DAVOS = { lat: 46.765, lon: 9.85 };
 const DAVOS_NATIVE = { latitude: 46.765, longitude: 9.85 };
-const overlay = (urlTemplate, depth) => ({
+const overlay = (urlTemplate, zIndex) => ({
   key: urlTemplate,
   urlTemplate,
-  depth,
+  zIndex,
   tileSizePx: 512,
-  maxZoom: 16,
 });
-const BASE = overlay("https://institute.test/base/{z}/{x}/{y}.png", 3);
+const BASE = overlay("https://institute.test/base/{z}/{x}/{y}.png", 1);
 const SLOPE = overlay("file:///tiles/slope/{z}/{x}/{y}.png", 2);
+const TRIANGLE = [
+  [9, 46],
+  [10, 46],
+  [10, 47],
+];
 
 const all = (type) => screen.UNSAFE_queryAllByType(type);
 const propsOf = (type) => all(type).map(({ props }) => props);
@@ -43,7 +47,7 @@ function show(changes = {}) {
     maxZoom: 15,
     isInteractive: true,
     tiles: [BASE, SLOPE],
-    rectangles: [],
+    polygons: [],
     circles: [],
     lines: [],
     markers: [],
@@ -102,10 +106,10 @@ describe.each(["android", "ios"])("on %s", (os) => {
   it("gives tiles only the props that work, and no cache", () => {
     show().becomeReady();
     pass(1000);
-    const common = { tileSize: 512, maximumNativeZ: 16 };
+    const common = { tileSize: 512, maximumNativeZ: 15 };
     expect(propsOf("UrlTile")).toEqual([
-      { ...common, urlTemplate: BASE.urlTemplate, zIndex: -30 },
-      { ...common, urlTemplate: SLOPE.urlTemplate, zIndex: -20 },
+      { ...common, urlTemplate: BASE.urlTemplate, zIndex: 10 },
+      { ...common, urlTemplate: SLOPE.urlTemplate, zIndex: 20 },
     ]);
   });
 
@@ -115,15 +119,15 @@ describe.each(["android", "ios"])("on %s", (os) => {
     pass(1000);
     const zIndices = () => propsOf("UrlTile").map(({ zIndex }) => zIndex);
     update({ tiles: [BASE, SLOPE] });
-    expect(zIndices()).toEqual([isIos ? -31 : -30, -20]);
+    expect(zIndices()).toEqual([isIos ? 9 : 10, 20]);
     pass(100);
-    expect(zIndices()).toEqual([-30, -20]);
+    expect(zIndices()).toEqual([10, 20]);
   });
 
   it("replaces an overlay that changes, and keeps one that does not", () => {
     const overlays = (color) => ({
       tiles: [{ ...SLOPE, key: color }],
-      rectangles: [{ bbox: [9, 46, 10, 47], color }],
+      polygons: [{ key: color, rings: [TRIANGLE], zIndex: 1, color }],
       circles: [{ centre: DAVOS, radiusM: 30, color }],
       lines: [{ points: [DAVOS, DAVOS], widthPt: 4, color }],
       markers: [
@@ -171,7 +175,18 @@ describe.each(["android", "ios"])("on %s", (os) => {
     expect(action.onPress).toHaveBeenCalledTimes(1);
   });
 
-  it("stacks single-coloured lines in order, above polygons at 0", () => {
+  it("puts a polygon with a negative zIndex beneath the tiles", () => {
+    const ground = {
+      key: "ground",
+      rings: [TRIANGLE],
+      zIndex: -1,
+      color: "grey",
+    };
+    show({ polygons: [ground] }).becomeReady();
+    expect(propsOf("Polygon")).toMatchObject([{ zIndex: -10, holes: [] }]);
+  });
+
+  it("stacks single-coloured lines in order, above tiles and polygons", () => {
     const line = (color, widthPt) => ({
       points: [DAVOS, DAVOS],
       color,
@@ -183,9 +198,9 @@ describe.each(["android", "ios"])("on %s", (os) => {
         coordinates: [DAVOS_NATIVE, DAVOS_NATIVE],
         strokeColor: "white",
         strokeWidth: 7,
-        zIndex: 2,
+        zIndex: 1001,
       },
-      { strokeColor: "black", strokeWidth: 3, zIndex: 3 },
+      { strokeColor: "black", strokeWidth: 3, zIndex: 1002 },
     ]);
   });
 

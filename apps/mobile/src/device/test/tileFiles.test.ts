@@ -1,7 +1,7 @@
 import { isWholeImage } from "@lavina/institute";
 import { File } from "expo-file-system";
 import { IMAGE } from "../../../../../test/support/tileFiles";
-import { createTileFiles } from "../tileFiles";
+import { createCacheFiles, createTileFiles } from "../tileFiles";
 
 const mockDisk = new Map();
 const mockFolders = new Set();
@@ -37,6 +37,11 @@ jest.mock("expo-file-system", () => {
     async bytes() {
       return mockDisk.get(this.uri);
     }
+    write(bytes) {
+      if (!mockFolders.has(this.parentDirectory.uri))
+        throw new Error("Unable to write");
+      mockDisk.set(this.uri, bytes);
+    }
     async move(target, options) {
       if (
         !mockFolders.has(target.parentDirectory.uri) ||
@@ -57,6 +62,7 @@ jest.mock("expo-file-system", () => {
 });
 
 jest.mock("expo-file-system/legacy", () => ({
+  getInfoAsync: async (uri) => ({ exists: mockDisk.has(uri) }),
   async deleteAsync(uri, options) {
     if (!mockDisk.delete(uri) && !options.idempotent)
       throw new Error("No such file");
@@ -139,6 +145,11 @@ it("reads and removes files, whether they are there or not", async () => {
   expect(await look()).toEqual([true, OLD, URI]);
   await files.remove(["topo/15/1/2.png", PATH]);
   expect(await look()).toEqual([false, null, null]);
+});
+
+it("writes a cache file under the system's cache directory", async () => {
+  await createCacheFiles().write("bulletin/13/1/2.png", IMAGE);
+  expect(mockDisk.get("file:///cache/map/bulletin/13/1/2.png")).toBe(IMAGE);
 });
 
 it("keeps a template's braces, and knows the free space", () => {

@@ -17,6 +17,7 @@ export const StorageRows = {
   article: "cache",
   tileCatalogue: "cache",
   mapView: "user",
+  mapCache: "cache",
   wallet: "user",
   tours: "user",
   tourTrack: "user",

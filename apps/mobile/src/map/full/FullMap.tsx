@@ -1,79 +1,102 @@
 import {
   bboxContains,
   bboxInView,
-  type BBox,
   type LatLon,
-  type MapCamera,
-  type Region,
-  type ViewSize,
+  type MultiPolygon,
+  type ProblemType,
 } from "@lavina/domain";
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from "react";
 import { useStore } from "zustand";
-import { regionName } from "../../bulletin";
+import { useBulletin } from "../../bulletin";
 import { TestIds } from "../../constants";
-import { useLocale, type MapLine, type MapMarker } from "../../providers";
+import { useHaptics } from "../../hooks";
+import type { MapLine, MapMarker } from "../../providers";
+import { useBulletinLayer } from "../bulletin/useBulletinLayer";
 import { LayersSheet } from "../layers/LayersSheet";
+import type { Viewport } from "../plan/viewport";
 import { PointCard } from "../point/PointCard";
 import { PressTip } from "../point/PressTip";
-import { EmergencySheet } from "../position/EmergencySheet";
 import { PositionHint } from "../position/PositionHint";
 import { useLocate } from "../position/useLocate";
 import { usePositionShapes } from "../position/usePositionShapes";
 import { useMapStore } from "../store";
-import { FloatingCard } from "../surface/FloatingCard";
-import { TerrainMap } from "../surface/TerrainMap";
+import { TerrainMap, type PanelContext } from "../surface/TerrainMap";
+import type { CameraOptions } from "../surface/useCamera";
+import { Legend } from "./Legend";
 import { MapButtons } from "./MapButtons";
+import { MapNotes } from "./MapNotes";
 import { outlineOf } from "./outline";
+import { ProblemFilter } from "./ProblemFilter";
+import { RegionChip } from "./RegionChip";
 
-function pointMarker(point: LatLon): MapMarker {
-  return {
-    id: TestIds.pressedPoint,
-    point,
-    kind: "pressed",
-  };
-}
+/** On a narrower map, the chip's rose would leave its text too little width. */
+const ROSE_MIN_WIDTH_PT = 360;
 
-type FullMapProps = {
-  frame: BBox | null;
-  /** A new value shows the same frame again. */
-  reframeOn?: unknown;
-  outlined?: Region | null;
-  /** Without a header, the map reaches under the status bar. */
+type FullMapProps = Pick<CameraOptions, "frame" | "reframeOn"> & {
+  /** A region to outline, and a problem to paint alone. Switching the Bulletin layer off clears it. */
+  focus?: {
+    polygon: MultiPolygon;
+    problemType?: ProblemType;
+    onClear: () => void;
+  } | null;
+  /** Asks the user to long-press a point for its weather. */
+  isPickingWeather?: boolean;
+  /** For a tour's own screen: the map stays below the status bar, and always shows the tour. */
   isBelowHeader?: boolean;
   tour: {
     name: string;
     lines: MapLine[];
     markers: MapMarker[];
     hasUnknownSlope: boolean;
-    /** The panel's first row while the tour is shown and no point is open. It brings its own padding. */
+    /** The panel's first row while no point is open. It brings its own padding, and says when the fix is old. */
     panelRow?: ReactNode;
   } | null;
-  onClearOutline?: () => void;
   onDownload?: () => void;
   onOpenAreas: () => void;
+  onOpenEmergency: () => void;
   onOpenRegion: (id: string) => void;
   onOpenWeather: (point: LatLon) => void;
 };
 
+/** The map with the user's layers, position and point card. */
 export function FullMap({
   frame,
   reframeOn,
-  outlined = null,
+  focus,
+  isPickingWeather = false,
   isBelowHeader = false,
   tour,
-  onClearOutline,
   onDownload,
   onOpenAreas,
+  onOpenEmergency,
   onOpenRegion,
   onOpenWeather,
 }: FullMapProps): ReactNode {
-  const locale = useLocale();
   const store = useMapStore();
+  const playHaptic = useHaptics();
   const locating = useLocate();
   const position = usePositionShapes();
+  const [viewport, setViewport] = useState<Viewport | null>(null);
   const [point, setPoint] = useState<LatLon | null>(null);
-  const [sheet, setSheet] = useState<"layers" | "emergency" | null>(null);
-  const closeSheet = (): void => setSheet(null);
+  const [isLayersOpen, setLayersOpen] = useState(false);
+  const bulletin = useBulletinLayer(viewport, focus?.problemType);
+  const filterType =
+    bulletin.mode === "slopes" ? focus?.problemType : undefined;
+
+  const clearFocus = useEffectEvent(() => focus?.onClear());
+  useEffect(
+    () =>
+      store.view.subscribe(({ choices }, previous) => {
+        if (previous.choices.bulletin && !choices.bulletin) clearFocus();
+      }),
+    [store],
+  );
 
   const [isRestored, setRestored] = useState(false);
   useEffect(
@@ -83,27 +106,66 @@ export function FullMap({
 
   // A card left open would pass for the slope and danger of the place now in view.
   useEffect(() => setPoint(null), [reframeOn]);
-  function followCamera(camera: MapCamera, size: ViewSize): void {
-    if (point && !bboxContains(bboxInView(camera, size), point)) setPoint(null);
-    void store.rememberCamera(camera);
+  function handleViewportChange(next: Viewport): void {
+    setViewport(next);
+    if (point && !bboxContains(bboxInView(next.camera, next.size), point))
+      setPoint(null);
+    void store.rememberCamera(next.camera);
   }
 
-  const shownTour = useStore(store.view, ({ choices }) =>
-    choices.tour ? tour : null,
-  );
-  const polygon = outlined?.polygon;
+  // The point card names its own region, and two levels at once would invite a mix-up.
+  const { regionAt } = useBulletin();
+  const centreRegion = viewport && !point ? regionAt(viewport.camera) : null;
+
+  const isTourChosen = useStore(store.view, ({ choices }) => choices.tour);
+  const shownTour = isTourChosen || isBelowHeader ? tour : null;
+  const tourRow = point ? null : shownTour?.panelRow;
+  const polygon = focus?.polygon;
+  const tourLines = shownTour?.lines;
   const lines = useMemo(
-    () => [...(polygon ? outlineOf(polygon) : []), ...(shownTour?.lines ?? [])],
-    [polygon, shownTour],
+    () => [...(polygon ? outlineOf(polygon) : []), ...(tourLines ?? [])],
+    [polygon, tourLines],
   );
-  const markers = useMemo(
-    () => [
-      ...(shownTour?.markers ?? []),
-      ...position.markers,
-      ...(point ? [pointMarker(point)] : []),
-    ],
-    [shownTour, position, point],
-  );
+  const markers: MapMarker[] = [
+    ...(bulletin.markers ?? []),
+    ...(shownTour?.markers ?? []),
+    ...position.markers,
+  ];
+  if (point) markers.push({ id: TestIds.pressedPoint, kind: "pressed", point });
+
+  function renderPanel({ gaps, onZoom }: PanelContext): ReactNode {
+    if (!viewport) return null;
+    return (
+      <>
+        {tourRow}
+        <PositionHint locating={locating} saysFixAge={!tourRow} />
+        {!point && <PressTip isPickingWeather={isPickingWeather} />}
+        <MapNotes
+          gaps={gaps}
+          zoom={viewport.camera.zoom}
+          mode={bulletin.mode}
+          isPointOpen={point !== null}
+          hasUnknownTrackSlope={shownTour?.hasUnknownSlope ?? false}
+          onZoom={onZoom}
+        />
+        {point ? (
+          <PointCard
+            point={point}
+            onOpenRegion={onOpenRegion}
+            onOpenWeather={onOpenWeather}
+            onClose={() => setPoint(null)}
+          />
+        ) : (
+          <Legend
+            mode={bulletin.mode}
+            viewport={viewport}
+            problemType={focus?.problemType}
+            slopeGap={gaps.slope}
+          />
+        )}
+      </>
+    );
+  }
 
   if (!isRestored) return null;
   return (
@@ -113,51 +175,54 @@ export function FullMap({
         reframeOn={reframeOn}
         centre={locating.centre}
         keptInSight={point}
+        showsSlope={bulletin.showsSlope}
+        hasCrosshair={centreRegion !== null}
+        tiles={bulletin.tiles}
+        polygons={bulletin.polygons}
         circles={position.circles}
         lines={lines}
         markers={markers}
-        hasUnknownTrackSlope={shownTour?.hasUnknownSlope}
-        onCameraChange={followCamera}
-        onLongPress={setPoint}
+        onViewportChange={handleViewportChange}
+        onLongPress={(pressed) => {
+          playHaptic("longPress");
+          setPoint(pressed);
+        }}
+        renderPanel={renderPanel}
         buttons={
           <MapButtons
-            outlinedName={outlined && regionName(outlined, locale)}
             isBelowHeader={isBelowHeader}
             isLocating={locating.isWaitingForFix}
-            onClearOutline={onClearOutline}
             onDownload={onDownload}
-            onLayers={() => setSheet("layers")}
-            onLocate={locating.locate}
-            onEmergency={() => setSheet("emergency")}
-          />
-        }
-        cards={
-          point ? (
-            <PointCard
-              point={point}
-              onOpenRegion={onOpenRegion}
-              onOpenWeather={onOpenWeather}
-              onClose={() => setPoint(null)}
-            />
-          ) : (
-            <>
-              {shownTour?.panelRow && (
-                <FloatingCard>{shownTour.panelRow}</FloatingCard>
-              )}
-              <PositionHint locating={locating} />
-              <PressTip />
-            </>
-          )
+            onLayers={() => setLayersOpen(true)}
+            onLocate={() => {
+              setPoint(null);
+              locating.locate();
+            }}
+            onEmergency={onOpenEmergency}
+          >
+            {viewport && centreRegion && (
+              <RegionChip
+                region={centreRegion}
+                hasRose={
+                  !filterType && viewport.size.width >= ROSE_MIN_WIDTH_PT
+                }
+                onPress={() => onOpenRegion(centreRegion.id)}
+              />
+            )}
+            {focus && filterType && (
+              <ProblemFilter type={filterType} onClear={focus.onClear} />
+            )}
+          </MapButtons>
         }
       />
-      {sheet === "layers" && (
+      {isLayersOpen && (
         <LayersSheet
           tourName={tour?.name ?? null}
+          hasTourSwitch={!isBelowHeader}
           onOpenAreas={onOpenAreas}
-          onClose={closeSheet}
+          onClose={() => setLayersOpen(false)}
         />
       )}
-      {sheet === "emergency" && <EmergencySheet onClose={closeSheet} />}
     </>
   );
 }

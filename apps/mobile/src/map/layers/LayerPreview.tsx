@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
-import { Palettes, SlopeColors } from "../../constants";
+import { Palettes, SlopeColors, SlopeMatchColors } from "../../constants";
 import type { LayerChoice } from "../view";
 
 const { accent, card, ground, ink, line, muted, water } = Palettes.light;
@@ -8,7 +8,7 @@ const { accent, card, ground, ink, line, muted, water } = Palettes.light;
 /** As on the institute's tiles. */
 const CONTOUR = "#9C8468";
 const FOREST = "#D3E4CB";
-const SNOWSHOE_ROUTE = "#5B2C9F";
+const SNOWSHOE_ROUTE = "#0B7A6B";
 
 const CONTOURS = [
   "M55 20c4-5 12-4 13 1s-5 9-10 7-5-5-3-8z",
@@ -20,21 +20,27 @@ const CONTOURS = [
 ].join("");
 const SHADED_SLOPES =
   "M62 21l10-4 6-8 12-3 4-6h14l-6 12 5 10-9 8-3 12-12 4-7 10-6-12-7-6 2-9zM62 21l-9 2-6 7-10 2 7-7 5-6zM14 0h14l-5 9 2 9-7 5-3-11z";
+const STEEP_SLOPES =
+  "M64 4l11 2 5 9 8 5-3 11 5 10-9 9-8-6-7 3-3-10 5-10-3-9 2-6zM36 26l9 2 3 8 7 6-4 10-9-5-2-9-6-4z";
+const VERY_STEEP_SLOPES =
+  "M70 10l6 7 7 5-3 9 5 9-5 4-6-5-5 2-1-5 4-9-3-8zM41 32l5 7 5 5-2 3-4-3z";
 const STREAM = "M116 0c-8 10 2 16-4 26s-6 14-4 24";
 const ROAD = "M0 18c12 2 14 20 30 28s32 12 48 9 20-14 42-16";
 const ROUTE = "M36 60c8-6 2-12 12-15s18-2 14-10-2-9 0-13";
 
-const OVERLAYS: Partial<Record<LayerChoice, ReactNode>> = {
+const OVERLAYS: Record<LayerChoice, ReactNode> = {
+  base: null,
+  topo: null,
+  bulletin: (
+    <>
+      <Path d={STEEP_SLOPES} fill={SlopeMatchColors.borderline} />
+      <Path d={VERY_STEEP_SLOPES} fill={SlopeMatchColors.named} />
+    </>
+  ),
   slope: (
     <>
-      <Path
-        d="M64 4l11 2 5 9 8 5-3 11 5 10-9 9-8-6-7 3-3-10 5-10-3-9 2-6zM36 26l9 2 3 8 7 6-4 10-9-5-2-9-6-4z"
-        fill={SlopeColors.from30}
-      />
-      <Path
-        d="M70 10l6 7 7 5-3 9 5 9-5 4-6-5-5 2-1-5 4-9-3-8zM41 32l5 7 5 5-2 3-4-3z"
-        fill={SlopeColors.from35}
-      />
+      <Path d={STEEP_SLOPES} fill={SlopeColors.from30} />
+      <Path d={VERY_STEEP_SLOPES} fill={SlopeColors.from35} />
       <Path d="M73 19l6 5-2 7 3 8-6-4 1-8z" fill={SlopeColors.from40} />
     </>
   ),
@@ -57,7 +63,7 @@ const OVERLAYS: Partial<Record<LayerChoice, ReactNode>> = {
   ),
 };
 
-type LayerPreviewProps = { layer: LayerChoice | "base" };
+type LayerPreviewProps = { layer: LayerChoice };
 
 /** Drawn rather than fetched, so that it shows offline. It fills its parent, cropping its sides. */
 export function LayerPreview({ layer }: LayerPreviewProps): ReactNode {

@@ -10,7 +10,7 @@ type LayerRowProps = {
   note?: string;
   isOn: boolean;
   isAvailable?: boolean;
-  onChange: (layer: LayerChoice, isOn: boolean) => void;
+  onChange: (isOn: boolean) => void;
 };
 
 /** The whole row is the switch, which a glove can hit. */
@@ -27,7 +27,7 @@ export function LayerRow({
       role="switch"
       aria-checked={isOn && isAvailable}
       disabled={!isAvailable}
-      onPress={() => onChange(layer, !isOn)}
+      onPress={() => onChange(!isOn)}
     >
       <ListRow
         title={t(`map.layers.${layer}`)}

@@ -1,28 +1,27 @@
+import { LAYERS, TILE_LAYERS, type TileLayer } from "@lavina/domain";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { Button, ListRow, RowGroup, Sheet, Text } from "../../components";
 import { useLocale } from "../../providers";
 import { useSettings, useSettingsStore } from "../../settings";
-import { zoomsOf } from "../plan/sources";
+import { getLayerZooms } from "../plan/sources";
 import { useMapStore } from "../store";
 import { useMapSources } from "../useMapSources";
-import {
-  isRouteLayer,
-  ROUTE_LAYERS,
-  type LayerChoice,
-  type RouteLayer,
-} from "../view";
 import { LayerRow } from "./LayerRow";
-import { MapChoice } from "./MapChoice";
+import { MapChoice, MAPS } from "./MapChoice";
+
+const SWITCHED_LAYERS = TILE_LAYERS.filter((layer) => !MAPS.includes(layer));
 
 type LayersSheetProps = {
   tourName: string | null;
+  hasTourSwitch: boolean;
   onOpenAreas: () => void;
   onClose: () => void;
 };
 
 export function LayersSheet({
   tourName,
+  hasTourSwitch,
   onOpenAreas,
   onClose,
 }: LayersSheetProps): ReactNode {
@@ -31,19 +30,25 @@ export function LayersSheet({
   const settings = useSettingsStore();
   const { routeWarningAccepted } = useSettings();
   const choices = useStore(map.view, (view) => view.choices);
-  const { layers, catalogue } = useMapSources();
-  const [awaitingWarning, setAwaitingWarning] = useState<RouteLayer | null>(
+  const { layers, catalogue } = useMapSources({
+    showsSlope: choices.slope || choices.bulletin,
+  });
+  const [awaitingWarning, setAwaitingWarning] = useState<TileLayer | null>(
     null,
   );
 
-  function choose(layer: LayerChoice, isOn: boolean): void {
-    if (isRouteLayer(layer) && !routeWarningAccepted) setAwaitingWarning(layer);
-    else void map.chooseLayer(layer, isOn);
+  function chooseLayer(layer: TileLayer, isOn: boolean): void {
+    if (LAYERS[layer].isRoute && !routeWarningAccepted)
+      setAwaitingWarning(layer);
+    // The Bulletin layer always lies on the slope classes.
+    else if (layer === "slope" && !isOn)
+      void map.chooseLayers({ slope: false, bulletin: false });
+    else void map.chooseLayers({ [layer]: isOn });
   }
 
-  async function acceptWarning(layer: RouteLayer): Promise<void> {
+  async function acceptWarning(layer: TileLayer): Promise<void> {
     if (await settings.change({ routeWarningAccepted: true }))
-      await map.chooseLayer(layer, true);
+      await map.chooseLayers({ [layer]: true });
     setAwaitingWarning(null);
   }
 
@@ -71,11 +76,17 @@ export function LayersSheet({
     <Sheet title={t("map.layers.title")} onClose={onClose}>
       <MapChoice
         isTopo={choices.topo}
-        onChange={(isTopo) => choose("topo", isTopo)}
+        onChange={(isTopo) => chooseLayer("topo", isTopo)}
       />
       <RowGroup>
-        {(["slope", ...ROUTE_LAYERS] as const).map((layer) => {
-          const isOffered = zoomsOf(layer, catalogue) !== null;
+        <LayerRow
+          layer="bulletin"
+          note={t("map.layers.bulletinNote")}
+          isOn={choices.bulletin}
+          onChange={(bulletin) => void map.chooseLayers({ bulletin })}
+        />
+        {SWITCHED_LAYERS.map((layer) => {
+          const isOffered = getLayerZooms(layer, catalogue) !== null;
           return (
             <LayerRow
               key={layer}
@@ -83,17 +94,19 @@ export function LayersSheet({
               note={isOffered ? undefined : t("map.layers.notOffered")}
               isOn={layers.includes(layer)}
               isAvailable={isOffered}
-              onChange={choose}
+              onChange={(isOn) => chooseLayer(layer, isOn)}
             />
           );
         })}
-        <LayerRow
-          layer="tour"
-          note={tourName ?? t("map.layers.noTour")}
-          isOn={choices.tour}
-          isAvailable={tourName !== null}
-          onChange={choose}
-        />
+        {hasTourSwitch && (
+          <LayerRow
+            layer="tour"
+            note={tourName ?? t("map.layers.noTour")}
+            isOn={choices.tour}
+            isAvailable={tourName !== null}
+            onChange={(tour) => void map.chooseLayers({ tour })}
+          />
+        )}
       </RowGroup>
       <RowGroup>
         <ListRow

@@ -1,10 +1,11 @@
+import type { TileLayer } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "../../components";
 import { useIsCramped, useLocale } from "../../providers";
 import { LayerPreview } from "./LayerPreview";
 
-const MAPS = ["topo", "base"] as const;
+export const MAPS: TileLayer[] = ["topo", "base"];
 
 type MapChoiceProps = { isTopo: boolean; onChange: (isTopo: boolean) => void };
 

@@ -1,67 +1,81 @@
 import {
-  bboxContains,
+  AREA_MAX_ZOOM,
+  AREA_MIN_ZOOM,
   bboxInView,
-  type BBox,
+  containsBBox,
+  hasTile,
+  isEssentialLayer,
+  LAYERS,
+  listTiles,
+  tilesOfBBox,
   type MapCamera,
-  type ViewSize,
 } from "@lavina/domain";
-import { zoomsOf, type MapSources } from "./sources";
-import { rectanglesInView, someTileInView, type TileTest } from "./tileGrid";
+import { getLayerZooms, hasLayerFiles, type MapSources } from "./sources";
+import { listTilesInView, type Viewport } from "./viewport";
 
-/** The shade reaches a screen beyond each edge, so that it is there while the map is dragged. */
-const SHADED_SCREENS = 3;
+/** What the view lacks, and the legend must say. */
+export type Gaps = {
+  /** Why a part of the view may have no map at all. */
+  map: "disconnected" | "unanswered" | null;
+  /** Why ground that has a map may have no slope colour, whatever its steepness. */
+  slope: "switchedOff" | "zoomedOut" | "notCovered" | null;
+  /** Downloaded ground lacks a route layer that is switched on. */
+  lacksRoutes: boolean;
+  /** The zoom to offer, if the centre is downloaded at that one and not at the camera's. */
+  downloadedZoom: number | null;
+};
 
-/** Why a part of the view may have no map at all. */
-export type MapGap = "disconnected" | "unanswered" | "loading";
-
-/** Why a part of the view has no slope colour, whatever its steepness. */
-export type SlopeGap = MapGap | "switchedOff" | "zoomedOut" | "notCovered";
-
-function isMissing({ held }: MapSources): TileTest {
-  return (z, x, y) => !held?.layersAt(z, x, y).includes("slope");
-}
-
-export function mapGapIn(
-  sources: MapSources,
-  camera: MapCamera,
-  size: ViewSize,
-): MapGap | null {
-  if (!someTileInView(camera, size, isMissing(sources))) return null;
-  if (sources.reach.status !== "online") return sources.reach.status;
-  return sources.catalogue && !sources.reach.isSlow ? null : "loading";
-}
-
-export function slopeGapIn(
-  sources: MapSources,
-  camera: MapCamera,
-  size: ViewSize,
-): SlopeGap | null {
-  const { layers, catalogue } = sources;
-  const mapGap = mapGapIn(sources, camera, size);
-  if (!layers.includes("slope")) return "switchedOff";
-
-  const zooms = zoomsOf("slope", catalogue);
+function findSlopeGap(
+  { layers, catalogue }: MapSources,
+  { camera, size }: Viewport,
+): Gaps["slope"] {
+  const zooms = getLayerZooms("slope", catalogue);
   if (!zooms) return "notCovered";
-  if (camera.zoom < zooms.minZoom) return mapGap ?? "zoomedOut";
-  if (!catalogue) return mapGap;
-  // "notCovered" takes precedence over `mapGap`, which explains only the shaded tiles.
-  const [west, south, east, north] = bboxInView(camera, size);
-  return bboxContains(catalogue.slopeCoverage, { lat: south, lon: west }) &&
-    bboxContains(catalogue.slopeCoverage, { lat: north, lon: east })
-    ? mapGap
+  if (!layers.includes("slope")) return "switchedOff";
+  if (camera.zoom < zooms.minZoom) return "zoomedOut";
+  return !catalogue ||
+    containsBBox(catalogue.slopeCoverage, bboxInView(camera, size))
+    ? null
     : "notCovered";
 }
 
-/** What is not downloaded, while the institute is out of reach. */
-export function planShade(
+function findDownloadedZoom(
   sources: MapSources,
-  camera: MapCamera,
-  { width, height }: ViewSize,
-): BBox[] {
-  if (sources.reach.status === "online") return [];
-  return rectanglesInView(
-    camera,
-    { width: width * SHADED_SCREENS, height: height * SHADED_SCREENS },
-    isMissing(sources),
+  { lat, lon, zoom }: MapCamera,
+): number | null {
+  const centreTiles = listTiles(
+    tilesOfBBox([lon, lat, lon, lat], AREA_MIN_ZOOM, AREA_MAX_ZOOM),
+  )
+    .filter((tile) => hasLayerFiles(sources, tile, ["slope"]))
+    .sort((a, b) => Math.abs(a.z - zoom) - Math.abs(b.z - zoom));
+  const [nearest] = centreTiles;
+  const isZoomDownloaded = [Math.floor(zoom), Math.ceil(zoom)].every((level) =>
+    centreTiles.some(({ z }) => z === level),
   );
+  if (!nearest || isZoomDownloaded) return null;
+  // A weak signal counts as online, so the offer also stands past an area's finest zoom.
+  const isPastArea = sources.areas.some(
+    ({ maxZoom, tiles }) => maxZoom === nearest.z && hasTile(tiles, nearest),
+  );
+  return sources.server.status !== "online" || isPastArea ? nearest.z : null;
+}
+
+export function findGaps(sources: MapSources, viewport: Viewport): Gaps {
+  const { layers, server } = sources;
+  const tiles = listTilesInView(viewport);
+  const downloadedTiles = tiles.filter((tile) =>
+    hasLayerFiles(sources, tile, layers.filter(isEssentialLayer)),
+  );
+  const routeLayers = layers.filter((layer) => LAYERS[layer].isRoute);
+  return {
+    map:
+      server.status !== "online" && downloadedTiles.length < tiles.length
+        ? server.status
+        : null,
+    slope: findSlopeGap(sources, viewport),
+    lacksRoutes: downloadedTiles.some(
+      (tile) => !hasLayerFiles(sources, tile, routeLayers),
+    ),
+    downloadedZoom: findDownloadedZoom(sources, viewport.camera),
+  };
 }

@@ -1,60 +1,63 @@
-import type { MapCamera, TileLayer, ViewSize } from "@lavina/domain";
+import {
+  getLayerPathTemplate,
+  isEssentialLayer,
+  type TileLayer,
+} from "@lavina/domain";
 import type { TileOverlay } from "../../providers";
-import { zoomsOf, type MapSources } from "./sources";
-import { someTileInView, type TileTest } from "./tileGrid";
+import { getLayerZooms, hasLayerFiles, type MapSources } from "./sources";
+import { getZIndex } from "./stack";
+import { listTilesInView, type Viewport } from "./viewport";
 
-const USUAL_TILE_SIZE_PX = 256;
+const DEFAULT_TILE_SIZE_PX = 256;
 
-/**
- * Bottom first. A downloaded tile's opaque base hides the server's tiles beneath it. So its slope
- * is drawn once, from the file, however weak the signal, and the server fills in around it.
- */
-const STACK: ["server" | "file", TileLayer][] = [
-  ["server", "base"],
-  ["server", "topo"],
-  ["server", "slope"],
-  ["file", "base"],
-  ["file", "topo"],
-  ["file", "slope"],
-  // Older downloads have no routes, so the server's lie above them.
-  ["server", "skiRoutes"],
-  ["file", "skiRoutes"],
-  ["server", "snowshoeRoutes"],
-  ["file", "snowshoeRoutes"],
-];
-
+/** `fileRevision` changes when the files must be read again. While it is null, none are drawn. */
 export function planOverlays(
-  { layers, countries, catalogue, held, reach, serverTemplate }: MapSources,
-  camera: MapCamera,
-  size: ViewSize,
+  sources: MapSources,
+  viewport: Viewport,
+  fileRevision: number | null,
 ): TileOverlay[] {
-  return STACK.flatMap(([source, layer], index) => {
-    const zooms = zoomsOf(layer, catalogue);
-    if (!layers.includes(layer) || !zooms || camera.zoom < zooms.minZoom)
-      return [];
-
-    const isHeld: TileTest = (z, x, y) =>
-      held?.layersAt(z, x, y).includes(layer) ?? false;
-    const overlay = (urlTemplate: string, revision: string): TileOverlay => ({
-      key: `${urlTemplate}#${revision}`,
-      urlTemplate,
-      depth: STACK.length - index,
-      tileSizePx: catalogue?.tileSizePx ?? USUAL_TILE_SIZE_PX,
-      maxZoom: zooms.maxZoom,
-    });
-
-    // Enabling topo during a download loads newer files, so the key must reload the slope layer too.
-    if (source === "file")
-      return held && someTileInView(camera, size, isHeld)
-        ? overlay(
-            held.urlTemplate(layer),
-            `${held.revision}/${layers.includes("topo")}`,
-          )
-        : [];
-    return catalogue &&
-      reach.status !== "disconnected" &&
-      someTileInView(camera, size, (z, x, y) => !isHeld(z, x, y))
-      ? overlay(serverTemplate(layer, countries), `${reach.recoveries}`)
-      : [];
+  const { catalogue, countries, server } = sources;
+  const tileSizePx = catalogue?.tileSizePx ?? DEFAULT_TILE_SIZE_PX;
+  const tiles = listTilesInView(viewport);
+  const layers = sources.layers.filter((layer) => {
+    const zooms = getLayerZooms(layer, catalogue);
+    return zooms && viewport.camera.zoom >= zooms.minZoom;
   });
+  const essentialLayers = layers.filter(isEssentialLayer);
+
+  function planServerOverlay(group: TileLayer[]): TileOverlay[] {
+    const [bottomLayer] = group;
+    if (!bottomLayer || server.status === "disconnected") return [];
+    const isDownloaded = tiles.every((tile) =>
+      hasLayerFiles(sources, tile, group),
+    );
+    if (isDownloaded) return [];
+    const urlTemplate = sources.getServerTemplate(group, countries);
+    const key = `${urlTemplate}#${server.recoveryCount}`;
+    const zIndex = getZIndex(`server/${bottomLayer}`);
+    return [{ key, urlTemplate, zIndex, tileSizePx }];
+  }
+
+  function planFileOverlay(layer: TileLayer): TileOverlay[] {
+    if (fileRevision === null) return [];
+    if (!tiles.some((tile) => hasLayerFiles(sources, tile, [layer]))) return [];
+    const urlTemplate = sources.getFileUrl(getLayerPathTemplate(layer));
+    // These layers reload together, or an opaque one could show a new tile before slope does.
+    const key = `${urlTemplate}#${fileRevision}/${essentialLayers.join()}`;
+    return [
+      { key, urlTemplate, zIndex: getZIndex(`file/${layer}`), tileSizePx },
+    ];
+  }
+
+  // One image holds the ground and its slope, so a tile that fails leaves no ground without slope.
+  const serverGroups = [
+    essentialLayers,
+    ...layers
+      .filter((layer) => !isEssentialLayer(layer))
+      .map((layer) => [layer]),
+  ];
+  return [
+    ...serverGroups.flatMap(planServerOverlay),
+    ...layers.flatMap(planFileOverlay),
+  ];
 }

@@ -6,17 +6,17 @@ import {
   regionName,
   useBulletin,
   useForecastFormat,
-  useUpdateDueText,
+  useIsBulletinOutdated,
 } from "../../bulletin";
-import { Icon, IconButton, IconTile, Touchable } from "../../components";
+import { Icon, IconButton, Touchable } from "../../components";
 import { useLocale } from "../../providers";
-import { FloatingCard } from "../surface/FloatingCard";
-import { MapNote } from "../surface/MapNote";
 import { MapText } from "../surface/MapText";
+import { PointProblems } from "./PointProblems";
 import { TerrainFigures } from "./TerrainFigures";
 import { useTerrainAt } from "./useTerrainAt";
 
-const DANGER_ROW = "flex-1 flex-row items-center gap-2.5 py-2 pl-3";
+const DANGER_ROW =
+  "flex-1 flex-row items-center gap-[10px] py-[8px] pl-[12px] pr-[4px]";
 
 type DangerAtProps = { point: LatLon; onOpenRegion: (id: string) => void };
 
@@ -71,10 +71,11 @@ export function PointCard({
 }: PointCardProps): ReactNode {
   const { t } = useLocale();
   const answer = useTerrainAt(point);
-  const updateDueText = useUpdateDueText();
+  const forecast = useBulletin().regionAt(point)?.forecast;
+  const isOutdated = useIsBulletinOutdated();
   return (
-    <FloatingCard>
-      <View className="flex-row items-center gap-1 border-b border-line py-2 pl-3 pr-2.5">
+    <>
+      <View className="flex-row items-start pb-[8px] pl-[12px] pt-[6px]">
         <View aria-live="polite" className="flex-1">
           <TerrainFigures answer={answer} />
         </View>
@@ -85,21 +86,25 @@ export function PointCard({
           onPress={onClose}
         />
       </View>
-      <View className="flex-row">
+      {forecast &&
+        !isOutdated &&
+        answer.status === "known" &&
+        !answer.isCellLoading && (
+          <PointProblems forecast={forecast} terrain={answer} />
+        )}
+      <View className="flex-row border-t border-line">
         <DangerAt point={point} onOpenRegion={onOpenRegion} />
         <Touchable
           aria-label={t("common.weatherHere")}
           onPress={() => onOpenWeather(point)}
-          className="justify-center px-3"
+          className="min-w-[72px] items-center justify-center border-l border-line px-[8px]"
         >
-          <IconTile name="partly-sunny-outline" />
+          <Icon name="partly-sunny-outline" tone="accent" />
+          <MapText variant="note" tone="accent">
+            {t("map.point.weather")}
+          </MapText>
         </Touchable>
       </View>
-      {updateDueText && (
-        <View className="px-3 pb-2.5">
-          <MapNote icon="time" text={updateDueText} />
-        </View>
-      )}
-    </FloatingCard>
+    </>
   );
 }

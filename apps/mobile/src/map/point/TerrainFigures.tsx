@@ -5,7 +5,7 @@ import { Skeleton } from "../../components";
 import { useIosAnnouncement } from "../../hooks";
 import { useLocale, type Locale } from "../../providers";
 import { MapText } from "../surface/MapText";
-import type { TerrainAnswer } from "./useTerrainAt";
+import type { KnownTerrain, TerrainAnswer } from "./useTerrainAt";
 
 const OFFLINE_CAUSES: FailureCause[] = ["unreachable", "timeout"];
 
@@ -19,11 +19,11 @@ function Caption({ children }: CaptionProps): ReactNode {
   );
 }
 
-type FigureProps = { label: string; value: string };
+type FigureProps = { label: string; value: string; spokenValue?: string };
 
-function Figure({ label, value }: FigureProps): ReactNode {
+function Figure({ label, value, spokenValue = value }: FigureProps): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`}>
+    <View accessible role="group" aria-label={`${label}: ${spokenValue}`}>
       <MapText variant="title">{value}</MapText>
       <Caption>{label}</Caption>
     </View>
@@ -40,6 +40,22 @@ function formatAnnouncement(
   return `${format.quantity("elevationM", elevationM)}, ${t(`map.slopeClass.${slopeClassOf(slopeDeg)}`)}`;
 }
 
+/** Says where the figures come from, or why a point is painted as steeper than its figure. */
+function formatCellNote(
+  { reading, cell }: KnownTerrain,
+  { t, format }: Locale,
+): string | null {
+  if (!cell) return null;
+  const size = format.distance(cell.sizeM);
+  if (reading === cell) return t("map.point.fromGrid", { size });
+  const isSteeperClass =
+    cell.slopeDeg > reading.slopeDeg &&
+    slopeClassOf(cell.slopeDeg) !== slopeClassOf(reading.slopeDeg);
+  return isSteeperClass
+    ? t("map.point.steeperNearby", { angle: cell.slopeDeg, size })
+    : null;
+}
+
 type TerrainFiguresProps = { answer: TerrainAnswer };
 
 export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
@@ -49,10 +65,12 @@ export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
   if (answer.status === "loading") return <Skeleton heights={[46]} />;
 
   if (answer.status === "known") {
-    const { elevationM, slopeDeg, cellSizeM } = answer.reading;
+    const { reading, cell } = answer;
+    const { elevationM, slopeDeg } = reading;
+    const cellNote = formatCellNote(answer, locale);
     return (
       <>
-        <View className="flex-row flex-wrap gap-x-5">
+        <View className="flex-row flex-wrap gap-x-[14px]">
           <Figure
             label={t("map.point.elevation")}
             value={format.quantity("elevationM", elevationM)}
@@ -61,12 +79,15 @@ export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
             label={t("map.point.slope")}
             value={t(`map.slopeClass.${slopeClassOf(slopeDeg)}`)}
           />
+          {cell?.aspect && (
+            <Figure
+              label={t("map.point.aspect")}
+              value={t(`bulletin.compass.letters.${cell.aspect}`)}
+              spokenValue={t(`bulletin.compass.words.${cell.aspect}`)}
+            />
+          )}
         </View>
-        {cellSizeM !== undefined && (
-          <Caption>
-            {t("map.point.fromGrid", { size: format.distance(cellSizeM) })}
-          </Caption>
-        )}
+        {cellNote && <Caption>{cellNote}</Caption>}
       </>
     );
   }

@@ -4,16 +4,22 @@ import { Icon, IconButton, Touchable } from "../../components";
 import { useNow, usePosition } from "../../hooks";
 import { usePositionStore } from "../../lib";
 import { useLocale } from "../../providers";
-import { FloatingCard } from "../surface/FloatingCard";
 import { MapNote } from "../surface/MapNote";
 import { MapText } from "../surface/MapText";
 import { fixAgeText, isOld } from "./fixAge";
 import type { Locating } from "./useLocate";
 
-type PositionHintProps = { locating: Locating };
+type PositionHintProps = {
+  locating: Locating;
+  /** False while another row says it. */
+  saysFixAge: boolean;
+};
 
 /** Says why there is no dot, or why it is grey. */
-export function PositionHint({ locating }: PositionHintProps): ReactNode {
+export function PositionHint({
+  locating,
+  saysFixAge,
+}: PositionHintProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const nowMs = useNow();
@@ -23,7 +29,7 @@ export function PositionHint({ locating }: PositionHintProps): ReactNode {
   if (access === "denied" || access === "switchedOff") {
     if (locating.isHintClosed) return null;
     return (
-      <FloatingCard className="flex-row items-center">
+      <View className="flex-row items-center border-b border-line">
         <Touchable
           onPress={() => void position.openSettings()}
           className="min-h-12 flex-1 flex-row items-center gap-2 py-2 pl-3"
@@ -42,21 +48,20 @@ export function PositionHint({ locating }: PositionHintProps): ReactNode {
           label={t("map.position.closeHint")}
           onPress={locating.closeHint}
         />
-      </FloatingCard>
+      </View>
     );
   }
 
-  if (fix ? !isOld(fix, nowMs) : !locating.isWaitingForFix) return null;
+  if (fix ? !saysFixAge || !isOld(fix, nowMs) : !locating.isWaitingForFix)
+    return null;
   return (
-    <FloatingCard className="px-3 py-2.5">
-      <MapNote
-        icon="time-outline"
-        text={
-          fix
-            ? t("map.position.old", { when: fixAgeText(fix, nowMs, locale) })
-            : t("bulletin.mine.locating")
-        }
-      />
-    </FloatingCard>
+    <MapNote
+      icon="time-outline"
+      text={
+        fix
+          ? t("map.position.old", { when: fixAgeText(fix, nowMs, locale) })
+          : t("bulletin.mine.locating")
+      }
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { LatLon, MapCamera, ViewSize } from "@lavina/domain";
+import type { LatLon, ViewSize } from "@lavina/domain";
 import {
   useEffect,
   useEffectEvent,
@@ -9,45 +9,47 @@ import {
 import { ScrollView, View } from "react-native";
 import { TestIds } from "../../constants";
 import { useSize } from "../../hooks";
-import {
-  useLocale,
-  useServices,
-  type MapCircle,
-  type MapLine,
-  type MapMarker,
-  type MapViewProps,
-} from "../../providers";
-import { MapColors } from "../colors";
-import { mapGapIn, planShade, slopeGapIn } from "../plan/gaps";
+import { useLocale, useServices, type MapViewProps } from "../../providers";
+import { findGaps, type Gaps } from "../plan/gaps";
 import { planOverlays } from "../plan/overlays";
-import { useMapSources } from "../useMapSources";
-import { isRouteLayer } from "../view";
+import { CAMERA_ZOOMS } from "../plan/sources";
+import type { Viewport } from "../plan/viewport";
+import { useMapStore } from "../store";
+import { useMapSources, type LayerOptions } from "../useMapSources";
 import { CentreAction } from "./CentreAction";
 import { Credit } from "./Credit";
-import { Legend } from "./Legend";
+import { Crosshair } from "./Crosshair";
+import { FloatingCard } from "./FloatingCard";
 import { NoMapKey } from "./NoMapKey";
 import { PassThrough } from "./PassThrough";
+import { ScaleBar } from "./ScaleBar";
+import { useBackdrop } from "./useBackdrop";
 import { useCamera, type CameraOptions } from "./useCamera";
+import { useFileRevision } from "./useFileRevision";
 import { useMapNames } from "./useMapNames";
-import { useReachCheck } from "./useReachCheck";
 
 const NONE: never[] = [];
 
-type TerrainMapProps = CameraOptions & {
-  /** The topo map alone, whatever layers the user has chosen. */
-  isPlain?: boolean;
-  circles?: MapCircle[];
-  lines?: MapLine[];
-  markers?: MapMarker[];
-  hasUnknownTrackSlope?: boolean;
-  /** Float at the top. */
-  buttons?: ReactNode;
-  /** Float above the legend. */
-  cards?: ReactNode;
-  /** Called at first, and whenever the map has come to rest or changed its size. */
-  onCameraChange?: (camera: MapCamera, size: ViewSize) => void;
-  onLongPress?: (point: LatLon) => void;
-};
+type Shapes = Pick<
+  MapViewProps,
+  "tiles" | "polygons" | "circles" | "lines" | "markers"
+>;
+
+export type PanelContext = { gaps: Gaps; onZoom: (zoom: number) => void };
+
+type TerrainMapProps = CameraOptions &
+  LayerOptions &
+  Partial<Shapes> & {
+    /** Marks the centre. */
+    hasCrosshair?: boolean;
+    /** Float at the top. */
+    buttons?: ReactNode;
+    /** The content of the panel at the bottom. Without one, a missing map is said in the small print. */
+    renderPanel?: (context: PanelContext) => ReactNode;
+    /** Called at first, and whenever the map has come to rest or changed its size. */
+    onViewportChange?: (viewport: Viewport) => void;
+    onLongPress?: (point: LatLon) => void;
+  };
 
 type SurfaceProps = TerrainMapProps & {
   Map: ComponentType<MapViewProps>;
@@ -57,53 +59,53 @@ type SurfaceProps = TerrainMapProps & {
 function Surface({
   Map,
   size,
-  isPlain = false,
+  isPlain,
+  showsSlope,
+  hasCrosshair = false,
+  tiles = NONE,
+  polygons = NONE,
   circles = NONE,
   lines = NONE,
   markers = NONE,
-  hasUnknownTrackSlope = false,
   buttons,
-  cards,
-  onCameraChange,
+  renderPanel,
+  onViewportChange,
   onLongPress,
   ...cameraOptions
 }: SurfaceProps): ReactNode {
   const { t } = useLocale();
-  const { isInteractive = true } = cameraOptions;
-  const sources = useMapSources(isPlain);
+  const { catalogue } = useMapStore();
+  const sources = useMapSources({ isPlain, showsSlope });
   const [uncovered, onUncoveredLayout] = useSize();
-  const { camera, target, zoomRange, followView } = useCamera(
-    sources,
+  const { camera, target, moveCamera, followView } = useCamera(
     size,
     (uncovered ?? size).height,
     cameraOptions,
   );
+  const viewport = useMemo(() => ({ camera, size }), [camera, size]);
   const mapNames = useMapNames(sources, camera, size);
-  useReachCheck(camera, sources.layers);
-
-  const reportCamera = useEffectEvent(() => onCameraChange?.(camera, size));
-  useEffect(() => void reportCamera(), [camera, size]);
-
-  const { tiles, shade, mapGap, slopeGap } = useMemo(
-    () => ({
-      tiles: planOverlays(sources, camera, size),
-      shade: planShade(sources, camera, size).map((bbox) => ({
-        bbox,
-        color: MapColors.shade,
-      })),
-      mapGap: mapGapIn(sources, camera, size),
-      slopeGap: slopeGapIn(sources, camera, size),
-    }),
-    [sources, camera, size],
+  const backdrop = useBackdrop(viewport);
+  const fileRevision = useFileRevision(sources, viewport);
+  const overlays = useMemo(
+    () => planOverlays(sources, viewport, fileRevision),
+    [sources, viewport, fileRevision],
   );
+  const gaps = useMemo(() => findGaps(sources, viewport), [sources, viewport]);
+
+  const handleViewportChange = useEffectEvent(() => {
+    onViewportChange?.(viewport);
+    // Its back-off would leave "not answering" on a map that loads again.
+    if (sources.server.status === "unanswered") void catalogue.refresh();
+  });
+  useEffect(() => handleViewportChange(), [viewport]);
 
   const map = (
     <Map
       camera={target}
-      {...zoomRange}
-      isInteractive={isInteractive}
-      tiles={tiles}
-      rectangles={shade}
+      {...CAMERA_ZOOMS}
+      isInteractive={cameraOptions.isInteractive ?? true}
+      tiles={[...overlays, ...tiles]}
+      polygons={[...backdrop, ...polygons]}
       circles={circles}
       lines={lines}
       markers={markers}
@@ -122,27 +124,27 @@ function Surface({
       ) : (
         map
       )}
+      {hasCrosshair && <Crosshair />}
       <PassThrough className="grow" onLayout={onUncoveredLayout}>
+        <ScaleBar camera={camera} />
         {buttons}
       </PassThrough>
-      <ScrollView
-        tabIndex={cards ? 0 : undefined}
-        alwaysBounceVertical={false}
-        className="grow-0"
-        contentContainerClassName="gap-2 px-4 py-2"
-      >
-        {cards}
-        <Legend
-          hasSlope={sources.layers.includes("slope")}
-          hasRoutes={sources.layers.some(isRouteLayer)}
-          hasUnknownTrackSlope={hasUnknownTrackSlope}
-          mapGap={isInteractive ? mapGap : null}
-          slopeGap={isPlain ? null : slopeGap}
-        />
-      </ScrollView>
-      {/* A still map cannot be moved out from under a card, so its gap goes into the small print. */}
+      {renderPanel && (
+        <FloatingCard className="mx-4 mb-1.5 mt-2 shrink">
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            className="grow-0 rounded-2xl"
+          >
+            {renderPanel({
+              gaps,
+              onZoom: (zoom) => moveCamera({ ...camera, zoom }),
+            })}
+          </ScrollView>
+        </FloatingCard>
+      )}
       <Credit
-        note={isInteractive ? mapNames : mapGap && t(`map.mapGap.${mapGap}`)}
+        note={!renderPanel && gaps.map ? t(`map.mapGap.${gaps.map}`) : mapNames}
         credit={sources.catalogue?.credit}
       />
     </>

@@ -7,14 +7,12 @@ import {
   type MapCamera,
   type ViewSize,
 } from "@lavina/domain";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import type { MapSources, ZoomRange } from "../plan/sources";
-import { clampZoom, planZoomRange } from "../plan/zoom";
+import { useEffect, useEffectEvent, useState } from "react";
+import { CAMERA_ZOOMS } from "../plan/sources";
 import { useMapStore } from "../store";
 
-const CLOSEST_FRAMING_ZOOM = 16;
-const WIDEST_CENTRING_ZOOM = 13;
-/** The rest of the view is margin, where buttons and cards float. */
+const MIN_CENTRING_ZOOM = 13;
+/** The rest of the view is margin, where buttons and the panel float. */
 const FRAME_SHARE = { width: 0.85, height: 0.75 };
 const CREDIT_HEIGHT_PT = 32;
 /** A phone reports level 15 as 15.000001, which must not count as needing level 16. */
@@ -22,31 +20,32 @@ const ZOOM_DECIMALS = 4;
 const CLEARANCE_PT = 24;
 
 /** Moves what the map shows up the screen. */
-function raised(camera: MapCamera, size: ViewSize, byPt: number): MapCamera {
+function shiftUp(camera: MapCamera, size: ViewSize, byPt: number): MapCamera {
   const centre = { x: size.width / 2, y: size.height / 2 + byPt };
   return { ...camera, ...coordinateAt(camera, size, centre) };
 }
 
-function framing(bbox: BBox, size: ViewSize): MapCamera {
-  const room = {
+function getFramingCamera(frame: BBox | MapCamera, size: ViewSize): MapCamera {
+  if (!Array.isArray(frame)) return { ...frame };
+  const frameSize = {
     width: size.width * FRAME_SHARE.width,
     height: (size.height - CREDIT_HEIGHT_PT) * FRAME_SHARE.height,
   };
-  const centred = cameraFraming(bbox, room, CLOSEST_FRAMING_ZOOM);
-  return raised(centred, size, CREDIT_HEIGHT_PT / 2);
+  const centred = cameraFraming(frame, frameSize, CAMERA_ZOOMS.maxZoom);
+  const zoom = Math.max(centred.zoom, CAMERA_ZOOMS.minZoom);
+  return shiftUp({ ...centred, zoom }, size, CREDIT_HEIGHT_PT / 2);
 }
 
+/** Each of these follows from an action of the user's. Nothing else moves the camera. */
 export type CameraOptions = {
-  /** Shown whole, at first and whenever its values change. */
-  frame?: BBox | null;
+  /** Shown at first and whenever its values change. Without one, the map opens where the Map tab was left. */
+  frame?: BBox | MapCamera | null;
   /** A new value shows the same frame again. */
   reframeOn?: unknown;
-  /** The map centres on it whenever it is a new object. */
+  /** The map centres on it, at zoom 13 or closer, whenever it is a new object. */
   centre?: LatLon | null;
-  /** The map moves up if a card comes to cover this point. */
+  /** The map moves up if the panel comes to cover this point. */
   keptInSight?: LatLon | null;
-  /** Without it, or a frame, the map opens where the Map tab was left. */
-  initialCamera?: MapCamera;
   isInteractive?: boolean;
 };
 
@@ -54,12 +53,11 @@ type CameraControl = {
   camera: MapCamera;
   /** Where the app last sent the map view. */
   target: MapCamera;
-  zoomRange: ZoomRange;
+  moveCamera: (camera: MapCamera) => void;
   followView: (camera: MapCamera) => void;
 };
 
 export function useCamera(
-  sources: MapSources,
   size: ViewSize,
   uncoveredHeight: number,
   {
@@ -67,62 +65,48 @@ export function useCamera(
     reframeOn,
     centre,
     keptInSight,
-    initialCamera,
     isInteractive = true,
   }: CameraOptions,
 ): CameraControl {
   const { view } = useMapStore();
-  const [wanted, setWanted] = useState(() =>
-    frame ? framing(frame, size) : (initialCamera ?? view.getState().camera),
+  const [target, setTarget] = useState(() =>
+    frame ? getFramingCamera(frame, size) : view.getState().camera,
   );
+  const [camera, setCamera] = useState(target);
 
-  const range = planZoomRange(sources, wanted, size);
-  const { maxZoom } = range;
-  // A map that cannot be moved must show its whole frame, even without tiles.
-  const minZoom = isInteractive
-    ? range.minZoom
-    : Math.min(range.minZoom, wanted.zoom);
-  const camera = useMemo(
-    () => clampZoom(wanted, { minZoom, maxZoom }),
-    [wanted, minZoom, maxZoom],
-  );
-
-  const [reported, setReported] = useState<MapCamera | null>(null);
-  const [target, setTarget] = useState(camera);
-  if (camera !== reported && camera !== target) setTarget(camera);
+  function moveCamera(next: MapCamera): void {
+    setTarget(next);
+    setCamera(next);
+  }
 
   const showFrame = useEffectEvent(() => {
-    if (frame) setWanted(framing(frame, size));
+    if (frame) moveCamera(getFramingCamera(frame, size));
   });
-  const frameValues = frame?.join();
+  const frameValues = JSON.stringify(frame);
   const fittedSize = isInteractive ? null : size;
   useEffect(() => showFrame(), [frameValues, reframeOn, fittedSize]);
 
+  const centreOn = useEffectEvent(({ lat, lon }: LatLon) =>
+    moveCamera({ lat, lon, zoom: Math.max(camera.zoom, MIN_CENTRING_ZOOM) }),
+  );
   useEffect(() => {
-    if (!centre) return;
-    setWanted(({ zoom }) => ({
-      lat: centre.lat,
-      lon: centre.lon,
-      zoom: Math.max(zoom, WIDEST_CENTRING_ZOOM),
-    }));
+    if (centre) centreOn(centre);
   }, [centre]);
 
-  const uncover = useEffectEvent((point: LatLon) => {
+  const uncoverPoint = useEffectEvent((point: LatLon) => {
     const { y } = viewPointOf(camera, size, point);
-    const hiddenBy = y + CLEARANCE_PT - uncoveredHeight;
-    if (hiddenBy > 0 && y <= size.height)
-      setWanted(raised(camera, size, hiddenBy));
+    const hiddenByPt = y + CLEARANCE_PT - uncoveredHeight;
+    if (hiddenByPt > 0 && y <= size.height)
+      moveCamera(shiftUp(camera, size, hiddenByPt));
   });
   useEffect(() => {
-    if (keptInSight) uncover(keptInSight);
+    if (keptInSight) uncoverPoint(keptInSight);
   }, [keptInSight, uncoveredHeight]);
 
   function followView({ lat, lon, zoom }: MapCamera): void {
-    if (!isInteractive) return;
-    const atRest = { lat, lon, zoom: Number(zoom.toFixed(ZOOM_DECIMALS)) };
-    setReported(atRest);
-    setWanted(atRest);
+    if (isInteractive)
+      setCamera({ lat, lon, zoom: Number(zoom.toFixed(ZOOM_DECIMALS)) });
   }
 
-  return { camera, target, zoomRange: { minZoom, maxZoom }, followView };
+  return { camera, target, moveCamera, followView };
 }

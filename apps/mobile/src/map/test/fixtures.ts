@@ -1,21 +1,34 @@
-import { latToTileY, lonToTileX, TILE_LAYERS } from "@lavina/domain";
+import {
+  filesOf,
+  getGridPath,
+  getLayerPath,
+  listTiles,
+  planRectangle,
+  TILE_LAYERS,
+} from "@lavina/domain";
+import { GRID, IMAGE } from "../../../../../test/support/tileFiles";
+import { walletWith } from "../../../../../test/support/wallet";
 
 export const PHONE = { width: 390, height: 780 };
 export const DAVOS = { lat: 46.765, lon: 9.85 };
 
-function topoMap(country, name, scale, west, east) {
+export function createBoxShape([west, south, east, north]) {
   const ring = [
-    [west, 45],
-    [east, 45],
-    [east, 48],
-    [west, 48],
-    [west, 45],
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
   ];
+  return { type: "MultiPolygon", coordinates: [[ring]] };
+}
+
+function topoMap(country, name, scale, west, east) {
   return {
     country,
     name,
     scale,
-    polygon: { type: "MultiPolygon", coordinates: [[ring]] },
+    polygon: createBoxShape([west, 45, east, 48]),
   };
 }
 
@@ -44,33 +57,18 @@ export const around = ({ lat, lon }, degrees) => [
   lat + degrees,
 ];
 
-/** A downloaded rectangle, from zoom 10. */
-export function heldIn(
-  [west, south, east, north],
-  maxZoom = 15,
-  layers = TILE_LAYERS,
-) {
-  return {
-    revision: 1,
-    urlTemplate: (layer) => `file:///tiles/${layer}/{z}/{x}/{y}.png`,
-    layersAt: (z, x, y) =>
-      z >= 10 &&
-      z <= maxZoom &&
-      x + 1 > lonToTileX(west, z) &&
-      x <= lonToTileX(east, z) &&
-      y + 1 > latToTileY(north, z) &&
-      y <= latToTileY(south, z)
-        ? layers
-        : [],
-    terrainAt: async ({ lon }) =>
-      lon > west && lon < east
-        ? { elevationM: 2222, slopeDeg: 41, cellSizeM: 13 }
-        : null,
-  };
+/** A wallet with one downloaded rectangle. */
+export function createAreaWallet(bbox, maxZoom = 15, layers = TILE_LAYERS) {
+  const wallet = walletWith({ plans: [planRectangle(bbox, maxZoom)] });
+  return { ...wallet, downloaded: [{ ...wallet.downloaded[0], layers }] };
 }
 
-export const createPngResponse = () =>
-  new Response(null, { headers: { "Content-Type": "image/png" } });
+export function writeAreaFiles(disk, { areas: [area] }) {
+  const { tiles, grids } = filesOf(area);
+  for (const tile of listTiles(tiles))
+    for (const layer of TILE_LAYERS) disk.set(getLayerPath(layer, tile), IMAGE);
+  for (const tile of listTiles(grids)) disk.set(getGridPath(tile), GRID);
+}
 
 /** An institute whose replies a test can replace, by a part of their path. */
 export function tileServer() {
@@ -78,7 +76,6 @@ export function tileServer() {
     urls: [],
     replies: {
       "/catalogue": () => Response.json(CATALOGUE),
-      "/slope/": createPngResponse,
       "/elevation": () => Response.json({ elevationM: 2410, slopeDeg: 37 }),
     },
     async fetch(url) {

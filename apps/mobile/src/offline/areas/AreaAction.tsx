@@ -3,40 +3,60 @@ import type { ReactNode } from "react";
 import { Button, Text } from "../../components";
 import { useLocale, type Locale } from "../../providers";
 import { tilesText, type Shortfall } from "../../shop";
+import { isSignalLoss } from "../autoResume";
 import { useCatalogue, useOrder } from "../order/hooks";
 import { RefusalBanner } from "../order/Refusal";
+import { useIsWaitingForSignal, useMissingLayers } from "./hooks";
+import { formatLayers } from "./wording";
 
-type Offer = { label: string; why?: string };
+type Offer = { label: string; reason?: string };
 
-function offerFor(
-  area: OfflineArea,
-  hasOldLayers: boolean,
-  locale: Locale,
-): Offer | null {
+/** In the past tense, since it is still shown after its cause has gone. */
+function formatFailure({ failure }: OfflineArea, { t }: Locale): string {
+  if (failure === null) return t("offline.failure.interrupted");
+  if (isSignalLoss(failure)) return t("offline.failure.signal");
+  if (failure === "notSaved") return t("offline.failure.storage");
+  return t("offline.failure.server");
+}
+
+function useOffer(area: OfflineArea): Offer | null {
+  const locale = useLocale();
   const { t } = locale;
+  const catalogue = useCatalogue();
+  const missingLayers = useMissingLayers(area);
+  const isWaiting = useIsWaitingForSignal(area);
+
+  if (area.status !== "complete") {
+    const label =
+      area.costTiles === 0
+        ? t("offline.areas.resumeFree")
+        : t("offline.areas.resume", {
+            tiles: tilesText(area.costTiles, locale),
+          });
+    if (area.status === "cancelled") return { label };
+    return {
+      label,
+      reason: isWaiting
+        ? t("offline.areas.resumesItself")
+        : formatFailure(area, locale),
+    };
+  }
   if (area.isLost)
     return {
       label: t("offline.areas.fetchAgain"),
-      why: t("offline.areas.lost"),
+      reason: t("offline.areas.lost"),
     };
-  if (area.status === "complete")
-    return hasOldLayers
-      ? {
-          label: t("offline.areas.redownload"),
-          why: t("offline.areas.newLayers"),
-        }
-      : null;
-  const label = area.paid
-    ? t("offline.areas.resumeFree")
-    : t("offline.areas.resume", { tiles: tilesText(area.costTiles, locale) });
-  if (area.status === "cancelled") return { label };
+  if (catalogue && area.layerVersion < catalogue.layerVersion)
+    return {
+      label: t("offline.areas.redownload"),
+      reason: t("offline.areas.newLayers"),
+    };
+  if (missingLayers.length === 0) return null;
   return {
-    label,
-    why: t(
-      area.failure
-        ? `common.failure.${area.failure}`
-        : "offline.areas.interrupted",
-    ),
+    label: t("offline.areas.fetchMissing"),
+    reason: t("offline.areas.missingLayers", {
+      names: formatLayers(missingLayers, locale),
+    }),
   };
 }
 
@@ -45,25 +65,14 @@ type AreaActionProps = {
   onShortfall: (shortfall: Shortfall) => void;
 };
 
-/** What an area at rest needs next, if anything: to be resumed, or fetched anew. */
+/** What an area at rest needs next, if anything: to be resumed, completed or fetched anew. */
 export function AreaAction({ area, onShortfall }: AreaActionProps): ReactNode {
-  const locale = useLocale();
-  const catalogue = useCatalogue();
-  const order = useOrder({
-    plan: area,
-    name: area.name,
-    onShortfall,
-  });
-
-  const offer = offerFor(
-    area,
-    area.layerVersion < (catalogue?.layerVersion ?? 0),
-    locale,
-  );
+  const offer = useOffer(area);
+  const order = useOrder({ plan: area, name: area.name, onShortfall });
   return (
     offer && (
       <>
-        {offer.why ? <Text variant="caption">{offer.why}</Text> : null}
+        {offer.reason ? <Text variant="caption">{offer.reason}</Text> : null}
         <RefusalBanner order={order} />
         <Button
           variant="secondary"

@@ -15,10 +15,10 @@ import { useLocale } from "../../providers";
 import type { Shortfall } from "../../shop";
 import { useOfflineStore } from "../store";
 import { AreaAction } from "./AreaAction";
-import { useHasJustSwapped, useOfflineArea, useProgress } from "./hooks";
+import { useOfflineArea, useProgress, useStatusText } from "./hooks";
 import { ProgressBar } from "./ProgressBar";
 import { Thumbnail } from "./Thumbnail";
-import { layersText, statusText } from "./wording";
+import { formatDetail, formatLayers } from "./wording";
 
 const STATUS_ICONS: Record<AreaStatus, IconName> = {
   queued: "time-outline",
@@ -50,7 +50,7 @@ export const AreaCard = memo(function AreaCard({
   const nowMs = useNow();
   const area = useOfflineArea(stored);
   const progress = useProgress(area);
-  const hasJustSwapped = useHasJustSwapped(isUnderWay(area));
+  const statusText = useStatusText(area);
   const { name } = area;
   const tone = area.status === "complete" && !area.isLost ? "accent" : "ink";
 
@@ -68,7 +68,7 @@ export const AreaCard = memo(function AreaCard({
               tone={tone}
             />
             <Text variant="strong" tone={tone} className="shrink">
-              {statusText(area, progress, locale)}
+              {statusText}
             </Text>
           </View>
           <Text variant="caption" tone="muted">
@@ -81,7 +81,11 @@ export const AreaCard = memo(function AreaCard({
 
         <View className="gap-2.5">
           <Text variant="caption" tone="muted">
-            {layersText(area, locale)}
+            {t("offline.areas.layers", {
+              detail: formatDetail(area.maxZoom, locale),
+              zoom: area.maxZoom,
+              names: formatLayers(area.layers, locale),
+            })}
           </Text>
           {isUnderWay(area) ? (
             <View className="-my-2 -mr-3.5 flex-row items-center">
@@ -97,10 +101,12 @@ export const AreaCard = memo(function AreaCard({
           ) : (
             <AreaAction area={area} onShortfall={onShortfall} />
           )}
-          {hasJustSwapped && (
-            <View
-              collapsable={false}
-              className="absolute -inset-2 -right-3.5"
+          {area.status === "failed" && (
+            <Button
+              variant="plain"
+              label={t("common.cancel")}
+              onPress={() => void store.cancel(area.id)}
+              className="-my-2"
             />
           )}
         </View>

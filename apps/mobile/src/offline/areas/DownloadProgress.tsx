@@ -1,12 +1,14 @@
 import { isUnderWay, type Area } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Icon, Text, Touchable } from "../../components";
 import { useLocale } from "../../providers";
 import { useWallet } from "../../shop";
-import { useOfflineArea, useProgress } from "./hooks";
+import { useOfflineStore } from "../store";
+import { useOfflineArea, useProgress, useStatusText } from "./hooks";
 import { ProgressBar } from "./ProgressBar";
-import { statusText } from "./wording";
+import { formatNameAndCount } from "./wording";
 
 type DownloadProgressProps = { onOpen: () => void };
 
@@ -17,27 +19,29 @@ function Strip({
   const locale = useLocale();
   const described = useOfflineArea(area);
   const progress = useProgress(described);
-  const waitingCount = useWallet(
-    (wallet) => wallet.areas.filter(isUnderWay).length - 1,
+  const statusText = useStatusText(described);
+  const isWaiting = !isUnderWay(area);
+  const areaCount = useWallet(
+    (wallet) => wallet.areas.filter(isUnderWay).length,
   );
-  const title =
-    waitingCount > 0
-      ? locale.t("offline.andMore", { name: area.name, number: waitingCount })
-      : area.name;
+  const title = formatNameAndCount(area.name, areaCount, locale);
   return (
     <Touchable
-      aria-label={`${title}, ${statusText(described, progress, locale)}`}
+      aria-label={`${title}, ${statusText}`}
       onPress={() => onOpen()}
       className="min-h-[48px] flex-row items-center gap-3 border-t border-line bg-card px-4 py-1.5"
     >
-      <Icon name="download-outline" tone="accent" />
+      <Icon
+        name={isWaiting ? "cloud-offline-outline" : "download-outline"}
+        tone="accent"
+      />
       <View aria-hidden className="flex-1 gap-1 pb-1">
         <View className="flex-row gap-2">
           <Text variant="note" numberOfLines={1} className="flex-1">
             {title}
           </Text>
-          <Text variant="note" tone="muted">
-            {locale.format.percent(progress)}
+          <Text variant="note" tone="muted" className="max-w-[70%]">
+            {isWaiting ? statusText : locale.format.percent(progress)}
           </Text>
         </View>
         <ProgressBar label={area.name} progress={progress} />
@@ -47,8 +51,12 @@ function Strip({
   );
 }
 
-/** The running download, above the tab bar. */
+/** The download that is running or waiting for signal, above the tab bar. */
 export function DownloadProgress({ onOpen }: DownloadProgressProps): ReactNode {
-  const area = useWallet((wallet) => wallet.areas.find(isUnderWay));
+  const [waitingId] = useStore(useOfflineStore().waitingIds);
+  const area = useWallet(
+    ({ areas }) =>
+      areas.find(isUnderWay) ?? areas.find(({ id }) => id === waitingId),
+  );
   return area && <Strip area={area} onOpen={onOpen} />;
 }

@@ -1,10 +1,13 @@
 import {
   AREA_MIN_ZOOM,
-  filesHeld,
+  getDownloadedFiles,
   filesOf,
+  getLayerPath,
+  isEssentialLayer,
   latToTileY,
   listTiles,
   lonToTileX,
+  TILE_LAYERS,
   tilesAtZoom,
   type Area,
   type Tile,
@@ -16,14 +19,13 @@ import { useShallow } from "zustand/react/shallow";
 import { Icon } from "../../components";
 import { useServices } from "../../providers";
 import { useWallet } from "../../shop";
-import { layerPath } from "../downloader/paths";
 
-const LAYERS = ["base", "topo", "slope"] as const;
+const LAYERS = TILE_LAYERS.filter(isEssentialLayer);
 
-/** The held tile nearest to the middle, at a zoom where one tile shows much of the area. */
+/** The downloaded tile nearest to the middle, at a zoom where one tile shows much of the area. */
 function coverTile(wallet: Wallet, area: Area): Tile | undefined {
   const [west, south, east, north] = area.bbox;
-  const held = filesHeld(wallet, filesOf(area)).tiles;
+  const downloaded = getDownloadedFiles(wallet, filesOf(area)).tiles;
   const fittingZoom = Math.max(
     Math.ceil(Math.log2(360 / (east - west))),
     AREA_MIN_ZOOM,
@@ -35,7 +37,7 @@ function coverTile(wallet: Wallet, area: Area): Tile | undefined {
     ];
     const offset = (tile: Tile): number =>
       Math.hypot(tile.x + 0.5 - x, tile.y + 0.5 - y);
-    const [nearest] = listTiles(tilesAtZoom(held, z)).sort(
+    const [nearest] = listTiles(tilesAtZoom(downloaded, z)).sort(
       (a, b) => offset(a) - offset(b),
     );
     if (nearest) return nearest;
@@ -55,7 +57,7 @@ export function Thumbnail({ area }: ThumbnailProps): ReactNode {
     let isWanted = true;
     const reads = tile
       ? LAYERS.map((layer) =>
-          tileFiles.imageUri(layerPath(layer, tile)).catch(() => null),
+          tileFiles.imageUri(getLayerPath(layer, tile)).catch(() => null),
         )
       : [];
     void Promise.all(reads).then((found) => isWanted && setUris(found));

@@ -2,29 +2,53 @@ import {
   areaById,
   bytesOnPhone,
   describeArea,
+  listMissingLayers,
   type Area,
   type BBox,
   type OfflineArea,
+  type TileLayer,
 } from "@lavina/domain";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { useLocale } from "../../providers";
 import { useWallet } from "../../shop";
 import { useOfflineStore } from "../store";
-
-const DOUBLE_TAP_MS = 600;
 
 export function useOfflineArea(area: Area): OfflineArea {
   return useWallet(useShallow((wallet) => describeArea(wallet, area)));
 }
 
 /** From 0 to 1, in whole percent and rounded down, so that only a finished area shows 100 %. */
-export function useProgress({ id, tileCount, doneCount }: OfflineArea): number {
+export function useProgress({
+  id,
+  status,
+  tileCount,
+  doneCount,
+}: OfflineArea): number {
   return useStore(useOfflineStore().live, (live) => {
     const count =
-      live?.areaId === id ? tileCount - live.missingCount : doneCount;
+      status === "downloading" && live?.areaId === id
+        ? tileCount - live.missingCount
+        : doneCount;
     return Math.floor((100 * count) / tileCount) / 100;
   });
+}
+
+export function useMissingLayers(area: Area): TileLayer[] {
+  return useWallet(useShallow((wallet) => listMissingLayers(wallet, area)));
+}
+
+export function useIsWaitingForSignal({ id }: Area): boolean {
+  return useStore(useOfflineStore().waitingIds, (ids) => ids.includes(id));
+}
+
+export function useStatusText(area: OfflineArea): string {
+  const { t, format } = useLocale();
+  const values = { percent: format.percent(useProgress(area)) };
+  if (useIsWaitingForSignal(area)) return t("offline.status.waiting", values);
+  if (!area.isLost) return t(`offline.status.${area.status}`, values);
+  return t(`offline.status.${area.doneCount > 0 ? "partlyLost" : "lost"}`);
 }
 
 export function useAreaBBox(areaId: string | undefined): BBox | null {
@@ -37,14 +61,4 @@ export function useOfflineUsage(): { areaCount: number; bytes: number } {
     () => ({ areaCount: wallet.areas.length, bytes: bytesOnPhone(wallet) }),
     [wallet],
   );
-}
-
-/** True for a moment after Cancel and Resume swap places, when a tap was meant for the other. */
-export function useHasJustSwapped(isUnderWay: boolean): boolean {
-  const [settled, setSettled] = useState(isUnderWay);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(isUnderWay), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isUnderWay]);
-  return settled !== isUnderWay;
 }

@@ -1,22 +1,42 @@
-import type { OfflineArea } from "@lavina/domain";
+import { geodesicM, type BBox, type TileLayer } from "@lavina/domain";
 import type { Locale } from "../../providers";
-import { tilesText } from "../../shop";
 
-export function statusText(
-  area: OfflineArea,
-  progress: number,
-  { t, format }: Locale,
-): string {
-  return t(`offline.status.${area.isLost ? "lost" : area.status}`, {
-    percent: format.percent(progress),
-  });
+export const MAX_ZOOMS = [12, 13, 14, 15, 16] as const;
+
+/** A shorter side could round to "0.0 km". */
+const MIN_SIDE_IN_KM_M = 500;
+
+/** What a map of this zoom is good for: "Shows single slopes". */
+export function formatDetail(maxZoom: number, { t }: Locale): string {
+  const zoom = MAX_ZOOMS.find((each) => each === maxZoom) ?? MAX_ZOOMS[0];
+  return t(`offline.picker.detail.zoom${zoom}`);
 }
 
-export function layersText(area: OfflineArea, locale: Locale): string {
-  const { t } = locale;
-  return t("offline.areas.layers", {
-    tiles: tilesText(area.tileCount, locale),
-    zoom: area.maxZoom,
-    names: area.layers.map((layer) => t(`offline.layers.${layer}`)).join(", "),
-  });
+/** "5.2 × 4.8 km" */
+export function formatExtent(
+  [west, south, east, north]: BBox,
+  { format }: Locale,
+): string {
+  const corner = { lat: south, lon: west };
+  const widthM = geodesicM(corner, { lat: south, lon: east });
+  const heightM = geodesicM(corner, { lat: north, lon: west });
+  if (Math.min(widthM, heightM) < MIN_SIDE_IN_KM_M)
+    return `${format.distance(widthM)} × ${format.distance(heightM)}`;
+  const width = format.figure(format.convert("distanceM", widthM), 1);
+  return `${width} × ${format.quantity("distanceM", heightM)}`;
+}
+
+export function formatLayers(layers: TileLayer[], { t }: Locale): string {
+  return layers.map((layer) => t(`map.layersInText.${layer}`)).join(", ");
+}
+
+/** "Davos", or "Davos and 2 more" for an `areaCount` of 3. */
+export function formatNameAndCount(
+  name: string,
+  areaCount: number,
+  { t }: Locale,
+): string {
+  return areaCount > 1
+    ? t("offline.andMore", { name, number: areaCount - 1 })
+    : name;
 }

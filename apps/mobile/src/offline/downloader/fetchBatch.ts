@@ -1,132 +1,53 @@
 import {
-  getFailureCause,
   collectTiles,
-  fillTemplate,
-  getGridPath,
+  getDownloadedLayers,
+  getFailureCause,
   hasTile,
   listTiles,
-  SECOND_MS,
   tilesWithin,
   uniteTiles,
+  type Edition,
   type FailureCause,
+  type MapFile,
   type MapFiles,
   type Tile,
-  type TileLayer,
+  type Wallet,
 } from "@lavina/domain";
-import {
-  describeFileRequest,
-  isWholeGrid,
-  isWholeImage,
-  runWithTimeout,
-} from "@lavina/institute";
 import pLimit from "p-limit";
-import type { FileRequest, Logger, TileFiles } from "../../providers";
-import { layerPath, slopeFirst } from "./paths";
+import { fetchTile, type TileSource } from "./fetchTile";
+import { DOWNLOAD_ORDER } from "./layerOrder";
 
-export const TILES_AT_ONCE = 8;
-const STALLED_AFTER_MS = 20 * SECOND_MS;
-const PAUSES_BEFORE_RETRY_MS = [0.5 * SECOND_MS, 2 * SECOND_MS];
-
-export type TileSource = {
-  tileFiles: TileFiles;
-  logger: Logger;
-  layerUrlTemplate(layer: TileLayer): string;
-  gridUrl(tile: Tile): string;
-};
+export const TILE_CONCURRENCY = 8;
 
 type Batch = {
   files: MapFiles;
-  layers: TileLayer[];
+  edition: Edition;
+  /** A layer that is listed here in the edition's version is not fetched again. */
+  downloaded: Wallet["downloaded"];
+  skippedKinds: Set<MapFile["kind"]>;
   signal: AbortSignal;
   onTileFetched(): void;
 };
 
-/** `files` holds only the tiles that came whole. */
 export type BatchResult = {
+  /** The tiles whose essential files all arrived. */
   files: MapFiles;
+  /** The non-essential files that those tiles lack. */
+  missing: MapFile[];
   bytes: number;
   failure: FailureCause | null;
 };
 
-type Request = FileRequest & { mayBeAbsent?: boolean };
-
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-async function waitForDelay(
-  delayMs: number,
-  signal: AbortSignal,
-): Promise<void> {
-  await runWithTimeout(() => new Promise(() => undefined), {
-    operation: "Retry delay",
-    timeoutMs: delayMs,
-    signal,
-  }).catch(() => undefined);
-}
-
-async function fetchFile(
-  tileFiles: TileFiles,
-  request: Request,
-  signal: AbortSignal,
-): Promise<number> {
-  let download: Promise<number> | undefined;
-  try {
-    return await runWithTimeout(
-      (downloadSignal) =>
-        (download = tileFiles.download(request, downloadSignal)),
-      {
-        operation: describeFileRequest(request.url),
-        timeoutMs: STALLED_AFTER_MS,
-        signal,
-      },
-    );
-  } catch (error) {
-    // An aborted download may still be moving its file, which must not outlast the batch.
-    await Promise.allSettled([download]);
-    if (request.mayBeAbsent && getFailureCause(error) === "notFound") return 0;
-    throw error;
-  }
-}
-
-/** A retry goes on from the file that failed. */
-async function fetchTile(
-  tileFiles: TileFiles,
-  requests: Request[],
-  signal: AbortSignal,
-): Promise<number> {
-  const pausesMs = [...PAUSES_BEFORE_RETRY_MS];
-  let bytes = 0;
-  for (let request = requests.shift(); request;) {
-    try {
-      bytes += await fetchFile(tileFiles, request, signal);
-      request = requests.shift();
-    } catch (error) {
-      const pauseMs = pausesMs.shift();
-      if (signal.aborted || pauseMs === undefined) throw error;
-      await waitForDelay(pauseMs, signal);
-    }
-  }
-  return bytes;
-}
-
-function requestsFor(
-  source: TileSource,
+function listFilesToFetch(
   tile: Tile,
-  { files, layers }: Batch,
-): Request[] {
-  const requests: Request[] = slopeFirst(
-    hasTile(files.tiles, tile) ? layers : [],
-  ).map((layer) => ({
-    url: fillTemplate(source.layerUrlTemplate(layer), tile),
-    path: layerPath(layer, tile),
-    isWhole: isWholeImage,
-    mayBeAbsent: layer === "topo",
-  }));
-  if (hasTile(files.grids, tile))
-    requests.push({
-      url: source.gridUrl(tile),
-      path: getGridPath(tile),
-      isWhole: isWholeGrid,
-    });
-  return requests;
+  { files, edition, downloaded }: Batch,
+): MapFile[] {
+  const present = getDownloadedLayers(downloaded, tile, edition.layerVersion);
+  const kinds: MapFile["kind"][] = DOWNLOAD_ORDER.filter(
+    (layer) => edition.layers.includes(layer) && !present.includes(layer),
+  );
+  if (hasTile(files.grids, tile)) kinds.push("grid");
+  return kinds.map((kind) => ({ kind, tile }));
 }
 
 /** Stops at the first tile that fails for good. Never rejects, and writes nothing after it ends. */
@@ -134,42 +55,46 @@ export async function fetchBatch(
   source: TileSource,
   batch: Batch,
 ): Promise<BatchResult> {
-  const { files, signal } = batch;
-  const work = new AbortController();
-  if (signal.aborted) work.abort();
-  signal.addEventListener("abort", () => work.abort());
+  const { files, skippedKinds, signal } = batch;
+  const controller = new AbortController();
+  if (signal.aborted) controller.abort();
+  signal.addEventListener("abort", () => controller.abort());
   const fetched: Tile[] = [];
+  const missing: MapFile[] = [];
   let bytes = 0;
   let failure: FailureCause | null = null;
 
-  await pLimit(TILES_AT_ONCE).map(
+  await pLimit(TILE_CONCURRENCY).map(
     listTiles(uniteTiles([files.tiles, files.grids])),
     async (tile) => {
       try {
-        const tileBytes = await fetchTile(
-          source.tileFiles,
-          requestsFor(source, tile, batch),
-          work.signal,
+        const result = await fetchTile(
+          source,
+          listFilesToFetch(tile, batch),
+          skippedKinds,
+          controller.signal,
         );
-        bytes += tileBytes;
+        bytes += result.bytes;
+        missing.push(...result.missing);
         fetched.push(tile);
         if (hasTile(files.tiles, tile)) batch.onTileFetched();
       } catch (error) {
-        if (!work.signal.aborted) {
+        if (!controller.signal.aborted) {
           source.logger.warn("Tile download failed", error);
           failure = getFailureCause(error);
         }
-        work.abort();
+        controller.abort();
       }
     },
   );
 
-  const whole = collectTiles(fetched);
+  const fetchedTiles = collectTiles(fetched);
   return {
     files: {
-      tiles: tilesWithin(whole, files.tiles),
-      grids: tilesWithin(whole, files.grids),
+      tiles: tilesWithin(fetchedTiles, files.tiles),
+      grids: tilesWithin(fetchedTiles, files.grids),
     },
+    missing,
     bytes,
     failure,
   };

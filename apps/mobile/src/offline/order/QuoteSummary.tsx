@@ -1,8 +1,7 @@
 import {
-  bboxContains,
+  containsBBox,
   MAX_AREA_TILES,
   type AreaPlan,
-  type BBox,
   type Quote,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
@@ -10,13 +9,6 @@ import { Button, Stats, Text } from "../../components";
 import { useLocale } from "../../providers";
 import { tilesText, useBalance } from "../../shop";
 import { useCatalogue, type Order } from "./hooks";
-
-function covers(outer: BBox, [west, south, east, north]: BBox): boolean {
-  return (
-    bboxContains(outer, { lon: west, lat: south }) &&
-    bboxContains(outer, { lon: east, lat: north })
-  );
-}
 
 type QuoteSummaryProps = { plan: AreaPlan; quote: Quote };
 
@@ -31,14 +23,14 @@ export function QuoteSummary({ plan, quote }: QuoteSummaryProps): ReactNode {
       return t("offline.quote.tooLarge", {
         limit: format.number(MAX_AREA_TILES),
       });
-    return catalogue && !covers(catalogue.slopeCoverage, plan.bbox)
+    return catalogue && !containsBBox(catalogue.slopeCoverage, plan.bbox)
       ? t("offline.quote.noSlope")
       : null;
   }
   const warned = warning();
 
   function note(): string {
-    if (quote.isHeld) return t("offline.quote.allHeld");
+    if (quote.isDownloaded) return t("offline.quote.allHeld");
     if (quote.costTiles === 0) return t("offline.quote.allPaid");
     if (freeCount === 0) return t("offline.quote.everyLayer");
     return t("offline.quote.alreadyPaid", {
@@ -79,7 +71,7 @@ export function OrderButton({ quote, order }: OrderButtonProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const freeLabel = t(
-    quote.isHeld ? "offline.quote.keep" : "offline.quote.confirmFree",
+    quote.isDownloaded ? "offline.quote.keep" : "offline.quote.confirmFree",
   );
   return (
     <Button

@@ -1,6 +1,7 @@
 import {
   areaOfPlan,
   isUnderWay,
+  needsAttention,
   quoteFor,
   type AreaPlan,
   type Quote,
@@ -13,8 +14,11 @@ import { useMapStore } from "../../map";
 import { useWallet, type Shortfall } from "../../shop";
 import { useOfflineStore, type DownloadRefusal } from "../store";
 
-/** A shortfall is not shown in place: it opens the Shop. */
-export type ShownRefusal = Exclude<DownloadRefusal, { reason: "shortfall" }>;
+/** A shortfall opens the Shop, and a superseded order is the result of the user's own later action. */
+export type ShownRefusal = Exclude<
+  DownloadRefusal,
+  { reason: "shortfall" | "superseded" }
+>;
 
 export function useCatalogue(): TileCatalogue | null {
   return useStore(
@@ -38,10 +42,10 @@ export type DownloadStatus =
 /** "downloaded" also holds for an older version of the map, and while that is being renewed. */
 export function useDownloadStatus(plan: AreaPlan): DownloadStatus {
   return useWallet((wallet) => {
-    if (quoteFor(wallet, plan, null).isHeld) return "downloaded";
+    if (quoteFor(wallet, plan, null).isDownloaded) return "downloaded";
     const area = areaOfPlan(wallet, plan);
     if (area && isUnderWay(area)) return "downloading";
-    return area?.status === "failed" ? "failed" : "missing";
+    return area && needsAttention(wallet, area) ? "failed" : "missing";
   });
 }
 
@@ -78,12 +82,22 @@ export function useOrder({
     return () => void (isWatched.current = false);
   }, [isInView]);
 
+  const answeredAtMs = useStore(
+    useMapStore().catalogue,
+    ({ cached }) => cached?.fetchedAtMs,
+  );
+  useEffect(
+    () => setRefused((last) => (last?.reason === "noConnection" ? null : last)),
+    [answeredAtMs],
+  );
+
   async function place(): Promise<void> {
     setBusy(true);
     setRefused(null);
     const refusal = await store
       .download(plan, name)
       .finally(() => setBusy(false));
+    if (refusal?.reason === "superseded") return;
     if (refusal && refusal.reason !== "shortfall") setRefused(refusal);
     else if (!isWatched.current) return;
     else if (refusal)

@@ -1,108 +1,91 @@
 import type { ViewSize } from "@lavina/domain";
-import { useRef, type ReactNode } from "react";
-import { View } from "react-native";
-import {
-  Gesture,
-  GestureDetector,
-  type PanGesture,
-} from "react-native-gesture-handler";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from "react-native-reanimated";
 import { FloatingShadow, Palettes, TestIds } from "../../constants";
-import { edgesOf, keptInView, type Frame } from "./frame";
+import { moveCorner, spanFrame, type Corner, type Frame } from "./frame";
+import { useFrameDrag, type Drag } from "./useFrameDrag";
 
-const HANDLE_SIZE = 48;
-/** A slip of the finger does not replace the rectangle. */
-const DRAW_SLOP = 12;
+const HANDLE_SIZE_PT = 48;
+/** Reaches the edge of any screen. */
+const SHADE_WIDTH_PT = 1400;
 // Map tiles are light in both themes.
 const { accent, ink, card } = Palettes.light;
-const SHADE = { backgroundColor: ink, opacity: 0.3 };
 
-const CORNERS = {
-  nw: [Math.min, Math.min],
-  ne: [Math.max, Math.min],
-  sw: [Math.min, Math.max],
-  se: [Math.max, Math.max],
-} as const;
+const CORNERS: Record<string, Corner> = {
+  nw: { xEdge: "left", yEdge: "top" },
+  ne: { xEdge: "right", yEdge: "top" },
+  sw: { xEdge: "left", yEdge: "bottom" },
+  se: { xEdge: "right", yEdge: "bottom" },
+};
 
-type FrameProps = {
-  frame: Frame;
+const styles = StyleSheet.create({
+  rectangle: { position: "absolute", pointerEvents: "none" },
+  shade: {
+    position: "absolute",
+    inset: -SHADE_WIDTH_PT,
+    borderWidth: SHADE_WIDTH_PT,
+    borderColor: `${ink}4D`,
+  },
+  outline: { flex: 1, borderWidth: 2, borderColor: accent },
+  handle: {
+    position: "absolute",
+    zIndex: 10,
+    width: HANDLE_SIZE_PT,
+    height: HANDLE_SIZE_PT,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  knob: { ...FloatingShadow, borderColor: accent, backgroundColor: card },
+});
+
+type DragTargetProps = {
+  frame: SharedValue<Frame>;
   size: ViewSize;
   onChange: (frame: Frame) => void;
 };
 
-/** A drag that keeps the first corner of the frame from `begin`, and moves the second. */
-function useCornerDrag(
-  { size, onChange }: FrameProps,
-  begin: (x: number, y: number) => Frame,
-): PanGesture {
-  const start = useRef<{ frame: Frame; x: number; y: number } | null>(null);
-  return Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .onBegin(({ x, y, absoluteX, absoluteY }) => {
-      start.current = { frame: begin(x, y), x: absoluteX, y: absoluteY };
-    })
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      if (!start.current) return;
-      const {
-        frame: [fixed, moved],
-        x,
-        y,
-      } = start.current;
-      onChange([
-        fixed,
-        keptInView(
-          { x: moved.x + absoluteX - x, y: moved.y + absoluteY - y },
-          size,
-        ),
-      ]);
-    });
-}
+type HandleProps = DragTargetProps & { id: string; corner: Corner };
 
-function Handle({
-  corner,
-  ...props
-}: FrameProps & { corner: keyof typeof CORNERS }): ReactNode {
-  const {
-    frame: [a, b],
-    size,
-  } = props;
-  const [pickX, pickY] = CORNERS[corner];
-  const own = { x: pickX(a.x, b.x), y: pickY(a.y, b.y) };
-  const opposite = { x: a.x + b.x - own.x, y: a.y + b.y - own.y };
-  const drag = useCornerDrag(props, () => [opposite, own]).minDistance(0);
+function Handle({ id, corner, frame, size, onChange }: HandleProps): ReactNode {
+  function getFrame(drag: Drag): Frame {
+    "worklet";
+    return moveCorner(drag.frame, corner, drag.offset, size);
+  }
+  const gesture = useFrameDrag(frame, getFrame, onChange).minDistance(0);
+  const position = useAnimatedStyle(() => ({
+    left: (size.width - HANDLE_SIZE_PT) / 2 + frame.get()[corner.xEdge],
+    top: (size.height - HANDLE_SIZE_PT) / 2 + frame.get()[corner.yEdge],
+  }));
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        collapsable={false}
-        testID={`${TestIds.drawLayer}-${corner}`}
-        className="absolute z-10 items-center justify-center"
-        style={{
-          width: HANDLE_SIZE,
-          height: HANDLE_SIZE,
-          left: (size.width - HANDLE_SIZE) / 2 + own.x,
-          top: (size.height - HANDLE_SIZE) / 2 + own.y,
-        }}
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={`${TestIds.drawLayer}-${id}`}
+        style={[styles.handle, position]}
       >
         <View
           className="h-[24px] w-[24px] rounded-full border-[3px]"
-          style={[
-            FloatingShadow,
-            { borderColor: accent, backgroundColor: card },
-          ]}
+          style={styles.knob}
         />
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }
 
-function DrawSurface(props: FrameProps): ReactNode {
-  const { size } = props;
-  const drag = useCornerDrag(props, (x, y) => {
-    const point = { x: x - size.width / 2, y: y - size.height / 2 };
-    return [keptInView(point, size), point];
-  }).minDistance(DRAW_SLOP);
+function DrawSurface({ frame, size, onChange }: DragTargetProps): ReactNode {
+  function getFrame({ frame: previous, start, offset }: Drag): Frame {
+    "worklet";
+    const from = { x: start.x - size.width / 2, y: start.y - size.height / 2 };
+    const to = { x: from.x + offset.x, y: from.y + offset.y };
+    return spanFrame(from, to, size) ?? previous;
+  }
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={useFrameDrag(frame, getFrame, onChange)}>
       <View
         collapsable={false}
         testID={TestIds.drawLayer}
@@ -112,47 +95,39 @@ function DrawSurface(props: FrameProps): ReactNode {
   );
 }
 
+type FrameLayerProps = Omit<DragTargetProps, "frame"> & {
+  initialFrame: Frame;
+  isDrawing: boolean;
+};
+
 /** The rectangle, as views above the map: a native polygon would not follow the finger on iOS. */
-export function FrameLayer({
+export const FrameLayer = memo(function FrameLayer({
+  initialFrame,
+  size,
   isDrawing,
-  ...props
-}: FrameProps & { isDrawing: boolean }): ReactNode {
-  const { left, top, right, bottom } = edgesOf(props.frame, props.size);
-  const height = bottom - top;
+  onChange,
+}: FrameLayerProps): ReactNode {
+  const frame = useSharedValue(initialFrame);
+  const bounds = useAnimatedStyle(() => {
+    const { left, top, right, bottom } = frame.get();
+    return {
+      left: size.width / 2 + left,
+      top: size.height / 2 + top,
+      width: right - left,
+      height: bottom - top,
+    };
+  });
+  const dragProps = { frame, size, onChange };
   return (
     <>
-      <View className="pointer-events-none absolute inset-0">
-        <View
-          className="absolute inset-x-0 top-0"
-          style={[SHADE, { height: top }]}
-        />
-        <View
-          className="absolute inset-x-0 bottom-0"
-          style={[SHADE, { top: bottom }]}
-        />
-        <View
-          className="absolute left-0"
-          style={[SHADE, { top, height, width: left }]}
-        />
-        <View
-          className="absolute right-0"
-          style={[SHADE, { top, height, left: right }]}
-        />
-        <View
-          className="absolute border-2"
-          style={{
-            left,
-            top,
-            height,
-            width: right - left,
-            borderColor: accent,
-          }}
-        />
-      </View>
-      {isDrawing && <DrawSurface {...props} />}
-      {(["nw", "ne", "sw", "se"] as const).map((corner) => (
-        <Handle key={corner} corner={corner} {...props} />
+      <Animated.View style={[styles.rectangle, bounds]}>
+        <View style={styles.shade} />
+        <View style={styles.outline} />
+      </Animated.View>
+      {isDrawing && <DrawSurface {...dragProps} />}
+      {Object.entries(CORNERS).map(([id, corner]) => (
+        <Handle key={id} id={id} corner={corner} {...dragProps} />
       ))}
     </>
   );
-}
+});

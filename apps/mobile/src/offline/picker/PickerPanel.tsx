@@ -1,7 +1,8 @@
-import { geodesicM, type AreaPlan } from "@lavina/domain";
+import { areaOfPlan, isUnderWay, type AreaPlan } from "@lavina/domain";
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import {
+  Button,
   Icon,
   RenameSheet,
   Segmented,
@@ -9,11 +10,10 @@ import {
   Touchable,
 } from "../../components";
 import { useIsCramped, useLocale } from "../../providers";
+import { useWallet } from "../../shop";
+import { formatDetail, formatExtent, MAX_ZOOMS } from "../areas/wording";
 import { useQuote, type Order } from "../order/hooks";
 import { OrderButton, QuoteSummary } from "../order/QuoteSummary";
-
-const MAX_ZOOMS = [12, 13, 14, 15, 16] as const;
-export type MaxZoom = (typeof MAX_ZOOMS)[number];
 
 const ZOOM_OPTIONS = MAX_ZOOMS.map((value) => ({
   value,
@@ -23,69 +23,78 @@ const ZOOM_OPTIONS = MAX_ZOOMS.map((value) => ({
 type PickerPanelProps = {
   plan: AreaPlan;
   name: string;
-  maxZoom: MaxZoom;
   order: Order;
   onRename: (name: string) => void;
-  onMaxZoomChange: (zoom: MaxZoom) => void;
+  onMaxZoomChange: (zoom: number) => void;
+  onOpenAreas: () => void;
 };
 
 export function PickerPanel({
   plan,
   name,
-  maxZoom,
   order,
   onRename,
   onMaxZoomChange,
+  onOpenAreas,
 }: PickerPanelProps): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const isCramped = useIsCramped();
   const quote = useQuote(plan);
+  const existingArea = useWallet((wallet) => areaOfPlan(wallet, plan));
   const [isRenaming, setRenaming] = useState(false);
-  const [west, south, east, north] = plan.bbox;
-  const widthM = geodesicM(
-    { lat: south, lon: west },
-    { lat: south, lon: east },
-  );
-  const heightM = geodesicM(
-    { lat: south, lon: west },
-    { lat: north, lon: west },
-  );
+  const needsNoOrder =
+    existingArea && (quote.isDownloaded || isUnderWay(existingArea));
 
   return (
     <View className="max-h-[62%] border-t border-line bg-ground pb-3">
       <ScrollView contentContainerClassName="gap-2 px-4 pt-1.5">
         <Touchable
-          aria-label={t("offline.areas.renameNamed", { name })}
+          aria-label={
+            existingArea?.name ?? t("offline.areas.renameNamed", { name })
+          }
+          disabled={order.isBusy || existingArea !== undefined}
           onPress={() => setRenaming(true)}
           className="-mb-2.5 min-h-[48px] flex-row items-center gap-2 px-0.5"
         >
           <Text variant="title" numberOfLines={1} className="shrink">
-            {name}
+            {existingArea?.name ?? name}
           </Text>
-          <Icon name="pencil" size={18} tone="accent" />
+          {!existingArea && !order.isBusy && (
+            <Icon name="pencil" size={18} tone="accent" />
+          )}
           {!isCramped && (
             <Text variant="caption" tone="muted" className="ml-auto shrink-0">
-              {format.figure(format.convert("distanceM", widthM), 1)} ×{" "}
-              {format.quantity("distanceM", heightM)}
+              {formatExtent(plan.bbox, locale)}
             </Text>
           )}
         </Touchable>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-0.5">
-          <Text variant="strong">{t("offline.picker.maxZoom")}</Text>
+          <Text variant="strong">{formatDetail(plan.maxZoom, locale)}</Text>
           <Text variant="caption" tone="muted">
-            {t(`offline.picker.detail.zoom${maxZoom}`)}
+            {t("offline.picker.maxZoom")}
           </Text>
         </View>
-        <Segmented
-          label={t("offline.picker.maxZoom")}
-          options={ZOOM_OPTIONS}
-          value={maxZoom}
-          onChange={onMaxZoomChange}
-        />
+        <View style={{ opacity: order.isBusy ? 0.5 : 1 }}>
+          <Segmented<number>
+            label={t("offline.picker.maxZoom")}
+            options={ZOOM_OPTIONS}
+            value={plan.maxZoom}
+            onChange={(zoom) => !order.isBusy && onMaxZoomChange(zoom)}
+          />
+        </View>
         <QuoteSummary plan={plan} quote={quote} />
       </ScrollView>
       <View className="px-4 pt-2">
-        <OrderButton quote={quote} order={order} />
+        {needsNoOrder && !order.isBusy ? (
+          <Button
+            variant="secondary"
+            label={t("offline.picker.openExisting")}
+            onPress={onOpenAreas}
+          />
+        ) : (
+          <OrderButton quote={quote} order={order} />
+        )}
       </View>
       {isRenaming && (
         <RenameSheet

@@ -1,65 +1,90 @@
 import {
   coordinateAt,
   type BBox,
-  type MapCamera,
   type ViewPoint,
   type ViewSize,
 } from "@lavina/domain";
+import type { Viewport } from "../../map";
 
-/** Two opposite corners, in points from the map's centre, which stays put when its size changes. */
-export type Frame = [ViewPoint, ViewPoint];
-
-export type Edges = {
+/** In points from the map's centre, which stays put when the map's size changes. */
+export type Frame = {
   left: number;
   top: number;
   right: number;
   bottom: number;
 };
 
-/** Until the map has a size. */
-export const NO_FRAME: Frame = [
-  { x: 0, y: 0 },
-  { x: 0, y: 0 },
-];
+export type Corner = { xEdge: "left" | "right"; yEdge: "top" | "bottom" };
 
 /** Keeps the handles whole, and within reach. */
-const MARGIN = 20;
+const MARGIN_PT = 20;
+const MIN_SIDE_PT = 24;
 
-export function suggestedFrame({ width, height }: ViewSize): Frame {
-  const x = Math.round(Math.min(width, height) * 0.34);
-  const y = Math.min(x, Math.round(height * 0.26));
-  return [
-    { x: -x, y: -y },
-    { x, y },
-  ];
+export function getSuggestedFrame({ width, height }: ViewSize): Frame {
+  const right = Math.round(Math.min(width, height) * 0.34);
+  const bottom = Math.min(right, Math.round(height * 0.26));
+  return { left: -right, top: -bottom, right, bottom };
 }
 
-export function keptInView(
+function clampToView(
   { x, y }: ViewPoint,
   { width, height }: ViewSize,
 ): ViewPoint {
-  const within = (value: number, length: number): number =>
-    Math.max(MARGIN - length / 2, Math.min(value, length / 2 - MARGIN));
-  return { x: within(x, width), y: within(y, height) };
-}
-
-/** In points from the map's top left corner. */
-export function edgesOf([a, b]: Frame, { width, height }: ViewSize): Edges {
+  "worklet";
+  const maxX = width / 2 - MARGIN_PT;
+  const maxY = height / 2 - MARGIN_PT;
   return {
-    left: width / 2 + Math.min(a.x, b.x),
-    right: width / 2 + Math.max(a.x, b.x),
-    top: height / 2 + Math.min(a.y, b.y),
-    bottom: height / 2 + Math.max(a.y, b.y),
+    x: Math.max(-maxX, Math.min(x, maxX)),
+    y: Math.max(-maxY, Math.min(y, maxY)),
   };
 }
 
-export function bboxOfFrame(
-  frame: Frame,
-  camera: MapCamera,
+/** Null for a flat or upright stroke, which was probably meant to move the map. */
+export function spanFrame(
+  from: ViewPoint,
+  to: ViewPoint,
   size: ViewSize,
+): Frame | null {
+  "worklet";
+  const a = clampToView(from, size);
+  const b = clampToView(to, size);
+  if (Math.min(Math.abs(a.x - b.x), Math.abs(a.y - b.y)) < MIN_SIDE_PT)
+    return null;
+  return {
+    left: Math.min(a.x, b.x),
+    top: Math.min(a.y, b.y),
+    right: Math.max(a.x, b.x),
+    bottom: Math.max(a.y, b.y),
+  };
+}
+
+/** The corner stops short of the opposite edges. */
+export function moveCorner(
+  frame: Frame,
+  { xEdge, yEdge }: Corner,
+  offset: ViewPoint,
+  size: ViewSize,
+): Frame {
+  "worklet";
+  const { left, top, right, bottom } = frame;
+  const { x, y } = clampToView(
+    { x: frame[xEdge] + offset.x, y: frame[yEdge] + offset.y },
+    size,
+  );
+  return {
+    left: xEdge === "left" ? Math.min(x, right - MIN_SIDE_PT) : left,
+    right: xEdge === "right" ? Math.max(x, left + MIN_SIDE_PT) : right,
+    top: yEdge === "top" ? Math.min(y, bottom - MIN_SIDE_PT) : top,
+    bottom: yEdge === "bottom" ? Math.max(y, top + MIN_SIDE_PT) : bottom,
+  };
+}
+
+export function getFrameBBox(
+  { left, top, right, bottom }: Frame,
+  { camera, size }: Viewport,
 ): BBox {
-  const { left, top, right, bottom } = edgesOf(frame, size);
-  const northWest = coordinateAt(camera, size, { x: left, y: top });
-  const southEast = coordinateAt(camera, size, { x: right, y: bottom });
+  const [x, y] = [size.width / 2, size.height / 2];
+  const northWest = coordinateAt(camera, size, { x: x + left, y: y + top });
+  const southEast = coordinateAt(camera, size, { x: x + right, y: y + bottom });
   return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
 }

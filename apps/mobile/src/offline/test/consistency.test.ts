@@ -18,8 +18,7 @@ beforeEach(async () => {
 });
 
 function getStoredLayers(plan) {
-  const { z, x, y } = listTiles(plan.tiles).at(-1);
-  return phone.heldTiles.layersAt(z, x, y);
+  return phone.getLayers(listTiles(plan.tiles).at(-1));
 }
 
 it("refuses a free re-download whose area is deleted during the catalogue request", async () => {
@@ -29,8 +28,17 @@ it("refuses a free re-download whose area is deleted during the catalogue reques
   const refusal = phone.offline.download(DAVOS, "Davos");
   await phone.offline.remove(phone.area("Davos").id);
   await phone.wait(7);
-  expect(await refusal).toEqual({ reason: "costIncreased" });
+  expect(await refusal).toEqual({ reason: "superseded" });
   expect(phone.balance()).toBe(expectedBalance);
+});
+
+it("refuses an order whose price rises during the catalogue request", async () => {
+  phone.getCatalogue = () =>
+    new Promise((resolve) => setTimeout(resolve, 6000, catalogueOf(2)));
+  const refusal = phone.offline.download(block(4, 0, 8, 8), "Overlapping");
+  await phone.offline.remove(phone.area("Davos").id);
+  await phone.wait(7);
+  expect(await refusal).toEqual({ reason: "costIncreased" });
 });
 
 it("keeps an area's layers when another is downloaded with fewer at the same layerVersion", async () => {

@@ -19,6 +19,8 @@ const upTo = (max, min = 0) => fc.integer({ min, max });
 const keysOf = (tiles) =>
   listTiles(tiles).map(({ z, x, y }) => `${z}/${x}/${y}`);
 const hasNoTopo = (text) => /topo\/\d+\/\d+[05]\//.test(text);
+const hasNoRoutes = (text) => /skiRoutes\/\d+\/\d+[27]\//.test(text);
+const isAbsent = (text) => hasNoTopo(text) || hasNoRoutes(text);
 
 const withArea = (act) => (phone, index) => {
   const { areas } = phone.wallet();
@@ -111,7 +113,7 @@ function audit(phone, seen) {
   const isWhole = (key, layers) =>
     layers.every(
       (layer) =>
-        hasNoTopo(`${layer}/${key}`) || phone.disk.has(`${layer}/${key}.png`),
+        isAbsent(`${layer}/${key}`) || phone.disk.has(`${layer}/${key}.png`),
     );
 
   phone.onWalletChange = (wallet) => {
@@ -165,7 +167,7 @@ it("makes and loses no credit, and lacks no file, in 1,000 random sequences", as
       const phone = offlinePhone();
       Object.assign(phone, { layerVersion: 1, filesAllowed: 0 });
       phone.onFile = (url) => {
-        if (hasNoTopo(url)) throw new Failure("notFound");
+        if (isAbsent(url)) throw new Failure("notFound");
         if (
           phone.brokenRows &&
           url.includes("base") &&

@@ -31,6 +31,8 @@ export type Services = {
   gpxPicker: GpxPicker;
   billing: Billing;
   tileFiles: TileFiles;
+  /** The system may purge these at any time. */
+  cacheFiles: TileFiles;
   mapView: MapViewService;
   logger: Logger;
   shareSheet: ShareSheet;

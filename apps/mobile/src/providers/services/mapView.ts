@@ -1,15 +1,24 @@
-import type { BBox, LatLon, MapCamera, Rating } from "@lavina/domain";
+import type { LatLon, MapCamera, Position, Rating } from "@lavina/domain";
 import type { ComponentType } from "react";
 
 export type TileOverlay = {
   /** An overlay never changes: under a new key it is replaced, and loads its tiles again. */
   key: string;
-  /** "https:" or "file:", with `{z}`, `{x}` and `{y}`. A missing tile stays clear. */
+  /** With `{z}`, `{x}` and `{y}`. A missing "file:" tile stays clear, and a failed "https:" one is retried. */
   urlTemplate: string;
-  /** Its place in the stack, where 1 is the top. The same for as long as the key is. */
-  depth: number;
+  /** The same for as long as the key is. */
+  zIndex: number;
   tileSizePx: number;
-  maxZoom: number;
+};
+
+export type MapPolygon = {
+  /** A polygon never changes: under a new key it is replaced. */
+  key: string;
+  /** The outer ring, and then the holes. */
+  rings: Position[][];
+  zIndex: number;
+  color: string;
+  border?: { color: string; widthPt: number };
 };
 
 export type MapLine = {
@@ -33,7 +42,6 @@ export type MapMarker = MapSymbol & {
 };
 
 export type MapCircle = { centre: LatLon; radiusM: number; color: string };
-export type MapRectangle = { bbox: BBox; color: string };
 
 export type MapViewProps = {
   /** The map goes there whenever this is a new object. In between, the user moves it freely. */
@@ -41,9 +49,10 @@ export type MapViewProps = {
   minZoom: number;
   maxZoom: number;
   isInteractive: boolean;
-  // Each kind is drawn over the one before, and later lines over earlier ones.
+  // Tiles and polygons are stacked together, by `zIndex`.
   tiles: TileOverlay[];
-  rectangles: MapRectangle[];
+  polygons: MapPolygon[];
+  // Each of these kinds is drawn over the one before, and later items over earlier ones.
   circles: MapCircle[];
   lines: MapLine[];
   markers: MapMarker[];

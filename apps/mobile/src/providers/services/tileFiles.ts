@@ -4,7 +4,7 @@ export type FileRequest = {
   isWhole: (bytes: Uint8Array) => boolean;
 };
 
-/** The folder of downloaded maps. Paths are relative to it. */
+/** A directory of map files. Paths are relative to it. */
 export type TileFiles = {
   /** A "file:" URL. Braces in the path stay as they are. */
   urlOf(path: string): string;
@@ -13,11 +13,12 @@ export type TileFiles = {
    * a `Failure`, and what was there stays.
    */
   download(request: FileRequest, signal: AbortSignal): Promise<number>;
+  write(path: string, bytes: Uint8Array): Promise<void>;
   read(path: string): Promise<Uint8Array | null>;
   /** A URI that an `Image` can show, or null if there is no such file. */
   imageUri(path: string): Promise<string | null>;
   exists(path: string): Promise<boolean>;
-  /** In the given order. Missing files are skipped. */
+  /** Removes files and whole directories in the given order. Missing ones are skipped. */
   remove(paths: string[]): Promise<void>;
   getFreeBytes(): number;
 };

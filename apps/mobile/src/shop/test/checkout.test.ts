@@ -85,6 +85,14 @@ it.each([
   },
 );
 
+it("says when a pending purchase is declined", async () => {
+  phone.switches.setState({ storeOutcome: "pending" });
+  await phone.shop.buy("tiles500");
+  phone.switches.setState({ storeOutcome: "refused" });
+  await phone.wait();
+  expect(notices()).toEqual(["shop.failure.declined"]);
+});
+
 it.each([
   ["by itself", () => phone.wait(30)],
   ["at the next launch", () => phone.launch()],

@@ -67,7 +67,7 @@ export function MapPreview({
         frame={overlay.bbox}
         lines={lines}
         markers={markers}
-        onCameraChange={(camera, size) => setView({ camera, size })}
+        onViewportChange={setView}
       />
       <Touchable
         aria-label={t("tours.map")}

@@ -56,7 +56,7 @@ function SelectedCrux({
 
 type TourMapProps = Pick<
   ComponentProps<typeof FullMap>,
-  "onOpenAreas" | "onOpenRegion" | "onOpenWeather"
+  "onOpenAreas" | "onOpenEmergency" | "onOpenRegion" | "onOpenWeather"
 > & {
   tour: Tour;
   cruxNumber?: number;

@@ -1,0 +1,42 @@
+import {
+  getForecastAreas,
+  memoizeByIdentity,
+  type Region,
+} from "@lavina/domain";
+import { DangerColors } from "../../constants";
+import type { MapPolygon } from "../../providers";
+import { MapColors } from "../colors";
+import { getZIndex } from "../plan/stack";
+
+/** Strong enough that red does not pass for orange, and the map's names stay legible. */
+const FILL_ALPHA = "8C";
+const BORDER = { color: MapColors.outline, widthPt: 1.5 };
+
+/** The forecast areas in their levels' colours, and unrated regions in grey. */
+export const getAreaPolygons = memoizeByIdentity(
+  (regions: Region[]): MapPolygon[] => {
+    const unrated = regions
+      .filter(({ forecast }) => !forecast)
+      .map(({ id, polygon }) => ({
+        id,
+        polygon,
+        color: MapColors.unknownOverlay,
+      }));
+    const rated = getForecastAreas(regions).map(
+      ({ regionIds, polygon, forecast }) => ({
+        id: regionIds.join(),
+        polygon,
+        color: DangerColors[forecast.dangerLevel] + FILL_ALPHA,
+        border: BORDER,
+      }),
+    );
+    return [...unrated, ...rated].flatMap(({ id, polygon, ...style }) =>
+      (polygon?.coordinates ?? []).map((rings, index) => ({
+        ...style,
+        key: `forecast/${id}/${style.color}/${index}`,
+        rings,
+        zIndex: getZIndex("bulletin"),
+      })),
+    );
+  },
+);

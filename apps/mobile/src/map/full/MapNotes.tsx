@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useUpdateDueText } from "../../bulletin";
+import { useLocale } from "../../providers";
+import type { BulletinLayerMode } from "../bulletin/useBulletinLayer";
+import type { Gaps } from "../plan/gaps";
+import { MapNote } from "../surface/MapNote";
+import { PanelButton } from "../surface/PanelButton";
+
+type MapNotesProps = {
+  gaps: Gaps;
+  zoom: number;
+  mode: BulletinLayerMode;
+  isPointOpen: boolean;
+  hasUnknownTrackSlope: boolean;
+  onZoom: (zoom: number) => void;
+};
+
+/** The panel's rows that say what is missing or in doubt. */
+export function MapNotes({
+  gaps,
+  zoom,
+  mode,
+  isPointOpen,
+  hasUnknownTrackSlope,
+  onZoom,
+}: MapNotesProps): ReactNode {
+  const { t } = useLocale();
+  const updateDueText = useUpdateDueText();
+  const { downloadedZoom } = gaps;
+  return (
+    <>
+      {(gaps.map || downloadedZoom !== null) && (
+        <MapNote
+          icon="cloud-offline"
+          text={t(`map.mapGap.${gaps.map ?? "zoom"}`)}
+        >
+          {downloadedZoom !== null && (
+            <PanelButton
+              text={t(downloadedZoom < zoom ? "map.zoomOut" : "map.zoomIn")}
+              onPress={() => onZoom(downloadedZoom)}
+            />
+          )}
+        </MapNote>
+      )}
+      {gaps.slope === "notCovered" && (
+        <MapNote icon="alert-circle" text={t("map.slopeGap.notCovered")} />
+      )}
+      {gaps.lacksRoutes && (
+        <MapNote icon="alert-circle" text={t("map.routes.notDownloaded")} />
+      )}
+      {hasUnknownTrackSlope && (
+        <MapNote icon="help-circle" text={t("map.unknownTrackSlope")} />
+      )}
+      {(mode === "expired" || mode === "unrated") && (
+        <MapNote icon="alert-circle" text={t(`map.bulletin.${mode}`)} />
+      )}
+      {(isPointOpen || mode !== "off") && updateDueText && (
+        <MapNote icon="time" text={updateDueText} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { headlineRating, summarizeForecast, type Region } from "@lavina/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import {
+  CompassRose,
+  ForecastBadge,
+  regionName,
+  useForecastFormat,
+} from "../../bulletin";
+import { Touchable } from "../../components";
+import { FloatingShadow } from "../../constants";
+import { useIsCramped, useLocale } from "../../providers";
+import { MapText } from "../surface/MapText";
+
+type RegionChipProps = {
+  region: Region;
+  hasRose: boolean;
+  onPress: () => void;
+};
+
+/** The region and its level at the map's centre. */
+export function RegionChip({
+  region,
+  hasRose,
+  onPress,
+}: RegionChipProps): ReactNode {
+  const locale = useLocale();
+  const isCramped = useIsCramped();
+  const { formatSummary, speakRegion } = useForecastFormat();
+  const { forecast } = region;
+  return (
+    <Touchable
+      aria-label={speakRegion(region)}
+      onPress={() => onPress()}
+      style={FloatingShadow}
+      className="max-w-full flex-row items-center gap-2.5 rounded-2xl border border-line bg-card p-2 pr-2.5"
+    >
+      <ForecastBadge rating={forecast && headlineRating(forecast)} size={40} />
+      <View className="shrink">
+        <MapText variant="strong" numberOfLines={2}>
+          {regionName(region, locale)}
+        </MapText>
+        <MapText variant="caption" tone="muted" numberOfLines={2}>
+          {formatSummary(region)}
+        </MapText>
+      </View>
+      {forecast && hasRose && !isCramped && (
+        <View>
+          <CompassRose
+            aspects={summarizeForecast(forecast, "allDay").aspects}
+            size={40}
+          />
+        </View>
+      )}
+    </Touchable>
+  );
+}
