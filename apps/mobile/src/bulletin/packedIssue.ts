@@ -7,6 +7,7 @@ import type {
   TextBlock,
   TrendDay,
   Validity,
+  WeatherPeriod,
 } from "@lavina/domain";
 import type { Tagged } from "@lavina/institute";
 
@@ -14,7 +15,7 @@ type TextField =
   "summary" | "snowpack" | "weatherReview" | "weatherForecast" | "outlook";
 
 /** Each number is an index into one of the issue's tables. */
-type PackedForecast = Pick<Forecast, "id" | "name" | "weatherPeriods"> &
+type PackedForecast = Pick<Forecast, "id" | "name"> & { weatherJson: string } &
   Record<TextField | "assessment" | "trend", number>;
 
 export type PackedIssue = Omit<Tagged<Issue>, "regions"> & {
@@ -60,7 +61,7 @@ export function packIssue(issue: Tagged<Issue>): PackedIssue {
     }) => ({
       id,
       name,
-      weatherPeriods,
+      weatherJson: JSON.stringify(weatherPeriods),
       summary: texts.addItem(summary),
       snowpack: texts.addItem(snowpack),
       weatherReview: texts.addItem(weatherReview),
@@ -91,7 +92,7 @@ export function unpackIssue({
   trends,
   regions,
   ...issue
-}: PackedIssue): Tagged<Issue> {
+}: PackedIssue, parseWeather: (json: string) => WeatherPeriod[]): Tagged<Issue> {
   const getText = (index: number): TextBlock[] => texts[index] ?? [];
   const unpackedAssessments = assessments.map((assessment) => ({
     ...assessment,
@@ -105,10 +106,14 @@ export function unpackIssue({
     regions: regions.flatMap((region) => {
       const assessment = unpackedAssessments[region.assessment];
       if (!assessment) return [];
+      let weatherPeriods: WeatherPeriod[] | undefined;
       return {
         id: region.id,
         name: region.name,
-        weatherPeriods: region.weatherPeriods,
+        // The weather is most of the row, and the first screen shows none of it.
+        get weatherPeriods() {
+          return (weatherPeriods ??= parseWeather(region.weatherJson));
+        },
         summary: getText(region.summary),
         snowpack: getText(region.snowpack),
         weatherReview: getText(region.weatherReview),

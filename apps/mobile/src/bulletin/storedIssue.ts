@@ -70,6 +70,10 @@ const StoredWeatherPeriod = v.object({
   ),
 });
 
+const parseWeather = v.parser(
+  v.fallback(v.pipe(v.string(), v.parseJson(), v.array(StoredWeatherPeriod)), []),
+);
+
 const StoredBlock = v.object({
   type: v.picklist(TEXT_BLOCK_TYPES),
   text: v.string(),
@@ -131,7 +135,7 @@ const StoredIssue = v.pipe(
       v.object({
         id: v.string(),
         name: v.string(),
-        weatherPeriods: v.array(StoredWeatherPeriod),
+        weatherJson: v.string(),
         summary: Index,
         snowpack: Index,
         weatherReview: Index,
@@ -215,6 +219,6 @@ const ISSUE_ROW = defineRow<CacheEntry<PackedIssue>>()({
 export function openIssueRow(storage: Storage): Row<CacheEntry<Tagged<Issue>>> {
   return mapRow(storage.openRow(ISSUE_ROW), {
     encode: (entry) => ({ ...entry, value: packIssue(entry.value) }),
-    decode: (entry) => ({ ...entry, value: unpackIssue(entry.value) }),
+    decode: (entry) => ({ ...entry, value: unpackIssue(entry.value, parseWeather) }),
   });
 }

@@ -1,6 +1,6 @@
 import hash from "@emotion/hash";
 import { plainText } from "../text";
-import type { Danger, Forecast, Issue } from "./types";
+import type { Danger, Forecast, Issue, ProblemFacts } from "./types";
 
 export type DangerGroup = { regionIds: string[]; danger: Danger };
 
@@ -10,26 +10,25 @@ function sortById(regions: Forecast[]): Forecast[] {
   return [...regions].sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
+function omitText({ type, rating, period, aspects, band }: ProblemFacts): ProblemFacts {
+  return { type, rating, period, aspects, band };
+}
+
 /** Groups regions by their danger. The result does not depend on language or on the regions' order. */
 export function groupByDanger(regions: Forecast[]): DangerGroup[] {
   const groups = new Map<string, DangerGroup>();
+  // The regions of one forecast share its arrays, which saves stringifying them.
+  const groupByProblems = new Map<object, DangerGroup>();
   for (const { id, ratings, problemDetails } of sortById(regions)) {
-    const danger = {
-      ratings,
-      problemDetails: problemDetails.map(
-        ({ type, rating, period, aspects, band }) => ({
-          type,
-          rating,
-          period,
-          aspects,
-          band,
-        }),
-      ),
-    };
-    const key = JSON.stringify(danger);
-    const group = groups.get(key) ?? { regionIds: [], danger };
+    let group = groupByProblems.get(problemDetails);
+    if (group?.danger.ratings !== ratings) {
+      const danger = { ratings, problemDetails: problemDetails.map(omitText) };
+      const key = JSON.stringify(danger);
+      group = groups.get(key) ?? { regionIds: [], danger };
+      groups.set(key, group);
+      groupByProblems.set(problemDetails, group);
+    }
     group.regionIds.push(id);
-    groups.set(key, group);
   }
   return [...groups.values()];
 }

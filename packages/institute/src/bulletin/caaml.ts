@@ -16,7 +16,7 @@ const MAX_BULLETINS = 600;
 const MAX_REGIONS = 300;
 const MAX_NAME_LENGTH = 200;
 /** Applies to each other array of a bulletin. */
-const MAX_ITEMS = 30;
+export const MAX_ITEMS = 30;
 
 export const LEVEL_BY_WORD = {
   low: 1,
@@ -66,8 +66,6 @@ const WireProblem = v.object({
   comment: OptionalText,
   customData: WireSubdivision,
 });
-
-const WireTexts = v.object({ highlights: OptionalText, comment: OptionalText });
 
 const WireTrendDay = v.object({
   date: v.union([v.pipe(v.string(), v.isoDate()), WireTime]),
@@ -125,16 +123,6 @@ export const WireDanger = orNull(
 );
 
 export const WireTrend = v.fallback(readableItems(WireTrendDay, MAX_ITEMS), []);
-
-/** A section of text. `tendency` is an array of them. */
-export const WireSections = v.fallback(
-  v.pipe(
-    v.unknown(),
-    v.transform((sections) => [sections].flat()),
-    readableItems(WireTexts, MAX_ITEMS),
-  ),
-  [],
-);
 
 /** A bulletin whose parts are not validated yet. */
 export type RawBulletin = Partial<Record<string, unknown>> & {

@@ -17,8 +17,8 @@ import {
 import * as v from "valibot";
 import {
   LEVEL_BY_WORD,
+  MAX_ITEMS,
   WireDanger,
-  WireSections,
   WireTrend,
   type RawBulletin,
   type WireProblem,
@@ -59,13 +59,18 @@ function toProblem(wire: WireProblem, readHtml: HtmlReader): AvalancheProblem {
   };
 }
 
-function parseSections(json: unknown, readHtml: HtmlReader): TextBlock[] {
-  return v
-    .parse(WireSections, json)
-    .flatMap(({ highlights, comment }) => [
-      ...readHtml(highlights),
-      ...readHtml(comment),
-    ]);
+/** A section is `{ highlights, comment }`. Anything but a string counts as no text. */
+function readSections(json: unknown, readHtml: HtmlReader): TextBlock[] {
+  const sections = Array.isArray(json) ? json.slice(0, MAX_ITEMS) : [json];
+  let blocks: TextBlock[] = [];
+  for (const section of sections) {
+    if (!section) continue;
+    for (const html of [section.highlights, section.comment]) {
+      if (typeof html !== "string") continue;
+      blocks = blocks.length === 0 ? readHtml(html) : blocks.concat(readHtml(html));
+    }
+  }
+  return blocks;
 }
 
 function parseTrend(json: unknown): TrendDay[] {
@@ -115,45 +120,31 @@ function parseDanger(
 }
 
 /** What a bulletin says of each of its regions, or why it gives no level. */
-type ForecastReader = (
-  raw: RawBulletin,
-  validity: Validity,
-) => Omit<Forecast, "id" | "name"> | UnratedReason;
+type ForecastReader = (raw: RawBulletin, validity: Validity, regions: Pick<Forecast, "id" | "name">[]) => Forecast[] | UnratedReason;
 
 /** For one reply. Equal parts of its bulletins are converted once, and shared by reference. */
 export function createForecastReader(): ForecastReader {
   const readHtml = createHtmlReader();
   const readDanger = memoizeByJson((json) => parseDanger(json, readHtml));
-  const readSections = memoizeByJson((json) => parseSections(json, readHtml));
+  const readText = (json: unknown): TextBlock[] => readSections(json, readHtml);
   const readTrend = memoizeByJson(parseTrend);
   const readWeather = createWeatherReader();
 
-  return (raw, validity) => {
+  return (raw, validity, regions) => {
     const { dangerRatings, avalancheProblems, highlights, customData } = raw;
     const assessment = readDanger({ dangerRatings, avalancheProblems });
     if (typeof assessment === "string") return assessment;
-    const weatherPeriods = readWeather(
-      customData?.CH?.weather,
-      validity.validFrom,
-    );
-    return {
-      ...assessment,
-      ...validity,
-      summary: readSections([
-        { highlights },
-        raw.avalancheActivity,
-        raw.travelAdvisory,
-      ]),
-      snowpack: readSections(raw.snowpackStructure),
+    const weatherPeriods = readWeather(customData?.CH?.weather, validity.validFrom);
+    const details = {
+      summary: readText([{ highlights }, raw.avalancheActivity, raw.travelAdvisory]),
+      snowpack: readText(raw.snowpackStructure),
       weatherPeriods,
-      weatherReview: weatherPeriods.some((period) => !period.isForecast)
-        ? []
-        : readSections(raw.weatherReview),
-      weatherForecast: weatherPeriods.some((period) => period.isForecast)
-        ? []
-        : readSections(raw.weatherForecast),
-      outlook: readSections(raw.tendency),
+      weatherReview: weatherPeriods.some((period) => !period.isForecast) ? [] : readText(raw.weatherReview),
+      weatherForecast: weatherPeriods.some((period) => period.isForecast) ? [] : readText(raw.weatherForecast),
+      outlook: readText(raw.tendency),
       trend: readTrend(customData?.CH?.dangerRatingEvolution),
     };
+    // Without a JIT, spreading these four takes several times as long.
+    return regions.map(({ id, name }) => Object.assign({ id, name }, assessment, validity, details));
   };
 }

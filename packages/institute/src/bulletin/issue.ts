@@ -121,19 +121,16 @@ export function readIssue(
   const bulletins = clampPublicationTimes(readBulletins(rawBulletins), nowMs);
   const selected = selectBulletins(bulletins, now);
 
-  const readForecast = createForecastReader();
+  const readForecasts = createForecastReader();
   const regions: Issue["regions"] = [];
   const unrated: Issue["unrated"] = [];
   const validities = new Set<Validity>();
   for (const { raw, validity, isTendency, regions: members } of selected) {
     const reasonIfUndated = isTendency ? "notIssued" : "unreadable";
-    const result = validity ? readForecast(raw, validity) : reasonIfUndated;
+    const result = validity ? readForecasts(raw, validity, members) : reasonIfUndated;
     if (validity && result !== "unreadable") validities.add(validity);
-    for (const { id, name } of members) {
-      if (typeof result === "string")
-        unrated.push({ id, name, reason: result });
-      else regions.push({ id, name, ...result });
-    }
+    if (typeof result !== "string") regions.push(...result);
+    else unrated.push(...members.map((region) => ({ ...region, reason: result })));
   }
 
   const validity =

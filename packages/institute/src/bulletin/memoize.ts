@@ -8,15 +8,23 @@ function stringify(json: unknown): string {
   }
 }
 
+/** Calls `read` once for each distinct key. By default, a value is its own key. */
+export function memoize<Output extends NonNullable<unknown> | null>(
+  read: (json: unknown) => Output,
+  getKey?: (json: unknown) => unknown,
+): (json: unknown) => Output {
+  const outputs = new Map<unknown, Output>();
+  return (json) => {
+    const key = getKey ? getKey(json) : json;
+    let output = outputs.get(key);
+    if (output === undefined) outputs.set(key, (output = read(json)));
+    return output;
+  };
+}
+
 /** v5 repeats most of a bulletin for each region, and stringifying is far cheaper than validating. */
-export function memoizeByJson<Output>(
+export function memoizeByJson<Output extends NonNullable<unknown> | null>(
   read: (json: unknown) => Output,
 ): (json: unknown) => Output {
-  const results = new Map<string, { output: Output }>();
-  return (json) => {
-    const key = stringify(json);
-    const result = results.get(key) ?? { output: read(json) };
-    results.set(key, result);
-    return result.output;
-  };
+  return memoize(read, stringify);
 }

@@ -1,102 +1,101 @@
 // `customData.CH.weather` of SLF's v5 dialect. A figure that can't be read is unknown.
+// It is 80 % of a reply and differs in every region. A schema takes longer than JSON.parse does
+// for the whole reply, so each figure is checked where it is read.
 import {
   ASPECTS,
   PRECIPITATION_TYPES,
   type IsoTime,
+  type NewSnow,
   type WeatherPeriod,
 } from "@lavina/domain";
 import * as v from "valibot";
-import { orNull, readableItems, WireTime } from "../wire";
+import { orNull, WireTime } from "../wire";
+import { memoize } from "./memoize";
 
 const MAX_PERIODS = 6;
 const MAX_ELEVATIONS = 4;
 const MAX_HOURS = 100;
 
-type WireHour = Partial<Record<string, unknown>> | null;
+/** Any JSON value. Reading a field of one that is not an object gives undefined. */
+type Json = { [field: string]: Json } | null | undefined;
 
-/** An issue has 19,000 hours, so they are checked as they are reduced, not by a schema each. */
-const WireHours = v.fallback(
-  v.pipe(v.custom<WireHour[]>(Array.isArray), v.maxLength(MAX_HOURS)),
-  [],
-);
+function toArray(json: unknown, maxLength: number): Json[] {
+  return Array.isArray(json) && json.length <= maxLength ? json : [];
+}
 
-const WirePeriod = v.object({
-  period: v.object({ end: WireTime }),
-  newSnow: orNull(
-    readableItems(
-      v.object({
-        elevationM: v.number(),
-        snowCm: orNull(v.pipe(v.number(), v.minValue(0))),
-        precipitationType: orNull(v.picklist(PRECIPITATION_TYPES)),
-      }),
-      MAX_ELEVATIONS,
-    ),
-  ),
-  wind: orNull(
-    v.object({
-      speedKmh: v.number(),
-      direction: orNull(v.picklist(ASPECTS)),
-      highlight: orNull(v.picklist(["medium", "high"])),
-    }),
-  ),
-  timeSeries: orNull(
-    v.object({ temperatures: WireHours, snowfallLimit: WireHours }),
-  ),
-});
+function toOption<Option>(json: unknown, options: readonly Option[]): Option | null {
+  return options.includes(json as Option) ? (json as Option) : null;
+}
 
-const WireWeather = v.fallback(readableItems(WirePeriod, MAX_PERIODS), []);
+function readNewSnow(json: Json): NewSnow[] {
+  const newSnow: NewSnow[] = [];
+  for (const item of toArray(json, MAX_ELEVATIONS)) {
+    const elevationM: unknown = item?.elevationM;
+    const snowCm: unknown = item?.snowCm;
+    if (typeof elevationM !== "number") continue;
+    newSnow.push({
+      elevationM,
+      snowCm: typeof snowCm === "number" && snowCm >= 0 ? snowCm : null,
+      precipitation: toOption(item?.precipitationType, PRECIPITATION_TYPES),
+    });
+  }
+  return newSnow.sort((a, b) => b.elevationM - a.elevationM);
+}
 
-function findMaxTemperature(
-  hours: WireHour[],
-): WeatherPeriod["maxTemperature"] {
-  let valueC = -Infinity;
+function readWind(json: Json): WeatherPeriod["wind"] {
+  const speedKmh: unknown = json?.speedKmh;
+  if (typeof speedKmh !== "number") return null;
+  return {
+    speedKmh,
+    direction: toOption(json?.direction, ASPECTS),
+    isHighlighted: Boolean(json?.highlight),
+  };
+}
+
+function readMaxTemperature(json: Json): WeatherPeriod["maxTemperature"] {
+  const hours = toArray(json, MAX_HOURS);
+  let maxC = -Infinity;
   let elevationM: unknown;
-  for (const hour of hours) {
-    if (typeof hour?.valueC === "number" && hour.valueC > valueC) {
-      valueC = hour.valueC;
-      elevationM = hour.elevationM;
+  for (let index = 0; index < hours.length; index++) {
+    const valueC: unknown = hours[index]?.valueC;
+    if (typeof valueC === "number" && valueC > maxC) {
+      maxC = valueC;
+      elevationM = hours[index]?.elevationM;
     }
   }
-  return typeof elevationM === "number" ? { valueC, elevationM } : null;
+  return typeof elevationM === "number" ? { valueC: maxC, elevationM } : null;
 }
 
-function findMaxSnowfallLimit(
-  hours: WireHour[],
-): WeatherPeriod["maxSnowfallLimitM"] {
-  let maxM = -Infinity;
-  for (const hour of hours) {
-    if (typeof hour?.elevationM === "number" && hour.elevationM > maxM)
-      maxM = hour.elevationM;
+function readMaxSnowfallLimit(json: Json): WeatherPeriod["maxSnowfallLimitM"] {
+  const hours = toArray(json, MAX_HOURS);
+  let maxM = -1;
+  for (let index = 0; index < hours.length; index++) {
+    const elevationM: unknown = hours[index]?.elevationM;
+    if (typeof elevationM === "number" && elevationM > maxM) maxM = elevationM;
   }
-  if (maxM > -Infinity) return maxM;
-  return hours.some((hour) => hour?.reasonForNull === "BELOW_REGION")
-    ? "belowRegion"
-    : null;
+  if (maxM >= 0) return maxM;
+  const isBelowRegion = hours.some((hour) => (hour?.reasonForNull as unknown) === "BELOW_REGION");
+  return isBelowRegion ? "belowRegion" : null;
 }
 
-export function createWeatherReader() {
-  return (json: unknown, validFrom: IsoTime): WeatherPeriod[] =>
-    v
-      .parse(WireWeather, json)
-      .map(({ period, newSnow, wind, timeSeries }) => ({
-        endsAt: period.end,
-        isForecast: period.end > validFrom,
-        newSnow: (newSnow ?? [])
-          .map(({ elevationM, snowCm, precipitationType }) => ({
-            elevationM,
-            snowCm,
-            precipitation: precipitationType,
-          }))
-          .sort((a, b) => b.elevationM - a.elevationM),
-        wind: wind && {
-          speedKmh: wind.speedKmh,
-          direction: wind.direction,
-          isHighlighted: wind.highlight !== null,
-        },
-        maxTemperature: findMaxTemperature(timeSeries?.temperatures ?? []),
-        maxSnowfallLimitM: findMaxSnowfallLimit(
-          timeSeries?.snowfallLimit ?? [],
-        ),
-      }))
-      .sort((a, b) => (a.endsAt < b.endsAt ? -1 : 1));
+type WeatherReader = (json: unknown, validFrom: IsoTime) => WeatherPeriod[];
+
+export function createWeatherReader(): WeatherReader {
+  const readTime = memoize(v.parser(orNull(WireTime)));
+  return (json, validFrom) => {
+    const periods: WeatherPeriod[] = [];
+    for (const item of toArray(json, MAX_PERIODS)) {
+      const endsAt = readTime(item?.period?.end);
+      if (!item || !endsAt) continue;
+      periods.push({
+        endsAt,
+        isForecast: endsAt > validFrom,
+        newSnow: readNewSnow(item.newSnow),
+        wind: readWind(item.wind),
+        maxTemperature: readMaxTemperature(item.timeSeries?.temperatures),
+        maxSnowfallLimitM: readMaxSnowfallLimit(item.timeSeries?.snowfallLimit),
+      });
+    }
+    return periods.sort((a, b) => (a.endsAt < b.endsAt ? -1 : 1));
+  };
 }
