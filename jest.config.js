@@ -57,7 +57,12 @@ module.exports = {
       ...shared,
       displayName: "app",
       preset: "jest-expo",
-      testMatch: ["<rootDir>/apps/**/*.test.{ts,tsx}"],
+      testMatch: [
+        "<rootDir>/apps/**/*.test.{ts,tsx}",
+        ...(process.env.LAVINA_RECORDINGS
+          ? ["<rootDir>/test/recordings/app/*.test.ts"]
+          : []),
+      ],
       testEnvironment: "<rootDir>/test/support/jestEnvironment.js",
       resolver: "react-native-worklets/jest/resolver",
       moduleNameMapper: {

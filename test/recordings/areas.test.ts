@@ -6,23 +6,17 @@ import {
   shapeContains,
 } from "@lavina/domain";
 import { createInstituteClient } from "@lavina/institute";
-import { readFileSync } from "node:fs";
-import { gunzipSync } from "node:zlib";
 import { readIssue } from "../support/issues";
-import { recording, recordingPath } from "../support/recordings";
+import { readSeason, recording, SEASON_MONTHS } from "../support/recordings";
 
 function sortGroups(groups) {
   return groups.map((regionIds) => [...regionIds].sort()).sort();
 }
 
-it.each(["2025-12", "2026-02", "2026-04"])(
+it.each(SEASON_MONTHS)(
   "recovers SLF's groups from every issue of %s, split by region",
   async (month) => {
-    const file = readFileSync(
-      recordingPath(`bulletins/season/${month}.ndjson.gz`),
-    );
-    for (const line of gunzipSync(file).toString().trim().split("\n")) {
-      const { bulletins } = JSON.parse(line);
+    for (const bulletins of readSeason(month)) {
       const { regions } = await readIssue(
         ...bulletins.flatMap((bulletin) =>
           bulletin.regions.map((region) => ({

@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { bulletin, problem, weatherPeriod } from "../../../test/support/caaml";
 
 const HEAP_LIMIT_MB = 192;
 
@@ -122,4 +123,90 @@ it.each([
   ],
 ])("accepts %s", (_, call, createBody) => {
   expect(callUnderHeapLimit(call, createBody())).toBe("accepted");
+});
+
+describe("a bulletin reply", () => {
+  const toBulletins = (count, getFields) =>
+    JSON.stringify({
+      bulletins: Array.from({ length: count }, (_, index) =>
+        bulletin({
+          regions: [{ regionID: `CH-${index}` }],
+          ...getFields(index),
+        }),
+      ),
+    });
+  const toTexts = (count, html) =>
+    toBulletins(count, (index) => ({
+      snowpackStructure: { comment: index + html },
+    }));
+
+  it.each([
+    [
+      "120 KB of nested HTML",
+      "badReply",
+      () => toTexts(1, "<div>".repeat(24_000)),
+    ],
+    ["HTML nested 31 deep", "badReply", () => toTexts(1, "<div>".repeat(31))],
+    [
+      "a text of over 50,000 characters",
+      "badReply",
+      () => toTexts(1, "x".repeat(50_000)),
+    ],
+    [
+      "5 MB of distinct texts",
+      "badReply",
+      () => toTexts(125, "x".repeat(40_000)),
+    ],
+    [
+      "180,000 regions",
+      "badReply",
+      () =>
+        toBulletins(600, () => ({
+          regions: Array(300).fill({ regionID: "CH-1" }),
+        })),
+    ],
+    [
+      "problems nested 100,000 deep",
+      "badReply",
+      () =>
+        toBulletins(1, () => ({ avalancheProblems: "?" })).replace(
+          '"?"',
+          "[".repeat(1e5) + "]".repeat(1e5),
+        ),
+    ],
+    ["36,000 tags", "badReply", () => toTexts(4, "<br>".repeat(9000))],
+    [
+      "29,000 tags",
+      "accepted",
+      () => toTexts(4, "<b>".repeat(29) + "x<br>".repeat(7200)),
+    ],
+    [
+      "600 bulletins of 30 distinct problems",
+      "accepted",
+      () =>
+        toBulletins(600, (index) => ({
+          avalancheProblems: Array(30).fill(
+            problem("wind_slab", 3, { comment: `${index}` }),
+          ),
+        })),
+    ],
+    [
+      "two million weather hours",
+      "accepted",
+      () =>
+        toBulletins(1, () => ({
+          customData: {
+            CH: {
+              weather: [
+                weatherPeriod({
+                  timeSeries: { temperatures: Array(2e6).fill(0) },
+                }),
+              ],
+            },
+          },
+        })),
+    ],
+  ])("with %s has the outcome %s", (_, outcome, createBody) => {
+    expect(callUnderHeapLimit(["getIssue", "en"], createBody())).toBe(outcome);
+  });
 });

@@ -15,8 +15,9 @@ type TextField =
   "summary" | "snowpack" | "weatherReview" | "weatherForecast" | "outlook";
 
 /** Each number is an index into one of the issue's tables. */
-type PackedForecast = Pick<Forecast, "id" | "name"> & { weatherJson: string } &
-  Record<TextField | "assessment" | "trend", number>;
+type PackedForecast = Pick<Forecast, "id" | "name"> & {
+  weatherJson: string;
+} & Record<TextField | "assessment" | "trend", number>;
 
 export type PackedIssue = Omit<Tagged<Issue>, "regions"> & {
   texts: TextBlock[][];
@@ -86,13 +87,10 @@ export function packIssue(issue: Tagged<Issue>): PackedIssue {
   };
 }
 
-export function unpackIssue({
-  texts,
-  assessments,
-  trends,
-  regions,
-  ...issue
-}: PackedIssue, parseWeather: (json: string) => WeatherPeriod[]): Tagged<Issue> {
+export function unpackIssue(
+  { texts, assessments, trends, regions, ...issue }: PackedIssue,
+  parseWeather: (json: string) => WeatherPeriod[],
+): Tagged<Issue> {
   const getText = (index: number): TextBlock[] => texts[index] ?? [];
   const unpackedAssessments = assessments.map((assessment) => ({
     ...assessment,

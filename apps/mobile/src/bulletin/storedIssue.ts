@@ -71,7 +71,10 @@ const StoredWeatherPeriod = v.object({
 });
 
 const parseWeather = v.parser(
-  v.fallback(v.pipe(v.string(), v.parseJson(), v.array(StoredWeatherPeriod)), []),
+  v.fallback(
+    v.pipe(v.string(), v.parseJson(), v.array(StoredWeatherPeriod)),
+    [],
+  ),
 );
 
 const StoredBlock = v.object({
@@ -219,6 +222,9 @@ const ISSUE_ROW = defineRow<CacheEntry<PackedIssue>>()({
 export function openIssueRow(storage: Storage): Row<CacheEntry<Tagged<Issue>>> {
   return mapRow(storage.openRow(ISSUE_ROW), {
     encode: (entry) => ({ ...entry, value: packIssue(entry.value) }),
-    decode: (entry) => ({ ...entry, value: unpackIssue(entry.value, parseWeather) }),
+    decode: (entry) => ({
+      ...entry,
+      value: unpackIssue(entry.value, parseWeather),
+    }),
   });
 }

@@ -10,7 +10,13 @@ function sortById(regions: Forecast[]): Forecast[] {
   return [...regions].sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
-function omitText({ type, rating, period, aspects, band }: ProblemFacts): ProblemFacts {
+function omitText({
+  type,
+  rating,
+  period,
+  aspects,
+  band,
+}: ProblemFacts): ProblemFacts {
   return { type, rating, period, aspects, band };
 }
 

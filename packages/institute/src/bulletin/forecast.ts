@@ -67,7 +67,8 @@ function readSections(json: unknown, readHtml: HtmlReader): TextBlock[] {
     if (!section) continue;
     for (const html of [section.highlights, section.comment]) {
       if (typeof html !== "string") continue;
-      blocks = blocks.length === 0 ? readHtml(html) : blocks.concat(readHtml(html));
+      blocks =
+        blocks.length === 0 ? readHtml(html) : blocks.concat(readHtml(html));
     }
   }
   return blocks;
@@ -120,7 +121,11 @@ function parseDanger(
 }
 
 /** What a bulletin says of each of its regions, or why it gives no level. */
-type ForecastReader = (raw: RawBulletin, validity: Validity, regions: Pick<Forecast, "id" | "name">[]) => Forecast[] | UnratedReason;
+type ForecastReader = (
+  raw: RawBulletin,
+  validity: Validity,
+  regions: Pick<Forecast, "id" | "name">[],
+) => Forecast[] | UnratedReason;
 
 /** For one reply. Equal parts of its bulletins are converted once, and shared by reference. */
 export function createForecastReader(): ForecastReader {
@@ -134,17 +139,30 @@ export function createForecastReader(): ForecastReader {
     const { dangerRatings, avalancheProblems, highlights, customData } = raw;
     const assessment = readDanger({ dangerRatings, avalancheProblems });
     if (typeof assessment === "string") return assessment;
-    const weatherPeriods = readWeather(customData?.CH?.weather, validity.validFrom);
+    const weatherPeriods = readWeather(
+      customData?.CH?.weather,
+      validity.validFrom,
+    );
     const details = {
-      summary: readText([{ highlights }, raw.avalancheActivity, raw.travelAdvisory]),
+      summary: readText([
+        { highlights },
+        raw.avalancheActivity,
+        raw.travelAdvisory,
+      ]),
       snowpack: readText(raw.snowpackStructure),
       weatherPeriods,
-      weatherReview: weatherPeriods.some((period) => !period.isForecast) ? [] : readText(raw.weatherReview),
-      weatherForecast: weatherPeriods.some((period) => period.isForecast) ? [] : readText(raw.weatherForecast),
+      weatherReview: weatherPeriods.some((period) => !period.isForecast)
+        ? []
+        : readText(raw.weatherReview),
+      weatherForecast: weatherPeriods.some((period) => period.isForecast)
+        ? []
+        : readText(raw.weatherForecast),
       outlook: readText(raw.tendency),
       trend: readTrend(customData?.CH?.dangerRatingEvolution),
     };
     // Without a JIT, spreading these four takes several times as long.
-    return regions.map(({ id, name }) => Object.assign({ id, name }, assessment, validity, details));
+    return regions.map(({ id, name }) =>
+      Object.assign({ id, name }, assessment, validity, details),
+    );
   };
 }

@@ -7,6 +7,8 @@ const HIDDEN_TAGS = /^(script|style)$/;
 // SLF's longest text has 2,000 characters and two levels of tags. An issue's distinct texts have 110,000.
 const MAX_TEXT_LENGTH = 50_000;
 const MAX_TOTAL_LENGTH = 500_000;
+/** Tags and line breaks, each of which can end a block. An issue has up to 7,000. */
+const MAX_TOTAL_BREAKS = 30_000;
 const MAX_TAG_DEPTH = 30;
 
 function blockTypeWithin(openTags: string[]): TextBlock["type"] {
@@ -58,6 +60,7 @@ export type HtmlReader = (html: string | null | undefined) => TextBlock[];
 export function createHtmlReader(): HtmlReader {
   const blocksByHtml = new Map<string, TextBlock[]>();
   let totalLength = 0;
+  let totalBreaks = 0;
   return (html) => {
     if (!html) return [];
     const known = blocksByHtml.get(html);
@@ -67,6 +70,12 @@ export function createHtmlReader(): HtmlReader {
       throw new Failure(
         "badReply",
         `Bulletin text is too long: ${html.length} characters, ${totalLength} in total`,
+      );
+    totalBreaks += html.split(/[<\n]/).length - 1;
+    if (totalBreaks > MAX_TOTAL_BREAKS)
+      throw new Failure(
+        "badReply",
+        `Bulletin texts have more than ${MAX_TOTAL_BREAKS} tags and line breaks`,
       );
     const blocks = htmlToBlocks(html);
     blocksByHtml.set(html, blocks);

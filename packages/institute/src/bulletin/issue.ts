@@ -127,10 +127,13 @@ export function readIssue(
   const validities = new Set<Validity>();
   for (const { raw, validity, isTendency, regions: members } of selected) {
     const reasonIfUndated = isTendency ? "notIssued" : "unreadable";
-    const result = validity ? readForecasts(raw, validity, members) : reasonIfUndated;
+    const result = validity
+      ? readForecasts(raw, validity, members)
+      : reasonIfUndated;
     if (validity && result !== "unreadable") validities.add(validity);
     if (typeof result !== "string") regions.push(...result);
-    else unrated.push(...members.map((region) => ({ ...region, reason: result })));
+    else
+      unrated.push(...members.map((region) => ({ ...region, reason: result })));
   }
 
   const validity =

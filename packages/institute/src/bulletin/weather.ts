@@ -23,7 +23,10 @@ function toArray(json: unknown, maxLength: number): Json[] {
   return Array.isArray(json) && json.length <= maxLength ? json : [];
 }
 
-function toOption<Option>(json: unknown, options: readonly Option[]): Option | null {
+function toOption<Option>(
+  json: unknown,
+  options: readonly Option[],
+): Option | null {
   return options.includes(json as Option) ? (json as Option) : null;
 }
 
@@ -74,7 +77,9 @@ function readMaxSnowfallLimit(json: Json): WeatherPeriod["maxSnowfallLimitM"] {
     if (typeof elevationM === "number" && elevationM > maxM) maxM = elevationM;
   }
   if (maxM >= 0) return maxM;
-  const isBelowRegion = hours.some((hour) => (hour?.reasonForNull as unknown) === "BELOW_REGION");
+  const isBelowRegion = hours.some(
+    (hour) => (hour?.reasonForNull as unknown) === "BELOW_REGION",
+  );
   return isBelowRegion ? "belowRegion" : null;
 }
 

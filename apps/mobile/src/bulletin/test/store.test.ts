@@ -219,7 +219,13 @@ it("stores a full v5 issue in under 1 MB and reads it back whole", async () => {
       ),
       snowpackStructure: { comment: "Snowpack. ".repeat(400) },
       weatherForecast: { comment: figures(id) },
-      customData: { CH: { weather: ["05", "06"].map((day) => weatherPeriod({}, `2027-01-${day}T16:00:00Z`)) } },
+      customData: {
+        CH: {
+          weather: ["05", "06"].map((day) =>
+            weatherPeriod({}, `2027-01-${day}T16:00:00Z`),
+          ),
+        },
+      },
     }),
   );
   const app = await launch(issueOf(...bulletins));
