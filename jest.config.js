@@ -22,56 +22,56 @@ const ES_MODULES = [
   "tinypool",
 ];
 
-const shared = {
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join("|")})`],
-  modulePathIgnorePatterns: ["<rootDir>/(dev|apps/mobile)/dist"],
-};
+const DEVICE_TEST = "<rootDir>/apps/mobile/test/device.test.tsx";
 
-const asOnPhone = [
-  "babel-jest",
-  {
-    ...require("./apps/mobile/babel.config"),
-    caller: { name: "metro", bundler: "metro", platform: "ios" },
-  },
-];
+const withRecordings = (pattern) =>
+  process.env.LAVINA_RECORDINGS ? [pattern] : [];
+
+function createProject(displayName, platform, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    transform: {
+      "\\.m?[jt]sx?$": [
+        "<rootDir>/test/support/jestTransformer.js",
+        { platform },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join("|")})`],
+    modulePathIgnorePatterns: ["<rootDir>/(dev|apps/mobile)/dist"],
+    // Reading a global is slow in Jest's sandbox, and the terrain code reads this one in its loops.
+    sandboxInjectedGlobals: ["Math"],
+  };
+}
+
+function createPhoneProject(platform, testMatch) {
+  return {
+    ...createProject(platform, platform, testMatch),
+    preset: `jest-expo/${platform}`,
+    testEnvironment: "<rootDir>/test/support/jestEnvironment.js",
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: {
+      "^@lodev09/react-native-true-sheet$":
+        "<rootDir>/test/support/trueSheetMock.tsx",
+    },
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
+  };
+}
 
 module.exports = {
   testTimeout: 60_000,
   // The default leaves one core idle, which on two cores doubles the duration.
   maxWorkers: "100%",
   projects: [
-    {
-      ...shared,
-      displayName: "node",
-      testMatch: [
-        "<rootDir>/{packages,dev}/**/*.test.ts",
-        ...(process.env.LAVINA_RECORDINGS
-          ? ["<rootDir>/test/recordings/*.test.ts"]
-          : []),
-      ],
-      transform: {
-        "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }],
-      },
-    },
-    {
-      ...shared,
-      displayName: "app",
-      preset: "jest-expo",
-      testMatch: [
-        "<rootDir>/apps/**/*.test.{ts,tsx}",
-        ...(process.env.LAVINA_RECORDINGS
-          ? ["<rootDir>/test/recordings/app/*.test.ts"]
-          : []),
-      ],
-      testEnvironment: "<rootDir>/test/support/jestEnvironment.js",
-      resolver: "react-native-worklets/jest/resolver",
-      moduleNameMapper: {
-        "^@lodev09/react-native-true-sheet$":
-          "<rootDir>/test/support/trueSheetMock.tsx",
-      },
-      setupFiles: ["react-native-gesture-handler/jestSetup"],
-      setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
-      transform: { "\\.[jt]sx?$": asOnPhone, "\\.mjs$": asOnPhone },
-    },
+    createProject("node", "ios", [
+      "<rootDir>/{packages,dev}/**/*.test.ts",
+      ...withRecordings("<rootDir>/test/recordings/*.test.ts"),
+    ]),
+    createPhoneProject("ios", [
+      "<rootDir>/apps/**/*.test.{ts,tsx}",
+      ...withRecordings("<rootDir>/test/recordings/app/*.test.ts"),
+    ]),
+    createPhoneProject("android", [DEVICE_TEST]),
   ],
 };

@@ -6,7 +6,7 @@ import type {
 import type { StoreApi } from "zustand";
 import type { Switches } from "../switches";
 
-const ABOVE_DAVOS = { lat: 46.765, lon: 9.85, accuracyM: 35 };
+const ABOVE_DAVOS = { lat: 46.765, lon: 9.85, accuracyM: 35, elevationM: 2538 };
 const WALKING_ACCURACY_M = 10;
 const ACCESS = {
   allowed: "granted",

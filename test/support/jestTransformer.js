@@ -1,0 +1,60 @@
+// Babel needs minutes to transform the app's dependencies on a cold cache, and esbuild seconds.
+// So Babel gets only the files that need one of its plugins.
+const babelJest = require("babel-jest");
+const esbuild = require("esbuild");
+const { createHash } = require("node:crypto");
+const { readFileSync } = require("node:fs");
+const appBabelConfig = require("../../apps/mobile/babel.config");
+
+const FLOW_OR_HOISTED_MOCK = /@(no)?flow\b|\bjest\s*\.mock\(/;
+const WORKLET_IMPORT =
+  /from "react-native-(reanimated|gesture-handler|worklets)"/;
+
+const CONFIG_FINGERPRINT = JSON.stringify([
+  readFileSync(__filename, "utf8"),
+  appBabelConfig,
+  esbuild.version,
+  require("babel-preset-expo/package.json").version,
+]);
+
+const isDependency = (filename) => filename.includes("node_modules");
+
+function needsBabel(source, filename) {
+  return (
+    FLOW_OR_HOISTED_MOCK.test(source) ||
+    (!isDependency(filename) && WORKLET_IMPORT.test(source))
+  );
+}
+
+function transformWithEsbuild(source, filename, platform) {
+  return esbuild.transformSync(source, {
+    sourcefile: filename,
+    loader: /\.(tsx?)$/.exec(filename)?.[1] ?? "jsx",
+    format: "cjs",
+    target: "node20",
+    supported: { "dynamic-import": false },
+    sourcemap: isDependency(filename) ? false : "both",
+    jsx: "automatic",
+    jsxImportSource: isDependency(filename) ? "react" : "nativewind",
+    define: { "process.env.EXPO_OS": JSON.stringify(platform) },
+    // As in Babel, a class field without an initialiser only declares a type.
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+  });
+}
+
+exports.createTransformer = ({ platform }) => {
+  const babel = babelJest.createTransformer({
+    ...appBabelConfig,
+    caller: { name: "metro", bundler: "metro", platform },
+  });
+  return {
+    getCacheKey: (source, filename) =>
+      createHash("sha1")
+        .update([CONFIG_FINGERPRINT, platform, filename, source].join("\0"))
+        .digest("hex"),
+    process: (source, filename, options) =>
+      needsBabel(source, filename)
+        ? babel.process(source, filename, options)
+        : transformWithEsbuild(source, filename, platform),
+  };
+};
