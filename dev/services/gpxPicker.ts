@@ -1,6 +1,6 @@
 import type { GpxPicker, PickedFile } from "@lavina/mobile/src/providers";
 
-function toPickedFile(file: File): PickedFile {
+export function toPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     sizeBytes: file.size,

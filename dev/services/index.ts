@@ -8,6 +8,7 @@ import { createMapView } from "./mapView";
 import { CACHE_PREFIX, createTileFiles } from "./tileFiles";
 import { createBilling } from "./billing";
 import { createGpxPicker } from "./gpxPicker";
+import { links } from "./links";
 import { createLocation } from "./location";
 import { shareSheet } from "./shareSheet";
 
@@ -24,6 +25,7 @@ export function createBrowserServices(): Services {
     location: createLocation(switches),
     logger: createLogger(AsyncStorage),
     shareSheet,
+    links,
     haptics: { play: async () => undefined },
   };
 }

@@ -45,6 +45,7 @@ export function storeContext({
     logger: createLogger(memoryStore()),
     shareSheet: { shareText: jest.fn(async () => undefined) },
     haptics: { play: jest.fn(async () => undefined) },
+    links: { subscribe: jest.fn(() => () => undefined) },
     institute: createInstituteClient({
       baseUrl,
       fetch: fetch ?? (baseUrl.endsWith(".test") ? offline : undefined),

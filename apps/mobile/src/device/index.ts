@@ -8,6 +8,7 @@ import { createCacheFiles, createTileFiles } from "./tileFiles";
 import { createBilling } from "./billing";
 import { createGpxPicker } from "./gpxPicker";
 import { haptics } from "./haptics";
+import { createLinks } from "./links";
 import { location } from "./location";
 import { shareSheet } from "./shareSheet";
 
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
     throw new Error(
       "Set EXPO_PUBLIC_INSTITUTE_URL before building: see docs/releasing.md.",
     );
+  const logger = createLogger(AsyncStorage);
   return {
     institute: createInstituteClient({ baseUrl }),
     keyValueStore: AsyncStorage,
@@ -29,8 +31,9 @@ export function createDeviceServices(): Services {
     tileFiles: createTileFiles(),
     cacheFiles: createCacheFiles(),
     mapView: createMapView(),
-    logger: createLogger(AsyncStorage),
+    logger,
     shareSheet,
     haptics,
+    links: createLinks(logger),
   };
 }

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from "react";
 import { SheetHost } from "../components";
 import { Fonts } from "../constants";
 import { useTheme } from "../providers";
+import { LinkHandler } from "./links/LinkHandler";
 import { RootStack } from "./RootStack";
 
 // Each weight is a family of its own. From weight 700, Android would use the system font.
@@ -33,6 +34,7 @@ export function Navigation(): ReactNode {
   return (
     <NavigationContainer theme={theme}>
       <RootStack />
+      <LinkHandler />
       <SheetHost />
     </NavigationContainer>
   );

@@ -19,6 +19,14 @@ export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
   return (
     <TabScreen title={t("common.tabs.more")}>
       <ScreenBody>
+        <RowGroup>
+          <ListRow
+            icon="call-outline"
+            title={t("emergency.title")}
+            subtitle={t("emergency.hint")}
+            onPress={() => navigation.navigate("Emergency")}
+          />
+        </RowGroup>
         <Section title={t("more.group.settings")}>
           <Preferences />
         </Section>

@@ -3,6 +3,7 @@ import { requiredContext } from "../requiredContext";
 import type { Connectivity } from "./connectivity";
 import type { Haptics } from "./haptics";
 import type { KeyValueStore } from "./keyValueStore";
+import type { Links } from "./links";
 import type { LocationService } from "./location";
 import type { Logger } from "./logger";
 import type { ShareSheet } from "./shareSheet";
@@ -18,6 +19,7 @@ export type * from "./mapView";
 export type * from "./connectivity";
 export type * from "./haptics";
 export type * from "./keyValueStore";
+export type * from "./links";
 export type * from "./location";
 export type * from "./logger";
 export type * from "./shareSheet";
@@ -37,6 +39,7 @@ export type Services = {
   logger: Logger;
   shareSheet: ShareSheet;
   haptics: Haptics;
+  links: Links;
 };
 
 export const [ServicesProvider, useServices] =
