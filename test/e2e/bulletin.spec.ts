@@ -36,7 +36,7 @@ test("Acceptance 2: in airplane mode an expired bulletin shows with the outdated
   await expect(
     app.text("Offline – showing data from Tue 5 Jan, 18:42"),
   ).toBeVisible();
-  await app.button(/^Outdated, Adelboden, level 4/).click();
+  await page.getByTestId(DAVOS).click();
   await expect(page.getByRole("alert")).toContainText("Outdated bulletin");
 });
 
@@ -90,6 +90,10 @@ test("the levels show without the shapes, and the map without the lakes", async 
   page,
 }) => {
   await app.launch({ fault: "notFound", faultPath: "warningregion" });
+  await app
+    .button(/regions: level 4/)
+    .first()
+    .click();
   await expect(app.button(/^Adelboden, level 4/)).toBeVisible();
   await app.launch({ faultPath: "lakes" });
   await expect(page.getByTestId(DAVOS)).toBeVisible();

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/browser";
+import { seedPins } from "../support/pins";
 
 const ANDERMATT = "region-CH-2032";
 
@@ -7,28 +8,34 @@ async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test("a double tap and the buttons zoom, names appear, and a tap still hits its region", async ({
+/** Returns the full-screen map, which opens on `pins`. */
+async function openFullScreenMap(app, page, pins = []) {
+  await seedPins(page, pins);
+  await app.launch();
+  await app.button("Full-screen map").click();
+  await app.button("Zoom in").waitFor();
+  return page.getByTestId("danger-map").last();
+}
+
+test("the full-screen map opens on the user's region, and a tap leads through a card to the detail", async ({
   app,
   page,
 }) => {
-  await app.launch();
-  const map = page.getByTestId("danger-map");
-  await expect(map).not.toContainText("Andermatt");
-  await page.getByTestId(ANDERMATT).dblclick();
-  await expect(app.button("Zoom out")).toBeVisible();
-  await app.button("Zoom in").click();
+  const map = await openFullScreenMap(app, page, [
+    { id: "CH-2032", name: "Andermatt" },
+  ]);
   await expect(map).toContainText("Andermatt");
-  await page.getByTestId(ANDERMATT).click();
+  await map.getByTestId(ANDERMATT).click();
+  await app.openRegion("Andermatt");
   await expect(page.getByRole("heading", { name: "Andermatt" })).toBeVisible();
 });
 
 test("a drag redraws nothing until it ends", async ({ app, page }) => {
-  await app.launch();
-  await app.button("Zoom in").click();
-  const start = await centreOf(page.getByTestId(ANDERMATT));
-  await page
-    .getByTestId("danger-map")
+  const map = await openFullScreenMap(app, page);
+  const start = await centreOf(map.getByTestId(ANDERMATT));
+  await map
     .locator("svg")
+    .last()
     .evaluate((svg) => {
       window.redraws = 0;
       new MutationObserver(() => window.redraws++).observe(svg, {
@@ -41,13 +48,32 @@ test("a drag redraws nothing until it ends", async ({ app, page }) => {
   await page.mouse.down();
   await page.mouse.move(start.x - 100, start.y, { steps: 10 });
   await expect
-    .poll(async () => (await centreOf(page.getByTestId(ANDERMATT))).x)
+    .poll(async () => (await centreOf(map.getByTestId(ANDERMATT))).x)
     .toBeLessThan(start.x - 50);
   expect(await page.evaluate(() => window.redraws)).toBe(0);
   await page.mouse.up();
   await expect
     .poll(() => page.evaluate(() => window.redraws))
     .toBeGreaterThan(0);
+});
+
+test("the redraw after a drag leaves the animated transform as it is", async ({
+  app,
+  page,
+}) => {
+  const map = await openFullScreenMap(app, page);
+  const getTransform = () =>
+    map.evaluate((view) => view.firstElementChild.style.transform);
+  const picture = map.getByTestId(ANDERMATT).locator("..");
+  const drawnTransform = await picture.getAttribute("transform");
+  await page.mouse.move(200, 400);
+  await page.mouse.down();
+  await page.mouse.move(100, 400, { steps: 10 });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  const transformAtRelease = await getTransform();
+  await page.mouse.up();
+  await expect(picture).not.toHaveAttribute("transform", drawnTransform);
+  expect(await getTransform()).toBe(transformAtRelease);
 });
 
 test.describe("by touch", () => {

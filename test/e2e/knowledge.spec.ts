@@ -126,7 +126,7 @@ test("the problems of my regions are today's only while the bulletin is valid", 
   await tap(app, "Choose your regions");
   await page.getByLabel("Region name").fill("Davos");
   await app.openRegion("Davos");
-  await tap(app, "Add to my regions", "Back");
+  await tap(app, "Add to my regions", "Back", "Back");
   await expect(heading(page, "In today’s bulletin")).toBeVisible();
   await expect(app.button(/Davos · 2\smin/)).toHaveText([
     /^Wind slab/,

@@ -60,7 +60,7 @@ test("22 November: the v5 trend runs from the past days to the outlook", async (
   page,
 }) => {
   await launchWith(app, "v5/excerpt-2026-11-22-fr", "2026-11-22T09:00:00Z");
-  await app.openRegion("Pays d'Enhaut");
+  await page.getByTestId("region-CH-1112").click();
   await expect(page.getByRole("listitem")).toHaveText([
     "Wed3−",
     "Thu3−",

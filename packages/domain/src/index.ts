@@ -12,6 +12,3 @@ export * from "./time";
 export * from "./tours";
 export * from "./wallet";
 export * from "./weather";
-export * from "./bulletin/areas";
-export * from "./bulletin/countryParts";
-export * from "./bulletin/search";

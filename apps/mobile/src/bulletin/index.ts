@@ -5,12 +5,20 @@ export { NationalTexts } from "./detail/NationalTexts";
 export { ShareButton } from "./detail/ShareButton";
 export { BulletinWeather } from "./detail/weather/BulletinWeather";
 export { PinButton } from "./detail/PinButton";
-export { AllRegions } from "./list/AllRegions";
+export { BulletinScrollView } from "./list/BulletinScrollView";
+export { ForecastAreas } from "./list/ForecastAreas";
 export { MyRegions } from "./list/MyRegions";
 export { RegionRow } from "./list/RegionRow";
 export { RegionSearch } from "./list/RegionSearch";
 export { DangerOverview } from "./map/DangerOverview";
+export { FullScreenMap } from "./map/FullScreenMap";
+export { useBulletinTitle } from "./map/titles";
 export { useMyRegions } from "./myRegions";
+export {
+  createOverviewStore,
+  OverviewProvider,
+  type OverviewStore,
+} from "./overviewStore";
 export { BulletinGate } from "./status/BulletinGate";
 export { BulletinStatus, useUpdateDueText } from "./status/BulletinStatus";
 export { IssueTimes } from "./status/IssueTimes";
@@ -26,4 +34,4 @@ export { useSlopeMatchFormat } from "./useSlopeMatchFormat";
 export { aspectsText, formatProblemNames, regionName } from "./wording";
 export type { Topic } from "./detail/Explanation";
 export { Hatching, usePatternId } from "./symbols/patterns";
-export { SLF } from "./status/SourceCredit";
+export { SLF, SourceCredit } from "./status/SourceCredit";

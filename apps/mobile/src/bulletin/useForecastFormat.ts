@@ -12,12 +12,12 @@ import { useMemo } from "react";
 import { useLocale, type Locale } from "../providers";
 import { useBulletin } from "./BulletinProvider";
 import {
+  capitalize,
   courseText,
-  formatProblemNames,
   formatProblems,
   regionName,
+  speakProblem,
   spokenRating,
-  spokenZone,
 } from "./wording";
 
 /** Texts about the bulletin's content. Each one says so when the bulletin is outdated. */
@@ -48,12 +48,9 @@ function speakForecast(forecast: Forecast, locale: Locale): string {
   return [
     spokenRating(headlineRating(forecast), locale),
     course && courseText(course, locale),
-    ...leadingProblems(forecast.problemDetails).flatMap((problem) => [
-      formatProblemNames(problem.types, locale),
-      problem.period !== "allDay" &&
-        locale.t(`bulletin.during.${problem.period}`),
-      spokenZone(problem, locale),
-    ]),
+    ...leadingProblems(forecast.problemDetails).map((problem) =>
+      speakProblem(problem, locale),
+    ),
   ]
     .filter(Boolean)
     .join(", ");
@@ -80,7 +77,7 @@ function createForecastFormat(
       const { topProblems } = summarizeForecast(forecast, "allDay");
       return markText(
         topProblems
-          .map((problem) => formatProblems(problem, locale))
+          .map((problem) => capitalize(formatProblems(problem, locale)))
           .join(". ") || t(`bulletin.level.${forecast.dangerLevel}`),
       );
     },

@@ -15,7 +15,6 @@ import type { Locale } from "../providers";
 
 /** Past half the compass, "W to SE" could be read either way round. */
 const LONGEST_PLAIN_ARC = 4;
-const BOUND_STEP_FT = 100;
 
 export function regionName({ name }: Region, { t }: Locale): string {
   return name || t("bulletin.unnamedRegion");
@@ -53,29 +52,25 @@ export function bandText(
   band: ElevationBand | null,
   { t, format }: Locale,
 ): string {
-  // In feet a bound is rounded, always towards the wider zone.
-  function formatBound(
+  const formatBound = (
     bound: ElevationBound,
-    round: (value: number) => number,
-  ): string {
-    if (bound === "treeline") return t("bulletin.zone.treeline");
-    const value = format.convert("elevationM", bound);
-    if (value === bound) return format.quantity("elevationM", bound);
-    const figure = format.number(round(value / BOUND_STEP_FT) * BOUND_STEP_FT);
-    return `${figure}\u00A0${format.unit("elevationM")}`;
-  }
+    side: keyof ElevationBand,
+  ): string =>
+    bound === "treeline"
+      ? t("bulletin.zone.treeline")
+      : format.zoneBound(bound, side);
   if (band?.above && band.below)
     return t("bulletin.zone.between", {
-      low: formatBound(band.above, Math.floor),
-      high: formatBound(band.below, Math.ceil),
+      low: formatBound(band.above, "above"),
+      high: formatBound(band.below, "below"),
     });
   if (band?.above)
     return t("bulletin.zone.above", {
-      bound: formatBound(band.above, Math.floor),
+      bound: formatBound(band.above, "above"),
     });
   if (band?.below)
     return t("bulletin.zone.below", {
-      bound: formatBound(band.below, Math.ceil),
+      bound: formatBound(band.below, "below"),
     });
   return t("bulletin.zone.allElevations");
 }
@@ -119,28 +114,69 @@ function formatList(items: string[], { t }: Locale): string {
     : last;
 }
 
+function listProblemNames(types: ProblemType[], locale: Locale): string {
+  const names = types.map((type) => locale.t(`bulletin.problemInText.${type}`));
+  return formatList(names, locale);
+}
+
 /** "New snow and weak layers" */
 export function formatProblemNames(
   types: ProblemType[],
   locale: Locale,
 ): string {
-  const names = types.map((type) => locale.t(`bulletin.problemInText.${type}`));
-  return capitalize(formatList(names, locale));
+  return capitalize(listProblemNames(types, locale));
 }
 
-/** "Wet snow below 2400 m later in the day". An unstated elevation is omitted. */
-export function formatProblems(
-  { types, band, period }: LeadingProblem,
+/** "No distinct problem above 2200 m" would say the opposite of what the bulletin means. */
+function needsZoneSubject({ types, band }: LeadingProblem): boolean {
+  const lastType = types.at(-1);
+  return (
+    band !== null &&
+    (lastType === "no_distinct_avalanche_problem" ||
+      lastType === "favourable_situation")
+  );
+}
+
+/** "below 2400 m later in the day". Empty for an all-day problem that states no elevation. */
+export function formatProblemZone(
+  problem: LeadingProblem,
   locale: Locale,
 ): string {
   const { t } = locale;
+  const { band, period } = problem;
   const hasBound = Boolean(band?.above || band?.below);
-  return [
-    formatProblemNames(types, locale),
+  const zone = [
     band &&
       (hasBound ? bandText(band, locale) : t("bulletin.zone.atAllElevations")),
     period !== "allDay" && t(`bulletin.periodInText.${period}`),
   ]
     .filter(Boolean)
     .join(" ");
+  return needsZoneSubject(problem)
+    ? t("bulletin.zone.dangerSpots", { zone })
+    : zone;
+}
+
+/** "wet snow below 2400 m later in the day" */
+export function formatProblems(
+  problem: LeadingProblem,
+  locale: Locale,
+): string {
+  return [
+    listProblemNames(problem.types, locale),
+    formatProblemZone(problem, locale),
+  ]
+    .filter(Boolean)
+    .join(needsZoneSubject(problem) ? ", " : " ");
+}
+
+export function speakProblem(problem: LeadingProblem, locale: Locale): string {
+  return [
+    formatProblemNames(problem.types, locale),
+    problem.period !== "allDay" &&
+      locale.t(`bulletin.during.${problem.period}`),
+    spokenZone(problem, locale),
+  ]
+    .filter(Boolean)
+    .join(", ");
 }

@@ -36,6 +36,16 @@ export const DangerColors = {
   5: "#800000",
 } as const;
 
+/** New snow, from none to deep. */
+export const SnowClasses = [
+  { fromCm: 0, color: "#FFFFFF", isDark: false },
+  { fromCm: 1, color: "#C9E4FF", isDark: false },
+  { fromCm: 5, color: "#96C6F5", isDark: false },
+  { fromCm: 10, color: "#5AA0E6", isDark: false },
+  { fromCm: 20, color: "#1F6CC4", isDark: true },
+  { fromCm: 40, color: "#12408C", isDark: true },
+] as const;
+
 /** Under 30° is clear on a map, and the accent colour on a track. */
 export const SlopeColors = {
   from30: "#F2E50A",

@@ -47,7 +47,11 @@ export function RootStack(): ReactNode {
         component={Tabs}
         options={{ headerShown: false }}
       />
-      <Stack.Screen name="DangerMap" getComponent={() => DangerMapScreen} />
+      <Stack.Screen
+        name="DangerMap"
+        getComponent={() => DangerMapScreen}
+        options={{ headerShown: false }}
+      />
       <Stack.Screen
         name="RegionSearch"
         getComponent={() => RegionSearchScreen}

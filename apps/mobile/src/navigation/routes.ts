@@ -27,7 +27,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  DangerMap: undefined;
+  /** With `areaRegionId`, it opens on that region's forecast area. */
+  DangerMap: { areaRegionId: string } | undefined;
   RegionSearch: undefined;
   RegionDetail: { regionId: string };
   Weather: { regionId: string } | { lat: number; lon: number };

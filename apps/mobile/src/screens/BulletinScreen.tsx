@@ -1,15 +1,19 @@
 import { useCallback, type ReactNode } from "react";
 import {
-  AllRegions,
   BulletinGate,
+  BulletinScrollView,
   BulletinStatus,
   DangerOverview,
+  ForecastAreas,
   IssueTimes,
   MyRegions,
+  NationalTexts,
   RefreshButton,
+  SourceCredit,
   useBulletin,
+  useBulletinTitle,
 } from "../bulletin";
-import { IconButton, TabScreen } from "../components";
+import { Deferred, IconButton, TabScreen } from "../components";
 import type { TabProps } from "../navigation/routes";
 import { useLocale } from "../providers";
 import { useActiveTourRegionIds } from "../tours";
@@ -18,9 +22,15 @@ export function BulletinScreen({
   navigation,
 }: TabProps<"Bulletin">): ReactNode {
   const { t } = useLocale();
+  const title = useBulletinTitle();
   const hasIssue = useBulletin().issue !== null;
   const openRegion = useCallback(
     (regionId: string) => navigation.navigate("RegionDetail", { regionId }),
+    [navigation],
+  );
+  const showArea = useCallback(
+    (areaRegionId: string) =>
+      navigation.navigate("DangerMap", { areaRegionId }),
     [navigation],
   );
   const search = (): void => navigation.navigate("RegionSearch");
@@ -28,7 +38,7 @@ export function BulletinScreen({
 
   return (
     <TabScreen
-      title={t("bulletin.title")}
+      title={title}
       actions={
         <>
           <RefreshButton />
@@ -43,7 +53,7 @@ export function BulletinScreen({
         </>
       }
     >
-      <AllRegions onOpenRegion={openRegion}>
+      <BulletinScrollView>
         <IssueTimes />
         <BulletinStatus />
         <BulletinGate>
@@ -59,7 +69,12 @@ export function BulletinScreen({
             onSearch={search}
           />
         )}
-      </AllRegions>
+        <Deferred>
+          <ForecastAreas onOpenRegion={openRegion} onShowOnMap={showArea} />
+          <NationalTexts />
+          <SourceCredit />
+        </Deferred>
+      </BulletinScrollView>
     </TabScreen>
   );
 }

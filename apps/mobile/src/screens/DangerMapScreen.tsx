@@ -1,31 +1,20 @@
 import type { ReactNode } from "react";
-import {
-  BulletinGate,
-  BulletinStatus,
-  DangerOverview,
-  IssueTimes,
-} from "../bulletin";
-import { DetailScreen, ScreenBody } from "../components";
+import { FullScreenMap } from "../bulletin";
 import type { StackProps } from "../navigation/routes";
-import { useLocale } from "../providers";
+import { useActiveTourRegionIds } from "../tours";
 
 export function DangerMapScreen({
+  route,
   navigation,
 }: StackProps<"DangerMap">): ReactNode {
-  const { t } = useLocale();
   return (
-    <DetailScreen title={t("bulletin.map.title")}>
-      <ScreenBody alwaysBounceVertical={false}>
-        <IssueTimes />
-        <BulletinStatus />
-        <BulletinGate>
-          <DangerOverview
-            onOpenRegion={(regionId) =>
-              navigation.navigate("RegionDetail", { regionId })
-            }
-          />
-        </BulletinGate>
-      </ScreenBody>
-    </DetailScreen>
+    <FullScreenMap
+      areaRegionId={route.params?.areaRegionId}
+      alsoIds={useActiveTourRegionIds()}
+      onOpenRegion={(regionId) =>
+        navigation.navigate("RegionDetail", { regionId })
+      }
+      onBack={() => navigation.goBack()}
+    />
   );
 }

@@ -12,8 +12,9 @@ export function RegionSearchScreen({
     <DetailScreen title={t("bulletin.search.title")}>
       <RegionSearch
         onOpenRegion={(regionId) =>
-          navigation.replace("RegionDetail", { regionId })
+          navigation.navigate("RegionDetail", { regionId })
         }
+        onOpenMap={() => navigation.popTo("Tabs", { screen: "Map" })}
       />
     </DetailScreen>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { BulletinProvider } from "../bulletin";
+import { BulletinProvider, OverviewProvider } from "../bulletin";
 import { NoticesProvider, PositionProvider } from "../lib";
 import { SettingsProvider } from "../settings";
 import { WeatherProvider } from "../weather";
@@ -27,7 +27,9 @@ export function StoresProvider({
                   <ShopProvider value={stores.shop}>
                     <OfflineProvider value={stores.offline}>
                       <ToursProvider value={stores.tours}>
-                        {children}
+                        <OverviewProvider value={stores.overview}>
+                          {children}
+                        </OverviewProvider>
                       </ToursProvider>
                     </OfflineProvider>
                   </ShopProvider>

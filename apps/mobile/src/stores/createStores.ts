@@ -1,4 +1,9 @@
-import { createBulletinStore, type BulletinStore } from "../bulletin";
+import {
+  createBulletinStore,
+  createOverviewStore,
+  type BulletinStore,
+  type OverviewStore,
+} from "../bulletin";
 import {
   createPositionStore,
   createStoreContext,
@@ -19,6 +24,7 @@ export type Stores = {
   position: PositionStore;
   settings: SettingsStore;
   bulletin: BulletinStore;
+  overview: OverviewStore;
   weather: WeatherStore;
   knowledge: KnowledgeStore;
   map: MapStore;
@@ -34,6 +40,7 @@ function createStores(services: Services): Stores {
   const position = createPositionStore(services.location);
   const settings = createSettingsStore(context);
   const bulletin = createBulletinStore(context, { settings });
+  const overview = createOverviewStore(context, { bulletin });
   const weather = createWeatherStore(context, { bulletin });
   const knowledge = createKnowledgeStore(context, { settings });
   const shop = createShopStore(context);
@@ -42,12 +49,17 @@ function createStores(services: Services): Stores {
   const offline = createOfflineStore(context, { settings, map, wallet });
   const tours = createToursStore(context, { bulletin, weather });
 
-  const restored = Promise.all([settings.restore(), bulletin.restore()]);
+  const restored = Promise.all([
+    settings.restore(),
+    bulletin.restore(),
+    overview.isHintDismissed.restore(),
+  ]);
   return {
     notices: context.notices,
     position,
     settings,
     bulletin,
+    overview,
     weather,
     knowledge,
     map,

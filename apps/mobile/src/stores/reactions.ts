@@ -5,6 +5,7 @@ import type { Stores } from "./createStores";
 export function startStores({
   settings,
   bulletin,
+  overview,
   weather,
   knowledge,
   map,
@@ -19,7 +20,7 @@ export function startStores({
       void weather.prefetch();
     }),
     bulletin.pinned.subscribe(() => void weather.prefetch()),
-    ...[bulletin, knowledge, map, shop, offline, tours].map((store) =>
+    ...[bulletin, overview, knowledge, map, shop, offline, tours].map((store) =>
       store.start(),
     ),
   );

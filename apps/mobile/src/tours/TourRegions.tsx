@@ -55,12 +55,7 @@ export function TourRegions({
     <RowGroup>
       {header}
       {regions.map((region) => (
-        <RegionRow
-          key={region.id}
-          hasRoses
-          region={region}
-          onOpen={onOpenRegion}
-        />
+        <RegionRow key={region.id} region={region} onOpen={onOpenRegion} />
       ))}
       {crossing.leavesRegions && (
         <ListRow

@@ -5,9 +5,9 @@ import {
   type MultiPolygon,
 } from "../geo";
 import { memoizeByIdentity } from "../memoize";
+import { headlineRating } from "./levels";
 import type { Region } from "./regions";
 import { SUBDIVISIONS, type Forecast, type Rating } from "./types";
-import { headlineRating } from "./levels";
 
 /** About one point on the overview map. */
 const LABEL_PRECISION_M = 1000;
@@ -73,6 +73,10 @@ export function outlineRegions(regions: Region[]): AreaOutline {
     .sort((a, b) => b.clearanceM - a.clearanceM);
   return { polygon, labelPoints };
 }
+
+export const outlineRegion = memoizeByIdentity((region: Region) =>
+  outlineRegions([region]),
+);
 
 /** The forecast areas, the highest level first. Computed once for each `regions` array. */
 export const getForecastAreas = memoizeByIdentity(

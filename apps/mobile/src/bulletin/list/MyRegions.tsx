@@ -1,62 +1,10 @@
-import { MINUTE_MS } from "@lavina/domain";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ListRow, RowGroup, Section } from "../../components";
-import { useGps, usePosition } from "../../hooks";
-import { usePositionStore } from "../../lib";
-import { useLocale, type Fix } from "../../providers";
-import { useBulletin } from "../BulletinProvider";
-import { useMyRegions, useRecentFix } from "../myRegions";
+import { useLocale } from "../../providers";
+import { useSectionTitle } from "../map/titles";
+import { useMyRegions } from "../myRegions";
+import { OwnRegion } from "./OwnRegion";
 import { RegionRow } from "./RegionRow";
-
-/** A region needs no steady GPS: one fix every so often spares the battery. */
-const RELOCATE_AFTER_MS = 5 * MINUTE_MS;
-const COARSE_ACCURACY_M = 500;
-
-function isCoarseFix(fix: Fix | null): boolean {
-  return (fix?.accuracyM ?? 0) > COARSE_ACCURACY_M;
-}
-
-/** Takes the place of the user's own region while that is unknown. */
-function LocationRow(): ReactNode {
-  const { t } = useLocale();
-  const position = usePositionStore();
-  const access = usePosition((state) => state.access);
-  const fix = useRecentFix();
-  const hasShapes = useBulletin().regions.some(({ polygon }) => polygon);
-  const [wasRefused, setRefused] = useState(false);
-
-  if (access === "granted") {
-    const noRegionReason =
-      hasShapes && !isCoarseFix(fix) ? "outside" : "regionUnknown";
-    return (
-      <ListRow
-        icon="navigate-outline"
-        title={t(`bulletin.mine.${fix ? noRegionReason : "locating"}`)}
-      />
-    );
-  }
-  if (wasRefused) {
-    return (
-      <ListRow
-        icon="navigate-outline"
-        title={t("bulletin.mine.noLocation")}
-        subtitle={t("bulletin.mine.openSettings")}
-        onPress={() => void position.openSettings()}
-      />
-    );
-  }
-  const ask = (): void =>
-    void position
-      .requestAccess()
-      .then((answer) => setRefused(answer !== "granted"));
-  return (
-    <ListRow
-      icon="navigate-outline"
-      title={t("bulletin.mine.locate")}
-      onPress={ask}
-    />
-  );
-}
 
 type MyRegionsProps = {
   alsoIds?: string[];
@@ -71,28 +19,24 @@ export function MyRegions({
 }: MyRegionsProps): ReactNode {
   const { t } = useLocale();
   const mine = useMyRegions(alsoIds);
-  const isCoarse = isCoarseFix(useRecentFix());
-  useGps(useRecentFix(RELOCATE_AFTER_MS) === null || isCoarse);
+  const isLocated = mine.some(({ isHere }) => isHere);
+  const ownRegion = <OwnRegion key="own" onOpenRegion={onOpenRegion} />;
+  const title = useSectionTitle(t("bulletin.mine.title"));
 
   return (
-    <Section title={t("bulletin.mine.title")}>
+    <Section title={title}>
       <RowGroup>
-        {isCoarse && mine[0]?.isHere && (
-          <ListRow
-            icon="navigate-outline"
-            title={t("bulletin.mine.coarseTitle")}
-            subtitle={t("bulletin.mine.coarseBody")}
-          />
+        {isLocated && ownRegion}
+        {mine.map(
+          ({ region, isHere }) =>
+            !isHere && (
+              <RegionRow
+                key={region.id}
+                region={region}
+                onOpen={onOpenRegion}
+              />
+            ),
         )}
-        {mine.map(({ region, isHere }) => (
-          <RegionRow
-            key={region.id}
-            hasRoses
-            region={region}
-            isHere={isHere}
-            onOpen={onOpenRegion}
-          />
-        ))}
         {mine.length === 0 && (
           <ListRow
             icon="star-outline"
@@ -101,7 +45,7 @@ export function MyRegions({
             onPress={onSearch}
           />
         )}
-        {!mine[0]?.isHere && <LocationRow />}
+        {!isLocated && ownRegion}
       </RowGroup>
     </Section>
   );

@@ -1,132 +1,99 @@
-import {
-  dayCourse,
-  headlineRating,
-  leadingProblems,
-  ratingLabel,
-  type LeadingProblem,
-  type Region,
-} from "@lavina/domain";
-import { memo, type ReactNode } from "react";
+import { summarizeForecast, type Period, type Region } from "@lavina/domain";
+import { memo, useRef, type ReactNode, type RefObject } from "react";
 import { View } from "react-native";
-import { Chip, Flanked, Icon, Text, Touchable } from "../../components";
-import { useIsCramped, useLocale, type Locale } from "../../providers";
-import { useBulletin } from "../BulletinProvider";
-import { useRegionChanges } from "../changes";
-import { CompassRose } from "../symbols/CompassRose";
-import { ForecastBadge } from "../symbols/LevelBadge";
-import { useForecastFormat } from "../useForecastFormat";
-import { bandText, courseText, regionName } from "../wording";
+import { Chip, Icon, Text, Touchable } from "../../components";
+import { useIsInView } from "../../hooks";
+import { useLocale } from "../../providers";
+import { useMarkRegionSeen, useRegionChanges } from "../changes/hooks";
+import { useForecastFormat, useIsBulletinOutdated } from "../useForecastFormat";
+import { capitalize, formatProblems, regionName } from "../wording";
+import { appendAspects, CourseChip, ForecastRow } from "./ForecastRow";
+import { useIsInViewport } from "./viewport";
 
-function problemLine(
-  problem: LeadingProblem,
-  showsLevel: boolean,
-  locale: Locale,
-): string {
-  const { t } = locale;
-  const level =
-    showsLevel && problem.rating ? ` (${ratingLabel(problem.rating)})` : "";
-  const period =
-    problem.period === "allDay"
-      ? []
-      : [t(`bulletin.period.${problem.period}`).toLowerCase()];
-  return [
-    t(`bulletin.problem.${problem.type}`) + level,
-    ...period,
-    bandText(problem.band, locale),
-  ].join(" · ");
-}
+type SeenMarkerProps = { regionId: string; rowRef: RefObject<View | null> };
 
-type BesideRoseProps = {
-  problem: LeadingProblem | false | undefined;
-  children: ReactNode;
-};
-
-function BesideRose({ problem, children }: BesideRoseProps): ReactNode {
-  const isCramped = useIsCramped();
-  return (
-    <View className={isCramped ? "gap-1" : "flex-row items-center gap-2 py-px"}>
-      <View className={isCramped ? "" : "flex-1"}>{children}</View>
-      {problem && <CompassRose aspects={problem.aspects} size={48} />}
-    </View>
-  );
+/** Separate, so that scrolling and a change of the screen's focus render nothing else. */
+function SeenMarker({ regionId, rowRef }: SeenMarkerProps): ReactNode {
+  const isScreenInView = useIsInView();
+  const isRowInViewport = useIsInViewport(rowRef);
+  useMarkRegionSeen(regionId, isScreenInView && isRowInViewport);
+  return null;
 }
 
 type RegionRowProps = {
   region: Region;
+  period?: Period;
   isHere?: boolean;
-  hasRoses?: boolean;
+  hasChevron?: boolean;
   onOpen: (id: string) => void;
 };
 
 export const RegionRow = memo(function RegionRow({
   region,
+  period = "allDay",
   isHere = false,
-  hasRoses = false,
+  hasChevron = false,
   onOpen,
 }: RegionRowProps): ReactNode {
   const locale = useLocale();
-  const { t } = locale;
-  const { freshness } = useBulletin();
-  const { speakRegion } = useForecastFormat();
-  const change = useRegionChanges(region);
-  const changed = change?.text;
+  const { formatSummary, markText, speakRegion } = useForecastFormat();
+  // An outdated row omits lower problems and changes: they would make it look current, and would
+  // push the next row off the first screen.
+  const isOutdated = useIsBulletinOutdated();
+  const latestChanges = useRegionChanges(region);
+  const changes = isOutdated ? null : latestChanges;
+  const contentRef = useRef<View>(null);
   const { forecast } = region;
-  const course = forecast && dayCourse(forecast);
-  const [first, second] = leadingProblems(forecast?.problemDetails ?? []);
+  const summary = forecast && summarizeForecast(forecast, period);
+  const problemLines = summary?.topProblems.map((problem) =>
+    capitalize(
+      appendAspects(formatProblems(problem, locale), problem, summary, locale),
+    ),
+  );
   const sentence = [
     speakRegion(region),
-    changed,
-    isHere && t("bulletin.mine.here"),
-  ];
-
-  const headline = forecast
-    ? t(`bulletin.level.${forecast.dangerLevel}`)
-    : t(`bulletin.unrated.${region.unratedReason}`);
-  const firstLine = [
-    freshness === "outdated" && t("bulletin.outdated.short"),
-    first ? problemLine(first, second !== undefined, locale) : headline,
+    changes?.text,
+    isHere && locale.t("bulletin.mine.here"),
   ];
 
   return (
     <Touchable
       aria-label={sentence.filter(Boolean).join(", ")}
       onPress={() => onOpen(region.id)}
-      className="min-h-[68px] justify-center py-2.5 pl-3.5 pr-2.5"
+      className="min-h-[68px] flex-row items-center py-2 pl-3 pr-2"
     >
-      <Flanked
-        leading={
-          <ForecastBadge rating={forecast && headlineRating(forecast)} />
-        }
-      >
-        <BesideRose problem={hasRoses && first}>
+      {!isOutdated && <SeenMarker regionId={region.id} rowRef={contentRef} />}
+      <View ref={contentRef} collapsable={false} className="flex-1">
+        <ForecastRow
+          summary={
+            summary && isOutdated ? { ...summary, lowerProblems: [] } : summary
+          }
+          footer={
+            changes && (
+              <Chip
+                className="mt-1 self-start"
+                variant={changes.direction === "down" ? "plain" : "strong"}
+                icon={changes.direction && `arrow-${changes.direction}`}
+                text={changes.text}
+              />
+            )
+          }
+        >
           <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
             <Text variant="label" className="max-w-full">
               {regionName(region, locale)}
             </Text>
             {isHere && <Icon name="navigate" size={16} tone="accent" />}
-            {course && (
-              <Chip icon="time-outline" text={courseText(course, locale)} />
-            )}
-            {change ? (
-              <Chip
-                variant="strong"
-                icon={change.direction && `arrow-${change.direction}`}
-                text={change.text}
-              />
-            ) : null}
+            {forecast && <CourseChip forecast={forecast} />}
           </View>
-          <Text variant="caption" tone="muted">
-            {firstLine.filter(Boolean).join(" · ")}
+          <Text variant="caption">
+            {problemLines?.length
+              ? markText(problemLines.join("\n"))
+              : formatSummary(region)}
           </Text>
-        </BesideRose>
-        {second && (
-          <BesideRose problem={hasRoses && second}>
-            <Text variant="caption" tone="muted">
-              {problemLine(second, true, locale)}
-            </Text>
-          </BesideRose>
-        )}
-      </Flanked>
+        </ForecastRow>
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Touchable>
   );
 });

@@ -1,16 +1,23 @@
 import { searchRegions } from "@lavina/domain";
 import { useState, type ReactNode } from "react";
 import { FlatList, KeyboardAvoidingView, View } from "react-native";
-import { EmptyState, TextField } from "../../components";
+import { ListRow, RowGroup, Section, Text, TextField } from "../../components";
 import { useLocale } from "../../providers";
 import { BulletinStatus } from "../status/BulletinStatus";
 import { CardSlice } from "./CardSlice";
+import { OwnRegion } from "./OwnRegion";
 import { RegionRow } from "./RegionRow";
 import { useListedRegions } from "./useListedRegions";
 
-type RegionSearchProps = { onOpenRegion: (id: string) => void };
+type RegionSearchProps = {
+  onOpenRegion: (id: string) => void;
+  onOpenMap: () => void;
+};
 
-export function RegionSearch({ onOpenRegion }: RegionSearchProps): ReactNode {
+export function RegionSearch({
+  onOpenRegion,
+  onOpenMap,
+}: RegionSearchProps): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState("");
   const matches = searchRegions(useListedRegions(), query);
@@ -28,6 +35,7 @@ export function RegionSearch({ onOpenRegion }: RegionSearchProps): ReactNode {
               autoCorrect={false}
               returnKeyType="search"
               label={t("bulletin.search.field")}
+              placeholder={t("bulletin.search.placeholder")}
               value={query}
               onChangeText={setQuery}
             />
@@ -35,11 +43,20 @@ export function RegionSearch({ onOpenRegion }: RegionSearchProps): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={t("bulletin.search.noMatch")}
-            body={t("bulletin.search.hint")}
-          />
+          // No picture: with the keyboard open, it would push the two actions out of view.
+          <Section title={t("bulletin.search.noMatch")}>
+            <Text tone="muted" className="px-0.5">
+              {t("bulletin.search.hint")}
+            </Text>
+            <RowGroup>
+              <ListRow
+                icon="map-outline"
+                title={t("bulletin.search.openMap")}
+                onPress={onOpenMap}
+              />
+              <OwnRegion onOpenRegion={onOpenRegion} />
+            </RowGroup>
+          </Section>
         }
         renderItem={({ item, index }) => (
           <CardSlice index={index} count={matches.length}>

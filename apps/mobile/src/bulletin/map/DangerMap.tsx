@@ -1,47 +1,60 @@
-import type { Period, RegionShape } from "@lavina/domain";
+import type { Region } from "@lavina/domain";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
-import { IconButton } from "../../components";
 import { TestIds } from "../../constants";
 import type { Size } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
-import { MAX_ZOOM } from "./camera";
-import { fitMap } from "./fittedMap";
+import { composeCameras, fromView, WHOLE_COUNTRY, type Camera } from "./camera";
+import { fitCountry, focusRegions } from "./framing";
+import { useMapLayer } from "./layers";
+import { MapBackdrop } from "./MapBackdrop";
 import { MapPicture } from "./MapPicture";
+import { unproject } from "./projection";
 import { useMapGestures } from "./useMapGestures";
 
-const BUTTON_ZOOM = 2;
+export type ZoomControl = { zoom: number; zoomBy: (factor: number) => void };
 
 type DangerMapProps = {
-  shapes: RegionShape[];
   view: Size;
-  period: Period;
   isInScrollingPage: boolean;
-  onOpenRegion: (id: string) => void;
+  /** If given, the map opens zoomed in, on these. */
+  initialRegions?: Region[];
+  outlinedRegions?: Region[];
+  /** Null for a tap outside the regions. */
+  onTapRegion: (regionId: string | null) => void;
+  /** What floats over the map. */
+  renderOverlay: (control: ZoomControl) => ReactNode;
 };
 
+/** Draws the selected view over its whole parent. */
 export function DangerMap({
-  shapes,
   view,
-  period,
   isInScrollingPage,
-  onOpenRegion,
+  initialRegions,
+  outlinedRegions,
+  onTapRegion,
+  renderOverlay,
 }: DangerMapProps): ReactNode {
   const { t } = useLocale();
-  const { regionAt } = useBulletin();
-  const map = useMemo(() => fitMap(shapes, view), [shapes, view]);
-  const { camera, gesture, liveStyle, zoomBy } = useMapGestures({
+  const { regions, regionAt } = useBulletin();
+  const layer = useMapLayer();
+  const fit = useMemo(() => fitCountry(regions, view), [regions, view]);
+  const { camera, gesture, liveStyle, drawnStyle, zoomBy } = useMapGestures({
     view,
-    extent: map.extent,
+    extent: fit.extent,
     isInScrollingPage,
-    onTap(point) {
-      const region = regionAt(map.unproject(point));
-      if (region) onOpenRegion(region.id);
-    },
+    getInitialCamera: (): Camera =>
+      initialRegions ? focusRegions(initialRegions, fit, view) : WHOLE_COUNTRY,
+    onTap: (point) =>
+      onTapRegion(regionAt(unproject(fromView(point, fit.camera)))?.id ?? null),
   });
+  const drawnCamera = useMemo(
+    () => composeCameras(fit.camera, camera),
+    [fit, camera],
+  );
 
   return (
     <>
@@ -52,33 +65,27 @@ export function DangerMap({
         <View
           accessible
           role="img"
-          aria-label={t("bulletin.map.label")}
+          aria-label={t(`bulletin.map.label.${layer.view}`)}
           testID={TestIds.dangerMap}
           collapsable={false}
           className="absolute inset-0 overflow-hidden"
         >
-          <Animated.View style={liveStyle}>
-            <MapPicture map={map} camera={camera} view={view} period={period} />
+          <Animated.View style={[view, liveStyle]}>
+            {camera.zoom > 1 && (
+              <MapBackdrop layer={layer} camera={fit.camera} view={view} />
+            )}
+            <View className="absolute bg-ground" style={drawnStyle}>
+              <MapPicture
+                layer={layer}
+                camera={drawnCamera}
+                view={view}
+                outlinedRegions={outlinedRegions}
+              />
+            </View>
           </Animated.View>
         </View>
       </GestureDetector>
-      <View className="absolute bottom-1 right-4 flex-row gap-2">
-        {camera.zoom > 1 && (
-          <IconButton
-            variant="floating"
-            icon="remove"
-            label={t("bulletin.map.zoomOut")}
-            onPress={() => zoomBy(1 / BUTTON_ZOOM)}
-          />
-        )}
-        <IconButton
-          variant="floating"
-          icon="add"
-          label={t("bulletin.map.zoomIn")}
-          isDisabled={camera.zoom >= MAX_ZOOM}
-          onPress={() => zoomBy(BUTTON_ZOOM)}
-        />
-      </View>
+      {renderOverlay({ zoom: camera.zoom, zoomBy })}
     </>
   );
 }

@@ -1,106 +1,104 @@
-import { dayCourse, PERIODS, type Period } from "@lavina/domain";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { useStore } from "zustand";
-import {
-  IconButton,
-  QueryPlaceholder,
-  Segmented,
-  Text,
-} from "../../components";
-import { useSize } from "../../hooks";
+import { useMemo, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { IconButton, QueryPlaceholder, Text } from "../../components";
+import type { Size } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
-import { SourceCredit } from "../status/SourceCredit";
+import { useIsBulletinOutdated } from "../useForecastFormat";
+import { MAX_ZOOM } from "./camera";
 import { DangerMap } from "./DangerMap";
+import { COUNTRY_ASPECT_RATIO } from "./framing";
 import { Legend } from "./Legend";
+import { MapHint } from "./MapHint";
+import { useOutlookTitle, useViewCaption } from "./titles";
+import { ViewControls } from "./ViewControls";
 
-/** A little taller than Switzerland, to leave its corners to the buttons. */
-const MAP_ASPECT_RATIO = 1.45;
+const MAX_WINDOW_SHARE = 0.4;
+/** Under the outdated banner the map shrinks, so that My regions stay on the first screen. */
+const MAX_WINDOW_SHARE_OUTDATED = 0.22;
+const MIN_HEIGHT = 170;
+
+/** From the window, not from a layout event, so that the first render can draw the map. */
+function useMapSize(): Size {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const share = useIsBulletinOutdated()
+    ? MAX_WINDOW_SHARE_OUTDATED
+    : MAX_WINDOW_SHARE;
+  const maxHeight = Math.max(windowHeight * share, MIN_HEIGHT);
+  const height = Math.round(Math.min(width / COUNTRY_ASPECT_RATIO, maxHeight));
+  return useMemo(() => ({ width, height }), [width, height]);
+}
 
 type DangerOverviewProps = {
   onOpenRegion: (id: string) => void;
-  /** Given in a scrolling page. Without it, the map fills the screen. */
-  onExpand?: () => void;
+  onExpand: () => void;
 };
 
-/** The region map with its time-of-day switch and legend. */
+/** The Bulletin tab's map, with its controls and legend. */
 export function DangerOverview({
   onOpenRegion,
   onExpand,
 }: DangerOverviewProps): ReactNode {
   const { t } = useLocale();
   const store = useBulletinStore();
-  const { issue } = useBulletin();
-  const shapes = useStore(store.shapes, (state) => state.cached?.value.shapes);
-  const [view, onLayout] = useSize();
+  const hasShapes = useBulletin().regions.some(({ polygon }) => polygon);
+  const view = useMapSize();
+  const outlookTitle = useOutlookTitle();
+  const caption = useViewCaption();
 
-  // A new issue starts on the whole day again, so that yesterday's "Early" hides nothing today.
-  const issuedAt = issue?.validity?.issuedAt;
-  const [choice, setChoice] = useState<{ period: Period; issuedAt?: string }>({
-    period: "allDay",
-  });
-  const changesDuringDay = issue?.regions.some(dayCourse) ?? false;
-  const period =
-    changesDuringDay && choice.issuedAt === issuedAt ? choice.period : "allDay";
-
-  if (!shapes)
+  if (!hasShapes)
     return (
       <QueryPlaceholder
         query={store.shapes}
         failedTitle={t("bulletin.map.failed")}
-        skeleton={[250, 28]}
+        skeleton={[view.height, 28]}
       />
     );
   return (
     <>
-      {changesDuringDay && (
-        <Segmented
-          label={t("bulletin.period.label")}
-          options={PERIODS.map((value) => ({
-            value,
-            label: t(`bulletin.period.${value}`),
-          }))}
-          value={period}
-          onChange={(chosen) => setChoice({ period: chosen, issuedAt })}
-        />
+      <ViewControls />
+      {outlookTitle && (
+        <View className="rounded-2xl border-2 border-dashed border-muted px-3 py-1.5">
+          <Text role="heading" variant="heading" className="text-center">
+            {outlookTitle}
+          </Text>
+          <Text variant="caption" className="text-center">
+            {caption}
+          </Text>
+        </View>
       )}
-      <View
-        onLayout={onLayout}
-        className="-mx-4"
-        style={
-          onExpand
-            ? { aspectRatio: MAP_ASPECT_RATIO }
-            : { flexGrow: 1, minHeight: 220 }
-        }
-      >
-        {view && (
-          <DangerMap
-            shapes={shapes}
-            view={view}
-            period={period}
-            isInScrollingPage={onExpand !== undefined}
-            onOpenRegion={onOpenRegion}
-          />
-        )}
-        {onExpand && (
-          <View className="absolute right-4 top-1">
-            <IconButton
-              variant="floating"
-              icon="expand"
-              label={t("bulletin.map.expand")}
-              onPress={onExpand}
-            />
-          </View>
-        )}
+      <View className="-mx-4 -my-[4px]" style={{ height: view.height }}>
+        <DangerMap
+          view={view}
+          isInScrollingPage
+          onTapRegion={(regionId) => regionId && onOpenRegion(regionId)}
+          renderOverlay={({ zoom, zoomBy }) => (
+            <View className="absolute left-4 top-[6px] gap-2">
+              <IconButton
+                variant="floating"
+                icon="expand"
+                label={t("bulletin.map.expand")}
+                onPress={onExpand}
+              />
+              {zoom > 1 && (
+                <IconButton
+                  variant="floating"
+                  icon="remove"
+                  label={t("bulletin.map.zoomOut")}
+                  onPress={() => zoomBy(1 / MAX_ZOOM)}
+                />
+              )}
+            </View>
+          )}
+        />
       </View>
-      {changesDuringDay && (
+      {caption && !outlookTitle && (
         <Text variant="note" className="text-center">
-          {t(`bulletin.periodHint.${period}`)}
+          {caption}
         </Text>
       )}
       <Legend />
-      <SourceCredit />
+      <MapHint />
     </>
   );
 }

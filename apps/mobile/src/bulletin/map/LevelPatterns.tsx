@@ -6,7 +6,7 @@ import { OutdatedHatching } from "../symbols/OutdatedHatching";
 import { Chequer, Dots, usePatternId } from "../symbols/patterns";
 
 export const PATTERN_SIZE = 8;
-const DOT_SPACING = 6;
+export const DOT_SPACING = 6;
 
 /** `path` is in the view's points. */
 export type RatedPath = { rating: Rating; path: string };

@@ -1,38 +1,21 @@
-import {
-  findForecastArea,
-  headlineRating,
-  memoizeByIdentity,
-  mergeShapes,
-  type Region,
-} from "@lavina/domain";
+import { findForecastArea, headlineRating } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import { DangerColors, Palettes } from "../../constants";
 import { useTheme } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
+import { COUNTRY_ASPECT_RATIO, fitCountry } from "./framing";
 import { LevelPatterns } from "./LevelPatterns";
 import {
-  fitBox,
   formatTransform,
-  getBounds,
-  getMapPath,
+  getCountryPath,
+  getSvgFrame,
   getViewPath,
 } from "./projection";
 import { SelectionOutline } from "./SelectionOutline";
 
-const ASPECT_RATIO = 1.55;
-const MARGIN = 2;
-
-const getCountry = memoizeByIdentity((regions: Region[]) => ({
-  bounds: getBounds(regions),
-  path: getMapPath(
-    mergeShapes(regions.flatMap(({ polygon }) => polygon ?? [])),
-  ),
-}));
-
 type LocatorMapProps = {
   regionId: string;
-  /** The height is `width` / 1.55. */
   width: number;
   /** False shows only the region's forecast area. */
   marksRegion?: boolean;
@@ -46,11 +29,11 @@ export const LocatorMap = memo(function LocatorMap({
 }: LocatorMapProps): ReactNode {
   const { colors } = useTheme();
   const { regions, regionById } = useBulletin();
-  const country = getCountry(regions);
-  if (country.path === "") return null;
+  const countryPath = getCountryPath(regions);
+  if (countryPath === "") return null;
 
-  const height = width / ASPECT_RATIO;
-  const camera = fitBox(country.bounds, { width, height }, MARGIN);
+  const view = { width, height: width / COUNTRY_ASPECT_RATIO };
+  const { camera } = fitCountry(regions, view);
   const polygon = regionById.get(regionId)?.polygon;
   const area = findForecastArea(regions, regionId);
   const ratedPath = area && {
@@ -58,14 +41,9 @@ export const LocatorMap = memo(function LocatorMap({
     path: getViewPath(area.polygon, camera),
   };
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={height}
-      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-    >
+    <Svg aria-hidden {...getSvgFrame(view)}>
       <Path
-        d={country.path}
+        d={countryPath}
         transform={formatTransform(camera)}
         fill={colors.muted}
         fillOpacity={0.25}

@@ -1,129 +1,104 @@
-import type { ReactNode } from "react";
-import { Circle, G, Text } from "react-native-svg";
-import { Fonts, Palettes, TestIds } from "../../constants";
-import type { Size } from "../../hooks";
+import { Fragment, type ReactNode } from "react";
+import { Circle, G, Rect, Text } from "react-native-svg";
+import { Fonts, Palettes, type Palette } from "../../constants";
 import { useTheme } from "../../providers";
-import { useRecentFix } from "../myRegions";
-import { toView, type Camera } from "./camera";
-import type { FittedMap } from "./fittedMap";
 import {
-  DIGIT_RADIUS,
-  NAME_FONT_SIZE,
-  placeLabels,
-  type Label,
-  type ShadedRegion,
+  FIGURE_FONT_SIZE,
+  SMALL_FONT_SIZE,
+  SMALL_LINE_HEIGHT,
+  FIGURE_HEIGHT,
+  TOWN_NAME_OFFSET,
+  type Labels,
 } from "./placeLabels";
 
-/** Alpine towns wait for the zoom, so that they hide no region of the overview. */
-const TOWNS = [
-  { name: "Zürich", lat: 47.38, lon: 8.54, fromZoom: 1 },
-  { name: "Bern", lat: 46.95, lon: 7.45, fromZoom: 1 },
-  { name: "Basel", lat: 47.56, lon: 7.59, fromZoom: 1 },
-  { name: "Genève", lat: 46.2, lon: 6.15, fromZoom: 1 },
-  { name: "Lausanne", lat: 46.52, lon: 6.63, fromZoom: 2 },
-  { name: "Luzern", lat: 47.05, lon: 8.31, fromZoom: 2 },
-  { name: "Chur", lat: 46.85, lon: 9.53, fromZoom: 2 },
-  { name: "Sion", lat: 46.23, lon: 7.36, fromZoom: 2 },
-  { name: "Lugano", lat: 46.0, lon: 8.95, fromZoom: 2 },
-];
+/** From the centre of a line of text to its baseline. */
+const BASELINE_EM = 0.36;
 
-function MapLabel({ x, y, level, name }: Label): ReactNode {
-  const { colors } = useTheme();
-  const { ink, card } = level ? Palettes.light : colors;
-  const nameProps = {
-    x,
-    y: y + NAME_FONT_SIZE + (level ? DIGIT_RADIUS : 2),
-    fontSize: NAME_FONT_SIZE,
-    fontFamily: Fonts.medium,
-    textAnchor: "middle",
-  } as const;
+function FigureLabel({
+  x,
+  y,
+  width,
+  height,
+  figure,
+  caption,
+}: Labels["figures"][number]): ReactNode {
+  const top = y - height / 2;
+  const baseline = top + FIGURE_HEIGHT / 2 + FIGURE_FONT_SIZE * BASELINE_EM;
   return (
-    <G>
-      <Circle
-        cx={x}
-        cy={y}
-        r={level ? DIGIT_RADIUS : 2.5}
-        fill={level ? card : ink}
-        stroke={level ? ink : card}
+    <>
+      <Rect
+        x={x - width / 2}
+        y={top}
+        width={width}
+        height={height}
+        rx={caption ? 6 : height / 2}
+        fill="white"
+        stroke={Palettes.light.ink}
       />
-      {level && (
-        <Text
-          x={x}
-          y={y + 5}
-          fontSize={14}
-          fontFamily={Fonts.display}
-          fill="black"
-          textAnchor="middle"
-        >
-          {level}
+      <Text
+        x={x}
+        y={baseline}
+        fontSize={FIGURE_FONT_SIZE}
+        fontFamily={Fonts.display}
+        fill="black"
+      >
+        {figure}
+      </Text>
+      {caption !== "" && (
+        <Text x={x} y={baseline + SMALL_LINE_HEIGHT} fill={Palettes.light.ink}>
+          {caption}
         </Text>
       )}
-      {name !== "" && (
-        <>
-          <Text
-            {...nameProps}
-            fill={card}
-            stroke={card}
-            strokeWidth={2.5}
-            strokeLinejoin="round"
-            opacity={0.85}
-          >
-            {name}
-          </Text>
-          <Text {...nameProps} fill={ink}>
-            {name}
-          </Text>
-        </>
-      )}
-    </G>
+    </>
   );
 }
 
-type PositionDotProps = { map: FittedMap; camera: Camera };
+type NameLabelProps = Labels["names"][number] & { palette: Palette };
 
-function PositionDot({ map, camera }: PositionDotProps): ReactNode {
-  const fix = useRecentFix();
-  if (!fix) return null;
-  const { x, y } = toView(map.project(fix), camera);
+function NameLabel({ x, y, name, palette }: NameLabelProps): ReactNode {
+  const position = { x, y: y + SMALL_FONT_SIZE * BASELINE_EM };
   return (
-    <Circle
-      testID={TestIds.positionDot}
-      cx={x}
-      cy={y}
-      r={6}
-      fill={Palettes.light.accent}
-      stroke="white"
-      strokeWidth={2.5}
-    />
+    <>
+      <Text
+        {...position}
+        fill={palette.card}
+        stroke={palette.card}
+        strokeWidth={3}
+        strokeLinejoin="round"
+        strokeOpacity={0.85}
+      >
+        {name}
+      </Text>
+      <Text {...position} fill={palette.ink}>
+        {name}
+      </Text>
+    </>
   );
 }
-
-type MapLabelsProps = PositionDotProps & {
-  regions: ShadedRegion[];
-  view: Size;
-};
 
 /** Drawn in the view's own points, so that labels keep their size at every zoom. */
-export function MapLabels({
-  map,
-  regions,
-  camera,
-  view,
-}: MapLabelsProps): ReactNode {
-  const towns = TOWNS.filter((town) => camera.zoom >= town.fromZoom).map(
-    (town) => ({
-      ...map.project(town),
-      id: town.name,
-      name: town.name,
-      level: null,
-    }),
-  );
+export function MapLabels({ figures, names, towns }: Labels): ReactNode {
+  const { colors } = useTheme();
   return (
-    <G pointerEvents="none">
-      {placeLabels(regions, towns, camera, view).map((label) => (
-        <MapLabel key={label.id} {...label} />
+    <G fontSize={SMALL_FONT_SIZE} fontFamily={Fonts.medium} textAnchor="middle">
+      {towns.map((town) => (
+        <Fragment key={town.name}>
+          <Circle
+            cx={town.x}
+            cy={town.y + TOWN_NAME_OFFSET}
+            r={2.5}
+            fill={colors.ink}
+            stroke={colors.card}
+          />
+          <NameLabel {...town} palette={colors} />
+        </Fragment>
       ))}
-      <PositionDot map={map} camera={camera} />
+      {names.map((label, index) => (
+        <NameLabel key={index} {...label} palette={Palettes.light} />
+      ))}
+      {figures.map((label, index) => (
+        <FigureLabel key={index} {...label} />
+      ))}
     </G>
   );
 }

@@ -1,101 +1,168 @@
-import { ratingDuring, type Period } from "@lavina/domain";
-import { useMemo, type ReactNode } from "react";
-import Svg, { G, Path } from "react-native-svg";
+import { mergeShapes, type Region } from "@lavina/domain";
+import { memo, useMemo, type ReactNode } from "react";
+import Svg, { Circle, G, Path } from "react-native-svg";
 import { useStore } from "zustand";
-import { DangerColors, Palettes, TestIds } from "../../constants";
+import { Palettes, TestIds } from "../../constants";
 import type { Size } from "../../hooks";
 import { useTheme } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
-import type { Camera } from "./camera";
-import type { FittedMap } from "./fittedMap";
+import { useRecentFix } from "../myRegions";
+import { OutdatedHatching } from "../symbols/OutdatedHatching";
+import { toView, type Camera } from "./camera";
+import type { MapLayer } from "./layers";
+import { LevelPatterns, PATTERN_SIZE } from "./LevelPatterns";
 import { MapLabels } from "./MapLabels";
-import { MapPatterns } from "./MapPatterns";
-import type { ShadedRegion } from "./placeLabels";
+import { placeLabels } from "./placeLabels";
+import {
+  formatTransform,
+  getMapPath,
+  getSvgFrame,
+  getViewPath,
+  project,
+} from "./projection";
+import { SelectionOutline } from "./SelectionOutline";
 
-type MapPictureProps = {
-  map: FittedMap;
-  camera: Camera;
-  view: Size;
-  period: Period;
-};
+const { ink, accent } = Palettes.light;
 
-export function MapPicture({
-  map,
-  camera,
-  view,
-  period,
-}: MapPictureProps): ReactNode {
+type LayerProps = { layer: MapLayer };
+/** `camera` takes map units to the view's points. */
+type CameraProps = { camera: Camera };
+
+/** Independent of the camera, so a pan or zoom renders none of them again. */
+const RegionPaths = memo(function RegionPaths({
+  layer,
+}: LayerProps): ReactNode {
   const { colors } = useTheme();
-  const { regionById } = useBulletin();
+  const fillById = new Map(
+    layer.areas.flatMap(({ regionIds, fill }) =>
+      regionIds.map((id) => [id, fill]),
+    ),
+  );
+  return useBulletin().regions.map(
+    ({ id, polygon }) =>
+      polygon && (
+        <Path
+          key={id}
+          testID={TestIds.region(id)}
+          d={getMapPath(polygon)}
+          fill={fillById.get(id) ?? colors.unrated}
+        />
+      ),
+  );
+});
+
+function Lakes({ camera }: CameraProps): ReactNode {
+  const { colors } = useTheme();
   const lakes = useStore(
     useBulletinStore().lakes,
     (state) => state.cached?.value.lakes,
   );
-
-  const regions = useMemo(
-    () =>
-      map.outlines
-        .map((outline): ShadedRegion => {
-          const region = regionById.get(outline.id);
-          const rating =
-            region?.forecast && ratingDuring(region.forecast, period);
-          return {
-            ...outline,
-            name: region?.name ?? "",
-            level: rating?.level ?? null,
-          };
-        })
-        .sort((a, b) => (a.level ?? 0) - (b.level ?? 0)),
-    [map, regionById, period],
-  );
-  const regionPaths = useMemo(
-    () =>
-      regions.map(({ id, path, level }) => (
-        <Path
-          key={id}
-          testID={TestIds.region(id)}
-          d={path}
-          fillRule="evenodd"
-          fill={level ? DangerColors[level] : colors.unrated}
-          stroke={level ? Palettes.light.ink : colors.muted}
-          strokeOpacity={0.3}
-        />
-      )),
-    [regions, colors],
-  );
-  const lakesPath = useMemo(
-    () => lakes?.map((lake) => map.pathOf(lake)).join(""),
-    [lakes, map],
-  );
-
-  const { width, height } = view;
-  const transform = `translate(${camera.x} ${camera.y}) scale(${camera.zoom})`;
+  if (!lakes?.length) return null;
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={height}
-      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-    >
+    <Path
+      d={lakes.map(getMapPath).join("")}
+      transform={formatTransform(camera)}
+      fillRule="evenodd"
+      fill={colors.water}
+    />
+  );
+}
+
+/** The patterns and borders over the regions' fills. */
+const AreaOverlay = memo(function AreaOverlay({
+  layer,
+  camera,
+}: LayerProps & CameraProps): ReactNode {
+  // No lakes here: they would read as snow.
+  if (layer.view === "newSnow") {
+    const shape = mergeShapes(layer.areas.map(({ polygon }) => polygon));
+    return (
+      <OutdatedHatching
+        testID={TestIds.hatching}
+        d={getViewPath(shape, camera)}
+        fillRule="evenodd"
+        size={PATTERN_SIZE}
+        color={ink}
+      />
+    );
+  }
+  const areas = layer.areas.flatMap(({ rating, polygon }) =>
+    rating ? { rating, path: getViewPath(polygon, camera) } : [],
+  );
+  return (
+    <>
+      <LevelPatterns areas={areas} />
+      <Lakes camera={camera} />
+      <Path
+        key={layer.view}
+        testID={TestIds.areaBorders}
+        d={areas.map(({ path }) => path).join("")}
+        fill="none"
+        stroke={ink}
+        strokeWidth={1.3}
+        strokeDasharray={layer.view === "outlook" ? "2 4" : undefined}
+        strokeLinejoin="round"
+      />
+    </>
+  );
+});
+
+function PositionDot({ camera }: CameraProps): ReactNode {
+  const fix = useRecentFix();
+  if (!fix) return null;
+  const { x, y } = toView(project(fix), camera);
+  return (
+    <Circle
+      testID={TestIds.positionDot}
+      cx={x}
+      cy={y}
+      r={5.5}
+      fill={accent}
+      stroke="white"
+      strokeWidth={2.5}
+    />
+  );
+}
+
+type MapPictureProps = LayerProps &
+  CameraProps & { view: Size; outlinedRegions?: Region[] };
+
+export function MapPicture({
+  layer,
+  camera,
+  view,
+  outlinedRegions = [],
+}: MapPictureProps): ReactNode {
+  const { regionById } = useBulletin();
+  const labels = useMemo(
+    () => placeLabels(layer.areas, regionById, camera, view),
+    [layer, regionById, camera, view],
+  );
+  const outlinePath = getViewPath(
+    mergeShapes(outlinedRegions.flatMap(({ polygon }) => polygon ?? [])),
+    camera,
+  );
+
+  return (
+    <Svg aria-hidden {...getSvgFrame(view)}>
       <G
-        transform={transform}
-        strokeWidth={0.5 / Math.sqrt(camera.zoom)}
+        transform={formatTransform(camera)}
+        fillRule="evenodd"
+        stroke={ink}
+        strokeOpacity={0.22}
+        strokeWidth={0.6 / camera.zoom}
         strokeLinejoin="round"
       >
-        {regionPaths}
+        <RegionPaths layer={layer} />
       </G>
       <G pointerEvents="none">
-        <MapPatterns map={map} regions={regions} camera={camera} />
-        {lakesPath ? (
-          <Path
-            d={lakesPath}
-            transform={transform}
-            fillRule="evenodd"
-            fill={colors.water}
-          />
-        ) : null}
+        <AreaOverlay layer={layer} camera={camera} />
+        {outlinePath !== "" && (
+          <SelectionOutline path={outlinePath} width={3} />
+        )}
+        <MapLabels {...labels} />
+        <PositionDot camera={camera} />
       </G>
-      <MapLabels map={map} regions={regions} camera={camera} view={view} />
     </Svg>
   );
 }

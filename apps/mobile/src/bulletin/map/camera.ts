@@ -3,13 +3,13 @@ import type { Size } from "../../hooks";
 /** In points from the centre of the view. */
 export type Point = { x: number; y: number };
 
-/** A point of the fitted map shows at `point × zoom + (x, y)`. */
+/** A point shows at `point × zoom + (x, y)`. */
 export type Camera = Point & { zoom: number };
 
 export const WHOLE_COUNTRY: Camera = { zoom: 1, x: 0, y: 0 };
 export const MAX_ZOOM = 12;
 
-function clamp(value: number, min: number, max: number): number {
+export function clamp(value: number, min: number, max: number): number {
   "worklet";
   return Math.min(Math.max(value, min), max);
 }
@@ -41,6 +41,11 @@ export function zoomAbout(
     { x: (camera.x - focus.x) * growth, y: (camera.y - focus.y) * growth },
     extent,
   );
+}
+
+/** The camera that applies `inner` and then `outer`. */
+export function composeCameras(inner: Camera, outer: Camera): Camera {
+  return { ...toView(inner, outer), zoom: inner.zoom * outer.zoom };
 }
 
 export function toView({ x, y }: Point, camera: Camera): Point {

@@ -1,107 +1,180 @@
-import type { DangerLevel } from "@lavina/domain";
+import {
+  outlineRegion,
+  shapeContains,
+  type InnerPoint,
+  type LatLon,
+  type Region,
+} from "@lavina/domain";
 import type { Size } from "../../hooks";
+import { capitalize } from "../wording";
 import { toView, type Camera, type Point } from "./camera";
-import type { Outline } from "./fittedMap";
+import type { MapArea } from "./layers";
+import { getBounds, project, UNITS_PER_METRE, type Box } from "./projection";
 
-export const DIGIT_RADIUS = 9;
-export const NAME_FONT_SIZE = 12;
-const CHARACTER_WIDTH = NAME_FONT_SIZE * 0.5;
-/** Within a belt of one level, one digit every so often is enough. */
-const SAME_LEVEL_SPACING = 90;
-const BELT_REACH = 18;
-const NAMES_FROM_ZOOM = 2.5;
+export const FIGURE_FONT_SIZE = 14;
+export const SMALL_FONT_SIZE = 12;
+export const FIGURE_HEIGHT = 18;
+export const SMALL_LINE_HEIGHT = 12;
+/** A town's name stands this far above its dot. */
+export const TOWN_NAME_OFFSET = 10;
+const CHARACTER_WIDTH_EM = 0.5;
+const LABEL_GAP = 2;
+/** Every region has a snow figure, and at the usual gap they would hide the map. */
+const SNOW_LABEL_GAP = 20;
+/** A part has room for a label if its border is this many points from the label's centre. */
+const MIN_CLEARANCE = 3;
+/** A zoomed part repeats its figure at this distance. */
+const REPEAT_DISTANCE = 170;
+const NAMES_FROM_POINTS_PER_KM = 2.4;
 /** A name may reach this many times further than the nearest border, as regions are seldom round. */
 const NAME_OVERHANG = 2;
 
-export type ShadedRegion = Outline & {
-  name: string;
-  level: DangerLevel | null;
-};
-export type Label = Point & {
-  id: string;
-  level: DangerLevel | null;
-  name: string;
+/** Alpine towns wait for the zoom, so that they hide no region of the overview. */
+const TOWNS = [
+  { name: "Zürich", lat: 47.38, lon: 8.54, isInOverview: true },
+  { name: "Bern", lat: 46.95, lon: 7.45, isInOverview: true },
+  { name: "Basel", lat: 47.56, lon: 7.59, isInOverview: true },
+  { name: "Genève", lat: 46.2, lon: 6.15, isInOverview: true },
+  { name: "Lausanne", lat: 46.52, lon: 6.63, isInOverview: false },
+  { name: "Luzern", lat: 47.05, lon: 8.31, isInOverview: false },
+  { name: "Chur", lat: 46.85, lon: 9.53, isInOverview: false },
+  { name: "Sion", lat: 46.23, lon: 7.36, isInOverview: false },
+  { name: "Lugano", lat: 46.0, lon: 8.95, isInOverview: false },
+];
+
+/** Boxes are in the view's points. */
+export type Labels = {
+  figures: (Box & Pick<MapArea, "figure" | "caption">)[];
+  names: (Box & { name: string })[];
+  towns: (Box & { name: string })[];
 };
 
-type Box = Point & Size;
+function measureText(text: string, fontSize: number): number {
+  return text.length * fontSize * CHARACTER_WIDTH_EM;
+}
 
-function boxOf({ x, y, name }: Label): Box {
-  const digit = 2 * DIGIT_RADIUS + 3;
-  const nameHeight = name ? NAME_FONT_SIZE + 2 : 0;
+function measureFigure({ figure, caption }: MapArea): Size {
+  const textWidth = Math.max(
+    measureText(figure, FIGURE_FONT_SIZE) + 3,
+    measureText(caption, SMALL_FONT_SIZE),
+  );
   return {
-    x,
-    y: y + nameHeight / 2,
-    width: Math.max(name.length * CHARACTER_WIDTH + 4, digit),
-    height: digit + nameHeight,
+    width: textWidth + 9,
+    height: FIGURE_HEIGHT + (caption ? SMALL_LINE_HEIGHT : 0),
   };
 }
 
-function overlap(a: Box, b: Box): boolean {
+function measureName(name: string): Size {
+  return {
+    width: measureText(name, SMALL_FONT_SIZE),
+    height: SMALL_LINE_HEIGHT,
+  };
+}
+
+function areOverlapping(a: Box, b: Box, gap: number): boolean {
   return (
-    Math.abs(a.x - b.x) * 2 < a.width + b.width &&
-    Math.abs(a.y - b.y) * 2 < a.height + b.height
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 + gap &&
+    Math.abs(a.y - b.y) < (a.height + b.height) / 2 + gap
   );
 }
 
-/** How deep a region lies among others of its level. A digit reads best in the heart of a belt. */
-function depthInBelt(
-  { level, anchor, clearance }: ShadedRegion,
-  regions: ShadedRegion[],
-): number {
-  let depth = clearance / BELT_REACH;
-  for (const other of regions) {
-    const isNear =
-      Math.abs(other.anchor.x - anchor.x) < BELT_REACH &&
-      Math.abs(other.anchor.y - anchor.y) < BELT_REACH;
-    if (!isNear) continue;
-    if (other.level === level) depth++;
-    else if ((other.level ?? 0) > (level ?? 0)) depth -= 2;
-  }
-  return depth;
+function getPartIndex({ polygon }: MapArea, point: LatLon): number {
+  return polygon.coordinates.findIndex((rings) =>
+    shapeContains({ ...polygon, coordinates: [rings] }, point),
+  );
 }
 
-/** Chooses the digits, region names and towns that fit the view without touching each other. */
+/**
+ * Chooses the figures, region names and towns that fit the view without touching each other.
+ * `areas` are in rank order, so a small patch of high danger is never the one left unlabelled.
+ */
 export function placeLabels(
-  regions: ShadedRegion[],
-  towns: Label[],
+  areas: MapArea[],
+  regionById: Map<string, Region>,
   camera: Camera,
   view: Size,
-): Label[] {
-  const placed: Label[] = [];
-  function tryToPlace(label: Label): boolean {
-    const box = boxOf(label);
+): Labels {
+  const labels: Labels = { figures: [], names: [], towns: [] };
+  const pointsPerMetre = camera.zoom * UNITS_PER_METRE;
+  const isZoomed = pointsPerMetre * 1000 >= NAMES_FROM_POINTS_PER_KM;
+  const locate = (position: LatLon): Point => toView(project(position), camera);
+  const figuresByPart = new Map<string, Point[]>();
+
+  function isFree(box: Box, gap = LABEL_GAP): boolean {
     const isInView =
       Math.abs(box.x) * 2 + box.width <= view.width &&
       Math.abs(box.y) * 2 + box.height <= view.height;
-    const isFree =
-      isInView && !placed.some((other) => overlap(boxOf(other), box));
-    if (isFree) placed.push(label);
-    return isFree;
+    const placed: Box[] = Object.values(labels).flat();
+    return isInView && !placed.some((other) => areOverlapping(other, box, gap));
   }
 
-  // Higher levels choose first, so that a small red patch is never the one left without a digit.
-  const rated = regions
-    .filter((region) => region.level !== null)
-    .map((region) => ({ ...region, depth: depthInBelt(region, regions) }))
-    .sort((a, b) => (b.level ?? 0) - (a.level ?? 0) || b.depth - a.depth);
-  for (const { id, level, name, anchor, clearance, depth } of rated) {
-    const label = { ...toView(anchor, camera), id, level, name };
-    const nameFits =
-      camera.zoom >= NAMES_FROM_ZOOM &&
-      boxOf(label).width / 2 <= clearance * camera.zoom * NAME_OVERHANG;
-    if (nameFits && tryToPlace(label)) continue;
-    // In the overview, a spare digit beside higher danger would seem to belong to it.
-    const spacing =
-      depth < 1 && camera.zoom < NAMES_FROM_ZOOM
-        ? Infinity
-        : SAME_LEVEL_SPACING;
-    const hasTwinNearby = placed.some(
-      (other) =>
-        other.level === level &&
-        Math.hypot(other.x - label.x, other.y - label.y) < spacing,
-    );
-    if (!hasTwinNearby) tryToPlace({ ...label, name: "" });
+  function hasRoom({ clearanceM }: InnerPoint): boolean {
+    return clearanceM * pointsPerMetre >= MIN_CLEARANCE;
   }
-  for (const town of towns) tryToPlace({ ...town, ...toView(town, camera) });
-  return placed;
+
+  /** Returns whether the figure was added. */
+  function addFigure(area: MapArea, point: InnerPoint): boolean {
+    const { figure, caption } = area;
+    const box = { ...locate(point), ...measureFigure(area) };
+    if (!isFree(box, area.rating ? LABEL_GAP : SNOW_LABEL_GAP)) return false;
+    const partKey = `${area.regionIds[0]}/${getPartIndex(area, point)}`;
+    const siblings = figuresByPart.get(partKey) ?? [];
+    const isRepeat = siblings.some(
+      ({ x, y }) => Math.hypot(x - box.x, y - box.y) < REPEAT_DISTANCE,
+    );
+    if (isRepeat) return false;
+    figuresByPart.set(partKey, [...siblings, box]);
+    labels.figures.push({ ...box, figure, caption });
+    return true;
+  }
+
+  function addName(region: Region, point: InnerPoint): void {
+    const name = capitalize(region.name);
+    const box = { ...locate(point), ...measureName(name) };
+    const clearance = point.clearanceM * pointsPerMetre;
+    const figure = labels.figures.find((other) =>
+      areOverlapping(other, { ...box, width: 0 }, LABEL_GAP),
+    );
+    const offsetY = figure
+      ? figure.y - box.y + (figure.height + box.height) / 2 + LABEL_GAP
+      : 0;
+    if (box.width / 2 > clearance * NAME_OVERHANG || offsetY > clearance)
+      return;
+    box.y += offsetY;
+    if (isFree(box, LABEL_GAP / 2)) labels.names.push({ ...box, name });
+  }
+
+  /** The label points of the area's regions near the view. The others' are not worth computing. */
+  function listRegionPoints({ regionIds }: MapArea): [Region, InnerPoint][] {
+    return regionIds
+      .flatMap((id) => regionById.get(id) ?? [])
+      .filter((region) => {
+        const { x, y } = toView(getBounds([region]), camera);
+        return Math.abs(x) < view.width && Math.abs(y) < view.height;
+      })
+      .flatMap((region): [Region, InnerPoint][] => {
+        const [point] = outlineRegion(region).labelPoints;
+        return point ? [[region, point]] : [];
+      });
+  }
+
+  for (const area of areas) {
+    const failedPoints = area.labelPoints
+      .filter(hasRoom)
+      .filter((point) => !addFigure(area, point));
+    if (!isZoomed && failedPoints.length === 0) continue;
+    for (const [, point] of listRegionPoints(area))
+      if (hasRoom(point)) addFigure(area, point);
+  }
+  if (isZoomed) {
+    for (const [region, point] of areas.flatMap(listRegionPoints))
+      addName(region, point);
+  }
+  for (const { name, isInOverview, ...position } of TOWNS) {
+    const { x, y } = locate(position);
+    const box = { x, y: y - TOWN_NAME_OFFSET, ...measureName(name) };
+    if ((isInOverview || isZoomed) && isFree(box))
+      labels.towns.push({ ...box, name });
+  }
+  return labels;
 }

@@ -3,6 +3,7 @@ import {
   bboxOfShape,
   lonShrink,
   memoizeByIdentity,
+  mergeShapes,
   METRES_PER_DEGREE_LAT,
   type BBox,
   type LatLon,
@@ -70,6 +71,22 @@ export function formatTransform({ x, y, zoom }: Camera): string {
   return `translate(${x} ${y}) scale(${zoom})`;
 }
 
+/** The props of an `Svg` whose origin is its centre. */
+export function getSvgFrame({
+  width,
+  height,
+}: Size): Size & { viewBox: string } {
+  return {
+    width,
+    height,
+    viewBox: `${-width / 2} ${-height / 2} ${width} ${height}`,
+  };
+}
+
+export const getCountryPath = memoizeByIdentity((regions: Region[]) =>
+  getMapPath(mergeShapes(regions.flatMap(({ polygon }) => polygon ?? []))),
+);
+
 const getBBox = memoizeByIdentity(bboxOfShape);
 
 function getCorners([west, south, east, north]: BBox): Position[] {
@@ -91,13 +108,4 @@ export function getBounds(regions: Region[]): Box {
     width: (east - west) * UNITS_PER_DEGREE_LON,
     height: (north - south) * UNITS_PER_DEGREE_LAT,
   };
-}
-
-/** The camera that centres `box` in `view`, at least `margin` points from its edges. */
-export function fitBox(box: Box, view: Size, margin: number): Camera {
-  const zoom = Math.min(
-    (view.width - 2 * margin) / box.width,
-    (view.height - 2 * margin) / box.height,
-  );
-  return { zoom, x: -box.x * zoom, y: -box.y * zoom };
 }

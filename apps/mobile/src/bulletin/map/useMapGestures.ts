@@ -3,12 +3,12 @@ import type { ViewStyle } from "react-native";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { acceptTap } from "../../components";
 import type { Size } from "../../hooks";
 import {
   fromView,
   MAX_ZOOM,
   panBy,
-  WHOLE_COUNTRY,
   zoomAbout,
   type Camera,
   type Point,
@@ -22,15 +22,19 @@ const DRAG_SLOP = 8;
 type MapGestureOptions = {
   view: Size;
   extent: Size;
-  /** Leaves drags that start up or down to the page. */
+  /** Leaves drags that start up or down to the page, and has no double tap. */
   isInScrollingPage: boolean;
+  getInitialCamera: () => Camera;
   onTap: (point: Point) => void;
 };
 
 type MapGestures = {
   camera: Camera;
   gesture: ComposedGesture;
+  /** For the outer view: the gesture's camera. */
   liveStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
+  /** For the inner view: the inverse of `camera`. */
+  drawnStyle: ViewStyle;
   zoomBy: (factor: number) => void;
 };
 
@@ -39,10 +43,11 @@ export function useMapGestures({
   view,
   extent,
   isInScrollingPage,
+  getInitialCamera,
   onTap,
 }: MapGestureOptions): MapGestures {
-  const [camera, setCamera] = useState(WHOLE_COUNTRY);
-  const live = useSharedValue(WHOLE_COUNTRY);
+  const [camera, setCamera] = useState(getInitialCamera);
+  const live = useSharedValue(camera);
 
   const centred = (x: number, y: number): Point => {
     "worklet";
@@ -85,6 +90,7 @@ export function useMapGestures({
       .failOffsetY([-2 * DRAG_SLOP, 2 * DRAG_SLOP]);
 
   const doubleTap = Gesture.Tap()
+    .enabled(!isInScrollingPage)
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_GAP_MS)
@@ -95,23 +101,31 @@ export function useMapGestures({
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
-    .onStart(({ x, y }) => onTap(fromView(centred(x, y), camera)));
+    .onStart(({ x, y, absoluteX: pageX, absoluteY: pageY }) => {
+      if (acceptTap({ timeMs: performance.now(), pageX, pageY }))
+        onTap(fromView(centred(x, y), camera));
+    });
 
+  // Reanimated applies a React value a frame late, so `liveStyle` must not depend on `camera`.
+  // The picture and `drawnStyle` change in one commit, and cancel each other out.
   const liveStyle = useAnimatedStyle<ViewStyle>(() => {
     const { x, y, zoom } = live.get();
-    const scale = zoom / camera.zoom;
     return {
-      transform: [
-        { translateX: x - camera.x * scale },
-        { translateY: y - camera.y * scale },
-        { scale },
-      ],
+      transform: [{ translateX: x }, { translateY: y }, { scale: zoom }],
     };
   });
+  const drawnStyle = {
+    transform: [
+      { scale: 1 / camera.zoom },
+      { translateX: -camera.x },
+      { translateY: -camera.y },
+    ],
+  };
 
   const gesture = Gesture.Race(
     Gesture.Simultaneous(pinch, pan),
-    Gesture.Exclusive(doubleTap, tap),
+    // A tap does not wait for the double tap to fail.
+    Gesture.Simultaneous(doubleTap, tap),
   );
-  return { camera, gesture, liveStyle, zoomBy };
+  return { camera, gesture, liveStyle, drawnStyle, zoomBy };
 }

@@ -18,8 +18,9 @@ import { FontSizes } from "../../constants";
 import { Text } from "../media";
 
 const [TITLE_SIZE] = FontSizes["3xl"];
-/** Keeps the longest title on one line beside two buttons. */
-const LONGEST_TITLE_EMS = 8.3;
+/** These keep a title on one line beside two buttons, and short titles all the same size. */
+const MIN_TITLE_EMS = 8.3;
+const CHARACTER_EMS = 0.46;
 const BUTTONS_WIDTH = 144;
 
 const TabScrollViewContext = createContext<Ref<ScrollView>>(null);
@@ -47,7 +48,8 @@ export function TabScreen({
           style={{
             fontSize: Math.min(
               TITLE_SIZE,
-              (width - BUTTONS_WIDTH) / LONGEST_TITLE_EMS,
+              (width - BUTTONS_WIDTH) /
+                Math.max(MIN_TITLE_EMS, title.length * CHARACTER_EMS),
             ),
           }}
         >

@@ -17,6 +17,8 @@ export type TimeFormatter = {
   weekday(time: Instant): string;
   /** "Thu 7 Jan", with the year if it is not this one. */
   date(time: Instant, nowMs: number): string;
+  /** "Thursday 7 January" */
+  longDate(time: Instant): string;
   /** "Thu 7 Jan, 17:00" */
   dateTime(time: Instant, nowMs: number): string;
   /** "yesterday at 17:00", or "on Tue 5 Jan at 17:00". */
@@ -52,6 +54,16 @@ export function createTimeFormatter(t: Translate): TimeFormatter {
       return year === swissClock(nowMs).getUTCFullYear()
         ? date
         : `${date} ${year}`;
+    },
+    longDate(time) {
+      const clock = swissClock(toMs(time));
+      return t("common.time.longDate", {
+        weekday:
+          t("common.time.longWeekdays").split(" ")[clock.getUTCDay()] ?? "",
+        day: clock.getUTCDate(),
+        month:
+          t("common.time.longMonths").split(" ")[clock.getUTCMonth()] ?? "",
+      });
     },
     dateTime: (time, nowMs) =>
       `${formatter.date(time, nowMs)}, ${formatter.clock(time)}`,

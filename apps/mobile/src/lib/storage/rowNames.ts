@@ -5,6 +5,7 @@
 export const StorageRows = {
   settings: "user",
   pinnedRegions: "user",
+  isMapHintDismissed: "cache",
   seenIssues: "cache",
   bulletin: "cache",
   bulletinClock: "cache",
