@@ -75,7 +75,7 @@ export function createIssueQuery(
       emptyDurationMs,
     });
     if (issue) clock.reset(serverOffsetMs);
-    checkedAtMs.setState(clock.getNowMs());
+    checkedAtMs.setState(Math.max(Date.now(), serverTimeMs));
     void clock.save();
     if (!issue)
       throw new Failure(

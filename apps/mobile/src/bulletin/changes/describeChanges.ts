@@ -94,12 +94,17 @@ function describePresence(
   return context.t(`changes.named.${direction}`, { subject });
 }
 
+/** Calculations count an unstated zone as all slopes, but the bulletin does not say so. */
+function isZoneUnstated(change: ForecastChange): boolean {
+  if (change.type === "aspects") return change.to.length === 0;
+  return change.type === "elevation" && change.to === null;
+}
+
 function describeAspects(
   { direction, changed, to }: ChangeOfType<"aspects">,
   form: "row" | "sentence",
   locale: Locale,
 ): string {
-  if (to.length === 0) return locale.t(`changes.${form}.aspects.unstated`);
   if (to.length === ASPECTS.length)
     return locale.t(`changes.${form}.aspects.all`);
   const aspects = aspectsText(changed, locale);
@@ -115,8 +120,8 @@ function describeBand(
   { from, to }: ChangeOfType<"elevation">,
   locale: Locale,
 ): string {
-  if (!to) return locale.t("changes.sentence.elevation.unstated");
-  if (!to.above && !to.below) return locale.t("changes.sentence.elevation.all");
+  if (!to?.above && !to?.below)
+    return locale.t("changes.sentence.elevation.all");
   return locale.t("changes.sentence.elevation.moved", {
     from: from ? bandText(from, locale) : locale.t("changes.notStated"),
     to: bandText(to, locale),
@@ -137,6 +142,13 @@ function describeBandShift(
 
 function writeSentence(change: ForecastChange, context: Context): string {
   const { direction, scope } = change;
+  if (isZoneUnstated(change))
+    return prefixSubject(
+      context.t("changes.sentence.zoneUnstated"),
+      scope,
+      "allDay",
+      context,
+    );
   switch (change.type) {
     case "problem":
       return describeProblems(direction, context);
@@ -179,11 +191,10 @@ function writeSentences(context: Context): ChangeText[] {
 }
 
 /** "now 200 m further down, also on S, SW" */
-function summarizeZone(
-  { scope, direction }: ForecastChange,
-  context: Context,
-): string {
+function summarizeZone(leading: ForecastChange, context: Context): string {
+  const { scope, direction } = leading;
   if (direction === "down") return context.t("changes.row.zoneSmaller");
+  if (isZoneUnstated(leading)) return context.t("changes.row.zoneUnstated");
   const [first = "", second] = context.changes.flatMap((change) => {
     if (change.scope !== scope || change.direction !== direction) return [];
     if (change.type === "elevation") return describeBandShift(change, context);

@@ -92,7 +92,7 @@ it("does not call an unstated zone 'all aspects'", () => {
   expect(sentences).toEqual([
     {
       direction: "up",
-      text: "No aspects are stated any more, so see the text.",
+      text: "The critical slopes are no longer narrowed down, so see the text.",
     },
   ]);
 });
