@@ -151,6 +151,25 @@ describe("around 17:00", () => {
   });
 });
 
+it("shows no change for a starred region once the season has ended", async () => {
+  setTime("07:00");
+  await launchApp();
+  await act(() =>
+    storesFor(services).bulletin.pinned.update(() => [
+      { id: "CH-5085", name: "Davos" },
+    ]),
+  );
+  setTime("09:00");
+  await pullToRefresh();
+  setTime("18:00", { bulletin: "offSeason" });
+  await pullToRefresh();
+  jest.setSystemTime(Date.parse("2027-01-10T12:00Z"));
+  await pullToRefresh();
+  expect(
+    screen.getByRole("button", { name: "Davos, No rating" }),
+  ).toBeVisible();
+});
+
 it.each([
   ["12:04", 1],
   ["12:05", 2],

@@ -15,7 +15,11 @@ export function useRegionChanges({
   const locale = useLocale();
   const { history } = useBulletinStore();
   const baselines = useStore(history, (state) => state?.baselines);
-  const day = useStore(history, (state) => state?.current.day);
+  const issueId = useBulletin().issue?.id;
+  // While no bulletin is issued, the history still holds the last one.
+  const day = useStore(history, (state) =>
+    state?.issueId === issueId ? state?.current.day : undefined,
+  );
   return useMemo(() => {
     if (!baselines || !day) return null;
     const comparison = compareWithBaselines(baselines, id, forecast);
