@@ -65,7 +65,7 @@ test("bulletin-days", async ({ app, page, walk }) => {
   await page.getByRole("progressbar").first().waitFor();
   await walk.stop("loading");
   await walk.launch({ fault: "error" });
-  await walk.stop("failed", "bulletin.failed");
+  await walk.stop("failed", "status.failed");
   await walk.launch({ fault: "none", bulletin: "offSeason" });
   await walk.stop("off-season", "bulletin.offSeason.title");
 
