@@ -1,5 +1,6 @@
 import { App } from "@lavina/mobile/App";
 import { registerRootComponent } from "expo";
+import { DarkModeClass } from "./DarkModeClass";
 import "./global.css";
 import { createBrowserServices } from "./services";
 import { clearOtherSourcesCache } from "./services/bulletinSource";
@@ -12,5 +13,10 @@ if (window.top === window && window.innerWidth >= WORKBENCH_FROM_WIDTH) {
 } else {
   clearOtherSourcesCache();
   const services = createBrowserServices();
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(() => (
+    <>
+      <App services={services} />
+      <DarkModeClass />
+    </>
+  ));
 }

@@ -24,7 +24,10 @@ export function SampleTours(): ReactNode {
         </button>
       ))}
       <a href="/sample-tour.gpx" download>
-        Sample GPX file
+        Sample GPX file (drop it on the phone)
+      </a>
+      <a href={`/#lavina://tour/${SAMPLE_CODES.skiTour}`} target="phone">
+        Tour link
       </a>
     </fieldset>
   );

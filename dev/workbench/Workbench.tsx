@@ -45,7 +45,13 @@ export function Workbench(): ReactNode {
 
   return (
     <main className="workbench">
-      <iframe key={launches} className="phone" title="Lavina" src="/" />
+      <iframe
+        key={launches}
+        className="phone"
+        name="phone"
+        title="Lavina"
+        src="/"
+      />
       <aside className="panel">
         <h1>Lavina</h1>
         <p>Development stand-ins. Nothing here is a forecast.</p>

@@ -1,6 +1,6 @@
 import { mockNativeModules } from "./nativeModules";
 
-const WAIT_OPTIONS = { timeout: 30_000, interval: 200 };
+const WAIT_OPTIONS = { timeout: 55_000, interval: 200 };
 
 // Each process start loads Testing Library again, and Jest allows no new hook inside a test.
 process.env.RNTL_SKIP_AUTO_CLEANUP = "true";

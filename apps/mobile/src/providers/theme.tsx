@@ -2,7 +2,7 @@ import type { Appearance } from "@lavina/domain";
 import { StatusBar } from "expo-status-bar";
 import { colorScheme } from "nativewind";
 import { useLayoutEffect, useMemo, type ReactNode } from "react";
-import { Platform, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 import { Palettes, type Palette } from "../constants";
 import { requiredContext } from "./requiredContext";
 
@@ -21,11 +21,7 @@ export function ThemeProvider({
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = appearance === "system" ? systemScheme : appearance;
 
-  // A phone must be told "system" to keep following it; NativeWind on the web ignores that word.
-  useLayoutEffect(
-    () => colorScheme.set(Platform.OS === "web" ? scheme : appearance),
-    [appearance, scheme],
-  );
+  useLayoutEffect(() => colorScheme.set(appearance), [appearance]);
 
   const theme = useMemo(
     () => ({ isDark: scheme === "dark", colors: Palettes[scheme] }),
