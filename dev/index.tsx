@@ -1,6 +1,7 @@
 import { App } from "@lavina/mobile/App";
 import { registerRootComponent } from "expo";
 import { DarkModeClass } from "./DarkModeClass";
+import { loadFonts } from "./fonts";
 import "./global.css";
 import { createBrowserServices } from "./services";
 import { clearOtherSourcesCache } from "./services/bulletinSource";
@@ -8,6 +9,7 @@ import { Workbench } from "./workbench/Workbench";
 
 const WORKBENCH_FROM_WIDTH = 820;
 
+loadFonts();
 if (window.top === window && window.innerWidth >= WORKBENCH_FROM_WIDTH) {
   registerRootComponent(Workbench);
 } else {

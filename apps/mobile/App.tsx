@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastHost } from "./src/components";
@@ -13,9 +13,11 @@ type AppProps = { services: Services };
 export function App({ services }: AppProps): ReactNode {
   const stores = storesFor(services);
   const isReady = useLaunch(stores.restored);
+  // Refreshing and the other tabs' data wait for the first frame.
+  const hasRendered = useDeferredValue(isReady);
   useEffect(
-    () => (isReady ? startStores(stores) : undefined),
-    [stores, isReady],
+    () => (hasRendered ? startStores(stores) : undefined),
+    [stores, hasRendered],
   );
 
   if (!isReady) return null;

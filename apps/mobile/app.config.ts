@@ -105,7 +105,8 @@ const config: ExpoConfig = {
     "expo-background-task",
     // Without the scene life cycle, iOS 27 ends an app built with Xcode 27 at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
-    "expo-font",
+    // A file's name is its PostScript name, so the family is the same on Android and iOS.
+    ["expo-font", { fonts: ["./assets/fonts"] }],
     "expo-iap",
     "expo-localization",
     [

@@ -1,8 +1,14 @@
 import type { MapViewService } from "@lavina/mobile/src/providers";
+import { createElement } from "react";
 import type { StoreApi } from "zustand";
 import type { Switches } from "../switches";
 import { LeafletMap } from "./leaflet/LeafletMap";
 
 export function createMapView(switches: StoreApi<Switches>): MapViewService {
-  return { Map: switches.getState().hasMapKey ? LeafletMap : null };
+  // The wrapper defers the evaluation of Leaflet until a map is shown.
+  return {
+    Map: switches.getState().hasMapKey
+      ? (props) => createElement(LeafletMap, props)
+      : null,
+  };
 }

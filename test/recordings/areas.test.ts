@@ -1,5 +1,6 @@
 import {
   getForecastAreas,
+  getLabelPoints,
   groupForecasts,
   joinRegions,
   searchRegions,
@@ -57,8 +58,8 @@ describe("27 March", () => {
   it("has ten areas, with every label point in one of the area's regions", () => {
     const areas = getForecastAreas(regions);
     expect(areas).toHaveLength(10);
-    for (const { labelPoints, regionIds } of areas) {
-      for (const point of labelPoints)
+    for (const { polygon, regionIds } of areas) {
+      for (const point of getLabelPoints(polygon))
         expect(regionIds).toContain(
           regions.find(({ polygon }) => shapeContains(polygon, point)).id,
         );

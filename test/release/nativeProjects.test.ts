@@ -1,11 +1,22 @@
 import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
 import assert from "node:assert/strict";
-import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import path from "node:path";
 import { before, describe, it } from "node:test";
 import { version } from "../../apps/mobile/package.json";
+import { Fonts } from "../../apps/mobile/src/constants";
 import { createTemporaryApp, runExpoSync } from "./support";
+
+const FONT_FILES = Object.values(Fonts)
+  .map((family) => `${family}.ttf`)
+  .sort();
 
 const appDirectory = createTemporaryApp();
 const resolvePath = (file) => path.join(appDirectory, file);
@@ -67,6 +78,10 @@ describe("the iOS project", () => {
       assert.equal(new Set(texts).size, 4);
     });
 
+  it("embeds the text fonts", () => {
+    assert.deepEqual(info.UIAppFonts.sort(), FONT_FILES);
+  });
+
   it("opens copies of .gpx files", () => {
     const [type] = info.UTImportedTypeDeclarations;
     assert.deepEqual(type.UTTypeTagSpecification["public.filename-extension"], [
@@ -115,6 +130,11 @@ describe("the Android project", () => {
     ({ manifest } = document);
     application = AndroidConfig.Manifest.getMainApplicationOrThrow(document);
     activity = AndroidConfig.Manifest.getMainActivityOrThrow(document);
+  });
+
+  it("embeds the text fonts", () => {
+    const files = readdirSync(resolvePath(`${MAIN_DIRECTORY}/assets/fonts`));
+    assert.deepEqual(files.sort(), FONT_FILES);
   });
 
   /** Whether one VIEW filter has all the given `<data>` attributes. */

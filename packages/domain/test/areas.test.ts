@@ -3,6 +3,7 @@ import { bulletin, problem, rating, square } from "../../../test/support/caaml";
 import { readIssue } from "../../../test/support/issues";
 import {
   getForecastAreas,
+  getLabelPoints,
   groupForecasts,
   joinRegions,
   mergeShapes,
@@ -116,8 +117,8 @@ it("gives each separate part of a forecast area a label point inside it", async 
     name: "",
     polygon: createCell(index),
   }));
-  const [{ labelPoints }] = getForecastAreas(joinRegions(issue, shapes));
-  const labelledIds = labelPoints.map(
+  const [{ polygon }] = getForecastAreas(joinRegions(issue, shapes));
+  const labelledIds = getLabelPoints(polygon).map(
     (point) => shapes.find(({ polygon }) => shapeContains(polygon, point)).id,
   );
   expect(labelledIds.sort()).toEqual(["0", "2"]);

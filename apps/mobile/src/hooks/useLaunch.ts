@@ -2,29 +2,21 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import medium from "../../assets/fonts/Barlow-Medium.ttf";
-import regular from "../../assets/fonts/Barlow-Regular.ttf";
-import semibold from "../../assets/fonts/Barlow-SemiBold.ttf";
-import display from "../../assets/fonts/BarlowSemiCondensed-Bold.ttf";
-import { Fonts } from "../constants";
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Keeps the splash up until the fonts and the stored data are there; never for the network. */
+/**
+ * Whether the stored data is there. The splash stays until the icon font is too, and never for the
+ * network. The text fonts are embedded in the build.
+ */
 export function useLaunch(restored: Promise<unknown>): boolean {
-  const [hasFonts, fontError] = useFonts({
-    ...Ionicons.font,
-    [Fonts.regular]: regular,
-    [Fonts.medium]: medium,
-    [Fonts.semibold]: semibold,
-    [Fonts.display]: display,
-  });
+  const [hasIconFont, fontError] = useFonts(Ionicons.font);
   const [isRestored, setRestored] = useState(false);
   useEffect(() => void restored.finally(() => setRestored(true)), [restored]);
 
-  const isReady = isRestored && (hasFonts || fontError !== null);
+  const isReady = isRestored && (hasIconFont || fontError !== null);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
-  return isReady;
+  return isRestored;
 }

@@ -21,10 +21,18 @@ export type Translate = (
   values?: Record<string, string | number>,
 ) => string;
 
-const locales: Record<Language, typeof en> = { en, de, fr, it };
+/** Functions, so that a launch evaluates only its own language. */
+const locales: Record<Language, () => typeof en> = {
+  en: () => en,
+  de: () => de,
+  fr: () => fr,
+  it: () => it,
+};
 
 export function createTranslate(lang: Language): Translate {
-  const i18n = new I18n({ [lang]: locales[lang] }, { locale: lang });
+  const i18n = new I18n({}, { locale: lang });
+  // The constructor would copy every string.
+  i18n.translations = { [lang]: locales[lang]() };
   i18n.pluralization.register(lang, (_, count) => [
     count === 1 || (lang === "fr" && count === 0) ? "one" : "other",
   ]);

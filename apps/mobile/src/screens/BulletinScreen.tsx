@@ -62,17 +62,19 @@ export function BulletinScreen({
             onExpand={() => navigation.navigate("DangerMap")}
           />
         </BulletinGate>
-        {hasIssue && (
-          <MyRegions
-            alsoIds={tourRegionIds}
-            onOpenRegion={openRegion}
-            onSearch={search}
-          />
-        )}
         <Deferred>
-          <ForecastAreas onOpenRegion={openRegion} onShowOnMap={showArea} />
-          <NationalTexts />
-          <SourceCredit />
+          {hasIssue && (
+            <MyRegions
+              alsoIds={tourRegionIds}
+              onOpenRegion={openRegion}
+              onSearch={search}
+            />
+          )}
+          <Deferred>
+            <ForecastAreas onOpenRegion={openRegion} onShowOnMap={showArea} />
+            <NationalTexts />
+            <SourceCredit />
+          </Deferred>
         </Deferred>
       </BulletinScrollView>
     </TabScreen>

@@ -18,14 +18,10 @@ export type ForecastGroup = {
   forecast: Forecast;
 };
 
-export type AreaOutline = {
+export type ForecastArea = ForecastGroup & {
   /** Its rings are the area's borders. */
   polygon: MultiPolygon;
-  /** One for each contiguous part, the largest clearance first. */
-  labelPoints: InnerPoint[];
 };
-
-export type ForecastArea = ForecastGroup & AreaOutline;
 
 /** For sorting only: a level without a subdivision ranks as its middle. */
 export function getRatingRank({ level, subdivision }: Rating): number {
@@ -63,19 +59,19 @@ export function groupForecasts(regions: Forecast[]): ForecastGroup[] {
   return [...groups.values()].sort(compareGroups);
 }
 
-/** The borders and label points of the regions taken together. Those without a shape are omitted. */
-export function outlineRegions(regions: Region[]): AreaOutline {
-  const polygon = mergeShapes(regions.flatMap(({ polygon }) => polygon ?? []));
-  const labelPoints = polygon.coordinates
-    .map((rings) =>
-      innerPoint({ ...polygon, coordinates: [rings] }, LABEL_PRECISION_M),
-    )
-    .sort((a, b) => b.clearanceM - a.clearanceM);
-  return { polygon, labelPoints };
+/** The regions as one shape. Those without a shape are omitted. */
+export function mergeRegions(regions: Region[]): MultiPolygon {
+  return mergeShapes(regions.flatMap(({ polygon }) => polygon ?? []));
 }
 
-export const outlineRegion = memoizeByIdentity((region: Region) =>
-  outlineRegions([region]),
+/** One point for each contiguous part of `shape`, the largest clearance first. */
+export const getLabelPoints = memoizeByIdentity(
+  (shape: MultiPolygon): InnerPoint[] =>
+    shape.coordinates
+      .map((rings) =>
+        innerPoint({ ...shape, coordinates: [rings] }, LABEL_PRECISION_M),
+      )
+      .sort((a, b) => b.clearanceM - a.clearanceM),
 );
 
 /** The forecast areas, the highest level first. Computed once for each `regions` array. */
@@ -84,7 +80,7 @@ export const getForecastAreas = memoizeByIdentity(
     groupForecasts(regions.flatMap(({ forecast }) => forecast ?? [])).map(
       (group) => ({
         ...group,
-        ...outlineRegions(
+        polygon: mergeRegions(
           regions.filter(({ id }) => group.regionIds.includes(id)),
         ),
       }),

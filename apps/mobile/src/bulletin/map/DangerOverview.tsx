@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { IconButton, QueryPlaceholder, Text } from "../../components";
+import { Deferred, IconButton, QueryPlaceholder, Text } from "../../components";
 import type { Size } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
@@ -97,8 +97,10 @@ export function DangerOverview({
           {caption}
         </Text>
       )}
-      <Legend />
-      <MapHint />
+      <Deferred>
+        <Legend />
+        <MapHint />
+      </Deferred>
     </>
   );
 }

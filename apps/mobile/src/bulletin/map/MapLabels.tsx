@@ -1,8 +1,13 @@
-import { Fragment, type ReactNode } from "react";
+import { Fragment, useMemo, type ReactNode } from "react";
 import { Circle, G, Rect, Text } from "react-native-svg";
 import { Fonts, Palettes, type Palette } from "../../constants";
+import type { Size } from "../../hooks";
 import { useTheme } from "../../providers";
+import { useBulletin } from "../BulletinProvider";
+import type { Camera } from "./camera";
+import type { MapLayer } from "./layers";
 import {
+  placeLabels,
   FIGURE_FONT_SIZE,
   SMALL_FONT_SIZE,
   SMALL_LINE_HEIGHT,
@@ -76,8 +81,15 @@ function NameLabel({ x, y, name, palette }: NameLabelProps): ReactNode {
   );
 }
 
+type MapLabelsProps = { layer: MapLayer; camera: Camera; view: Size };
+
 /** Drawn in the view's own points, so that labels keep their size at every zoom. */
-export function MapLabels({ figures, names, towns }: Labels): ReactNode {
+export function MapLabels({ layer, camera, view }: MapLabelsProps): ReactNode {
+  const { regionById } = useBulletin();
+  const { figures, names, towns } = useMemo(
+    () => placeLabels(layer.areas, regionById, camera, view),
+    [layer, regionById, camera, view],
+  );
   const { colors } = useTheme();
   return (
     <G fontSize={SMALL_FONT_SIZE} fontFamily={Fonts.medium} textAnchor="middle">

@@ -1,7 +1,8 @@
-import { mergeShapes, type Region } from "@lavina/domain";
-import { memo, useMemo, type ReactNode } from "react";
+import { mergeRegions, mergeShapes, type Region } from "@lavina/domain";
+import { memo, type ReactNode } from "react";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { useStore } from "zustand";
+import { Deferred } from "../../components";
 import { Palettes, TestIds } from "../../constants";
 import type { Size } from "../../hooks";
 import { useTheme } from "../../providers";
@@ -12,7 +13,6 @@ import { toView, type Camera } from "./camera";
 import type { MapLayer } from "./layers";
 import { LevelPatterns, PATTERN_SIZE } from "./LevelPatterns";
 import { MapLabels } from "./MapLabels";
-import { placeLabels } from "./placeLabels";
 import {
   formatTransform,
   getMapPath,
@@ -133,15 +133,7 @@ export function MapPicture({
   view,
   outlinedRegions = [],
 }: MapPictureProps): ReactNode {
-  const { regionById } = useBulletin();
-  const labels = useMemo(
-    () => placeLabels(layer.areas, regionById, camera, view),
-    [layer, regionById, camera, view],
-  );
-  const outlinePath = getViewPath(
-    mergeShapes(outlinedRegions.flatMap(({ polygon }) => polygon ?? [])),
-    camera,
-  );
+  const outlinePath = getViewPath(mergeRegions(outlinedRegions), camera);
 
   return (
     <Svg aria-hidden {...getSvgFrame(view)}>
@@ -160,7 +152,9 @@ export function MapPicture({
         {outlinePath !== "" && (
           <SelectionOutline path={outlinePath} width={3} />
         )}
-        <MapLabels {...labels} />
+        <Deferred>
+          <MapLabels layer={layer} camera={camera} view={view} />
+        </Deferred>
         <PositionDot camera={camera} />
       </G>
     </Svg>

@@ -3,12 +3,11 @@ import {
   getOutlookDay,
   getOutlookRating,
   getRatingRank,
-  outlineRegion,
-  outlineRegions,
+  mergeRegions,
   ratingDuring,
   ratingLabel,
   sumNewSnow,
-  type AreaOutline,
+  type MultiPolygon,
   type Period,
   type Rating,
   type Region,
@@ -23,7 +22,8 @@ import { formatSnowFigure, getSnowClass } from "./snowScale";
 import { useMapSelection } from "./useMapSelection";
 
 /** Regions that the map fills and labels as one. */
-export type MapArea = AreaOutline & {
+export type MapArea = {
+  polygon: MultiPolygon;
   regionIds: string[];
   /** Null where the value is unknown. */
   fill: string | null;
@@ -72,7 +72,7 @@ function createOutlookAreas(regions: Region[], { format }: Locale): MapArea[] {
     groups.set(ratingLabel(rating), group);
   }
   return [...groups.values()].map(({ rating, day, members }) => ({
-    ...outlineRegions(members),
+    polygon: mergeRegions(members),
     ...describeRating(rating),
     regionIds: members.map(({ id }) => id),
     caption: format.weekday(day),
@@ -86,12 +86,12 @@ function createSnowAreas(
   locale: Locale,
 ): MapArea[] {
   return regions.flatMap((region) => {
-    if (!region.forecast) return [];
+    if (!region.forecast || !region.polygon) return [];
     const [total] = sumNewSnow(region.forecast, span);
     const snowCm = total?.snowCm ?? null;
     const isKnown = total !== undefined && snowCm !== null;
     return {
-      ...outlineRegion(region),
+      polygon: region.polygon,
       regionIds: [region.id],
       fill: isKnown ? getSnowClass(snowCm).color : null,
       rating: null,

@@ -1,5 +1,5 @@
 import {
-  outlineRegion,
+  getLabelPoints,
   shapeContains,
   type InnerPoint,
   type LatLon,
@@ -153,13 +153,13 @@ export function placeLabels(
         return Math.abs(x) < view.width && Math.abs(y) < view.height;
       })
       .flatMap((region): [Region, InnerPoint][] => {
-        const [point] = outlineRegion(region).labelPoints;
+        const point = region.polygon && getLabelPoints(region.polygon)[0];
         return point ? [[region, point]] : [];
       });
   }
 
   for (const area of areas) {
-    const failedPoints = area.labelPoints
+    const failedPoints = getLabelPoints(area.polygon)
       .filter(hasRoom)
       .filter((point) => !addFigure(area, point));
     if (!isZoomed && failedPoints.length === 0) continue;

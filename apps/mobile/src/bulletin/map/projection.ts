@@ -3,7 +3,7 @@ import {
   bboxOfShape,
   lonShrink,
   memoizeByIdentity,
-  mergeShapes,
+  mergeRegions,
   METRES_PER_DEGREE_LAT,
   type BBox,
   type LatLon,
@@ -84,7 +84,7 @@ export function getSvgFrame({
 }
 
 export const getCountryPath = memoizeByIdentity((regions: Region[]) =>
-  getMapPath(mergeShapes(regions.flatMap(({ polygon }) => polygon ?? []))),
+  getMapPath(mergeRegions(regions)),
 );
 
 const getBBox = memoizeByIdentity(bboxOfShape);

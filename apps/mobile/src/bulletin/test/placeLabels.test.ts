@@ -1,4 +1,4 @@
-import { outlineRegions } from "@lavina/domain";
+import { mergeRegions } from "@lavina/domain";
 import { square } from "../../../../../test/support/caaml";
 import { placeLabels } from "../map/placeLabels";
 
@@ -13,7 +13,7 @@ function createRegion(id, west, sizeDeg) {
 /** `regionsByFigure` is in rank order. */
 function labelAreas(regionsByFigure, camera = OVERVIEW_CAMERA) {
   const areas = Object.entries(regionsByFigure).map(([figure, regions]) => ({
-    ...outlineRegions(regions),
+    polygon: mergeRegions(regions),
     regionIds: regions.map(({ id }) => id),
     rating: { level: parseInt(figure) },
     figure,

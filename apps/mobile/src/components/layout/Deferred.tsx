@@ -2,14 +2,9 @@ import { startTransition, useEffect, useState, type ReactNode } from "react";
 
 type DeferredProps = { children: ReactNode };
 
-/** Mounts content below the fold after the screen's first frame, without blocking input. */
+/** Mounts its children in a later, interruptible render, so that they do not delay the first frame. */
 export function Deferred({ children }: DeferredProps): ReactNode {
   const [isMounted, setMounted] = useState(false);
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() =>
-      startTransition(() => setMounted(true)),
-    );
-    return () => cancelAnimationFrame(frameId);
-  }, []);
+  useEffect(() => startTransition(() => setMounted(true)), []);
   return isMounted ? children : null;
 }

@@ -1,8 +1,20 @@
+import type { Position } from "@lavina/domain";
 import * as v from "valibot";
 
 export const StoredTime = v.pipe(v.string(), v.isoTimestamp());
 
-const StoredRing = v.array(v.tuple([v.number(), v.number()]));
+function isPosition(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    typeof value[0] === "number" &&
+    typeof value[1] === "number"
+  );
+}
+
+// A launch reads thousands of positions, and a tuple schema would copy each one.
+const StoredRing = v.custom<Position[]>(
+  (value) => Array.isArray(value) && value.every(isPosition),
+);
 
 export const StoredShape = v.object({
   type: v.literal("MultiPolygon"),

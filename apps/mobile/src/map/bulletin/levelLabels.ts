@@ -1,6 +1,7 @@
 import {
   coordinateAt,
   getForecastAreas,
+  getLabelPoints,
   headlineRating,
   viewPointOf,
   type LatLon,
@@ -67,9 +68,11 @@ export function planLevelLabels(
 ): MapMarker[] {
   const samples = listSamples(viewport, regionAt);
   return getForecastAreas(regions).flatMap(
-    ({ regionIds, forecast, labelPoints }): MapMarker[] => {
+    ({ regionIds, forecast, polygon }): MapMarker[] => {
       const point =
-        labelPoints.slice(0, 1).find((each) => isUncovered(each, viewport)) ??
+        getLabelPoints(polygon)
+          .slice(0, 1)
+          .find((each) => isUncovered(each, viewport)) ??
         findMedoid(
           samples.filter(({ regionId = "" }) => regionIds.includes(regionId)),
         )?.point;
