@@ -31,11 +31,24 @@ async function fetchBytes(
 /** Each cache file's key starts with this. */
 export const CACHE_PREFIX = "cache/";
 
+function getDirectoryRange(key: string): IDBKeyRange {
+  return IDBKeyRange.bound(`${key}/`, `${key}/\uffff`);
+}
+
+function hasKey(key: string): Promise<boolean> {
+  return files("readonly", async (store) => {
+    const requests = [key, getDirectoryRange(key)].map((query) =>
+      promisifyRequest(store.getKey(query)),
+    );
+    return (await Promise.all(requests)).some(Boolean);
+  });
+}
+
 function removeKeys(keys: string[]): Promise<void> {
   return files("readwrite", (store) => {
     for (const key of keys) {
       store.delete(key);
-      store.delete(IDBKeyRange.bound(`${key}/`, `${key}/\uffff`));
+      store.delete(getDirectoryRange(key));
     }
     return promisifyRequest(store.transaction);
   });
@@ -78,7 +91,7 @@ export function createTileFiles(
       );
       return `data:image/png;base64,${btoa(text)}`;
     },
-    exists: async (path) => (await readFile(path)) !== null,
+    exists: (path) => hasKey(prefix + path),
     remove: (paths) => removeKeys(paths.map((path) => prefix + path)),
     getFreeBytes: () => switches.getState().freeMegabytes * 1e6,
   };

@@ -41,6 +41,10 @@ export function bboxOfBlock(zoom, x, y, width, height) {
 
 /** The tile folder in a Map. `serve(url, signal)` gives a reply's bytes, or throws. */
 export function memoryTileFiles(disk, serve) {
+  const listFiles = (path) =>
+    path.includes(".")
+      ? [path]
+      : [...disk.keys()].filter((key) => key.startsWith(`${path}/`));
   return {
     urlOf: (path) => `file:///tiles/${path}`,
     async download({ url, path, isWhole }, signal) {
@@ -50,17 +54,10 @@ export function memoryTileFiles(disk, serve) {
       return bytes.length;
     },
     read: async (path) => disk.get(path) ?? null,
-    exists: async (path) => disk.has(path),
+    exists: async (path) => listFiles(path).some((file) => disk.has(file)),
     write: async (path, bytes) => void disk.set(path, bytes),
-    async remove(paths) {
-      for (const path of paths) {
-        const isDirectory = !path.includes(".");
-        const files = isDirectory
-          ? [...disk.keys()].filter((key) => key.startsWith(`${path}/`))
-          : [path];
-        files.forEach((file) => disk.delete(file));
-      }
-    },
+    remove: async (paths) =>
+      paths.flatMap(listFiles).forEach((file) => disk.delete(file)),
     getFreeBytes: () => 64e9,
   };
 }

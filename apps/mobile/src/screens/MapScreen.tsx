@@ -30,6 +30,12 @@ export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
     if (params?.regionId && !params.hint)
       void map.chooseLayers({ bulletin: true });
   }, [map, params]);
+  useEffect(
+    () =>
+      hint &&
+      navigation.addListener("blur", () => navigation.replaceParams({})),
+    [hint, navigation],
+  );
 
   return (
     <FullMap
@@ -50,10 +56,7 @@ export function MapScreen({ route, navigation }: TabProps<"Map">): ReactNode {
       onOpenRegion={(id) =>
         navigation.navigate("RegionDetail", { regionId: id })
       }
-      onOpenWeather={(point) => {
-        if (hint) navigation.replaceParams({});
-        navigation.navigate("Weather", point);
-      }}
+      onOpenWeather={(point) => navigation.navigate("Weather", point)}
     />
   );
 }

@@ -20,7 +20,7 @@ const PALETTE = Object.values(CELL_COLORS);
 /** Smaller cells have no corner to cut. */
 const MIN_SMOOTHED_CELL_PX = 4;
 
-export type ClassifiedGrid = { tile: Tile; classes: Uint8Array };
+type ClassifiedGrid = { tile: Tile; classes: Uint8Array };
 
 /** Where a grid lies on an image. Its cells beyond the image have negative or too large offsets. */
 type Placement = { cellPx: number; leftPx: number; topPx: number };

@@ -76,11 +76,12 @@ export function createPainter(
       );
     }
 
+    let fetchError: unknown;
     async function fetchGrid(gridTile: Tile): Promise<void> {
       if (signal.aborted) return;
       await grids
         .fetchGrid(gridTile)
-        .catch((error: unknown) => logger.warn("Grid download failed", error));
+        .catch((error: unknown) => (fetchError = error));
     }
 
     async function completeTile(tile: Tile): Promise<boolean> {
@@ -97,6 +98,7 @@ export function createPainter(
     const results = await Promise.all(
       listTilesFromCentre(viewport).map(completeTile),
     );
+    if (fetchError) logger.warn("Grid download failed", fetchError);
     return results.every(Boolean);
   }
 

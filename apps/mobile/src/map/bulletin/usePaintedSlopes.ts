@@ -8,7 +8,7 @@ import type { Viewport } from "../plan/viewport";
 import { useMapStore } from "../store";
 import type { PaintSpec } from "./paintSpec";
 import { IMAGE_SIDE_PX } from "./png";
-import { getImageTemplate, type GridZooms } from "./tilePainter";
+import { getImageTemplate, NO_IMAGE, type GridZooms } from "./tilePainter";
 import { planUnknownGround, type PaintedTiles } from "./unknownGround";
 
 /** An overlay sees new images only when it is mounted anew, which is done at most this often. */
@@ -32,10 +32,10 @@ function addTiles(
   tiles: [string, GridZooms][],
 ): Snapshot {
   const { painted } = last.template === template ? last : EMPTY_SNAPSHOT;
-  const hasNews = tiles.some(
-    ([key, zooms]) => painted.get(key)?.join() !== zooms.join(),
+  const hasChanged = tiles.some(
+    ([key, zooms]) => (painted.get(key) ?? NO_IMAGE) !== zooms,
   );
-  return hasNews
+  return hasChanged
     ? {
         template,
         painted: new Map([...painted, ...tiles]),
@@ -50,7 +50,7 @@ function usePaintProgress(
 ): Snapshot {
   const { painter, server, downloads } = useMapStore();
   const isInView = useIsInView();
-  const recoveryCount = useStore(server, (state) => state.recoveryCount);
+  const { status } = useStore(server);
   const grids = useStore(downloads.wallet, (wallet) => wallet.downloadedGrids);
   const [snapshot, setSnapshot] = useState(EMPTY_SNAPSHOT);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -76,7 +76,7 @@ function usePaintProgress(
         if (signal.aborted) return;
         clearInterval(publishTimer);
         publishTiles();
-        if (!isComplete)
+        if (!isComplete && status !== "disconnected")
           retryTimer = setTimeout(
             () => setAttemptCount(attemptCount + 1),
             RETRY_DELAY_MS,
@@ -87,7 +87,7 @@ function usePaintProgress(
       clearInterval(publishTimer);
       clearTimeout(retryTimer);
     };
-  }, [painter, spec, viewport, isInView, recoveryCount, grids, attemptCount]);
+  }, [painter, spec, viewport, isInView, status, grids, attemptCount]);
 
   return snapshot;
 }

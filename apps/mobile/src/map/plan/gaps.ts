@@ -39,7 +39,7 @@ function findSlopeGap(
     : "notCovered";
 }
 
-function findDownloadedZoom(
+export function findDownloadedZoom(
   sources: MapSources,
   { lat, lon, zoom }: MapCamera,
 ): number | null {

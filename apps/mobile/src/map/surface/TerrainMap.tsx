@@ -78,6 +78,7 @@ function Surface({
   const sources = useMapSources({ isPlain, showsSlope });
   const [uncovered, onUncoveredLayout] = useSize();
   const { camera, target, moveCamera, followView } = useCamera(
+    sources,
     size,
     (uncovered ?? size).height,
     cameraOptions,

@@ -8,7 +8,8 @@ import {
   type ViewSize,
 } from "@lavina/domain";
 import { useEffect, useEffectEvent, useState } from "react";
-import { CAMERA_ZOOMS } from "../plan/sources";
+import { findDownloadedZoom } from "../plan/gaps";
+import { CAMERA_ZOOMS, type MapSources } from "../plan/sources";
 import { useMapStore } from "../store";
 
 const MIN_CENTRING_ZOOM = 13;
@@ -25,14 +26,25 @@ function shiftUp(camera: MapCamera, size: ViewSize, byPt: number): MapCamera {
   return { ...camera, ...coordinateAt(camera, size, centre) };
 }
 
-function getFramingCamera(frame: BBox | MapCamera, size: ViewSize): MapCamera {
+function getFramingCamera(
+  frame: BBox | MapCamera,
+  size: ViewSize,
+  sources: MapSources,
+): MapCamera {
   if (!Array.isArray(frame)) return { ...frame };
   const frameSize = {
     width: size.width * FRAME_SHARE.width,
     height: (size.height - CREDIT_HEIGHT_PT) * FRAME_SHARE.height,
   };
   const centred = cameraFraming(frame, frameSize, CAMERA_ZOOMS.maxZoom);
-  const zoom = Math.max(centred.zoom, CAMERA_ZOOMS.minZoom);
+  const offlineZoom =
+    sources.server.status === "online"
+      ? null
+      : findDownloadedZoom(sources, centred);
+  const zoom = Math.max(
+    Math.min(centred.zoom, offlineZoom ?? Infinity),
+    CAMERA_ZOOMS.minZoom,
+  );
   return shiftUp({ ...centred, zoom }, size, CREDIT_HEIGHT_PT / 2);
 }
 
@@ -58,6 +70,7 @@ type CameraControl = {
 };
 
 export function useCamera(
+  sources: MapSources,
   size: ViewSize,
   uncoveredHeight: number,
   {
@@ -70,7 +83,7 @@ export function useCamera(
 ): CameraControl {
   const { view } = useMapStore();
   const [target, setTarget] = useState(() =>
-    frame ? getFramingCamera(frame, size) : view.getState().camera,
+    frame ? getFramingCamera(frame, size, sources) : view.getState().camera,
   );
   const [camera, setCamera] = useState(target);
 
@@ -80,7 +93,7 @@ export function useCamera(
   }
 
   const showFrame = useEffectEvent(() => {
-    if (frame) moveCamera(getFramingCamera(frame, size));
+    if (frame) moveCamera(getFramingCamera(frame, size, sources));
   });
   const frameValues = JSON.stringify(frame);
   const fittedSize = isInteractive ? null : size;

@@ -154,6 +154,12 @@ describe("the camera", () => {
     expect(shown.camera).toEqual({ ...DAVOS, zoom: 14 });
   });
 
+  it("shows a requested frame offline no closer than it is downloaded", async () => {
+    const { shown, rerender } = await loseSignalAtZoom16();
+    await rerender({ frame: around(DAVOS, 0.001) });
+    expect(shown.camera.zoom).toBe(14);
+  });
+
   it("takes a reported zoom of 14.000001 as 14", async () => {
     const { drag } = await loseSignalAtZoom16();
     await drag({ ...DAVOS, zoom: 14.000001 });

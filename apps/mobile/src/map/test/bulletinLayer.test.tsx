@@ -68,6 +68,15 @@ describe("the Bulletin layer", () => {
     expect(isMarkedUnknown(shown, { lat: 46.73, lon: 9.85 })).toBe(true);
   });
 
+  it("reloads its overlay after painting purged images again", async () => {
+    const { shown, cacheFiles, drag } = await openLayer();
+    const [{ key: keyBefore }] = listImageOverlays(shown);
+    await cacheFiles.remove(["bulletin"]);
+    await drag({ ...DAVOS, zoom: 13 });
+    await finishPainting();
+    expect(listImageOverlays(shown)[0].key).not.toBe(keyBefore);
+  });
+
   it("says that unpainted ground is not safe", async () => {
     await openLayer();
     expect(screen.getByText(/can be dangerous too/)).toBeVisible();

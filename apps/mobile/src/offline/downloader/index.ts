@@ -19,7 +19,7 @@ import {
 import type { PersistedStore } from "../../lib";
 import type { TileSource } from "./fetchTile";
 import { createQueue, type Queue } from "./queue";
-import { createVerifier, getLaunchSuspects } from "./verifier";
+import { createVerifier } from "./verifier";
 
 /** "superseded": the order's area was deleted, cancelled or resumed after the confirmation. */
 export type OrderRefusal =
@@ -52,9 +52,11 @@ export function createDownloader(
   let recovering: Promise<boolean> | null = null;
 
   async function recover(): Promise<boolean> {
-    if (!(await wallet.restore())) return false;
-    verifier.addSuspects(getLaunchSuspects(wallet.getState()));
-    return wallet.update((last) => endInterrupted(last, now()));
+    return (
+      (await wallet.restore()) &&
+      (await verifier.checkAtLaunch()) &&
+      wallet.update((last) => endInterrupted(last, now()))
+    );
   }
 
   /** The last run's accounts are closed once, before anything else is done. */

@@ -5,13 +5,16 @@ import {
   filesToFetch,
   firstBatch,
   firstTiles,
+  forgetFiles,
   getDownloadedFiles,
   isUnderWay,
   NO_TILES,
   recordMissingFiles,
   runsOf,
+  TILE_LAYERS,
   tilesOutside,
   tilesWithin,
+  uniteFiles,
   uniteTiles,
   type MapFile,
   type Tile,
@@ -26,6 +29,8 @@ const TILES_PER_STEP = 400;
 
 /** Compares the wallet with the disk. One missing file has the rest of its areas compared too. */
 export type Verifier = {
+  /** Called once, before interrupted downloads are ended. Resolves to false if a write failed. */
+  checkAtLaunch(): Promise<boolean>;
   addSuspects(tiles: TileSet): void;
   hasWork(): boolean;
   /** Resolves to false if a write failed. The step is then repeated by the next call. */
@@ -41,7 +46,7 @@ function listFirstAndLast(tiles: TileSet): Tile[] {
 }
 
 /** An area may have 100,000 files, so the check at launch takes samples. */
-export function getLaunchSuspects(wallet: Wallet): TileSet {
+function getLaunchSuspects(wallet: Wallet): TileSet {
   const samples = wallet.areas.flatMap((area) => {
     const { tiles, grids } = getDownloadedFiles(wallet, filesOf(area));
     return [...listFirstAndLast(tiles), ...listFirstAndLast(grids)];
@@ -82,7 +87,26 @@ export function createVerifier(
     return wallet.update((last) => recordMissingFiles(last, missing));
   }
 
+  /** A restored backup has the wallet and none of the files, which need no check one by one. */
+  async function isDiskEmpty(): Promise<boolean> {
+    const results = await Promise.allSettled(
+      TILE_LAYERS.map((layer) => tileFiles.exists(layer)),
+    );
+    return results.every(
+      (result) => result.status === "fulfilled" && !result.value,
+    );
+  }
+
   return {
+    async checkAtLaunch() {
+      const state = wallet.getState();
+      if (state.downloaded.length > 0 && (await isDiskEmpty()))
+        return wallet.update((last) =>
+          forgetFiles(last, uniteFiles(last.areas.map(filesOf))),
+        );
+      suspects = uniteTiles([suspects, getLaunchSuspects(state)]);
+      return true;
+    },
     addSuspects(tiles) {
       suspects = uniteTiles([suspects, tiles]);
     },

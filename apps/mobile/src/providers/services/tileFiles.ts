@@ -17,6 +17,7 @@ export type TileFiles = {
   read(path: string): Promise<Uint8Array | null>;
   /** A URI that an `Image` can show, or null if there is no such file. */
   imageUri(path: string): Promise<string | null>;
+  /** For a file or a directory. */
   exists(path: string): Promise<boolean>;
   /** Removes files and whole directories in the given order. Missing ones are skipped. */
   remove(paths: string[]): Promise<void>;
