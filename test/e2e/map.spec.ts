@@ -119,7 +119,7 @@ test("zoomed out, the map says that slope is missing, and it reopens as it was l
   await app.launch();
   await app.openTab("Map");
   await expect(page.getByRole("group", { name: "Slope angle" })).toHaveText(
-    "<30°30–35°35–40°>40°Unknown",
+    "<30°30–35°35–40°>40°Not loaded",
   );
   await map.zoom("out");
   await expect(notice).toBeVisible();

@@ -35,6 +35,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
   return (
     <>
       <DownloadProgress
+        showsWaiting={props.state.routes[props.state.index]?.name !== "More"}
         onOpen={() => props.navigation.navigate("OfflineAreas")}
       />
       <BottomTabBar {...props} />

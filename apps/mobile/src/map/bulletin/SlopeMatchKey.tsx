@@ -12,6 +12,7 @@ import type { ReactNode } from "react";
 import { useBulletin } from "../../bulletin";
 import { SlopeMatchColors } from "../../constants";
 import { useLocale } from "../../providers";
+import { MapColors } from "../colors";
 import { toRing } from "../plan/rectangles";
 import type { Viewport } from "../plan/viewport";
 import { LegendKey } from "../surface/LegendKey";
@@ -48,13 +49,12 @@ export function SlopeMatchKey({
   const kinds = (["named", "noZone", "borderline"] as const).filter(
     (kind) => kind === "named" || kindsInView.includes(kind),
   );
+  const violets = kinds.map((kind) => ({
+    color: SlopeMatchColors[kind],
+    text: t(`map.match.${kind}`),
+  }));
+  const unknown = { color: MapColors.unknown, text: t("map.unknown") };
   return (
-    <LegendKey
-      label={t("map.layers.bulletin")}
-      items={kinds.map((kind) => ({
-        color: SlopeMatchColors[kind],
-        text: t(`map.match.${kind}`),
-      }))}
-    />
+    <LegendKey label={t("map.layers.bulletin")} items={[...violets, unknown]} />
   );
 }

@@ -54,7 +54,7 @@ type FullMapProps = Pick<CameraOptions, "frame" | "reframeOn"> & {
     lines: MapLine[];
     markers: MapMarker[];
     hasUnknownSlope: boolean;
-    /** The panel's first row while no point is open. It brings its own padding, and says when the fix is old. */
+    /** The panel's first row while no point is open. It brings its own padding, and on the Map tab says when the fix is old. */
     panelRow?: ReactNode;
   } | null;
   onDownload?: () => void;
@@ -138,7 +138,10 @@ export function FullMap({
     return (
       <>
         {tourRow}
-        <PositionHint locating={locating} saysFixAge={!tourRow} />
+        <PositionHint
+          locating={locating}
+          saysFixAge={!tourRow || isBelowHeader}
+        />
         {!point && <PressTip isPickingWeather={isPickingWeather} />}
         <MapNotes
           gaps={gaps}

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton, Text, Touchable } from "../../components";
+import { IconButton, PassThrough, Text, Touchable } from "../../components";
 import { FloatingShadow } from "../../constants";
 import { useLocale, useServices } from "../../providers";
-import { PassThrough } from "../surface/PassThrough";
 
 /** It is the button's icon, so it keeps its size. */
 const SOS_TEXT = { fontSize: 17, lineHeight: 22 };

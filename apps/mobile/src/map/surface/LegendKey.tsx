@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLocale } from "../../providers";
 import { MapColors } from "../colors";
 import { MapText } from "./MapText";
 
@@ -25,17 +24,14 @@ export function Swatch({ color, text }: SwatchProps): ReactNode {
 
 type LegendKeyProps = { label: string; items: SwatchProps[] };
 
-/** Colours with their meanings. Any view may lack a tile, so grey always comes last. */
 export function LegendKey({ label, items }: LegendKeyProps): ReactNode {
-  const { t } = useLocale();
-  const unknown = { color: MapColors.unknown, text: t("map.unknown") };
   return (
     <View
       role="group"
       aria-label={label}
       className="flex-row flex-wrap gap-x-[10px] gap-y-[2px]"
     >
-      {[...items, unknown].map((item) => (
+      {items.map((item) => (
         <Swatch key={item.text} {...item} />
       ))}
     </View>

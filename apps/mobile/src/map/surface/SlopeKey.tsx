@@ -2,6 +2,7 @@ import { SLOPE_CLASSES } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { Palettes, SlopeColors } from "../../constants";
 import { useLocale } from "../../providers";
+import { MapColors } from "../colors";
 import type { Gaps } from "../plan/gaps";
 import { LegendKey } from "./LegendKey";
 import { MapText } from "./MapText";
@@ -19,13 +20,12 @@ export function SlopeKey({ gap }: SlopeKeyProps): ReactNode {
         {t(`map.slopeGap.${gap}`)}
       </MapText>
     );
+  const classes = SLOPE_CLASSES.map((slopeClass) => ({
+    color: COLORS[slopeClass],
+    text: t(`map.slopeClass.${slopeClass}`),
+  }));
+  const notLoaded = { color: MapColors.unknown, text: t("map.notLoaded") };
   return (
-    <LegendKey
-      label={t("map.layers.slope")}
-      items={SLOPE_CLASSES.map((slopeClass) => ({
-        color: COLORS[slopeClass],
-        text: t(`map.slopeClass.${slopeClass}`),
-      }))}
-    />
+    <LegendKey label={t("map.layers.slope")} items={[...classes, notLoaded]} />
   );
 }

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from "react";
 import { ScrollView, View } from "react-native";
+import { FloatingCard, PassThrough } from "../../components";
 import { TestIds } from "../../constants";
 import { useSize } from "../../hooks";
 import { useLocale, useServices, type MapViewProps } from "../../providers";
@@ -19,9 +20,7 @@ import { useMapSources, type LayerOptions } from "../useMapSources";
 import { CentreAction } from "./CentreAction";
 import { Credit } from "./Credit";
 import { Crosshair } from "./Crosshair";
-import { FloatingCard } from "./FloatingCard";
 import { NoMapKey } from "./NoMapKey";
-import { PassThrough } from "./PassThrough";
 import { ScaleBar } from "./ScaleBar";
 import { useBackdrop } from "./useBackdrop";
 import { useCamera, type CameraOptions } from "./useCamera";
@@ -133,7 +132,6 @@ function Surface({
       {renderPanel && (
         <FloatingCard className="mx-4 mb-1.5 mt-2 shrink">
           <ScrollView
-            tabIndex={0}
             alwaysBounceVertical={false}
             className="grow-0 rounded-2xl"
           >

@@ -10,12 +10,9 @@ import { useOfflineArea, useProgress, useStatusText } from "./hooks";
 import { ProgressBar } from "./ProgressBar";
 import { formatNameAndCount } from "./wording";
 
-type DownloadProgressProps = { onOpen: () => void };
+type StripProps = { area: Area; onOpen: () => void };
 
-function Strip({
-  area,
-  onOpen,
-}: DownloadProgressProps & { area: Area }): ReactNode {
+function Strip({ area, onOpen }: StripProps): ReactNode {
   const locale = useLocale();
   const described = useOfflineArea(area);
   const progress = useProgress(described);
@@ -51,12 +48,22 @@ function Strip({
   );
 }
 
+type DownloadProgressProps = {
+  /** False on a screen that shows `FailedDownloads`. */
+  showsWaiting: boolean;
+  onOpen: () => void;
+};
+
 /** The download that is running or waiting for signal, above the tab bar. */
-export function DownloadProgress({ onOpen }: DownloadProgressProps): ReactNode {
+export function DownloadProgress({
+  showsWaiting,
+  onOpen,
+}: DownloadProgressProps): ReactNode {
   const [waitingId] = useStore(useOfflineStore().waitingIds);
   const area = useWallet(
     ({ areas }) =>
-      areas.find(isUnderWay) ?? areas.find(({ id }) => id === waitingId),
+      areas.find(isUnderWay) ??
+      areas.find(({ id }) => showsWaiting && id === waitingId),
   );
   return area && <Strip area={area} onOpen={onOpen} />;
 }

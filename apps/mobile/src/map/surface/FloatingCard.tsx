@@ -1,1 +1,0 @@
-export { FloatingCard } from "../../components";

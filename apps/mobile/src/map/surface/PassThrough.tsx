@@ -1,1 +1,0 @@
-export { PassThrough } from "../../components";
