@@ -152,7 +152,7 @@ test("a download cut off by a restart is credited, and can be resumed, renamed a
 
   await app.launch({ fileDelayMs: 0 });
   await app.openTab("More");
-  await app.button(/^Davos.*Failed at/).click();
+  await app.button(/^Download of Davos.*Failed at/).click();
   await expect(downloads.area("Davos")).toContainText(
     "Lavina was closed during the download.",
   );

@@ -21,7 +21,7 @@ test("map", async ({ page, walk }) => {
 
   await openMap({ airplaneMode: true, fixAgeMinutes: 12 });
   await walk.stop("offline", "map.mapGap.disconnected");
-  await map.longPress(150, 130);
+  await map.longPress(15, 130);
   await walk.stop("point-offline", "map.point.unavailable");
   await openMap({ airplaneMode: false, location: "denied" });
   await walk.stop("location-denied", "map.position.denied");
@@ -85,7 +85,8 @@ test("areas", async ({ app, page, walk }) => {
   await walk.stop("downloading", "offline.status.downloading");
   await app.set({ airplaneMode: true });
   await walk.stop("waiting", "offline.areas.resumesItself");
-  await walk.launch({ airplaneMode: false });
+  await walk.launch();
+  await app.set({ airplaneMode: false });
   await walk.openTab("more");
   await walk.stop("failed-on-more", "offline.failure.signal");
   await walk.tap("offline.areas.title", "common.cancel");

@@ -27,14 +27,14 @@ export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
             onPress={() => navigation.navigate("Emergency")}
           />
         </RowGroup>
+        <FailedDownloads
+          onOpenAreas={() => navigation.navigate("OfflineAreas")}
+          onShortfall={(shortfall) => navigation.navigate("Shop", shortfall)}
+        />
         <Section title={t("more.group.settings")}>
           <Preferences />
         </Section>
         <Section title={t("more.group.offline")}>
-          <FailedDownloads
-            onOpenAreas={() => navigation.navigate("OfflineAreas")}
-            onShortfall={(shortfall) => navigation.navigate("Shop", shortfall)}
-          />
           <RowGroup>
             <ListRow
               icon="download-outline"

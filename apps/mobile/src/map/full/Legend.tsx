@@ -1,7 +1,7 @@
 import { LAYERS, type ProblemType } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useIsCramped, useLocale } from "../../providers";
+import { useLocale } from "../../providers";
 import { SlopeMatchKey } from "../bulletin/SlopeMatchKey";
 import type { BulletinLayerMode } from "../bulletin/useBulletinLayer";
 import type { Gaps } from "../plan/gaps";
@@ -31,15 +31,14 @@ function ColorKey({ mode, slopeGap, ...props }: LegendProps): ReactNode {
 export function Legend(props: LegendProps): ReactNode {
   const { t } = useLocale();
   const store = useMapStore();
-  const isCramped = useIsCramped();
   const hasRoutes = useMapSources().layers.some(
     (layer) => LAYERS[layer].isRoute,
   );
   const { mode } = props;
   return (
-    <View className="gap-[4px] py-[8px] pl-[12px] pr-[8px]">
-      <View className={isCramped ? "gap-2" : "flex-row items-center gap-2"}>
-        <View className={isCramped ? "" : "flex-1"}>
+    <View className="gap-[2px] p-[6px] pl-[12px]">
+      <View className="flex-row items-center gap-[4px]">
+        <View className="flex-1">
           <ColorKey {...props} />
         </View>
         {mode === "off" ? (

@@ -36,6 +36,7 @@ export function MapNotes({
         >
           {downloadedZoom !== null && (
             <PanelButton
+              icon={downloadedZoom < zoom ? "remove" : "add"}
               text={t(downloadedZoom < zoom ? "map.zoomOut" : "map.zoomIn")}
               onPress={() => onZoom(downloadedZoom)}
             />

@@ -11,6 +11,7 @@ import {
 import { Icon, IconButton, Touchable } from "../../components";
 import { useLocale } from "../../providers";
 import { MapText } from "../surface/MapText";
+import { PanelButton } from "../surface/PanelButton";
 import { PointProblems } from "./PointProblems";
 import { TerrainFigures } from "./TerrainFigures";
 import { useTerrainAt } from "./useTerrainAt";
@@ -92,18 +93,14 @@ export function PointCard({
         !answer.isCellLoading && (
           <PointProblems forecast={forecast} terrain={answer} />
         )}
-      <View className="flex-row border-t border-line">
+      <View className="flex-row items-center border-t border-line pr-[6px]">
         <DangerAt point={point} onOpenRegion={onOpenRegion} />
-        <Touchable
-          aria-label={t("common.weatherHere")}
+        <PanelButton
+          icon="partly-sunny-outline"
+          text={t("map.point.weather")}
+          label={t("common.weatherHere")}
           onPress={() => onOpenWeather(point)}
-          className="min-w-[72px] items-center justify-center border-l border-line px-[8px]"
-        >
-          <Icon name="partly-sunny-outline" tone="accent" />
-          <MapText variant="note" tone="accent">
-            {t("map.point.weather")}
-          </MapText>
-        </Touchable>
+        />
       </View>
     </>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Skeleton } from "../../components";
 import { useIosAnnouncement } from "../../hooks";
-import { useLocale, type Locale } from "../../providers";
+import { useIsCramped, useLocale, type Locale } from "../../providers";
 import { MapText } from "../surface/MapText";
 import type { KnownTerrain, TerrainAnswer } from "./useTerrainAt";
 
@@ -19,13 +19,23 @@ function Caption({ children }: CaptionProps): ReactNode {
   );
 }
 
-type FigureProps = { label: string; value: string; spokenValue?: string };
+type FigureProps = {
+  label: string;
+  value: string;
+  spokenValue?: string;
+  isLabelHidden?: boolean;
+};
 
-function Figure({ label, value, spokenValue = value }: FigureProps): ReactNode {
+function Figure({
+  label,
+  value,
+  spokenValue = value,
+  isLabelHidden,
+}: FigureProps): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}: ${spokenValue}`}>
       <MapText variant="title">{value}</MapText>
-      <Caption>{label}</Caption>
+      {!isLabelHidden && <Caption>{label}</Caption>}
     </View>
   );
 }
@@ -61,6 +71,7 @@ type TerrainFiguresProps = { answer: TerrainAnswer };
 export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
+  const isCramped = useIsCramped();
   useIosAnnouncement(formatAnnouncement(answer, locale));
   if (answer.status === "loading") return <Skeleton heights={[46]} />;
 
@@ -83,6 +94,7 @@ export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
             <Figure
               label={t("map.point.aspect")}
               value={t(`bulletin.compass.letters.${cell.aspect}`)}
+              isLabelHidden={isCramped}
               spokenValue={t(`bulletin.compass.words.${cell.aspect}`)}
             />
           )}

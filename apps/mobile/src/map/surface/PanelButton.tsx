@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Icon, Touchable, type IconName } from "../../components";
 import { MapText } from "./MapText";
 
 type PanelButtonProps = {
-  icon?: IconName;
+  icon: IconName;
   text: string;
   /** What a screen reader says, if not `text`. */
   label?: string;
   onPress: () => void;
 };
 
-/** Smaller than a `Button`, with a target of the full size. */
+/** A narrow button for the right end of a row of the panel. */
 export function PanelButton({
   icon,
   text,
@@ -22,14 +21,12 @@ export function PanelButton({
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      className="my-[-4px] min-h-[48px] justify-center"
+      className="min-h-[48px] min-w-[68px] items-center justify-center rounded-[10px] bg-tint px-[8px] py-[3px]"
     >
-      <View className="min-h-[38px] flex-row items-center justify-center gap-1 rounded-xl bg-tint px-2.5 py-1">
-        {icon && <Icon name={icon} size={18} tone="accent" />}
-        <MapText variant="strong" tone="accent" className="shrink">
-          {text}
-        </MapText>
-      </View>
+      <Icon name={icon} size={20} tone="accent" />
+      <MapText variant="note" tone="accent">
+        {text}
+      </MapText>
     </Touchable>
   );
 }

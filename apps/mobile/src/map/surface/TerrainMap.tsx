@@ -41,6 +41,7 @@ type TerrainMapProps = CameraOptions &
   Partial<Shapes> & {
     /** Marks the centre. */
     hasCrosshair?: boolean;
+    hasScaleBar?: boolean;
     /** Float at the top. */
     buttons?: ReactNode;
     /** The content of the panel at the bottom. Without one, a missing map is said in the small print. */
@@ -61,6 +62,7 @@ function Surface({
   isPlain,
   showsSlope,
   hasCrosshair = false,
+  hasScaleBar = true,
   tiles = NONE,
   polygons = NONE,
   circles = NONE,
@@ -126,7 +128,7 @@ function Surface({
       )}
       {hasCrosshair && <Crosshair />}
       <PassThrough className="grow" onLayout={onUncoveredLayout}>
-        <ScaleBar camera={camera} />
+        {hasScaleBar && <ScaleBar camera={camera} />}
         {buttons}
       </PassThrough>
       {renderPanel && (

@@ -18,7 +18,8 @@ const FRAME_SHARE = { width: 0.85, height: 0.75 };
 const CREDIT_HEIGHT_PT = 32;
 /** A phone reports level 15 as 15.000001, which must not count as needing level 16. */
 const ZOOM_DECIMALS = 4;
-const CLEARANCE_PT = 24;
+/** Half a marker, and the scale bar. */
+const CLEARANCE_PT = 44;
 
 /** Moves what the map shows up the screen. */
 function shiftUp(camera: MapCamera, size: ViewSize, byPt: number): MapCamera {

@@ -22,7 +22,9 @@ export function FailedDownloads(links: AreaLinks): ReactNode {
         <UnfinishedRow
           key={latest.id}
           area={latest}
-          title={formatNameAndCount(latest.name, areas.length, locale)}
+          title={locale.t("shop.history.download", {
+            name: formatNameAndCount(latest.name, areas.length, locale),
+          })}
           {...links}
         />
       </Card>

@@ -68,6 +68,7 @@ export function AreaPicker({
     () => (
       <TerrainMap
         isPlain
+        hasScaleBar={false}
         onViewportChange={(next) => {
           setViewport(next);
           setInitialFrame((last) => last ?? getSuggestedFrame(next.size));
