@@ -36,7 +36,7 @@ function listWaypointLines(
       return [];
     listed.push(point);
     const position = [
-      `${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`,
+      format.coordinates(point),
       point.eleM !== null && `(${format.quantity("elevationM", point.eleM)})`,
     ];
     return t(`tours.plan.${key}`, {
