@@ -8,7 +8,7 @@ export function Swatch({ color }: SwatchProps): ReactNode {
   return (
     <View className="h-[1.1875rem] justify-center">
       <View
-        className="h-[14px] w-[14px] rounded-[4px] border border-black/20"
+        className="h-[14px] w-[14px] rounded-[4px] border border-black/20 dark:border-white"
         style={{ backgroundColor: color }}
       />
     </View>

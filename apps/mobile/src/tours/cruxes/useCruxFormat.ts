@@ -17,6 +17,8 @@ export type CruxTexts = {
   /** "2310–2420 m · Beside the track" */
   location: string;
   matchLines: MatchLine[];
+  /** For the map's panel: the strongest match, and those at a higher level. */
+  shortMatchText: string;
   spoken: string;
 };
 
@@ -52,11 +54,20 @@ export function useCruxFormat(
       t(`tours.crux.placement.${crux.placement}`),
     ].filter(Boolean);
     const matchLines = listMatchLines(crux);
+    const [strongest] = crux.matches;
+    const mainMatches = crux.matches.filter(
+      (match) =>
+        match === strongest ||
+        match.rating.level > (strongest?.rating.level ?? 0),
+    );
     return {
       title: slope.charAt(0).toUpperCase() + slope.slice(1),
       length,
       location: locationParts.join(" · "),
       matchLines,
+      shortMatchText: listMatchLines({ ...crux, matches: mainMatches })
+        .map(({ text }) => text)
+        .join(" · "),
       spoken: [
         t("tours.crux.number", { number: crux.number }),
         formatCruxSlope(crux, locale, true),

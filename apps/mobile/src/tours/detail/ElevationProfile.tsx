@@ -116,7 +116,8 @@ const Drawing = memo(function Drawing({
           {format.quantity("distanceM", (distanceM * halves) / 2)}
         </SvgText>
       ))}
-      <Path d={layout.area} fill={colors.tint} />
+      {/* Light in both themes: on a dark ground, borderline would stand out more than named. */}
+      <Path d={layout.area} fill={Palettes.light.tint} />
       {layout.cruxPaints.map(({ color, columns }) => (
         <Path
           key={color}
@@ -136,7 +137,7 @@ const Drawing = memo(function Drawing({
       )}
       <CruxPins pins={layout.pins} />
       <Path {...stroke} stroke={Palettes.light.ink} strokeWidth={5.5} />
-      <Path {...stroke} stroke={colors.accent} />
+      <Path {...stroke} stroke={Palettes.light.accent} />
       {layout.slopePaints.map(({ color }, index) => (
         <Path
           {...stroke}

@@ -75,7 +75,7 @@ function NextCrux({
       })
     : t("tours.way.noCrux");
   const note = [
-    next && formatCrux(next.crux).matchLines[0]?.text,
+    next && formatCrux(next.crux).shortMatchText,
     !isFullyExamined(tour) && t("tours.way.partlyExamined"),
   ]
     .filter(Boolean)

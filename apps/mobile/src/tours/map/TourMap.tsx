@@ -1,6 +1,8 @@
 import {
   bboxOfPoints,
   getStretchLine,
+  type BBox,
+  type LatLon,
   type RatedCrux,
   type Tour,
 } from "@lavina/domain";
@@ -12,6 +14,7 @@ import { useLocale } from "../../providers";
 import { CruxNumber } from "../cruxes/CruxNumber";
 import { useCruxes, type TourCruxes } from "../cruxes/useCruxes";
 import { useCruxFormat } from "../cruxes/useCruxFormat";
+import { formatCruxElevation } from "../cruxes/wording";
 import { useLoadedTour } from "../hooks";
 import { LostTrack } from "../LostTrack";
 import { PanelRow } from "./PanelRow";
@@ -19,6 +22,13 @@ import { createCruxMarker, createHalos, findStretch } from "./trackOverlay";
 import { useTourOverlay } from "./useTourOverlay";
 
 const SELECTION_COLOR = `${Palettes.light.ink}4D`;
+
+/** Leaves room for the region's chip above the line, and for the taller panel below it. */
+function getCloseUpFrame(line: LatLon[]): BBox {
+  const [west, south, east, north] = bboxOfPoints(line);
+  const height = north - south;
+  return [west, south - 0.7 * height, east, north + 0.25 * height];
+}
 
 type SelectedCruxProps = {
   crux: RatedCrux;
@@ -31,14 +41,19 @@ function SelectedCrux({
   tourCruxes: { cruxes, isBulletinApplied },
   onSelectCrux,
 }: SelectedCruxProps): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const texts = useCruxFormat(isBulletinApplied)(crux);
   return (
     <PanelRow
       leading={<CruxNumber number={crux.number} />}
       title={texts.title}
-      note={texts.matchLines.map(({ text }) => text).join("\n")}
-      details={texts.location}
+      note={texts.shortMatchText}
+      details={
+        texts.shortMatchText
+          ? formatCruxElevation(crux, locale)
+          : texts.location
+      }
       label={texts.spoken}
       trailing={
         cruxes.length > 1 && (
@@ -88,7 +103,9 @@ export function TourMap({
     return {
       ...overlay,
       name,
-      bbox: bboxOfPoints(getStretchLine(samples, findStretch(samples, crux))),
+      bbox: getCloseUpFrame(
+        getStretchLine(samples, findStretch(samples, crux)),
+      ),
       lines: [
         ...createHalos(samples, [crux], SELECTION_COLOR),
         ...overlay.lines,
