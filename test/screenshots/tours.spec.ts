@@ -26,9 +26,13 @@ test("tours", async ({ app, page, walk }) => {
   await walk.stop("crux");
   await walk.tap("common.back", "tours.ready.fetch");
   await walk.stop("corridor", "offline.quote.confirm");
-  await walk.tap("common.close", "tours.delete.action");
+  await walk.tap("common.close");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await walk.tap("tours.delete.action");
   await walk.stop("delete", "tours.delete.title");
-  await walk.tap("common.cancel", "tours.check.title");
+  await walk.tap("common.cancel");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await walk.tap("tours.check.title");
 
   await page.getByRole("checkbox").first().click();
   await walk.stop("check-conditions");
