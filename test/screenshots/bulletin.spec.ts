@@ -49,7 +49,9 @@ test("map-views", async ({ page, walk }) => {
   await walk.pick("bulletin.view.newSnow");
   await walk.stop("new-snow", "bulletin.snow.caption");
 
-  const andermatt = page.getByTestId("region-CH-2032").filter({ visible: true });
+  const andermatt = page
+    .getByTestId("region-CH-2032")
+    .filter({ visible: true });
   await walk.tap("bulletin.map.expand");
   await andermatt.click();
   await walk.stop("full-screen-new-snow", "bulletin.snow.caption");
