@@ -14,7 +14,7 @@ test("Acceptance 1: a fresh install shows the map, and a region its problems and
   await expect(page.getByTestId(DAVOS)).toHaveAttribute("fill", "#FF9900");
   await page.getByTestId(DAVOS).click();
   await expect(page.getByRole("heading", { name: "Davos" })).toBeVisible();
-  await expect(app.button(/^Wind slab/)).toBeVisible();
+  await expect(app.button(/^Wind slab.*All day/)).toBeVisible();
   await expect(app.text("NW to E")).toBeVisible();
   await expect(app.text("Above 2200 m")).toBeVisible();
 });
