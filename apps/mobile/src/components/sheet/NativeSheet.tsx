@@ -6,6 +6,7 @@ import {
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactNode,
@@ -30,7 +31,7 @@ type SheetHeaderProps = { title: string; onClose: () => void };
 function SheetHeader({ title, onClose }: SheetHeaderProps): ReactNode {
   const { t } = useLocale();
   return (
-    <View className="pb-1 pl-4 pr-2 pt-1.5">
+    <View className="rounded-t-3xl border-t border-line pb-1 pl-4 pr-2 pt-1.5">
       <View className="h-1 w-9 self-center rounded-full bg-muted opacity-40" />
       <View className="flex-row items-center gap-2">
         <Text role="heading" variant="title" className="flex-1 py-1">
@@ -82,7 +83,8 @@ export function NativeSheet({
     logger.error(`Sheet transition failed: ${phase}`, error);
     handleDismissed();
   });
-  useEffect(() => {
+  // A layout effect, so that the transition starts in the frame of the tap.
+  useLayoutEffect(() => {
     if (phase === "presenting") sheet.current?.present().catch(handleError);
     if (phase === "dismissing") sheet.current?.dismiss().catch(handleError);
   }, [phase]);
