@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "./test/support/chromium";
+import { CHROMIUM_ARGS, findChromium } from "./test/support/chromium";
 
 const PORT = Number(process.env.LAVINA_TEST_PORT ?? 8090);
 /** Set LAVINA_URL to test a running `npm run dev` instead of a fresh build. */
@@ -23,7 +23,7 @@ export default defineConfig({
     locale: "en-GB",
     timezoneId: "Europe/Zurich",
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   webServer: runningApp
     ? undefined

@@ -13,3 +13,29 @@ export function findChromium() {
     );
   return found;
 }
+
+const DISABLED_FEATURES = [
+  // For each test, Chromium would start a renderer for its address bar and a spare one.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "SpareRendererForSitePerProcess",
+  // Chromium reads only the last `--disable-features`, so Playwright's own are repeated.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "ThirdPartyStoragePartitioning",
+];
+
+export const CHROMIUM_ARGS = [
+  "--disable-gpu",
+  `--disable-features=${DISABLED_FEATURES.join(",")}`,
+];
