@@ -130,7 +130,7 @@ const Drawing = memo(function Drawing({
       {layout.gapLines !== "" && (
         <Path
           d={layout.gapLines}
-          stroke={colors.ink}
+          stroke={Palettes.light.muted}
           strokeWidth={2}
           strokeDasharray="4 4"
         />
