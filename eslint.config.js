@@ -85,9 +85,11 @@ const UNMARKED_LEVEL_SYNTAX = [
 
 /** These files add the freshness, draw nothing when outdated, word a past level, or explain the scale itself. */
 const UNMARKED_LEVEL_FILES = [
-  "bulletin/{symbols,status,changes,list,map}/**",
+  "bulletin/{symbols,status,changes}/**",
+  "bulletin/list/ForecastRow.tsx",
+  "bulletin/map/{layers,LocatorMap,Legend,LegendSheet,SnowBadge}.*",
   "bulletin/{useForecastFormat,useSlopeMatchFormat,wording}.ts",
-  "bulletin/detail/{ChangeNote,Explanation}.tsx",
+  "bulletin/detail/Explanation.tsx",
   "map/{MarkerSymbol.tsx,bulletin/forecastAreas.ts}",
   "knowledge/*/Scale{Card,Figure}.tsx",
 ];

@@ -30,6 +30,14 @@ test("the full-screen map opens on the user's region, and a tap leads through a 
   await expect(page.getByRole("heading", { name: "Andermatt" })).toBeVisible();
 });
 
+test("a double tap zooms the full-screen map", async ({ app, page }) => {
+  const region = (await openFullScreenMap(app, page)).getByTestId(ANDERMATT);
+  const getWidth = async () => (await region.boundingBox()).width;
+  const initialWidth = await getWidth();
+  await region.dblclick();
+  await expect.poll(getWidth).toBeGreaterThan(2 * initialWidth);
+});
+
 test("a drag redraws nothing until it ends", async ({ app, page }) => {
   const map = await openFullScreenMap(app, page);
   const start = await centreOf(map.getByTestId(ANDERMATT));

@@ -54,8 +54,8 @@ test("the user's own region comes first, once they ask for it", async ({
   app,
   page,
 }) => {
+  await seedPins(page, [{ id: "CH-2032", name: "Andermatt" }]);
   await app.launch();
-  await pin(app, page, "Zermatt");
   await expect(page.getByTestId("position-dot")).toBeHidden();
   await app.button("Show the region I’m in").click();
   await expect(app.button(/, level \d/).first()).toHaveAccessibleName(

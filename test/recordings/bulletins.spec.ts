@@ -17,6 +17,25 @@ test("27 March: a tap on CH-1246 shows 4−", async ({ app, page }) => {
   await expect(app.button("level 4 minus, High")).toHaveText("4−");
 });
 
+test("27 March: the map tells the subdivisions apart", async ({
+  app,
+  page,
+}) => {
+  await launchWith(app, "issues/2026-03-27-en", "2026-03-27T09:00:00Z");
+  const labels = page.getByTestId("danger-map").getByText(/^\d.$/);
+  await labels.first().waitFor();
+  expect([...new Set(await labels.allTextContents())]).toEqual([
+    "4−",
+    "3+",
+    "3=",
+    "3−",
+    "2+",
+  ]);
+  await expect(
+    page.getByTestId("danger-map").getByTestId("upper-end-dots"),
+  ).toBeVisible();
+});
+
 test("8 April: CH-1213 is 1, then 3", async ({ app, page }) => {
   await launchWith(app, "issues/2026-04-08-en", "2026-04-09T04:00:00Z");
   const hohgant = page.getByTestId("region-CH-1213");

@@ -1,6 +1,5 @@
 /** Only for what has no role or label to be found by. */
 export const TestIds = {
-  areaBorders: "area-borders",
   chequer: "level-5-chequer",
   dangerMap: "danger-map",
   dots: "upper-end-dots",

@@ -1,4 +1,4 @@
-import { groupByCountryPart } from "@lavina/domain";
+import { groupByCountryPart, type Region } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, Text, Touchable } from "../../components";
@@ -27,20 +27,25 @@ export function AreaRegions({
   const { selection } = useOverviewStore();
   const { speakRegion } = useForecastFormat();
   const regions = useListedRegions();
+  const mappedRegion = regions.find(
+    ({ id, polygon }) => polygon && regionIds.includes(id),
+  );
 
-  function showOnMap(): void {
+  function showOnMap({ id }: Region): void {
     selection.setState({ view: "danger" });
-    onShowOnMap(regionIds[0] ?? "");
+    onShowOnMap(id);
   }
 
   return (
     <View className="gap-2 border-t border-line p-3">
-      <Button
-        variant="secondary"
-        icon="map-outline"
-        label={t("common.showOnMap")}
-        onPress={showOnMap}
-      />
+      {mappedRegion && (
+        <Button
+          variant="secondary"
+          icon="map-outline"
+          label={t("common.showOnMap")}
+          onPress={() => showOnMap(mappedRegion)}
+        />
+      )}
       {groupByCountryPart(regionIds).map((group) => (
         <View key={group.part}>
           {group.part && (

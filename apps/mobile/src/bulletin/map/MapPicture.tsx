@@ -95,7 +95,6 @@ const AreaOverlay = memo(function AreaOverlay({
       <Lakes camera={camera} />
       <Path
         key={layer.view}
-        testID={TestIds.areaBorders}
         d={areas.map(({ path }) => path).join("")}
         fill="none"
         stroke={ink}

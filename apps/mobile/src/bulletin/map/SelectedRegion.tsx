@@ -8,7 +8,7 @@ import { ForecastBadge } from "../symbols/LevelBadge";
 import { useForecastFormat } from "../useForecastFormat";
 import { regionName } from "../wording";
 import { SnowBadge } from "./SnowBadge";
-import { formatSnowFigure } from "./snowScale";
+import { formatSnowAmount } from "./snowScale";
 import { useOutlookTitle } from "./titles";
 import { useMapSelection } from "./useMapSelection";
 
@@ -53,7 +53,7 @@ function SnowRow({ region, onOpen }: SelectedRegionProps): ReactNode {
       amount:
         snowCm === null
           ? t("bulletin.snow.unknown")
-          : `${formatSnowFigure(snowCm, locale)}\u00A0${format.unit("snowCm")}`,
+          : formatSnowAmount(snowCm, locale),
       elevation: format.quantity("elevationM", elevationM),
     }),
   );

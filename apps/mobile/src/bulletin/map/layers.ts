@@ -18,7 +18,7 @@ import { DangerColors } from "../../constants";
 import { useLocale, type Locale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
 import type { MapView } from "../overviewStore";
-import { formatSnowFigure, getSnowClass } from "./snowScale";
+import { formatSnowAmount, getSnowClass } from "./snowScale";
 import { useMapSelection } from "./useMapSelection";
 
 /** Regions that the map fills and labels as one. */
@@ -95,7 +95,7 @@ function createSnowAreas(
       regionIds: [region.id],
       fill: isKnown ? getSnowClass(snowCm).color : null,
       rating: null,
-      figure: formatSnowFigure(snowCm, locale),
+      figure: isKnown ? formatSnowAmount(snowCm, locale) : "?",
       caption: isKnown
         ? locale.format.quantity("elevationM", total.elevationM)
         : "",

@@ -7,9 +7,15 @@ import {
 } from "@lavina/domain";
 import type { Size } from "../../hooks";
 import { capitalize } from "../wording";
-import { toView, type Camera, type Point } from "./camera";
+import { fromView, toView, type Camera, type Point } from "./camera";
 import type { MapArea } from "./layers";
-import { getBounds, project, UNITS_PER_METRE, type Box } from "./projection";
+import {
+  getBounds,
+  project,
+  UNITS_PER_METRE,
+  unproject,
+  type Box,
+} from "./projection";
 
 export const FIGURE_FONT_SIZE = 14;
 export const SMALL_FONT_SIZE = 12;
@@ -23,8 +29,9 @@ const LABEL_GAP = 2;
 const SNOW_LABEL_GAP = 20;
 /** A part has room for a label if its border is this many points from the label's centre. */
 const MIN_CLEARANCE = 3;
-/** A zoomed part repeats its figure at this distance. */
-const REPEAT_DISTANCE = 170;
+/** A large part repeats its figure at this distance. */
+const REPEAT_DISTANCE = 80;
+const ZOOMED_REPEAT_DISTANCE = 170;
 const NAMES_FROM_POINTS_PER_KM = 2.4;
 /** A name may reach this many times further than the nearest border, as regions are seldom round. */
 const NAME_OVERHANG = 2;
@@ -84,6 +91,18 @@ function getPartIndex({ polygon }: MapArea, point: LatLon): number {
   );
 }
 
+function containsBox({ polygon }: MapArea, box: Box, camera: Camera): boolean {
+  const corners = [-0.5, 0.5].flatMap((xSide) =>
+    [-0.5, 0.5].map((ySide) => ({
+      x: box.x + xSide * box.width,
+      y: box.y + ySide * box.height,
+    })),
+  );
+  return corners.every((corner) =>
+    shapeContains(polygon, unproject(fromView(corner, camera))),
+  );
+}
+
 /**
  * Chooses the figures, region names and towns that fit the view without touching each other.
  * `areas` are in rank order, so a small patch of high danger is never the one left unlabelled.
@@ -97,6 +116,7 @@ export function placeLabels(
   const labels: Labels = { figures: [], names: [], towns: [] };
   const pointsPerMetre = camera.zoom * UNITS_PER_METRE;
   const isZoomed = pointsPerMetre * 1000 >= NAMES_FROM_POINTS_PER_KM;
+  const repeatDistance = isZoomed ? ZOOMED_REPEAT_DISTANCE : REPEAT_DISTANCE;
   const locate = (position: LatLon): Point => toView(project(position), camera);
   const figuresByPart = new Map<string, Point[]>();
 
@@ -120,7 +140,7 @@ export function placeLabels(
     const partKey = `${area.regionIds[0]}/${getPartIndex(area, point)}`;
     const siblings = figuresByPart.get(partKey) ?? [];
     const isRepeat = siblings.some(
-      ({ x, y }) => Math.hypot(x - box.x, y - box.y) < REPEAT_DISTANCE,
+      ({ x, y }) => Math.hypot(x - box.x, y - box.y) < repeatDistance,
     );
     if (isRepeat) return false;
     figuresByPart.set(partKey, [...siblings, box]);
@@ -158,13 +178,20 @@ export function placeLabels(
       });
   }
 
+  // Every part gets its own figure before any part gets a second one.
   for (const area of areas) {
     const failedPoints = getLabelPoints(area.polygon)
       .filter(hasRoom)
       .filter((point) => !addFigure(area, point));
-    if (!isZoomed && failedPoints.length === 0) continue;
+    if (failedPoints.length === 0) continue;
     for (const [, point] of listRegionPoints(area))
       if (hasRoom(point)) addFigure(area, point);
+  }
+  for (const area of areas) {
+    for (const [, point] of listRegionPoints(area)) {
+      const box = { ...locate(point), ...measureFigure(area) };
+      if (containsBox(area, box, camera)) addFigure(area, point);
+    }
   }
   if (isZoomed) {
     for (const [region, point] of areas.flatMap(listRegionPoints))

@@ -31,6 +31,13 @@ it("labels each separate part of an area, however near", () => {
   expect(labelAreas({ "3+": regions })).toEqual(["3+", "3+"]);
 });
 
+it("repeats the label of a long part", () => {
+  const belt = [0, 1, 2, 3, 4, 5].map((index) =>
+    createRegion(`${index}`, 6.5 + index / 2, 0.5),
+  );
+  expect(labelAreas({ "3=": belt }).length).toBeGreaterThan(1);
+});
+
 it("does not label a part with no room", () => {
   expect(labelAreas({ "3+": [createRegion("a", 8, 0.03)] })).toEqual([]);
 });
