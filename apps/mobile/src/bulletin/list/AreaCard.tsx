@@ -119,7 +119,7 @@ export const AreaCard = memo(function AreaCard({
           <LocatorMap
             regionId={forecast.id}
             width={LOCATOR_WIDTH}
-            marksRegion={false}
+            marksRegion={regionIds.length === 1}
           />
         </View>
       </Touchable>

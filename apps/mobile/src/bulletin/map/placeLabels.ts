@@ -105,7 +105,7 @@ function containsBox({ polygon }: MapArea, box: Box, camera: Camera): boolean {
 
 /**
  * Chooses the figures, region names and towns that fit the view without touching each other.
- * `areas` are in rank order, so a small patch of high danger is never the one left unlabelled.
+ * `areas` are in rank order, so the higher level gets any contested room.
  */
 export function placeLabels(
   areas: MapArea[],
@@ -132,11 +132,26 @@ export function placeLabels(
     return clearanceM * pointsPerMetre >= MIN_CLEARANCE;
   }
 
+  /** A small patch of higher danger may have no label, but must not vanish under a lower one. */
+  function hidesHigherLevel({ rating, rank }: MapArea, box: Box): boolean {
+    return areas
+      .filter((other) => rating && other.rank > rank)
+      .flatMap(({ polygon }) => getLabelPoints(polygon))
+      .some((point) =>
+        areOverlapping(
+          box,
+          { ...locate(point), width: 0, height: 0 },
+          LABEL_GAP,
+        ),
+      );
+  }
+
   /** Returns whether the figure was added. */
   function addFigure(area: MapArea, point: InnerPoint): boolean {
     const { figure, caption } = area;
     const box = { ...locate(point), ...measureFigure(area) };
     if (!isFree(box, area.rating ? LABEL_GAP : SNOW_LABEL_GAP)) return false;
+    if (hidesHigherLevel(area, box)) return false;
     const partKey = `${area.regionIds[0]}/${getPartIndex(area, point)}`;
     const siblings = figuresByPart.get(partKey) ?? [];
     const isRepeat = siblings.some(

@@ -18,6 +18,7 @@ function labelAreas(regionsByFigure, camera = OVERVIEW_CAMERA) {
     rating: { level: parseInt(figure) },
     figure,
     caption: "",
+    rank: parseInt(figure),
   }));
   const regions = Object.values(regionsByFigure).flat();
   const regionById = new Map(regions.map((region) => [region.id, region]));
@@ -49,6 +50,15 @@ it("gives contested room to the higher level", () => {
       "2+": [createRegion("b", 8.25, 0.25)],
     }),
   ).toEqual(["4−"]);
+});
+
+it("does not hide a tiny patch of higher danger under a lower label", () => {
+  expect(
+    labelAreas({
+      "4−": [createRegion("a", 8, 0.03)],
+      "2+": [createRegion("b", 8.03, 0.125)],
+    }),
+  ).toEqual([]);
 });
 
 it("moves a label that collides to another region of its area", () => {

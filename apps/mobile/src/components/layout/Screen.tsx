@@ -20,7 +20,7 @@ import { Text } from "../media";
 const [TITLE_SIZE] = FontSizes["3xl"];
 /** These keep a title on one line beside two buttons, and short titles all the same size. */
 const MIN_TITLE_EMS = 8.3;
-const CHARACTER_EMS = 0.46;
+const CHARACTER_EMS = 0.49;
 const BUTTONS_WIDTH = 144;
 
 const TabScrollViewContext = createContext<Ref<ScrollView>>(null);
