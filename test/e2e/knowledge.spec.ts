@@ -107,7 +107,7 @@ test("an explanation in the bulletin links to its article once that is held", as
 }) => {
   await launchAndSync(app, page, { failingArticles: ["wet-snow"] });
   await page.getByTestId("region-CH-5085").click();
-  await tap(app, "Wet snow");
+  await tap(app, "Wet snow.*level");
   await expect(page.getByRole("dialog")).toBeVisible();
   await expect(app.button(/^Read more/)).toBeHidden();
   await tap(app, "Close", "Wind slab", "Read more");

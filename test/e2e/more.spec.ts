@@ -95,6 +95,9 @@ test("clearing asks first, then removes weather and articles and nothing else", 
   await choose(app, page, "Appearance", "Light");
   await page.waitForFunction(() => localStorage["lavina/articles"]);
   await app.launch({ airplaneMode: true });
+  // The stores must have read their rows before those are overwritten.
+  await app.openTab("Tours");
+  await app.text("No tours yet").waitFor();
   await app.openTab("More");
   await page.evaluate(() => {
     for (const row of ["wallet", "tours", "tourTrack/a"])

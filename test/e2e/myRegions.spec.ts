@@ -182,7 +182,7 @@ test("level, subdivision, problem and rose explain themselves with no other data
   for (const [button, text] of [
     [/^level 3 plus/, "About half of all deaths"],
     [/Upper end of level 3/, "It is not a trend"],
-    [/^Wind slab/, "Go round drifts"],
+    [/^Wind slab.*level/, "Go round drifts"],
     [/^north-west to east/, "Dark marks the critical slopes"],
   ]) {
     await app.button(button).click();

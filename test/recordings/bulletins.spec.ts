@@ -54,7 +54,7 @@ test("5 April: three regions rise from 2 to 3, and a lower later level lowers no
   await launchWith(app, "issues/2026-04-04-en", "2026-04-04T18:00:00Z");
   await page.waitForFunction(() => localStorage["lavina/seenIssues"]);
   await launchWith(app, "issues/2026-04-05-en", "2026-04-05T06:10:00Z");
-  await expect(app.text("Issued Sun 5 Apr, 08:00")).toBeVisible();
+  await expect(app.text("Issued today 08:00")).toBeVisible();
   await page.getByRole("radio", { name: "Later" }).click();
   await expect(page.getByTestId("region-CH-5221")).toHaveAttribute(
     "fill",

@@ -86,6 +86,7 @@ function walkOn(
           .getByRole("button", { name: words(key) })
           .first()
           .click();
+        if (key === "common.close") await sheet.waitFor({ state: "hidden" });
       }
     },
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { FullScreenMap } from "../bulletin";
+import { useLayoutEffect, type ReactNode } from "react";
+import { FullScreenMap, useBulletinTitle } from "../bulletin";
 import type { StackProps } from "../navigation/routes";
 import { useActiveTourRegionIds } from "../tours";
 
@@ -7,6 +7,9 @@ export function DangerMapScreen({
   route,
   navigation,
 }: StackProps<"DangerMap">): ReactNode {
+  // The header is hidden, but the system still names the screen by its title.
+  const title = useBulletinTitle();
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <FullScreenMap
       areaRegionId={route.params?.areaRegionId}
