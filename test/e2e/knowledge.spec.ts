@@ -110,7 +110,7 @@ test("an explanation in the bulletin links to its article once that is held", as
   await tap(app, "Wet snow.*level");
   await expect(page.getByRole("dialog")).toBeVisible();
   await expect(app.button(/^Read more/)).toBeHidden();
-  await tap(app, "Close", "Wind slab", "Read more");
+  await tap(app, "Close", "Wind slab.*level", "Read more");
   await expect(app.text("Wind picks up snow")).toBeVisible();
   await tap(app, "Back", "north-west to east", "Read more");
   await expect(heading(page, "Both have to match")).toBeVisible();

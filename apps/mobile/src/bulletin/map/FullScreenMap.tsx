@@ -17,7 +17,7 @@ import { ViewControls } from "./ViewControls";
 
 const BUTTON_ZOOM = 2;
 /** With large text a panel scrolls, so that it leaves room for the map. */
-const MAX_PANEL_SHARE = 0.32;
+const MAX_PANEL_SHARE = 0.35;
 
 type PanelProps = {
   maxHeight: number;

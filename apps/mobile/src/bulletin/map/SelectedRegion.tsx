@@ -61,7 +61,7 @@ function SnowRow({ region, onOpen }: SelectedRegionProps): ReactNode {
     <ListRow
       leading={<SnowBadge snowCm={totals[0]?.snowCm ?? null} size={44} />}
       title={regionName(region, locale)}
-      subtitle={markText(lines.join(" · ") || t("bulletin.snow.unknown"))}
+      subtitle={markText(lines.join("\n") || t("bulletin.snow.unknown"))}
       onPress={() => onOpen(region.id)}
     />
   );

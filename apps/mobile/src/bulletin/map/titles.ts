@@ -32,7 +32,7 @@ export function useViewCaption(): string | null {
 
   const interval = getSnowInterval(forecasts, snowSpan);
   const formatTime = (time: string): string =>
-    `${format.weekday(time)} ${format.clock(time)}`;
+    `${format.weekday(time)}\u00A0${format.clock(time)}`;
   return (
     interval &&
     t("bulletin.snow.caption", {
