@@ -39,8 +39,15 @@ function createProject(displayName, platform, testMatch) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join("|")})`],
     modulePathIgnorePatterns: ["<rootDir>/(dev|apps/mobile)/dist"],
-    // Reading a global is slow in Jest's sandbox, and the terrain code reads this one in its loops.
-    sandboxInjectedGlobals: ["Math"],
+    // Reading a global is slow in Jest's sandbox, and these are read in hot loops.
+    sandboxInjectedGlobals: [
+      "Array",
+      "JSON",
+      "Math",
+      "Number",
+      "Object",
+      "String",
+    ],
   };
 }
 

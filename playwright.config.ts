@@ -11,7 +11,8 @@ export default defineConfig({
     "e2e/**/*.spec.ts",
     ...(process.env.LAVINA_RECORDINGS ? ["recordings/**/*.spec.ts"] : []),
   ],
-  fullyParallel: true,
+  // A file's tests stay in one worker, which then draws their sample tiles only once.
+  fullyParallel: false,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   timeout: 90_000,
