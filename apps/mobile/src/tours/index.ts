@@ -3,7 +3,6 @@ export { PlanningCheck } from "./check/PlanningCheck";
 export { RenameTourButton } from "./detail/TourSettings";
 export { TourDetail } from "./detail/TourDetail";
 export { useTour } from "./hooks";
-export type { ImportResult } from "./importer";
 export type { TourLinks } from "./links";
 export { TourList } from "./list/TourList";
 export { TourMap } from "./map/TourMap";
