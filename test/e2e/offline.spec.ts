@@ -198,7 +198,7 @@ test("an order cannot be changed while it waits for the server", async ({
   await expect(app.button("Rename Davos")).toBeDisabled();
 });
 
-test("size, space and connection each refuse a download, with the figures", async ({
+test("size and space each refuse a download, with the figures", async ({
   app,
   page,
 }) => {
@@ -221,12 +221,20 @@ test("size, space and connection each refuse a download, with the figures", asyn
       /needs [\d.]+\sMB and 100\sMB to spare. This phone has 90\sMB free/,
     ),
   ).toBeVisible();
-  await app.button("OK").click();
-  await app.set({ airplaneMode: true });
+});
+
+test("a refusal for lack of signal goes when the signal is back", async ({
+  app,
+  page,
+}) => {
+  const downloads = downloadsOn(app, page);
+  const refusal = app.text(/^No connection.* Your balance is still 0 tiles/);
+  await downloads.launch({ airplaneMode: true });
+  await app.button("Download area").click();
   await downloads.confirm();
-  await expect(
-    app.text(/^No connection.* Your balance is still 0 tiles/),
-  ).toBeVisible();
+  await expect(refusal).toBeVisible();
+  await app.set({ airplaneMode: false });
+  await expect(refusal).toBeHidden();
 });
 
 test("a purchase that cannot be confirmed waits, and is credited on reconnect", async ({
@@ -239,6 +247,8 @@ test("a purchase that cannot be confirmed waits, and is credited on reconnect", 
   await expect(app.text("Waiting: 4,000 tiles")).toBeVisible();
   await expect(app.button("Buy for CHF 5.00")).toBeEnabled();
   await expect(app.button("Buy for CHF 29.00")).toBeDisabled();
+  await app.button("Restore purchases").click();
+  await expect(app.text("A purchase is still waiting")).toBeVisible();
   await app.set({ airplaneMode: true });
   await app.set({ airplaneMode: false, fault: "none" });
   await expect(app.text("Your balance4,000 tiles")).toBeVisible();

@@ -26,6 +26,12 @@ export function MapNotes({
 }: MapNotesProps): ReactNode {
   const { t } = useLocale();
   const updateDueText = useUpdateDueText();
+  const updateDueNote = updateDueText && (
+    <MapNote icon="time" text={updateDueText} />
+  );
+  // The point card says what is missing at its own point.
+  if (isPointOpen) return updateDueNote;
+
   const { downloadedZoom } = gaps;
   return (
     <>
@@ -55,9 +61,7 @@ export function MapNotes({
       {(mode === "expired" || mode === "unrated") && (
         <MapNote icon="alert-circle" text={t(`map.bulletin.${mode}`)} />
       )}
-      {(isPointOpen || mode !== "off") && updateDueText && (
-        <MapNote icon="time" text={updateDueText} />
-      )}
+      {mode !== "off" && updateDueNote}
     </>
   );
 }

@@ -57,6 +57,11 @@ describe("a long-press", () => {
     expect(screen.getByText(/phone, in cells of 209 m/)).toBeVisible();
   });
 
+  it("is asked for when the user came to pick a point for its weather", async () => {
+    await openMap({ isPickingWeather: true });
+    expect(screen.getByText(/hold a point for its weather/)).toBeVisible();
+  });
+
   it("closes on Show my position", async () => {
     const { longPress } = await openMap();
     await longPress(DAVOS);
