@@ -35,13 +35,12 @@ function getDirectoryRange(key: string): IDBKeyRange {
   return IDBKeyRange.bound(`${key}/`, `${key}/\uffff`);
 }
 
-function hasKey(key: string): Promise<boolean> {
-  return files("readonly", async (store) => {
-    const requests = [key, getDirectoryRange(key)].map((query) =>
-      promisifyRequest(store.getKey(query)),
-    );
-    return (await Promise.all(requests)).some(Boolean);
-  });
+function hasKey(query: string | IDBKeyRange): Promise<boolean> {
+  return files(
+    "readonly",
+    async (store) =>
+      (await promisifyRequest(store.getKey(query))) !== undefined,
+  );
 }
 
 function removeKeys(keys: string[]): Promise<void> {
@@ -91,6 +90,7 @@ export function createTileFiles(
       );
       return `data:image/png;base64,${btoa(text)}`;
     },
+    hasDirectory: (path) => hasKey(getDirectoryRange(prefix + path)),
     exists: (path) => hasKey(prefix + path),
     remove: (paths) => removeKeys(paths.map((path) => prefix + path)),
     getFreeBytes: () => switches.getState().freeMegabytes * 1e6,

@@ -28,6 +28,9 @@ function createFileSystem({ files }) {
     constructor(...parts) {
       this.uri = `${joinUri(parts)}/`;
     }
+    get exists() {
+      return listFiles(this.uri.slice(0, -1)).length > 0;
+    }
     create() {}
   }
 
@@ -79,7 +82,10 @@ function createLegacyFileSystem({ files }) {
       `${key}/`.startsWith(`${uri.replace(/\/$/, "")}/`),
     );
   return {
-    getInfoAsync: async (uri) => ({ exists: listFiles(uri).length > 0 }),
+    getInfoAsync: async (uri) => ({
+      exists: files.has(uri),
+      size: files.get(uri)?.length,
+    }),
     deleteAsync: async (uri) =>
       listFiles(uri).forEach((key) => files.delete(key)),
   };

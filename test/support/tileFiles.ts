@@ -54,8 +54,8 @@ export function memoryTileFiles(disk, serve) {
       return bytes.length;
     },
     read: async (path) => disk.get(path) ?? null,
-    exists: async (path) =>
-      [path, ...listFiles(path)].some((file) => disk.has(file)),
+    hasDirectory: async (path) => listFiles(path).length > 0,
+    exists: async (path) => disk.has(path),
     write: async (path, bytes) => void disk.set(path, bytes),
     remove: async (paths) =>
       paths.flatMap(listFiles).forEach((file) => disk.delete(file)),

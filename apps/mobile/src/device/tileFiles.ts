@@ -72,8 +72,12 @@ function openDirectory(root: Directory): TileFiles {
     },
     imageUri: async (path) =>
       new File(root, path).exists ? urlOf(path) : null,
-    // `File.exists` would block the screen while a whole area is checked.
-    exists: async (path) => (await getInfoAsync(urlOf(path))).exists,
+    hasDirectory: async (path) => new Directory(root, path).exists,
+    async exists(path) {
+      // `File.exists` would block the screen while a whole area is checked.
+      const info = await getInfoAsync(urlOf(path));
+      return info.exists && info.size > 0;
+    },
     async remove(paths) {
       // `File.delete` would block the screen.
       for (const path of paths)

@@ -62,7 +62,10 @@ jest.mock("expo-file-system", () => {
 });
 
 jest.mock("expo-file-system/legacy", () => ({
-  getInfoAsync: async (uri) => ({ exists: mockDisk.has(uri) }),
+  getInfoAsync: async (uri) => ({
+    exists: mockDisk.has(uri),
+    size: mockDisk.get(uri)?.length,
+  }),
   async deleteAsync(uri, options) {
     if (!mockDisk.delete(uri) && !options.idempotent)
       throw new Error("No such file");
@@ -145,6 +148,11 @@ it("reads and removes files, whether they are there or not", async () => {
   expect(await look()).toEqual([true, OLD, URI]);
   await files.remove(["topo/15/1/2.png", PATH]);
   expect(await look()).toEqual([false, null, null]);
+});
+
+it("takes an empty file as missing", async () => {
+  mockDisk.set(URI, new Uint8Array());
+  expect(await files.exists(PATH)).toBe(false);
 });
 
 it("writes a cache file under the system's cache directory", async () => {

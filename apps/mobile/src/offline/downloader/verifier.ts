@@ -90,7 +90,7 @@ export function createVerifier(
   /** A restored backup has the wallet and none of the files, which need no check one by one. */
   async function isDiskEmpty(): Promise<boolean> {
     const results = await Promise.allSettled(
-      TILE_LAYERS.map((layer) => tileFiles.exists(layer)),
+      TILE_LAYERS.map((layer) => tileFiles.hasDirectory(layer)),
     );
     return results.every(
       (result) => result.status === "fulfilled" && !result.value,

@@ -17,7 +17,8 @@ export type TileFiles = {
   read(path: string): Promise<Uint8Array | null>;
   /** A URI that an `Image` can show, or null if there is no such file. */
   imageUri(path: string): Promise<string | null>;
-  /** For a file or a directory. */
+  hasDirectory(path: string): Promise<boolean>;
+  /** False for an empty file too, which a power cut can leave. */
   exists(path: string): Promise<boolean>;
   /** Removes files and whole directories in the given order. Missing ones are skipped. */
   remove(paths: string[]): Promise<void>;

@@ -1,5 +1,6 @@
 import { balanceOf, EMPTY_WALLET, sizeOf } from "@lavina/domain";
 import { block, offlinePhone } from "../../../../../test/support/offline";
+import { IMAGE } from "../../../../../test/support/tileFiles";
 import { walletWith } from "../../../../../test/support/wallet";
 
 jest.useFakeTimers({
@@ -221,6 +222,7 @@ it("stores 50 of the largest areas and years of history in one row", async () =>
   );
 
   expect(await phone.shop.wallet.update(() => wallet)).toBe(true);
+  phone.disk.set("base/10/540/361.png", IMAGE);
   phone.disk.has = () => true;
   await phone.launch();
   expect(phone.wallet()).toEqual(wallet);
