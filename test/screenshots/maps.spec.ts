@@ -37,7 +37,8 @@ test("bulletin-layer", async ({ app, page, walk }) => {
   await map.fileTiles("bulletin").nth(5).waitFor();
   await walk.stop("slopes", "map.bulletin.notSafe");
   await map.longPress(90, 200);
-  await walk.stop("point", "map.point.aspect");
+  await page.getByLabel(walk.words("map.point.aspect")).waitFor();
+  await walk.stop("point");
   await walk.tap("map.point.close");
   await map.zoom("out");
   await walk.stop("areas", "map.bulletin.areas");
@@ -101,7 +102,9 @@ test("areas", async ({ app, page, walk }) => {
   await page.getByRole("textbox").fill("");
   await walk.tap("common.save");
   await walk.stop("rename", "common.nameMissing");
-  await walk.tap("common.close", "offline.areas.deleteNamed");
+  await walk.tap("common.close");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await walk.tap("offline.areas.deleteNamed");
   await walk.stop("delete", "offline.areas.delete.body");
   await walk.tap("common.cancel");
   await app.set({ airplaneMode: true });

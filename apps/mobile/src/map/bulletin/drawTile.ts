@@ -22,8 +22,17 @@ const MIN_SMOOTHED_CELL_PX = 4;
 
 type ClassifiedGrid = { tile: Tile; classes: Uint8Array };
 
-/** Where a grid lies on an image. Its cells beyond the image have negative or too large offsets. */
-type Placement = { cellPx: number; leftPx: number; topPx: number };
+/** The first cell on the image, and the first beyond it, along one axis. */
+type CellRange = { first: number; end: number };
+
+/** Where a grid lies on an image. An offset is negative if the grid starts outside it. */
+type Placement = {
+  cellPx: number;
+  leftPx: number;
+  topPx: number;
+  rows: CellRange;
+  columns: CellRange;
+};
 
 function setPixel(
   scanlines: Uint8Array,
@@ -38,25 +47,36 @@ function setPixel(
     x & 1 ? (byte & 0xf0) | value : (byte & 0x0f) | (value << 4);
 }
 
-/** The first cell on the image, and the first beyond it, along one axis. */
-function getCellRange(offsetPx: number, cellPx: number): [number, number] {
-  return [
-    Math.max(0, -offsetPx / cellPx),
-    Math.min(GRID_SIDE_CELLS, (IMAGE_SIDE_PX - offsetPx) / cellPx),
-  ];
+function getCellRange(offsetPx: number, cellPx: number): CellRange {
+  return {
+    first: Math.max(0, -offsetPx / cellPx),
+    end: Math.min(GRID_SIDE_CELLS, (IMAGE_SIDE_PX - offsetPx) / cellPx),
+  };
+}
+
+function getPlacement(gridTile: Tile, imageTile: Tile): Placement {
+  const gridSidePx = IMAGE_SIDE_PX * 2 ** (imageTile.z - gridTile.z);
+  const cellPx = gridSidePx / GRID_SIDE_CELLS;
+  const leftPx = gridTile.x * gridSidePx - imageTile.x * IMAGE_SIDE_PX;
+  const topPx = gridTile.y * gridSidePx - imageTile.y * IMAGE_SIDE_PX;
+  return {
+    cellPx,
+    leftPx,
+    topPx,
+    rows: getCellRange(topPx, cellPx),
+    columns: getCellRange(leftPx, cellPx),
+  };
 }
 
 function fillCells(
   scanlines: Uint8Array,
   classes: Uint8Array,
-  { cellPx, leftPx, topPx }: Placement,
+  { cellPx, leftPx, topPx, rows, columns }: Placement,
 ): void {
-  const [firstRow, endRow] = getCellRange(topPx, cellPx);
-  const [firstColumn, endColumn] = getCellRange(leftPx, cellPx);
-  const widthPx = (endColumn - firstColumn) * cellPx;
+  const widthPx = (columns.end - columns.first) * cellPx;
   const shift = Math.log2(cellPx);
-  for (let row = firstRow; row < endRow; row++) {
-    const firstCell = row * GRID_SIDE_CELLS + firstColumn;
+  for (let row = rows.first; row < rows.end; row++) {
+    const firstCell = row * GRID_SIDE_CELLS + columns.first;
     const start =
       (topPx + row * cellPx) * SCANLINE_BYTES + 1 + Math.max(leftPx, 0) / 2;
     for (let x = 0; x < widthPx; x += 2) {
@@ -96,15 +116,13 @@ function fillCorner(
 function smoothCorners(
   scanlines: Uint8Array,
   classes: Uint8Array,
-  { cellPx, leftPx, topPx }: Placement,
+  { cellPx, leftPx, topPx, rows, columns }: Placement,
 ): void {
-  const [firstRow, endRow] = getCellRange(topPx, cellPx);
-  const [firstColumn, endColumn] = getCellRange(leftPx, cellPx);
-  const lastRow = Math.min(endRow, GRID_SIDE_CELLS - 1);
-  const lastColumn = Math.min(endColumn, GRID_SIDE_CELLS - 1);
-  for (let row = Math.max(firstRow, 1); row <= lastRow; row++) {
+  const lastRow = Math.min(rows.end, GRID_SIDE_CELLS - 1);
+  const lastColumn = Math.min(columns.end, GRID_SIDE_CELLS - 1);
+  for (let row = Math.max(rows.first, 1); row <= lastRow; row++) {
     for (
-      let column = Math.max(firstColumn, 1);
+      let column = Math.max(columns.first, 1);
       column <= lastColumn;
       column++
     ) {
@@ -145,12 +163,7 @@ function smoothCorners(
 export function drawTile(tile: Tile, grids: ClassifiedGrid[]): Uint8Array {
   const scanlines = new Uint8Array(IMAGE_SIDE_PX * SCANLINE_BYTES);
   for (const grid of grids) {
-    const gridSidePx = IMAGE_SIDE_PX * 2 ** (tile.z - grid.tile.z);
-    const placement = {
-      cellPx: gridSidePx / GRID_SIDE_CELLS,
-      leftPx: grid.tile.x * gridSidePx - tile.x * IMAGE_SIDE_PX,
-      topPx: grid.tile.y * gridSidePx - tile.y * IMAGE_SIDE_PX,
-    };
+    const placement = getPlacement(grid.tile, tile);
     fillCells(scanlines, grid.classes, placement);
     if (placement.cellPx >= MIN_SMOOTHED_CELL_PX)
       smoothCorners(scanlines, grid.classes, placement);

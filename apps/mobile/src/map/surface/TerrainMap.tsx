@@ -126,7 +126,7 @@ function Surface({
       ) : (
         map
       )}
-      {hasCrosshair && <Crosshair />}
+      {hasCrosshair && <Crosshair viewport={viewport} markers={markers} />}
       <PassThrough className="grow" onLayout={onUncoveredLayout}>
         {hasScaleBar && <ScaleBar camera={camera} />}
         {buttons}
