@@ -107,6 +107,7 @@ test("areas", async ({ app, page, walk }) => {
   await walk.tap("offline.areas.deleteNamed");
   await walk.stop("delete", "offline.areas.delete.body");
   await walk.tap("common.cancel");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
   await app.set({ airplaneMode: true });
   await walk.tap("common.showOnMap");
   await mapOn(page).fileTiles("slope").first().waitFor();

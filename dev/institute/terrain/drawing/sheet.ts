@@ -42,9 +42,8 @@ export function drawPng(
   layers: ((sheet: Sheet) => void)[],
 ): Uint8Array<ArrayBuffer> {
   const output = canvas.getContext("2d");
-  const pen = layerCanvas.getContext("2d");
-  output.reset();
-  for (const draw of layers) {
+  for (const [index, draw] of layers.entries()) {
+    const pen = index === 0 ? output : layerCanvas.getContext("2d");
     pen.reset();
     draw({
       pen,
@@ -52,7 +51,7 @@ export function drawPng(
       box: boxOfTile(tile),
       pixelM: pixelSizeM(tile.z),
     });
-    output.drawImage(layerCanvas, 0, 0);
+    if (index > 0) output.drawImage(layerCanvas, 0, 0);
   }
   return new Uint8Array(
     canvas.encodeSync("png", { compressionLevel: 1, filters: PngFilter.None }),
