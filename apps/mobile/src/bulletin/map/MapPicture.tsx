@@ -92,7 +92,9 @@ const AreaOverlay = memo(function AreaOverlay({
   return (
     <>
       <LevelPatterns areas={areas} />
-      <Lakes camera={camera} />
+      <Deferred>
+        <Lakes camera={camera} />
+      </Deferred>
       <Path
         key={layer.view}
         d={areas.map(({ path }) => path).join("")}
