@@ -12,10 +12,12 @@ export async function startProcess(phone, platform) {
   jest.doMock("../../apps/mobile/global.css", () => ({}));
   // Expo's globals are installed already, and its `fetch` would replace Node's with a dead mock.
   jest.doMock("expo/src/winter", () => ({}));
+  const registerComponent = jest.fn();
+  jest.doMock("react-native/Libraries/ReactNative/AppRegistry", () => ({
+    AppRegistry: { registerComponent },
+  }));
   const { controlAppState } = await import("./nativeApp");
-  const { AppRegistry } = await import("react-native");
   controlAppState();
-  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
   await import("../../apps/mobile");
   const [, getRootComponent] = registerComponent.mock.lastCall;
   return getRootComponent();

@@ -1,12 +1,14 @@
 // Babel needs minutes to transform the app's dependencies on a cold cache, and esbuild seconds.
 // So Babel gets only the files that need one of its plugins.
+const { transformSync } = require("@babel/core");
 const babelJest = require("babel-jest");
 const esbuild = require("esbuild");
 const { createHash } = require("node:crypto");
 const { readFileSync } = require("node:fs");
 const appBabelConfig = require("../../apps/mobile/babel.config");
 
-const FLOW_OR_HOISTED_MOCK = /@(no)?flow\b|\bjest\s*\.mock\(/;
+const FLOW_PRAGMA = /@(no)?flow\b/;
+const HOISTED_MOCK = /\bjest\s*\.mock\(/;
 const WORKLET_IMPORT =
   /from "react-native-(reanimated|gesture-handler|worklets)"/;
 
@@ -19,15 +21,31 @@ const CONFIG_FINGERPRINT = JSON.stringify([
 
 const isDependency = (filename) => filename.includes("node_modules");
 
-function needsBabel(source, filename) {
+function needsAppPreset(source, filename) {
   return (
-    FLOW_OR_HOISTED_MOCK.test(source) ||
+    HOISTED_MOCK.test(source) ||
     (!isDependency(filename) && WORKLET_IMPORT.test(source))
   );
 }
 
+function stripFlowTypes(source, filename) {
+  return transformSync(source, {
+    filename,
+    babelrc: false,
+    configFile: false,
+    retainLines: true,
+    plugins: [
+      require.resolve("babel-plugin-syntax-hermes-parser"),
+      require.resolve("@babel/plugin-transform-flow-strip-types"),
+    ],
+  }).code;
+}
+
 function transformWithEsbuild(source, filename, platform) {
-  return esbuild.transformSync(source, {
+  const code = FLOW_PRAGMA.test(source)
+    ? stripFlowTypes(source, filename)
+    : source;
+  return esbuild.transformSync(code, {
     sourcefile: filename,
     loader: /\.(tsx?)$/.exec(filename)?.[1] ?? "jsx",
     format: "cjs",
@@ -53,7 +71,7 @@ exports.createTransformer = ({ platform }) => {
         .update([CONFIG_FINGERPRINT, platform, filename, source].join("\0"))
         .digest("hex"),
     process: (source, filename, options) =>
-      needsBabel(source, filename)
+      needsAppPreset(source, filename)
         ? babel.process(source, filename, options)
         : transformWithEsbuild(source, filename, platform),
   };
