@@ -11,7 +11,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import MapView, { PROVIDER_GOOGLE, type Camera } from "react-native-maps";
 import type { MapViewProps } from "../../providers";
 import { Markers } from "./Markers";
-import { Circles, FilledPolygon, Lines, toLatLng } from "./shapes";
+import { Circles, Lines, Polygons, toLatLng } from "./shapes";
 import { Tiles } from "./Tiles";
 
 function toCamera(camera: MapCamera): Camera {
@@ -42,7 +42,7 @@ function NativeMap(props: NativeMapProps): ReactNode {
   // The event's region has no zoom, and its centre is not the camera's on Android.
   async function reportCamera(): Promise<void> {
     if (!isReady) return;
-    // The question fails if the map has left the screen meanwhile, and then nobody needs the answer.
+    // `getCamera` rejects if the view has been unmounted meanwhile.
     const atRest = await map.current?.getCamera().catch(() => undefined);
     if (atRest?.zoom === undefined) return;
     const { latitude: lat, longitude: lon } = atRest.center;
@@ -81,9 +81,7 @@ function NativeMap(props: NativeMapProps): ReactNode {
         {props.tiles.map((overlay) => (
           <Tiles key={overlay.key} overlay={overlay} maxZoom={props.maxZoom} />
         ))}
-        {props.polygons.map((polygon) => (
-          <FilledPolygon key={polygon.key} polygon={polygon} />
-        ))}
+        <Polygons polygons={props.polygons} />
         <Circles circles={props.circles} />
         <Lines lines={props.lines} />
         <Markers markers={props.markers} />

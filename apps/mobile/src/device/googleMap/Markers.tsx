@@ -40,11 +40,14 @@ function SymbolMarker({ marker, zIndex }: SymbolMarkerProps): ReactNode {
 
 type MarkersProps = { markers: MapMarker[] };
 
-/** The key omits the coordinate, since remounting a marker on each GPS fix makes it flicker. */
+/**
+ * The key omits the coordinate, since remounting a marker on each GPS fix makes it flicker. It
+ * includes the index, since Android reads a marker's `zIndex` only at mount.
+ */
 export function Markers({ markers }: MarkersProps): ReactNode {
   return markers.map((marker, index) => (
     <SymbolMarker
-      key={`${marker.id}/${getSymbolKey(marker)}`}
+      key={`${marker.id}/${getSymbolKey(marker)}/${index}`}
       marker={marker}
       zIndex={index}
     />

@@ -15,6 +15,7 @@ type TilesProps = { overlay: TileOverlay; maxZoom: number };
  */
 export function Tiles({ overlay, maxZoom }: TilesProps): ReactNode {
   // iOS may lose the zIndex that a layer mounts with, but keeps one that changes afterwards.
+  // It starts higher: passing an older layer of its zIndex would reinsert and reload that one.
   const [isAttached, setAttached] = useState(Platform.OS !== "ios");
   useEffect(() => {
     if (isAttached) return;
@@ -27,7 +28,7 @@ export function Tiles({ overlay, maxZoom }: TilesProps): ReactNode {
       urlTemplate={overlay.urlTemplate}
       tileSize={overlay.tileSizePx}
       maximumNativeZ={maxZoom}
-      zIndex={overlay.zIndex * Z_INDEX_STEP - (isAttached ? 0 : 1)}
+      zIndex={overlay.zIndex * Z_INDEX_STEP + (isAttached ? 0 : 1)}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { MapPolygon, MapViewProps } from "../../providers";
 // Every shape is keyed by its content: when a map is shown again, Android brings its shapes back
 // as they were first mounted.
 
-/** Leaves a gap below each tile overlay, which iOS uses while mounting it. */
+/** Leaves a gap above each tile overlay, which iOS uses while mounting it. */
 export const Z_INDEX_STEP = 10;
 const CIRCLE_Z_INDEX = 1000;
 const FIRST_LINE_Z_INDEX = CIRCLE_Z_INDEX + 1;
@@ -21,7 +21,7 @@ export function toLatLng({ lat, lon }: LatLon): LatLng {
 type FilledPolygonProps = { polygon: MapPolygon };
 
 /** On Android, `zIndex` takes effect only with patches/react-native-maps. */
-export const FilledPolygon = memo(function FilledPolygon({
+const FilledPolygon = memo(function FilledPolygon({
   polygon: { rings, zIndex, color, border },
 }: FilledPolygonProps): ReactNode {
   const [outerRing = [], ...holes] = rings.map((ring) =>
@@ -38,6 +38,18 @@ export const FilledPolygon = memo(function FilledPolygon({
     />
   );
 });
+
+/**
+ * Sorted by key, since a new bulletin lists its regions in another order, and iOS never draws a
+ * polygon again that React has moved (`didRemoveFromMap` in RNMapsGooglePolygonView.mm).
+ */
+export function Polygons({
+  polygons,
+}: Pick<MapViewProps, "polygons">): ReactNode {
+  return [...polygons]
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map((polygon) => <FilledPolygon key={polygon.key} polygon={polygon} />);
+}
 
 export function Circles({ circles }: Pick<MapViewProps, "circles">): ReactNode {
   return circles.map(({ centre, radiusM, color }) => (
