@@ -28,7 +28,7 @@ export function downloadsOn(app: App, page: Page) {
 
     async launch(switches = {}) {
       await mapOn(page).startAt(CAMERA);
-      await app.launch(switches);
+      await app.launch({ repeatsOneTile: true, ...switches });
       await app.openTab("Map");
     },
 

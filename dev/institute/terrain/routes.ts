@@ -9,6 +9,7 @@ import { hasTopo } from "./topoCoverage";
 import { orderGrid, orderTile } from "./workshop";
 
 const GRID_ZOOMS = { minZoom: 10, maxZoom: 14 };
+const REPEATED_TILE: Tile = { z: 14, x: 8640, y: 5778 };
 
 /** Null if there is no such tile at these zooms. */
 function tileOf(
@@ -26,6 +27,9 @@ function degreesOf(text: string | undefined, limit: number): number | null {
 }
 
 export function terrainRoutes({ switches }: InstituteState): Hono {
+  const getSourceTile = (tile: Tile): Tile =>
+    switches.repeatsOneTile ? REPEATED_TILE : tile;
+
   return new Hono()
     .get(
       "/app/v1/tiles/catalogue",
@@ -57,7 +61,8 @@ export function terrainRoutes({ switches }: InstituteState): Hono {
         .map(({ id }) => id)
         .filter((id) => id !== "topo" || hasTopo(boxOfTile(tile), countries));
       if (drawn.length === 0) return c.notFound();
-      return c.body(await orderTile({ layers: drawn, tile, countries }), 200, {
+      const order = { layers: drawn, tile: getSourceTile(tile), countries };
+      return c.body(await orderTile(order), 200, {
         "Content-Type": "image/png",
       });
     })
@@ -78,7 +83,7 @@ export function terrainRoutes({ switches }: InstituteState): Hono {
       async (c) => {
         const tile = tileOf(c.req.param(), GRID_ZOOMS);
         if (!tile) return c.notFound();
-        return c.body(await orderGrid(tile), 200, {
+        return c.body(await orderGrid(getSourceTile(tile)), 200, {
           "Content-Type": "application/octet-stream",
         });
       },
