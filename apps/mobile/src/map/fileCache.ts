@@ -43,7 +43,11 @@ export function createFileCache({
       if (!tag) return null;
       index.delete(path);
       index.set(path, tag);
-      return (await cacheFiles.exists(path)) ? tag : null;
+      if (await cacheFiles.exists(path)) return tag;
+      // A later write may fail halfway, and its file must not inherit this tag.
+      index.delete(path);
+      isSaved = false;
+      return null;
     },
     async addFile(path, tag = []) {
       const index = await loadIndex();

@@ -17,6 +17,7 @@ import {
   createTilePainter,
   IMAGE_DIRECTORY,
   listGridTiles,
+  NO_IMAGE,
   type GridZooms,
 } from "./tilePainter";
 
@@ -95,10 +96,18 @@ export function createPainter(
     await runSerially(() =>
       cache.pruneDirectory(IMAGE_DIRECTORY, spec.forecastKey),
     );
+    let paintError: unknown;
     const results = await Promise.all(
-      listTilesFromCentre(viewport).map(completeTile),
+      listTilesFromCentre(viewport).map((tile) =>
+        completeTile(tile).catch((error: unknown) => {
+          paintError = error;
+          // An image that was reported earlier is now purged or truncated.
+          onTile(tile, NO_IMAGE);
+        }),
+      ),
     );
     if (fetchError) logger.warn("Grid download failed", fetchError);
+    if (paintError) throw paintError;
     return results.every(Boolean);
   }
 

@@ -80,9 +80,9 @@ export function FullMap({
 }: FullMapProps): ReactNode {
   const store = useMapStore();
   const playHaptic = useHaptics();
-  const locating = useLocate();
   const position = usePositionShapes();
   const [viewport, setViewport] = useState<Viewport | null>(null);
+  const locating = useLocate(viewport);
   const [point, setPoint] = useState<LatLon | null>(null);
   const [isLayersOpen, setLayersOpen] = useState(false);
   const bulletin = useBulletinLayer(viewport, focus?.problemType);
@@ -177,7 +177,6 @@ export function FullMap({
         frame={frame}
         reframeOn={reframeOn}
         centre={locating.centre}
-        keptInSight={point}
         showsSlope={bulletin.showsSlope}
         hasCrosshair={centreRegion !== null}
         tiles={bulletin.tiles}

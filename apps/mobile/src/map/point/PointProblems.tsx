@@ -53,7 +53,8 @@ export function PointProblems({
   const { t } = useLocale();
   const { reading, cell } = terrain;
   const slope = {
-    elevationM: (cell ?? reading).elevationM,
+    // A cell that is too coarse for an aspect can be 150 m off in elevation.
+    elevationM: (cell?.aspect ? cell : reading).elevationM,
     slopeDeg: Math.max(reading.slopeDeg, cell?.slopeDeg ?? 0),
     aspect: cell?.aspect ?? null,
   };

@@ -77,11 +77,9 @@ function Surface({
   const { t } = useLocale();
   const { catalogue } = useMapStore();
   const sources = useMapSources({ isPlain, showsSlope });
-  const [uncovered, onUncoveredLayout] = useSize();
   const { camera, target, moveCamera, followView } = useCamera(
     sources,
     size,
-    (uncovered ?? size).height,
     cameraOptions,
   );
   const viewport = useMemo(() => ({ camera, size }), [camera, size]);
@@ -127,7 +125,7 @@ function Surface({
         map
       )}
       {hasCrosshair && <Crosshair viewport={viewport} markers={markers} />}
-      <PassThrough className="grow" onLayout={onUncoveredLayout}>
+      <PassThrough className="grow">
         {hasScaleBar && <ScaleBar camera={camera} />}
         {buttons}
       </PassThrough>

@@ -1,7 +1,6 @@
 import {
   cameraFraming,
   coordinateAt,
-  viewPointOf,
   type BBox,
   type LatLon,
   type MapCamera,
@@ -18,14 +17,6 @@ const FRAME_SHARE = { width: 0.85, height: 0.75 };
 const CREDIT_HEIGHT_PT = 32;
 /** A phone reports level 15 as 15.000001, which must not count as needing level 16. */
 const ZOOM_DECIMALS = 4;
-/** Half a marker, and the scale bar. */
-const CLEARANCE_PT = 44;
-
-/** Moves what the map shows up the screen. */
-function shiftUp(camera: MapCamera, size: ViewSize, byPt: number): MapCamera {
-  const centre = { x: size.width / 2, y: size.height / 2 + byPt };
-  return { ...camera, ...coordinateAt(camera, size, centre) };
-}
 
 function getFramingCamera(
   frame: BBox | MapCamera,
@@ -46,7 +37,9 @@ function getFramingCamera(
     Math.min(centred.zoom, offlineZoom ?? Infinity),
     CAMERA_ZOOMS.minZoom,
   );
-  return shiftUp({ ...centred, zoom }, size, CREDIT_HEIGHT_PT / 2);
+  // The frame is centred above the credit, so the camera's centre lies below the frame's.
+  const centre = { x: size.width / 2, y: (size.height + CREDIT_HEIGHT_PT) / 2 };
+  return { ...coordinateAt({ ...centred, zoom }, size, centre), zoom };
 }
 
 /** Each of these follows from an action of the user's. Nothing else moves the camera. */
@@ -57,8 +50,6 @@ export type CameraOptions = {
   reframeOn?: unknown;
   /** The map centres on it, at zoom 13 or closer, whenever it is a new object. */
   centre?: LatLon | null;
-  /** The map moves up if the panel comes to cover this point. */
-  keptInSight?: LatLon | null;
   isInteractive?: boolean;
 };
 
@@ -73,14 +64,7 @@ type CameraControl = {
 export function useCamera(
   sources: MapSources,
   size: ViewSize,
-  uncoveredHeight: number,
-  {
-    frame,
-    reframeOn,
-    centre,
-    keptInSight,
-    isInteractive = true,
-  }: CameraOptions,
+  { frame, reframeOn, centre, isInteractive = true }: CameraOptions,
 ): CameraControl {
   const { view } = useMapStore();
   const [target, setTarget] = useState(() =>
@@ -106,16 +90,6 @@ export function useCamera(
   useEffect(() => {
     if (centre) centreOn(centre);
   }, [centre]);
-
-  const uncoverPoint = useEffectEvent((point: LatLon) => {
-    const { y } = viewPointOf(camera, size, point);
-    const hiddenByPt = y + CLEARANCE_PT - uncoveredHeight;
-    if (hiddenByPt > 0 && y <= size.height)
-      moveCamera(shiftUp(camera, size, hiddenByPt));
-  });
-  useEffect(() => {
-    if (keptInSight) uncoverPoint(keptInSight);
-  }, [keptInSight, uncoveredHeight]);
 
   function followView({ lat, lon, zoom }: MapCamera): void {
     if (isInteractive)

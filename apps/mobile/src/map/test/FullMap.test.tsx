@@ -1,4 +1,4 @@
-import { latToTileY, viewPointOf } from "@lavina/domain";
+import { coordinateAt, latToTileY, viewPointOf } from "@lavina/domain";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { after, around, DAVOS, PHONE, stopTheClock } from "./fixtures";
@@ -8,6 +8,18 @@ stopTheClock();
 
 function getGridElevationM(point) {
   return 2000 + Math.floor((latToTileY(point.lat, 14) % 1) * 128);
+}
+
+/** Taps "Show my position" before the GPS has a fix. */
+async function requestPosition() {
+  const opened = await openMap();
+  const watch = jest.fn(() => () => undefined);
+  opened.location.watch = watch;
+  await press("Show my position");
+  const [onFix] = watch.mock.lastCall;
+  const reportFix = (lat) =>
+    doAndWait(() => onFix({ lat, lon: 7.75, accuracyM: 20, atMs: Date.now() }));
+  return { ...opened, reportFix };
 }
 
 describe("a long-press", () => {
@@ -138,6 +150,28 @@ describe("the camera", () => {
     expect(shown.camera).toEqual(framed);
   });
 
+  it("stays put when the point card covers the pressed point", async () => {
+    const { shown, longPress } = await openMap();
+    const expected = shown.camera;
+    await longPress(coordinateAt(expected, PHONE, { x: 100, y: 760 }));
+    expect(shown.camera).toBe(expected);
+  });
+
+  it("ignores a late first fix once the user has moved the map", async () => {
+    const { shown, drag, reportFix } = await requestPosition();
+    const expected = shown.camera;
+    await drag({ lat: 46.8, lon: 9.85, zoom: 13 });
+    await reportFix(46.02);
+    expect(shown.camera).toBe(expected);
+  });
+
+  it("centres on the first fix after the view has reported the same camera again", async () => {
+    const { shown, drag, reportFix } = await requestPosition();
+    await drag({ ...shown.camera, lat: shown.camera.lat + 1e-6 });
+    await reportFix(46.02);
+    expect(shown.camera.lat).toBe(46.02);
+  });
+
   async function loseSignalAtZoom16() {
     const opened = await openMap();
     await opened.addArea(around(DAVOS, 0.1), 14);
@@ -252,19 +286,10 @@ it("draws the active tour until it is switched off", async () => {
 });
 
 it("centres on the first fix only, and greys the dot when no more come", async () => {
-  const { shown, location } = await openMap();
-  let report;
-  location.watch = (onFix) => {
-    report = (lat) =>
-      doAndWait(() =>
-        onFix({ lat, lon: 7.75, accuracyM: 20, atMs: Date.now() }),
-      );
-    return () => undefined;
-  };
-  await press("Show my position");
+  const { shown, reportFix } = await requestPosition();
   expect(screen.getByText("Finding your position…")).toBeVisible();
-  await report(46.02);
-  await report(46.03);
+  await reportFix(46.02);
+  await reportFix(46.03);
   expect(shown).toMatchObject({
     camera: { lat: 46.02, lon: 7.75 },
     markers: [{ point: { lat: 46.03 } }],

@@ -1,12 +1,7 @@
-import {
-  bboxContains,
-  bboxOfPositions,
-  HOUR_MS,
-  tileXToLon,
-  tileYToLat,
-} from "@lavina/domain";
+import { HOUR_MS, shapeContains, tileXToLon, tileYToLat } from "@lavina/domain";
 import { screen } from "@testing-library/react-native";
 import { problem } from "../../../../../test/support/caaml";
+import { MapColors } from "../colors";
 import { around, DAVOS, stopTheClock } from "./fixtures";
 import { openMap, pass, press } from "./openMap";
 
@@ -28,9 +23,9 @@ const listImageOverlays = ({ tiles }) =>
 
 const isMarkedUnknown = ({ polygons }, point) =>
   polygons.some(
-    ({ key, rings }) =>
-      key.startsWith("unknown/") &&
-      bboxContains(bboxOfPositions(rings[0]), point),
+    ({ color, rings }) =>
+      color === MapColors.unknownOverlay &&
+      shapeContains({ type: "MultiPolygon", coordinates: [rings] }, point),
   );
 
 async function finishPainting() {
@@ -77,6 +72,22 @@ describe("the Bulletin layer", () => {
     expect(listImageOverlays(shown)[0].key).not.toBe(keyBefore);
   });
 
+  it("marks ground as unknown while its purged image cannot be written again", async () => {
+    const { shown, cacheFiles, drag } = await openLayer();
+    await cacheFiles.remove(["bulletin"]);
+    const { write } = cacheFiles;
+    cacheFiles.write = async (path, bytes) => {
+      await write(path, bytes.subarray(0, 100));
+      throw new Error("Disk full");
+    };
+    // The second pass finds the truncated files of the first.
+    for (let passCount = 0; passCount < 2; passCount++) {
+      await drag({ ...DAVOS, zoom: 13 });
+      await finishPainting();
+      expect(isMarkedUnknown(shown, DAVOS)).toBe(true);
+    }
+  });
+
   it("says that unpainted ground is not safe", async () => {
     await openLayer();
     expect(screen.getByText(/can be dangerous too/)).toBeVisible();
@@ -104,6 +115,13 @@ describe("the Bulletin layer", () => {
     expect(shown.markers).toMatchObject([
       { kind: "level", rating: { level: 3 } },
     ]);
+  });
+
+  it("marks the ground outside all regions as unknown below zoom 13", async () => {
+    const { shown, drag } = await openLayer();
+    await drag({ ...DAVOS, zoom: 10 });
+    expect(isMarkedUnknown(shown, { lat: 46.8, lon: 10.1 })).toBe(true);
+    expect(isMarkedUnknown(shown, DAVOS)).toBe(false);
   });
 
   it.each([9, 14])(
@@ -189,6 +207,14 @@ describe("the point card", () => {
     await longPress(getCellCentre(62));
     expect(screen.getByText("Up to 31° within 13 m")).toBeVisible();
     expect(screen.getByText("Named in the bulletin")).toBeVisible();
+  });
+
+  it("matches by the server's elevation where the phone has only a coarse cell", async () => {
+    const { longPress } = await openArea({
+      problems: [{ ...NORTH_WIND_SLAB, elevation: { lowerBound: "2400" } }],
+    });
+    await longPress({ lat: 46.72, lon: 9.95 });
+    expect(screen.getByText("May apply: aspect unknown")).toBeVisible();
   });
 
   it("lists every possible problem while the aspect is unknown", async () => {
