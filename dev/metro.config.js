@@ -12,4 +12,7 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
     platform,
   );
 
+// The browser has its own console, and React would print five lines here for each page load.
+config.server.forwardClientLogs = false;
+
 module.exports = config;
