@@ -20,7 +20,8 @@ export async function launchBulletinStore(startTime) {
     if (!url.includes("caaml"))
       return Response.json({ features: app.server.features });
     app.server.requestCount++;
-    const headers = { Date: new Date(app.getTrueTimeMs()).toUTCString() };
+    const serverTimeMs = app.getTrueTimeMs() + app.server.clockErrorMs;
+    const headers = { Date: new Date(serverTimeMs).toUTCString() };
     return Response.json({ bulletins: app.server.bulletins }, { headers });
   }
 
@@ -30,7 +31,9 @@ export async function launchBulletinStore(startTime) {
       bulletins: null,
       features: [feature({ id: "CH-1111" })],
       requestCount: 0,
+      clockErrorMs: 0,
     },
+    rows: keyValueStore.rows,
     stop: () => undefined,
     async restart() {
       await jest.advanceTimersByTimeAsync(0);

@@ -8,6 +8,7 @@ import {
   controlAppState,
   mountApp,
   phoneServices,
+  press,
 } from "../../../test/support/nativeApp";
 import { memoryStore } from "../../../test/support/phone";
 import { registerBackgroundRefresh } from "../src/device/backgroundRefresh";
@@ -37,12 +38,12 @@ function setTime(swissTime, switches = {}) {
   Object.assign(institute.switches, { lateIssue: "no", ...switches });
 }
 
-/** Only the bulletin's call goes out, so that no other request outlives a test. */
-function createServices() {
+/** Only calls that match `urlPattern` go out, so that no other request outlives a test. */
+function createServices(urlPattern = /caaml/) {
   return phoneServices({
     baseUrl: institute.url,
     fetch: async (url, init) =>
-      url.includes("/caaml/") ? fetch(url, init) : Response.error(),
+      urlPattern.test(url) ? fetch(url, init) : Response.error(),
     keyValueStore,
   });
 }
@@ -52,8 +53,8 @@ async function waitForRefresh() {
   if (issue.getState().isRefreshing) await act(() => issue.refresh());
 }
 
-async function launchApp() {
-  services = createServices();
+async function launchApp(urlPattern) {
+  services = createServices(urlPattern);
   await mountApp(services);
   await waitForRefresh();
 }
@@ -144,11 +145,30 @@ describe("around 17:00", () => {
     ).toBeVisible();
   });
 
+  it("prefetches the weather although the issue is late", async () => {
+    setTime("16:30");
+    await launchApp();
+    const prefetch = jest.spyOn(storesFor(services).weather, "prefetch");
+    setTime("17:02", { lateIssue: "tendency" });
+    await pullToRefresh();
+    expect(prefetch).toHaveBeenCalled();
+  });
+
   it("says that the bulletin has not come yet on a first launch", async () => {
     setTime("17:02", { lateIssue: "tendency" });
     await launchApp();
     expect(screen.getByText("The bulletin has not come yet")).toBeVisible();
   });
+});
+
+it("calls the forecast today's in Knowledge while a slow phone still shows yesterday", async () => {
+  setTime("01:00");
+  institute.switches.nowMs = Date.now();
+  jest.setSystemTime(Date.parse("2027-01-06T22:00+01:00"));
+  await launchApp(/caaml|articles/);
+  await act(() => storesFor(services).knowledge.library.refresh());
+  await press("Knowledge");
+  expect(screen.getByText("In today’s bulletin")).toBeVisible();
 });
 
 it("shows no change for a starred region once the season has ended", async () => {

@@ -12,6 +12,7 @@ import {
   type ReadonlyStore,
   type Stop,
 } from "../lib";
+import type { HistoryStore } from "./changes/historyStore";
 import type { BulletinClock } from "./clock";
 
 /** Null without a bulletin. `getState` reads the clock, so it is right even if no timer has fired. */
@@ -23,6 +24,7 @@ export type FreshnessStore = ReadonlyStore<Freshness | null> & {
 export function createFreshnessStore(
   issue: Query<Issue>,
   clock: BulletinClock,
+  history: HistoryStore,
 ): FreshnessStore {
   const { setState, ...notified } = createStore<Freshness | null>(() => null);
 
@@ -30,9 +32,8 @@ export function createFreshnessStore(
     const validity = issue.getState().cached?.value.validity;
     if (!validity) return null;
     const freshness = getFreshness(validity, clock.getNowMs());
-    return freshness === "current" && clock.wasSetBack()
-      ? "updateDue"
-      : freshness;
+    const isUncertain = clock.wasSetBack() || history.hasNewerIssue();
+    return freshness === "current" && isUncertain ? "updateDue" : freshness;
   }
 
   function start(): Stop {

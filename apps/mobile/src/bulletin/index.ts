@@ -1,4 +1,9 @@
-export { BulletinProvider, useBulletin, useRegion } from "./BulletinProvider";
+export {
+  BulletinProvider,
+  useBulletin,
+  useBulletinNow,
+  useRegion,
+} from "./BulletinProvider";
 export { useMarkRegionSeen } from "./changes";
 export { RegionForecast } from "./detail/RegionForecast";
 export { NationalTexts } from "./detail/NationalTexts";

@@ -40,21 +40,10 @@ export function createIssueQuery(
   clock: BulletinClock,
 ): IssueQuery {
   const checkedAtMs = createStore(() => 0);
-  const emptySinceMs = createPersistedStore(
+  const emptySince = createPersistedStore(
     storage.openRow(EMPTY_SINCE_ROW),
     null,
   );
-
-  async function measureEmptyDuration(
-    reply: Issue,
-    timeMs: number,
-  ): Promise<number> {
-    const isEmpty = !reply.validity && !isAwaited(reply);
-    await emptySinceMs.update((sinceMs) =>
-      isEmpty ? (sinceMs ?? timeMs) : null,
-    );
-    return timeMs - (emptySinceMs.getState() ?? timeMs);
-  }
 
   async function fetchValue(
     cached: Tagged<Issue> | null,
@@ -66,16 +55,20 @@ export function createIssueQuery(
       signal,
       onServerTime: (timeMs) => (serverOffsetMs = timeMs - Date.now()),
     });
-    const serverTimeMs = Date.now() + serverOffsetMs;
-    const emptyDurationMs = await measureEmptyDuration(reply, serverTimeMs);
-    clock.advanceTo(serverTimeMs);
+    const phoneTimeMs = Date.now();
+    const serverTimeMs = phoneTimeMs + serverOffsetMs;
+    const isEmpty = !reply.validity && !isAwaited(reply);
+    await emptySince.update((sinceMs) =>
+      isEmpty ? (sinceMs ?? Math.min(phoneTimeMs, serverTimeMs)) : null,
+    );
     const issue = applyReply(cached, reply, {
       serverTimeMs,
-      nowMs: clock.getNowMs(),
-      emptyDurationMs,
+      phoneTimeMs,
+      emptySinceMs: isEmpty ? emptySince.getState() : null,
     });
     if (issue) clock.reset(serverOffsetMs);
-    checkedAtMs.setState(Math.max(Date.now(), serverTimeMs));
+    else clock.advanceTo(serverTimeMs);
+    checkedAtMs.setState(Math.max(phoneTimeMs, serverTimeMs));
     void clock.save();
     if (!issue)
       throw new Failure(

@@ -85,8 +85,8 @@ export function createBulletinStore(
   });
   const clock = createBulletinClock(storage);
   const issue = createIssueQuery(context, settings.language, clock);
-  const freshness = createFreshnessStore(issue, clock);
   const history = createHistoryStore(storage, issue);
+  const freshness = createFreshnessStore(issue, clock, history);
   const pinned = createPersistedStore(rows.pinned, []);
   const names = createPersistedStore(storage.openRow(NAMES_ROW), {});
   const index = createStore(() => indexRegions([]));
@@ -124,12 +124,12 @@ export function createBulletinStore(
     updateIndex();
   }
 
-  /** By the phone's clock. An empty reply can be the gap between two issues, so it is overdue. */
-  function getDueAtMs({ validity }: Issue): number {
-    const offsetMs = clock.getNowMs() - Date.now();
-    return validity && !clock.wasSetBack()
-      ? getSuccessorDueMs(validity) - offsetMs
-      : -Infinity;
+  /** By the phone's clock. An empty or partial reply can be the gap between two issues, so it is overdue. */
+  function getDueAtMs({ validity, unrated }: Issue): number {
+    const isPartial = unrated.some(({ reason }) => reason === "notIssued");
+    if (!validity || isPartial || freshness.getState() !== "current")
+      return -Infinity;
+    return getSuccessorDueMs(validity) - (clock.getNowMs() - Date.now());
   }
 
   async function refreshShapes(): Promise<void> {

@@ -1,6 +1,7 @@
 import {
   ASPECTS,
   DANGER_LEVELS,
+  isTendency,
   LANGUAGES,
   PERIODS,
   PRECIPITATION_TYPES,
@@ -181,6 +182,25 @@ const IssueRowV1 = createCacheSchema(
   }),
 );
 
+/** Release 1.0.0 stored tendency bulletins as an issue, with the problem type "other". */
+function excludeTendency(issue: Issue): Issue {
+  const types = new Set(issue.regions.flatMap(({ problems }) => problems));
+  const hasOnlyUntypedProblems = types.size === 1 && types.has("other");
+  if (!issue.validity || !isTendency(issue.validity, hasOnlyUntypedProblems))
+    return issue;
+  return {
+    ...issue,
+    id: "",
+    validity: null,
+    regions: [],
+    unrated: issue.regions.map(({ id, name }) => ({
+      id,
+      name,
+      reason: "notIssued",
+    })),
+  };
+}
+
 /** Version 1 had no weather figures, and joined the two weather texts with the forecast first. */
 function migrateFromV1(data: unknown): CacheEntry<PackedIssue> {
   const {
@@ -208,7 +228,9 @@ function migrateFromV1(data: unknown): CacheEntry<PackedIssue> {
     : [];
   // The other rows of release 1.0.0 identify an issue by its publication time.
   const id = validity?.issuedAt ?? "";
-  return { value: packIssue({ ...issue, id, regions }), fetchedAtMs };
+  const migrated = excludeTendency({ ...issue, id, regions });
+  // With its ETag, a 304 would keep the issue as release 1.0.0 parsed it.
+  return { value: packIssue({ ...migrated, etag: null }), fetchedAtMs };
 }
 
 const ISSUE_ROW = defineRow<CacheEntry<PackedIssue>>()({

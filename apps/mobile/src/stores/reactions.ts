@@ -15,10 +15,7 @@ export function startStores({
 }: Stores): Stop {
   return stopAll(
     onForeground(() => settings.followSystemLanguage()),
-    bulletin.issue.subscribe(({ cached }, previous) => {
-      if (cached === previous.cached) return;
-      void weather.prefetch();
-    }),
+    bulletin.issue.checkedAtMs.subscribe(() => void weather.prefetch()),
     bulletin.pinned.subscribe(() => void weather.prefetch()),
     ...[bulletin, overview, knowledge, map, shop, offline, tours].map((store) =>
       store.start(),

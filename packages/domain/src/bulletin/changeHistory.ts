@@ -45,23 +45,24 @@ function retainUnseen(
   });
 }
 
-/** Returns `history` itself unless `issue` is a new one. */
+/** Returns `history` itself if it already holds `issue` in full. */
 export function recordIssue(
   history: ChangeHistory | null,
   issue: Issue,
 ): ChangeHistory | null {
-  if (!issue.validity || history?.issueId === issue.id) return history;
+  const isRecorded = history?.issueId === issue.id;
+  if (!issue.validity || (isRecorded && history.current.hasProblemDetails))
+    return history;
   const day = getForecastDay(issue.validity);
+  const groups = groupByDanger(issue.regions);
+  const current = { day, hasProblemDetails: true, groups };
+  if (isRecorded) return { ...history, current };
   const recentBaselines = (history?.baselines ?? []).filter(
     (digest) => Date.parse(day) - Date.parse(digest.day) <= MAX_BASELINE_AGE_MS,
   );
   return {
     issueId: issue.id,
-    current: {
-      day,
-      hasProblemDetails: true,
-      groups: groupByDanger(issue.regions),
-    },
+    current,
     seenRegionIds: [],
     baselines: history
       ? [

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, isoTime, type IsoTime } from "../time";
+import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, type IsoTime } from "../time";
 import { computeIssueId, deriveIssueId } from "./identity";
 import type { Forecast, Issue, Validity } from "./types";
 
@@ -6,6 +6,27 @@ import type { Forecast, Issue, Validity } from "./types";
 export const MAX_PUBLICATION_LEAD_MS = 2 * HOUR_MS;
 /** How long replies must stay empty before an announced successor is given up. */
 const MIN_EMPTY_DURATION_MS = 2 * DAY_MS;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+
+export function isPublishedInFuture(
+  { issuedAt }: Validity,
+  nowMs: number,
+): boolean {
+  return Date.parse(issuedAt) > nowMs + CLOCK_TOLERANCE_MS;
+}
+
+/** SLF's reduced bulletin for the day after has no marker, so two of its three signs must agree. */
+export function isTendency(
+  { issuedAt, validFrom, nextUpdate }: Validity,
+  hasOnlyUntypedProblems: boolean,
+): boolean {
+  const signs = [
+    nextUpdate !== null && nextUpdate < validFrom,
+    Date.parse(validFrom) - Date.parse(issuedAt) > MAX_PUBLICATION_LEAD_MS,
+    hasOnlyUntypedProblems,
+  ];
+  return signs.filter(Boolean).length >= 2;
+}
 
 /**
  * The one ordering of bulletins, within a reply and between replies. Positive if `a` supersedes
@@ -38,24 +59,24 @@ export function combineValidities(validities: Validity[]): Validity {
   };
 }
 
-/** True if the reply held only tendency bulletins: the season is on, but the issue is late. */
+/** True if the reply held only tendency or future bulletins: the season is on, but the issue is late. */
 export function isAwaited({ validity, unrated }: Issue): boolean {
   return validity === null && unrated.length > 0;
 }
 
 type ReplyTiming = {
   serverTimeMs: number;
-  /** The later of the server's clock and the phone's. */
-  nowMs: number;
-  /** The time from the first of an unbroken run of empty replies to this one. */
-  emptyDurationMs: number;
+  phoneTimeMs: number;
+  /** When the current run of empty replies began. Null if this reply is not empty. */
+  emptySinceMs: number | null;
 };
 
 /** The server's time, except that a whole issue counts as started from shortly before its start. */
 function getRankingTime(
   issues: Issue[],
-  { serverTimeMs, nowMs }: ReplyTiming,
+  { serverTimeMs, phoneTimeMs }: ReplyTiming,
 ): IsoTime {
+  const nowMs = Math.max(serverTimeMs, phoneTimeMs);
   const earlyStartsMs = issues
     .map(({ regions }) =>
       Math.min(...regions.map(({ validFrom }) => Date.parse(validFrom))),
@@ -121,6 +142,19 @@ function mergeIssues(
   };
 }
 
+/** Both clocks must agree, so that one wrong clock cannot erase a bulletin. */
+function hasSeasonEnded(
+  { validUntil, nextUpdate }: Validity,
+  { serverTimeMs, phoneTimeMs, emptySinceMs }: ReplyTiming,
+): boolean {
+  if (emptySinceMs === null) return false;
+  const expiryMs = Date.parse(validUntil);
+  const endMs = nextUpdate
+    ? Math.max(expiryMs, emptySinceMs) + MIN_EMPTY_DURATION_MS
+    : expiryMs;
+  return Math.min(serverTimeMs, phoneTimeMs) >= endMs;
+}
+
 /** The issue to show after `reply`. Null if the reply has nothing that may replace `cached`. */
 export function applyReply(
   cached: Issue | null,
@@ -128,17 +162,20 @@ export function applyReply(
   timing: ReplyTiming,
 ): Issue | null {
   if (!cached || !isDated(cached)) return reply;
-  if (!isDated(reply)) {
-    const { validUntil, nextUpdate } = cached.validity;
-    if (isAwaited(reply) || timing.nowMs < Date.parse(validUntil)) return null;
-    return nextUpdate === null ||
-      timing.emptyDurationMs >= MIN_EMPTY_DURATION_MS
-      ? reply
-      : null;
-  }
+  if (!isDated(reply))
+    return hasSeasonEnded(cached.validity, timing) ? reply : null;
   // Each language has its own publication time.
   const isTranslation =
     reply.lang !== cached.lang && reply.id === computeIssueId(cached);
-  const issue = isTranslation ? reply : mergeIssues(cached, reply, timing);
+  const replacesMisdated =
+    reply.validity.validFrom === cached.validity.validFrom &&
+    isPublishedInFuture(
+      cached.validity,
+      Math.max(timing.serverTimeMs, timing.phoneTimeMs),
+    );
+  const issue =
+    isTranslation || replacesMisdated
+      ? reply
+      : mergeIssues(cached, reply, timing);
   return issue && { ...issue, id: deriveIssueId(issue, cached) };
 }

@@ -34,11 +34,10 @@ export function bulletinCalls(http: Http): BulletinCalls {
           maxBytes: 6_000_000,
         },
         (bulletins, etag) => {
-          const nowMs = serverTimeMs ?? Date.now();
           const { issue, hasUpcomingBulletins } = readIssue(
             bulletins,
             lang,
-            nowMs,
+            serverTimeMs,
           );
           // The same bytes will mean another issue later, so "not modified" must not be asked.
           return { ...issue, etag: hasUpcomingBulletins ? null : etag };

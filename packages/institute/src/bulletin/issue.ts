@@ -4,9 +4,10 @@ import {
   computeIssueId,
   Failure,
   isoTime,
+  isPublishedInFuture,
+  isTendency,
   languageOf,
   MAX_PUBLICATION_LEAD_MS,
-  MINUTE_MS,
   type IsoTime,
   type Issue,
   type Language,
@@ -24,29 +25,22 @@ import { memoizeByJson } from "./memoize";
 
 /** Four issues of SLF's 149 regions. */
 const MAX_REGION_ENTRIES = 600;
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 type Bulletin = {
   raw: RawBulletin;
   regions: { id: string; name: string }[];
-  /** Null if the times can't be read, and for a tendency bulletin. */
+  /** Null if the times can't be read, or the bulletin is excluded. */
   validity: Validity | null;
-  isTendency: boolean;
+  /** A tendency bulletin, or one for another time. Its regions have no bulletin yet. */
+  isExcluded: boolean;
 };
 
-/** SLF's reduced bulletin for the day after has no marker, so two of its three signs must agree. */
-function isTendencyBulletin(
-  { avalancheProblems }: RawBulletin,
-  { issuedAt, validFrom, nextUpdate }: Validity,
-): boolean {
-  const signs = [
-    nextUpdate !== null && nextUpdate < validFrom,
-    Date.parse(validFrom) - Date.parse(issuedAt) > MAX_PUBLICATION_LEAD_MS,
+function hasOnlyUntypedProblems({ avalancheProblems }: RawBulletin): boolean {
+  return (
     Array.isArray(avalancheProblems) &&
-      avalancheProblems.length > 0 &&
-      avalancheProblems.every((problem) => !problem?.problemType),
-  ];
-  return signs.filter(Boolean).length >= 2;
+    avalancheProblems.length > 0 &&
+    avalancheProblems.every((problem) => !problem?.problemType)
+  );
 }
 
 function readBulletins(rawBulletins: RawBulletin[]): Bulletin[] {
@@ -62,25 +56,36 @@ function readBulletins(rawBulletins: RawBulletin[]): Bulletin[] {
       );
     const { validTime, publicationTime, nextUpdate } = raw;
     const validity = readValidity({ validTime, publicationTime, nextUpdate });
-    const isTendency = validity !== null && isTendencyBulletin(raw, validity);
-    return { raw, regions, validity: isTendency ? null : validity, isTendency };
+    return { raw, regions, validity, isExcluded: false };
   });
 }
 
-/** A publication time in the future is wrong. The earliest plausible one lets any correction win. */
+function excludeBulletins(
+  bulletins: Bulletin[],
+  predicate: (validity: Validity, raw: RawBulletin) => boolean,
+): Bulletin[] {
+  return bulletins.map((bulletin) =>
+    bulletin.validity && predicate(bulletin.validity, bulletin.raw)
+      ? { ...bulletin, validity: null, isExcluded: true }
+      : bulletin,
+  );
+}
+
+/** Replaces a publication time in the future with the earliest of its issue, or else with its start. */
 function clampPublicationTimes(
   bulletins: Bulletin[],
   nowMs: number,
 ): Bulletin[] {
-  const latestPlausible = isoTime(nowMs + CLOCK_TOLERANCE_MS);
+  const plausible = bulletins
+    .flatMap(({ validity }) => validity ?? [])
+    .filter((validity) => !isPublishedInFuture(validity, nowMs));
   return bulletins.map((bulletin) => {
     const { validity } = bulletin;
-    if (!validity || validity.issuedAt <= latestPlausible) return bulletin;
-    let issuedAt = validity.validFrom;
-    for (const { validity: other } of bulletins) {
-      if (other?.validFrom === validity.validFrom && other.issuedAt < issuedAt)
-        issuedAt = other.issuedAt;
-    }
+    if (!validity || plausible.includes(validity)) return bulletin;
+    const [issuedAt = validity.validFrom] = plausible
+      .filter((other) => other.validFrom === validity.validFrom)
+      .map((other) => other.issuedAt)
+      .sort();
     return { ...bulletin, validity: { ...validity, issuedAt } };
   });
 }
@@ -90,8 +95,9 @@ function selectBulletins(bulletins: Bulletin[], now: IsoTime): Bulletin[] {
   const hasUnexpired = bulletins.some(
     ({ validity }) => validity && now < validity.validUntil,
   );
-  const candidates = bulletins.filter(
-    ({ validity }) => !validity || !hasUnexpired || now < validity.validUntil,
+  const candidates = excludeBulletins(
+    bulletins,
+    ({ validUntil }) => hasUnexpired && validUntil <= now,
   );
   candidates.sort(({ validity: a }, { validity: b }) =>
     a && b ? comparePrecedence(b, a, now) : Number(!a) - Number(!b),
@@ -105,28 +111,44 @@ function selectBulletins(bulletins: Bulletin[], now: IsoTime): Bulletin[] {
   });
 }
 
+/** Without `serverTimeMs`, a future bulletin cannot be told from a slow phone clock. */
+function isPremature({ validFrom }: Validity, serverTimeMs?: number): boolean {
+  return (
+    serverTimeMs !== undefined &&
+    Date.parse(validFrom) >
+      Math.max(serverTimeMs, Date.now()) + MAX_PUBLICATION_LEAD_MS
+  );
+}
+
 type ReadIssue = {
   issue: Issue;
   /** The same reply will give another issue later. */
   hasUpcomingBulletins: boolean;
 };
 
-/** An empty reply, or one of tendency bulletins only, gives an issue with no validity. */
+/** An empty reply, or one of excluded bulletins only, gives an issue with no validity. */
 export function readIssue(
   rawBulletins: RawBulletin[],
   lang: Language,
-  nowMs: number,
+  serverTimeMs?: number,
 ): ReadIssue {
+  const nowMs = serverTimeMs ?? Date.now();
   const now = isoTime(nowMs);
-  const bulletins = clampPublicationTimes(readBulletins(rawBulletins), nowMs);
-  const selected = selectBulletins(bulletins, now);
+  const bulletins = excludeBulletins(
+    readBulletins(rawBulletins),
+    (validity, raw) => isTendency(validity, hasOnlyUntypedProblems(raw)),
+  );
+  const eligible = excludeBulletins(bulletins, (validity) =>
+    isPremature(validity, serverTimeMs),
+  );
+  const selected = selectBulletins(clampPublicationTimes(eligible, nowMs), now);
 
   const readForecasts = createForecastReader();
   const regions: Issue["regions"] = [];
   const unrated: Issue["unrated"] = [];
   const validities = new Set<Validity>();
-  for (const { raw, validity, isTendency, regions: members } of selected) {
-    const reasonIfUndated = isTendency ? "notIssued" : "unreadable";
+  for (const { raw, validity, isExcluded, regions: members } of selected) {
+    const reasonIfUndated = isExcluded ? "notIssued" : "unreadable";
     const result = validity
       ? readForecasts(raw, validity, members)
       : reasonIfUndated;
@@ -138,7 +160,7 @@ export function readIssue(
 
   const validity =
     validities.size > 0 ? combineValidities([...validities]) : null;
-  if (!validity && !bulletins.every((bulletin) => bulletin.isTendency))
+  if (!validity && !eligible.every((bulletin) => bulletin.isExcluded))
     throw new Failure(
       "badReply",
       "No bulletin has regions, a validTime and valid dangerRatings",

@@ -11,6 +11,8 @@ import { HISTORY_ROW } from "./historyRow";
 export type HistoryStore = ReadonlyStore<ChangeHistory | null> & {
   restore(): Promise<void>;
   markSeen(regionId: string): void;
+  /** The history is written before its issue, so a kill or a failed write can leave it ahead. */
+  hasNewerIssue(): boolean;
 };
 
 /** Follows `issue` synchronously, so that no frame compares a new issue with a stale baseline. */
@@ -20,6 +22,7 @@ export function createHistoryStore(
 ): HistoryStore {
   const row = storage.openRow(HISTORY_ROW);
   const { setState, ...store } = createStore<ChangeHistory | null>(() => null);
+  let isAhead = false;
 
   function saveHistory(history: ChangeHistory | null): void {
     if (!history || history === store.getState()) return;
@@ -30,15 +33,24 @@ export function createHistoryStore(
 
   function recordCachedIssue(): void {
     const { cached } = issue.getState();
+    isAhead = false;
     if (cached) saveHistory(recordIssue(store.getState(), cached.value));
   }
 
   return {
     ...store,
+    hasNewerIssue: () => isAhead,
     async restore() {
-      setState(await row.read(), true);
-      recordCachedIssue();
-      issue.subscribe(recordCachedIssue);
+      const [history] = await Promise.all([row.read(), issue.restore()]);
+      setState(history, true);
+      // Release 1.0.0 recorded an issue only once it was on screen, so its history can only lag.
+      isAhead =
+        history?.current.hasProblemDetails === true &&
+        history.issueId !== issue.getState().cached?.value.id;
+      if (!isAhead) recordCachedIssue();
+      issue.subscribe(({ cached }, previous) => {
+        if (cached !== previous.cached) recordCachedIssue();
+      });
     },
     markSeen(regionId) {
       const history = store.getState();

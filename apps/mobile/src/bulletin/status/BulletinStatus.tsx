@@ -26,12 +26,16 @@ function formatUpdateDue(
 export function useUpdateDueText(): string | null {
   const locale = useLocale();
   const nowMs = useBulletinNow();
-  const { issue, freshness } = useBulletin();
-  const nextUpdate = issue?.validity?.nextUpdate;
-  if (freshness !== "updateDue") return null;
-  return nextUpdate && nowMs >= Date.parse(nextUpdate)
-    ? formatUpdateDue(nextUpdate, nowMs, locale)
-    : locale.t("status.clockSetBack");
+  const { freshness } = useBulletin();
+  const { issue, clock } = useBulletinStore();
+  const cached = useStore(issue, (state) => state.cached);
+  if (!cached || freshness !== "updateDue") return null;
+  const nextUpdate = cached.value.validity?.nextUpdate;
+  if (nextUpdate && nowMs >= Date.parse(nextUpdate))
+    return formatUpdateDue(nextUpdate, nowMs, locale);
+  return clock.wasSetBack()
+    ? locale.t("status.clockSetBack")
+    : formatUpdateDue(cached.fetchedAtMs, nowMs, locale);
 }
 
 function useWarning(): Warning | null {

@@ -86,6 +86,108 @@ describe("empty replies", () => {
   });
 });
 
+describe("one wrong Date header", () => {
+  async function receiveMisdated(errorHours, swissTime, ...bulletins) {
+    app.server.clockErrorMs = errorHours * HOUR_MS;
+    await receiveAt(swissTime, ...bulletins);
+    app.server.clockErrorMs = 0;
+  }
+
+  it("does not erase a valid bulletin on an empty reply", async () => {
+    await app.receive({ ...EVENING, nextUpdate: null });
+    await receiveMisdated(72, "06T19:00");
+    expect(app.getIssue().validity).not.toBeNull();
+  });
+
+  it("does not make two empty replies span two days", async () => {
+    await receiveAt("07T08:01", MORNING);
+    await receiveMisdated(-72, "07T17:00");
+    await receiveAt("07T17:01");
+    expect(app.getShown()).toEqual([3, "outdated"]);
+  });
+
+  it("does not block the correction of an issue that is misdated with it", async () => {
+    await receiveMisdated(12, "06T18:00", {
+      ...EVENING,
+      publicationTime: "2027-01-07T04:00:00Z",
+    });
+    await receiveAt("06T19:00", bulletin(atLevel(4)));
+    expect(app.getShown()).toEqual([4, "current"]);
+  });
+
+  it("leaves a valid bulletin outdated only until the next check", async () => {
+    await receiveMisdated(9000, "06T18:00", EVENING);
+    await receiveAt("06T18:01", EVENING);
+    expect(app.getShown()).toEqual([2, "current"]);
+  });
+});
+
+describe("an issue that starts in a year", () => {
+  const FAR_FUTURE = bulletin({
+    ...atLevel(1),
+    publicationTime: "2028-01-07T16:00:00Z",
+    validTime: {
+      startTime: "2028-01-07T16:00:00Z",
+      endTime: "2028-01-08T16:00:00Z",
+    },
+    nextUpdate: "2028-01-08T07:00:00Z",
+  });
+
+  it("does not replace an outdated one", async () => {
+    await receiveAt("07T08:01", MORNING);
+    await receiveAt("07T17:01", FAR_FUTURE);
+    expect(app.getShown()).toEqual([3, "outdated"]);
+  });
+
+  it("means that the bulletin has not come yet, if none is stored", async () => {
+    await app.receive(FAR_FUTURE);
+    expect(isAwaited(app.getIssue())).toBe(true);
+  });
+});
+
+describe("a region whose bulletin has expired beside the next issue", () => {
+  beforeEach(async () => {
+    await receiveAt("07T08:01", MORNING, morningBulletin(NEBENTAL));
+    await receiveAt("07T17:01", MORNING, nextEveningBulletin(NEBENTAL));
+  });
+
+  it("has no bulletin yet, which is not the same as no rating", () => {
+    expect(app.getRegion()).toMatchObject({
+      forecast: null,
+      unratedReason: "notIssued",
+    });
+  });
+
+  it("is requested again", async () => {
+    app.server.bulletins = [nextEveningBulletin(atLevel(4))];
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(app.getShown()).toEqual([4, "current"]);
+  });
+});
+
+describe("after a restart that lost a correction to a failed write", () => {
+  beforeEach(async () => {
+    await app.receive(EVENING);
+    const storedIssue = app.rows.get("lavina/bulletin");
+    await receiveAt("06T19:00", bulletin(atLevel(4)));
+    app.rows.set("lavina/bulletin", storedIssue);
+    await app.restart();
+  });
+
+  it("the superseded issue is not current", () => {
+    expect(app.getShown()).toEqual([2, "updateDue"]);
+  });
+
+  it("the superseded issue is not recorded as a fall", () => {
+    expect(app.store.history.getState().issueId).not.toBe(app.getIssue().id);
+  });
+
+  it("the correction is current once it arrives again", async () => {
+    await app.receive(bulletin(atLevel(4)));
+    expect(app.getShown()).toEqual([4, "current"]);
+  });
+});
+
 describe("a correction", () => {
   const CORRECTED = bulletin({
     ...atLevel(4),
@@ -98,6 +200,17 @@ describe("a correction", () => {
       bulletin(NEBENTAL),
     );
     await receiveAt("06T19:05", CORRECTED, bulletin(NEBENTAL));
+    expect(app.getShown()).toEqual([4, "current"]);
+  });
+
+  it("is taken with a publication time a day ahead, after a late original", async () => {
+    const late = { publicationTime: "2027-01-06T16:05:00Z" };
+    const unchanged = bulletin({ ...NEBENTAL, ...late });
+    await app.receive({ ...EVENING, ...late }, unchanged);
+    await app.receive(
+      { ...CORRECTED, publicationTime: "2027-01-07T17:00:00Z" },
+      unchanged,
+    );
     expect(app.getShown()).toEqual([4, "current"]);
   });
 
@@ -207,6 +320,14 @@ describe("clocks", () => {
     app.server.bulletins = [MORNING];
     await jest.advanceTimersByTimeAsync(10 * 60_000);
     expect(app.getShown()).toEqual([3, "current"]);
+  });
+
+  it("returns to the valid issue after a fast clock took tomorrow's and was corrected", async () => {
+    app.setClockError(24 * HOUR_MS);
+    await app.receive(nextEveningBulletin(atLevel(1)));
+    app.setClockError(0);
+    await app.receive(EVENING);
+    expect(app.getShown()).toEqual([2, "current"]);
   });
 
   it("is not current once the clock was set back while the app was closed", async () => {

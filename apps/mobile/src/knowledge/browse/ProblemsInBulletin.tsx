@@ -11,11 +11,11 @@ import {
   ProblemPictogram,
   regionName,
   useBulletin,
+  useBulletinNow,
   useIsBulletinOutdated,
   useMyRegions,
 } from "../../bulletin";
 import { IconTile, ListRow, RowGroup, Section } from "../../components";
-import { useNow } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useArticles } from "../store";
 import { articleFacts } from "../wording";
@@ -61,7 +61,7 @@ export function ProblemsInBulletin({
 }: ProblemsInBulletinProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const nowMs = useNow();
+  const nowMs = useBulletinNow();
   const { issue, freshness } = useBulletin();
   const isOutdated = useIsBulletinOutdated();
   const regions = useMyRegions(alsoIds).map(({ region }) => region);
