@@ -1,20 +1,10 @@
-import {
-  WEATHER_POINT_DECIMALS,
-  type LatLon,
-  type WeatherSnapshot,
-} from "@lavina/domain";
+import { WEATHER_POINT_DECIMALS, type WeatherSnapshot } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, Text } from "../components";
 import { useNow } from "../hooks";
-import { useLocale, type Locale } from "../providers";
+import { useLocale } from "../providers";
 import type { WeatherPlace } from "./store";
-
-function coordinates({ lat, lon }: LatLon, { t }: Locale): string {
-  const degrees = (value: number, towards: "N" | "E" | "S" | "W"): string =>
-    `${Math.abs(value).toFixed(WEATHER_POINT_DECIMALS)}°\u00A0${t(`bulletin.compass.letters.${towards}`)}`;
-  return `${degrees(lat, lat < 0 ? "S" : "N")}, ${degrees(lon, lon < 0 ? "W" : "E")}`;
-}
 
 type PlaceLineProps = {
   place: WeatherPlace;
@@ -31,14 +21,13 @@ export function PlaceLine({
   showsUpdateTime,
   onPickPoint,
 }: PlaceLineProps): ReactNode {
-  const locale = useLocale();
-  const { t, format } = locale;
+  const { t, format } = useLocale();
   const nowMs = useNow();
   const { elevationM, fetchedAt } = snapshot;
   const where =
     "regionId" in place
       ? t("weather.regionCentre")
-      : coordinates(snapshot, locale);
+      : format.coordinates(snapshot, WEATHER_POINT_DECIMALS);
   const updated = t("weather.updated", {
     time: format.since(fetchedAt, nowMs),
   });
