@@ -71,30 +71,39 @@ test("Retry loads the weather after a failure", async ({ app, page }) => {
   await expect(app.text(/^Forecast for \d+\sm$/)).toBeVisible();
 });
 
-test("a long-press opens that point’s weather, and without signal the nearest kept one", async ({
-  app,
-  page,
-}) => {
-  const map = mapOn(page);
-  async function openAt(x, switches = {}) {
-    await app.launch(switches);
+test.describe("a long-press on the map", () => {
+  const COORDINATES = /^46\.81\d°\sN, 9\.82\d°\sE/;
+
+  async function openPointWeather(app, page, x) {
     await app.openTab("Map");
-    await map.longPress(x, 300);
+    await mapOn(page).longPress(x, 300);
     await app.button("Weather here").click();
   }
-  await map.startAt({ lat: 46.8, lon: 9.83, zoom: 13 });
-  await openAt(150, { fault: "notFound", faultPath: "/tiles/" });
-  await expect(app.text("Weather · Davos")).toBeVisible();
-  const coordinates = await app
-    .text(/^46\.\d{3}°\sN, 9\.\d{3}°\sE$/)
-    .textContent();
 
-  await openAt(200, { airplaneMode: true });
-  await app
-    .button(/^Saved forecast for \d+\sm.\d{3}\sm away · Updated 09:0/)
-    .click();
-  await expect(app.text(coordinates)).toBeVisible();
-  await expect(app.text("Offline – showing data from")).toBeVisible();
+  test.beforeEach(async ({ app, page }) => {
+    await mapOn(page).startAt({ lat: 46.8, lon: 9.83, zoom: 13 });
+    await app.launch({ fault: "notFound", faultPath: "/tiles/" });
+    await openPointWeather(app, page, 150);
+  });
+
+  test("opens that point’s weather", async ({ app }) => {
+    await expect(app.text("Weather · Davos")).toBeVisible();
+    await expect(app.text(COORDINATES)).toBeVisible();
+  });
+
+  test("offers the nearest saved forecast without signal", async ({
+    app,
+    page,
+  }) => {
+    await app.text(COORDINATES).waitFor();
+    await app.launch({ airplaneMode: true });
+    await openPointWeather(app, page, 200);
+    await app
+      .button(/^Saved forecast for \d+\sm.\d{3}\sm away · Updated 09:0/)
+      .click();
+    await expect(app.text(COORDINATES)).toBeVisible();
+    await expect(app.text("Offline – showing data from")).toBeVisible();
+  });
 });
 
 test.describe("on a small phone", () => {
