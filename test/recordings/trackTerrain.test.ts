@@ -81,6 +81,7 @@ describe.each(ROUTES)("%s", (route) => {
           lat: lat + 0.00009 * Math.sin(index * 1.7),
           lon: lon + 0.00013 * Math.cos(index * 2.9),
           accuracyM: 10,
+          atMs: 0,
         };
         ({ progress } = locateOnTrack(samples, fix, progress));
         return progress.isReversed ? Infinity : Math.abs(progress.atM - fromM);

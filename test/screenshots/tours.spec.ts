@@ -42,6 +42,8 @@ test("tours", async ({ app, page, walk }) => {
   await walk.stop("check-people", "tours.check.finish");
   await app.set({ wasAskedForLocation: true, position: ON_THE_SKI_TOUR });
   await walk.tap("tours.check.finish", "common.showOnMap");
+  await walk.stop("direction-unknown", "tours.way.if.out");
+  await walk.tap("tours.way.turnBack", "tours.way.turnOut");
   await walk.stop("on-the-way", "tours.way.ahead");
   await walk.tap("tours.way.ahead");
   await walk.stop("position-on-profile", "tours.active.stop");

@@ -17,6 +17,16 @@ export function climb({
   }));
 }
 
+/** Flat and high, but for a north face of 36° and then a south face of 41° across the test track. */
+export function getTwoCruxTerrain({ northM }) {
+  if (northM >= 200 && northM < 400)
+    return { elevationM: 3100 - 0.75 * northM, slopeDeg: 36, aspectDeg: 0 };
+  if (northM >= 1000 && northM < 1300)
+    return { elevationM: 1950 + 0.85 * northM, slopeDeg: 41, aspectDeg: 180 };
+  const elevationM = northM < 200 ? 2950 : northM < 1000 ? 2800 : 3055;
+  return { elevationM, slopeDeg: 10, aspectDeg: 0 };
+}
+
 function tags(tag, points) {
   return points
     .map(

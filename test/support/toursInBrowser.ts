@@ -1,5 +1,5 @@
 import { createTerrain, encodeGrid } from "./terrain";
-import { gpx } from "./tours";
+import { getTwoCruxTerrain, gpx } from "./tours";
 
 /** From the Tours tab. */
 export async function importGpx(app, page, text = gpx()) {
@@ -22,23 +22,13 @@ export async function importCode(app, page, code) {
   await field.press("Enter");
 }
 
-/** Flat and high, but for a north face of 36° and then a south face of 41° across the test track. */
-function getSteepenedTerrain({ northM }) {
-  if (northM >= 200 && northM < 400)
-    return { elevationM: 3100 - 0.75 * northM, slopeDeg: 36, aspectDeg: 0 };
-  if (northM >= 1000 && northM < 1300)
-    return { elevationM: 1950 + 0.85 * northM, slopeDeg: 41, aspectDeg: 180 };
-  const elevationM = northM < 200 ? 2950 : northM < 1000 ? 2800 : 3055;
-  return { elevationM, slopeDeg: 10, aspectDeg: 0 };
-}
-
 export async function steepenGround(page) {
   await page.route("**/track-terrain", async (route) => {
     const response = await route.fetch();
     const json = await response.json();
     json.segments = json.segments.map((samples) =>
       samples.map((sample, index) => {
-        const { elevationM, slopeDeg, aspectDeg } = getSteepenedTerrain({
+        const { elevationM, slopeDeg, aspectDeg } = getTwoCruxTerrain({
           northM: 10 * index,
         });
         return [...sample.slice(0, 3), elevationM, slopeDeg, aspectDeg];
@@ -55,7 +45,7 @@ export async function steepenGround(page) {
       .map(parseFloat);
     return route.fulfill({
       headers: { "Access-Control-Allow-Origin": "*" },
-      body: encodeGrid(createTerrain(getSteepenedTerrain)({ z, x, y })),
+      body: encodeGrid(createTerrain(getTwoCruxTerrain)({ z, x, y })),
     });
   });
 }

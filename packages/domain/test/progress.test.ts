@@ -3,6 +3,7 @@ import {
   createSampledTrack,
   findNextCrux,
   getProfilePoint,
+  HOUR_MS,
   isOnWayBack,
   locateOnTrack,
   lonShrink,
@@ -22,6 +23,7 @@ const createFix = (northM, eastM = 0) => ({
   lat: DAVOS.lat + northM / METRES_PER_DEGREE_LAT,
   lon: DAVOS.lon + eastM / METRES_PER_DEGREE_LAT / lonShrink(DAVOS.lat),
   accuracyM: 10,
+  atMs: 0,
 });
 const closeToM = (expectedM) => expect.closeTo(expectedM, -1.3);
 
@@ -58,6 +60,45 @@ describe("on an out-and-back track", () => {
   });
 });
 
+describe("the direction", () => {
+  const locate = (fix, previous) =>
+    locateOnTrack(OUT_AND_BACK.samples, fix, previous).progress;
+
+  it.each([
+    ["is unknown at the first fix", [900], false],
+    ["is unknown while the user stands still", [900, 880, 915], false],
+    ["is known after 50 m of movement", [900, 850], true],
+    ["stays known during a rest", [900, 850, 855], true],
+  ])("%s", (_, distancesM, expected) => {
+    expect(followFixes(OUT_AND_BACK, distancesM).isDirectionKnown).toBe(
+      expected,
+    );
+  });
+
+  it.each([600, 1500])(
+    "is unknown at %i m, three hours after the last fix at 600 m",
+    (northM) => {
+      const fix = { ...createFix(northM), atMs: 3 * HOUR_MS };
+      const progress = locate(fix, followFixes(OUT_AND_BACK, [500, 600]));
+      expect(progress.isDirectionKnown).toBe(false);
+    },
+  );
+
+  it.each([
+    ["is not taken from the error of an inexact first fix", [900], false],
+    ["is known 50 m after an inexact first fix is refined", [900, 850], true],
+  ])("%s", (_, distancesM, expected) => {
+    const inexact = locate({ ...createFix(700), accuracyM: 300 }, null);
+    const progress = followFixes(OUT_AND_BACK, distancesM, inexact);
+    expect(progress.isDirectionKnown).toBe(expected);
+  });
+
+  it("is known after the user's correction", () => {
+    const corrected = turnAround(followFixes(OUT_AND_BACK, [900]));
+    expect(corrected.isDirectionKnown).toBe(true);
+  });
+});
+
 it("follows an ascent's track backwards on the descent", () => {
   expect(followFixes(ASCENT, [2000, 1500])).toMatchObject({
     atM: closeToM(1500),
@@ -75,7 +116,7 @@ it("follows switchbacks without turning round", () => {
   for (const sample of samples) {
     ({ progress } = locateOnTrack(
       samples,
-      { ...sample, accuracyM: 10 },
+      { ...sample, accuracyM: 10, atMs: 0 },
       progress,
     ));
     expect(isOnWayBack(progress)).toBe(false);

@@ -24,18 +24,18 @@ export type ProgressTracker = ReadonlyStore<TourLocation | null> & {
 export function createProgressTracker(): ProgressTracker {
   const { setState, ...store } = createStore<TourLocation | null>(() => null);
   // Unlike the state, this outlasts a detour off the track.
-  let last:
-    { tourId: string; progress: TrackProgress; atMs: number } | undefined;
+  let last: { tourId: string; progress: TrackProgress } | undefined;
 
   return {
     ...store,
     addFix(tourId, samples, fix) {
       const previous =
-        last?.tourId === tourId && fix.atMs - last.atMs < MAX_PROGRESS_AGE_MS
+        last?.tourId === tourId &&
+        fix.atMs - last.progress.fixAtMs < MAX_PROGRESS_AGE_MS
           ? last.progress
           : null;
       const { offsetM, progress } = locateOnTrack(samples, fix, previous);
-      if (progress) last = { tourId, progress, atMs: fix.atMs };
+      if (progress) last = { tourId, progress };
       setState({ tourId, offsetM, progress });
     },
     turnAround() {

@@ -2,6 +2,7 @@
 // since an earlier fix decides which pass is meant.
 import type { LatLon } from "../geo";
 import { stepLengthM } from "../gpx";
+import { MINUTE_MS } from "../time";
 import type { PositionedSample, TrackRange } from "./types";
 
 export const MAX_TRACK_OFFSET_M = 100;
@@ -12,6 +13,8 @@ const SWITCHBACK_TOLERANCE_M = 8;
 const MAX_PASS_COUNT = 100;
 /** A shorter movement can be GPS noise, and says nothing about the direction. */
 const MIN_MOVEMENT_M = 40;
+/** In a longer interval between two fixes, the user may have turned round unobserved. */
+const MAX_FIX_INTERVAL_MS = 5 * MINUTE_MS;
 /** The legs of a switchback are closer together than this along the track. */
 const MIN_RETURN_PASS_M = 300;
 
@@ -20,10 +23,13 @@ export type TrackProgress = {
   atM: number;
   /** Moving towards the start, as when descending along an ascent's track. */
   isReversed: boolean;
+  /** False while the pass and `isReversed` are a guess that neither movement nor the user confirms. */
+  isDirectionKnown: boolean;
+  fixAtMs: number;
   /** Each distance from the start at which the track passes this position, ascending. */
   passesM: number[];
-  /** The position at which the direction was last determined. */
-  anchor: LatLon & Pick<TrackProgress, "atM" | "passesM">;
+  /** The position from which movement is measured. Less than `noiseM` from it can be GPS noise. */
+  anchor: LatLon & Pick<TrackProgress, "atM" | "passesM"> & { noiseM: number };
 };
 
 /** `progress` is null if `offsetM`, the distance to the track, exceeds `MAX_TRACK_OFFSET_M`. */
@@ -77,32 +83,66 @@ function filterForwardPasses(
   );
 }
 
-/** Without `previous`, takes the first pass. */
-export function locateOnTrack(
-  samples: PositionedSample[],
-  fix: LatLon & { accuracyM: number | null },
-  previous: TrackProgress | null,
-): TrackLocation {
-  const { offsetM, passesM } = findPasses(samples, fix);
-  if (offsetM > MAX_TRACK_OFFSET_M) return { offsetM, progress: null };
-
-  const minMovementM = Math.max(MIN_MOVEMENT_M, 2 * (fix.accuracyM ?? 0));
-  if (previous && stepLengthM(previous.anchor, fix) < minMovementM) {
-    const atM = findNearest(passesM, previous.atM);
-    return { offsetM, progress: { ...previous, atM, passesM } };
-  }
-
-  const anchorAtM = previous?.anchor.atM ?? 0;
-  const forwardPassesM = previous
-    ? filterForwardPasses(passesM, previous.anchor.passesM)
+/** The pass, and the direction along it, that best explain a movement from `anchor`. */
+function selectPass(
+  passesM: number[],
+  anchor: TrackProgress["anchor"] | undefined,
+): Pick<TrackProgress, "atM" | "isReversed"> {
+  const anchorAtM = anchor?.atM ?? 0;
+  const forwardPassesM = anchor
+    ? filterForwardPasses(passesM, anchor.passesM)
     : passesM;
   const candidatesM = forwardPassesM.length > 0 ? forwardPassesM : passesM;
   const atM =
     candidatesM.find((passM) => passM >= anchorAtM) ??
     findNearest(candidatesM, anchorAtM);
-  const isReversed = forwardPassesM.length === 0 && atM < anchorAtM;
-  const anchor = { lat: fix.lat, lon: fix.lon, atM, passesM };
-  return { offsetM, progress: { atM, isReversed, passesM, anchor } };
+  return { atM, isReversed: forwardPassesM.length === 0 && atM < anchorAtM };
+}
+
+/** Without `previous`, guesses the first pass. */
+export function locateOnTrack(
+  samples: PositionedSample[],
+  fix: LatLon & { accuracyM: number | null; atMs: number },
+  previous: TrackProgress | null,
+): TrackLocation {
+  const { offsetM, passesM } = findPasses(samples, fix);
+  if (offsetM > MAX_TRACK_OFFSET_M) return { offsetM, progress: null };
+
+  const { lat, lon, atMs: fixAtMs } = fix;
+  const noiseM = Math.max(MIN_MOVEMENT_M, 2 * (fix.accuracyM ?? 0));
+  const isContinuous =
+    previous !== null && fixAtMs - previous.fixAtMs <= MAX_FIX_INTERVAL_MS;
+
+  if (
+    previous &&
+    stepLengthM(previous.anchor, fix) < Math.max(noiseM, previous.anchor.noiseM)
+  ) {
+    const atM = findNearest(passesM, previous.atM);
+    const anchor =
+      isContinuous && previous.anchor.noiseM <= noiseM
+        ? previous.anchor
+        : { lat, lon, atM, passesM, noiseM };
+    const isDirectionKnown = isContinuous && previous.isDirectionKnown;
+    return {
+      offsetM,
+      progress: {
+        ...previous,
+        atM,
+        isDirectionKnown,
+        fixAtMs,
+        passesM,
+        anchor,
+      },
+    };
+  }
+
+  const { atM, isReversed } = selectPass(passesM, previous?.anchor);
+  const anchor = { lat, lon, atM, passesM, noiseM };
+  const isDirectionKnown = isContinuous;
+  return {
+    offsetM,
+    progress: { atM, isReversed, isDirectionKnown, fixAtMs, passesM, anchor },
+  };
 }
 
 /** Whether the track has passed this position before, or is being followed backwards. */
@@ -120,9 +160,10 @@ export function turnAround(progress: TrackProgress): TrackProgress {
   const otherPassM = passesM.find(
     (passM) => Math.abs(passM - atM) > MIN_RETURN_PASS_M,
   );
+  const confirmed = { ...progress, isDirectionKnown: true };
   return isReversed || otherPassM === undefined
-    ? { ...progress, isReversed: !isReversed }
-    : { ...progress, atM: otherPassM, anchor: { ...anchor, atM: otherPassM } };
+    ? { ...confirmed, isReversed: !isReversed }
+    : { ...confirmed, atM: otherPassM, anchor: { ...anchor, atM: otherPassM } };
 }
 
 /** The next of `cruxes` in the direction of travel. `distanceM` is 0 inside it. */

@@ -44,6 +44,12 @@ export function formatCruxElevation(crux: Crux, locale: Locale): string {
   return appendUnit(low === high ? low : `${low}–${high}`, locale);
 }
 
+export function formatCruxAngle(crux: Crux, { t }: Locale): string {
+  return t(crux.isLowerBound ? "tours.crux.atLeast" : "tours.crux.upTo", {
+    degrees: crux.steepestDeg,
+  });
+}
+
 /** "up to 37°, north-east", or "at least 35° · N to E". */
 export function formatCruxSlope(
   crux: Crux,
@@ -51,10 +57,7 @@ export function formatCruxSlope(
   isSpoken = false,
 ): string {
   const aspects = listCruxAspects(crux);
-  const angle = locale.t(
-    crux.isLowerBound ? "tours.crux.atLeast" : "tours.crux.upTo",
-    { degrees: crux.steepestDeg },
-  );
+  const angle = formatCruxAngle(crux, locale);
   if (aspects.length === 0) return angle;
   return isSpoken || aspects.length === 1
     ? `${angle}, ${aspectsText(aspects, locale, "words")}`

@@ -5,6 +5,8 @@ import {
   isOnWayBack,
   MAX_TRACK_OFFSET_M,
   measureRemainingAscentM,
+  turnAround,
+  type RatedCrux,
   type SampledTrack,
   type TrackProgress,
 } from "@lavina/domain";
@@ -16,7 +18,7 @@ import { useLocale, type Locale } from "../../providers";
 import { CruxNumber } from "../cruxes/CruxNumber";
 import type { TourCruxes } from "../cruxes/useCruxes";
 import { useCruxFormat } from "../cruxes/useCruxFormat";
-import { formatCruxSlope } from "../cruxes/wording";
+import { formatCruxAngle, formatCruxSlope } from "../cruxes/wording";
 import type { LoadedTour } from "../hooks";
 import { useToursStore } from "../store";
 import { useTrackLocation } from "../useTrackLocation";
@@ -39,12 +41,46 @@ function formatProgress(
   const ascentM =
     point && measureRemainingAscentM(profile, point, progress.isReversed);
   return [
-    isOnWayBack(progress) && t("tours.way.back"),
+    progress.isDirectionKnown && isOnWayBack(progress) && t("tours.way.back"),
     point && t("tours.way.elevation", { elevation: formatM(point.eleM) }),
     ascentM !== null && t("tours.way.climb", { ascent: formatM(ascentM) }),
   ]
     .filter(Boolean)
     .join(" · ");
+}
+
+type CruxAhead = { crux: RatedCrux; distanceM: number };
+
+function isInsideCrux(next: CruxAhead | null): boolean {
+  return next !== null && roundToTen(next.distanceM) === 0;
+}
+
+/** "In 280 m: up to 37°, north" */
+function formatNextCrux(next: CruxAhead | null, locale: Locale): string {
+  const { t, format } = locale;
+  if (!next) return t("tours.way.noCrux");
+  return t(isInsideCrux(next) ? "tours.way.here" : "tours.way.ahead", {
+    distance: format.distance(roundToTen(next.distanceM)),
+    slope: formatCruxSlope(next.crux, locale),
+  });
+}
+
+/** "If heading back: up to 37° in 280 m" */
+function formatConditionalCrux(
+  next: CruxAhead | null,
+  progress: TrackProgress,
+  locale: Locale,
+): string {
+  const { t, format } = locale;
+  const crux = next
+    ? t("tours.way.if.ahead", {
+        distance: format.distance(roundToTen(next.distanceM)),
+        angle: formatCruxAngle(next.crux, locale),
+      })
+    : t("tours.way.if.noCrux");
+  return t(isOnWayBack(progress) ? "tours.way.if.back" : "tours.way.if.out", {
+    crux,
+  });
 }
 
 type OnTheWayProps = {
@@ -62,18 +98,22 @@ function NextCrux({
   onOpenTour,
 }: NextCruxProps): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
   const tracker = useToursStore().progress;
   const formatCrux = useCruxFormat(tourCruxes.isBulletinApplied);
   const next = findNextCrux(tourCruxes.cruxes, progress);
+  const opposite = turnAround(progress);
+  const oppositeNext = findNextCrux(tourCruxes.cruxes, opposite);
 
-  const distanceM = roundToTen(next?.distanceM ?? 0);
-  const title = next
-    ? t(distanceM > 0 ? "tours.way.ahead" : "tours.way.here", {
-        distance: format.distance(distanceM),
-        slope: formatCruxSlope(next.crux, locale),
-      })
-    : t("tours.way.noCrux");
+  // Inside a crux, the answer is the same in both directions.
+  const isConditional = !progress.isDirectionKnown && !isInsideCrux(next);
+  const title = isConditional
+    ? formatConditionalCrux(next, progress, locale)
+    : formatNextCrux(next, locale);
+  const secondTitle =
+    isConditional && oppositeNext
+      ? formatConditionalCrux(oppositeNext, opposite, locale)
+      : undefined;
   const note = [
     next && formatCrux(next.crux).shortMatchText,
     !isFullyExamined(tour) && t("tours.way.partlyExamined"),
@@ -92,6 +132,7 @@ function NextCrux({
       }
       title={title}
       note={note}
+      secondTitle={secondTitle}
       details={formatProgress(sampledTrack, progress, locale)}
       onPress={onOpenTour}
       trailing={

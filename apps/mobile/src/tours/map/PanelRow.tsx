@@ -8,6 +8,8 @@ type PanelRowProps = {
   title: string;
   /** Stronger than `details`. */
   note?: string;
+  /** An alternative to `title`, below its note. */
+  secondTitle?: string;
   details: string;
   /** Buttons. */
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export function PanelRow({
   leading,
   title,
   note,
+  secondTitle,
   details,
   trailing,
   label,
@@ -35,6 +38,7 @@ export function PanelRow({
       <View className="flex-1">
         <MapText variant="strong">{title}</MapText>
         {note ? <MapText variant="note">{note}</MapText> : null}
+        {secondTitle ? <MapText variant="strong">{secondTitle}</MapText> : null}
         {details ? (
           <MapText variant="caption" tone="muted">
             {details}

@@ -1,14 +1,33 @@
-import { blankSamples, Failure } from "@lavina/domain";
+import { blankSamples, Failure, METRES_PER_DEGREE_LAT } from "@lavina/domain";
 import { bulletin, feature, square } from "../../../../../test/support/caaml";
-import { createGrid, encodeGrid } from "../../../../../test/support/terrain";
+import {
+  createGrid,
+  createTerrain,
+  encodeGrid,
+} from "../../../../../test/support/terrain";
 import { memoryTileFiles } from "../../../../../test/support/tileFiles";
-import { climb } from "../../../../../test/support/tours";
+import { climb, DAVOS } from "../../../../../test/support/tours";
 
 const GRID_FILE = encodeGrid(
   createGrid((_, row) => ({ elevationM: 1500 + row, slopeDeg: 38 })),
 );
 
-/** A fake server whose terrain faces north, at 36° under a track and 38° beside it. Mutate its fields to change responses. */
+function createGridFile(url, getTerrain) {
+  const [z, x, y] = url.split("/").slice(-3).map(parseFloat);
+  return encodeGrid(createTerrain(getTerrain)({ z, x, y }));
+}
+
+function createSample({ lon, lat, lengthM }, getTerrain) {
+  if (!getTerrain) return [lon, lat, lengthM, 1500, 36, 0];
+  const northM = (lat - DAVOS.lat) * METRES_PER_DEGREE_LAT;
+  const { elevationM, slopeDeg, aspectDeg } = getTerrain({ northM });
+  return [lon, lat, lengthM, elevationM, slopeDeg, aspectDeg];
+}
+
+/**
+ * A fake server. Without `getTerrain`, its terrain faces north, at 36° under a track and 38° beside
+ * it. Mutate its fields to change responses.
+ */
 export function createFakeInstitute(fields = {}) {
   const server = {
     isOnline: true,
@@ -27,7 +46,9 @@ export function createFakeInstitute(fields = {}) {
         await server.fetch(url, {}).catch((error) => {
           throw new Failure("unreachable", "isOnline is false", error);
         });
-        return GRID_FILE;
+        return server.getTerrain
+          ? createGridFile(url, server.getTerrain)
+          : GRID_FILE;
       }),
     ...fields,
   };
@@ -60,7 +81,7 @@ function createResponse(url, { body }, server) {
   return Response.json({
     slopeShares: { over30: 1, over35: 1, over40: 0 },
     segments: blankSamples(track).map((samples) =>
-      samples.map(({ lon, lat, lengthM }) => [lon, lat, lengthM, 1500, 36, 0]),
+      samples.map((sample) => createSample(sample, server.getTerrain)),
     ),
   });
 }

@@ -10,7 +10,12 @@ import {
   press,
   strayTexts,
 } from "../../../../../test/support/nativeApp";
-import { climb, DAVOS } from "../../../../../test/support/tours";
+import {
+  climb,
+  DAVOS,
+  getTwoCruxTerrain,
+  gpx,
+} from "../../../../../test/support/tours";
 import { storesFor } from "../../stores";
 import { stopTheClock } from "../../map/test/fixtures";
 import { createFakeInstitute } from "./fakeInstitute";
@@ -26,8 +31,26 @@ async function pressControl(name, role = "button") {
   expect(strayTexts()).toEqual([]);
 }
 
-async function launchApp({ server = createFakeInstitute(), ...options } = {}) {
+function createGpxPicker(segments) {
+  const bytes = new TextEncoder().encode(gpx({ segments }));
+  return {
+    pick: async () => ({
+      name: "tour.gpx",
+      sizeBytes: bytes.length,
+      read: async () => bytes,
+      release() {},
+    }),
+  };
+}
+
+/** `segments` is the track of the file that `importGpxFile` picks. */
+async function launchApp({
+  server = createFakeInstitute(),
+  segments = [climb()],
+  ...options
+} = {}) {
   const services = phoneServices({
+    gpxPicker: createGpxPicker(segments),
     fetch: server.fetch,
     tileFiles: server.createTileFiles(),
     ...options,
@@ -47,6 +70,11 @@ async function enterShareCode(code) {
 async function importTour() {
   await enterShareCode("ski 1234");
   await pressControl("Import tour");
+}
+
+async function importGpxFile() {
+  await pressControl("Tours");
+  await pressControl(/GPX file/);
 }
 
 stopTheClock();
@@ -123,6 +151,36 @@ describe("on the way", () => {
     await importTour();
     await pressControl(/^Show on map/);
     expect(screen.getByText(expected)).toBeVisible();
+  });
+});
+
+describe("between two cruxes of an out-and-back tour", () => {
+  async function openMapAt(position) {
+    const { switches } = await launchApp({
+      server: createFakeInstitute({ getTerrain: getTwoCruxTerrain }),
+      segments: [[...climb(), ...climb().reverse()]],
+    });
+    switches.setState({ wasAskedForLocation: true, position });
+    await importGpxFile();
+    await pressControl(/^Show on map/);
+    return switches;
+  }
+
+  it("gives the next crux of each direction at the first fix", async () => {
+    await openMapAt(climb()[8]);
+    const lines = screen.getAllByText(/up to \d+°/);
+    expect(lines.map(({ props }) => props.children)).toEqual([
+      expect.stringMatching(/^If heading out: up to 41° in 1\d0\sm$/),
+      expect.stringMatching(/^If heading back: up to 36° in 3\d0\sm$/),
+    ]);
+  });
+
+  it("gives one crux once movement shows the direction", async () => {
+    const switches = await openMapAt(climb()[8]);
+    await act(async () => switches.setState({ position: climb()[7] }));
+    expect(screen.getByText(/up to \d+°/)).toHaveTextContent(
+      /^In 2\d0\sm: up to 36°, north$/,
+    );
   });
 });
 
