@@ -1,4 +1,4 @@
-import type { RatedCrux, SlopeMatchKind } from "@lavina/domain";
+import type { RatedCrux, SlopeMatch, SlopeMatchKind } from "@lavina/domain";
 import { useSlopeMatchFormat } from "../../bulletin";
 import { useLocale } from "../../providers";
 import {
@@ -17,10 +17,20 @@ export type CruxTexts = {
   /** "2310–2420 m · Beside the track" */
   location: string;
   matchLines: MatchLine[];
-  /** For the map's panel: the strongest match, and those at a higher level. */
+  /** For the map's panel: the strongest matches, and those at a higher level. */
   shortMatchText: string;
   spoken: string;
 };
+
+function selectMainMatches(matches: SlopeMatch[]): SlopeMatch[] {
+  const [strongest] = matches;
+  if (!strongest) return [];
+  return matches.filter(
+    ({ kind, rating: { level } }) =>
+      level > strongest.rating.level ||
+      (level === strongest.rating.level && kind === strongest.kind),
+  );
+}
 
 export function useCruxFormat(
   isBulletinApplied: boolean,
@@ -54,12 +64,7 @@ export function useCruxFormat(
       t(`tours.crux.placement.${crux.placement}`),
     ].filter(Boolean);
     const matchLines = listMatchLines(crux);
-    const [strongest] = crux.matches;
-    const mainMatches = crux.matches.filter(
-      (match) =>
-        match === strongest ||
-        match.rating.level > (strongest?.rating.level ?? 0),
-    );
+    const mainMatches = selectMainMatches(crux.matches);
     return {
       title: slope.charAt(0).toUpperCase() + slope.slice(1),
       length,
