@@ -6,6 +6,7 @@ import type { StackProps } from "../navigation/routes";
 import { useOfflineUsage } from "../offline";
 import { useLocale } from "../providers";
 import { StorageReport } from "../settings";
+import { useToursStore } from "../tours";
 import { useWeatherStore } from "../weather";
 
 export function StorageScreen({
@@ -13,6 +14,7 @@ export function StorageScreen({
 }: StackProps<"Storage">): ReactNode {
   const { t } = useLocale();
   const { bytes } = useOfflineUsage();
+  const { analysis } = useToursStore();
   const knowledge = useKnowledgeStore();
   const articles = useStore(knowledge.library, (state) => state.cached);
   const clearable = [useWeatherStore(), knowledge];
@@ -21,6 +23,7 @@ export function StorageScreen({
       <ScreenBody>
         <StorageReport
           tileFileBytes={bytes}
+          tourGrids={analysis}
           articlesFetchedAtMs={articles?.fetchedAtMs}
           clearable={clearable}
           onOpenAreas={() => navigation.navigate("OfflineAreas")}

@@ -16,6 +16,7 @@ import {
   type AnalysisInputs,
   type FailureCause,
   type RegionShape,
+  type TileSet,
   type Tour,
   type TrackPoint,
   type TrackTerrain,
@@ -29,7 +30,11 @@ import {
   type ReadonlyStore,
   type StoreContext,
 } from "../lib";
-import { downloadTourGrids, readTourGrids } from "./gridFiles";
+import {
+  downloadTourGrids,
+  measureTourGridBytes,
+  readTourGrids,
+} from "./gridFiles";
 import type { TourRepository } from "./repository";
 import type { TourRows } from "./rows";
 
@@ -56,6 +61,7 @@ export type TrackAnalysisService = {
   /** Refreshing it downloads the tour's missing samples and grids. */
   getDownload(id: string): Query<null>;
   downloadMissingTerrain(firstId: string | null): Promise<void>;
+  measureGridBytes(): Promise<number>;
   /** For a deleted tour. Keeps the grids that other tours use. */
   removeTerrain(id: string): Promise<void>;
 };
@@ -75,6 +81,14 @@ export function createTrackAnalysisService(
 
   const findTour = (id: string): Tour | undefined =>
     repository.getState().tours.find((tour) => tour.id === id);
+
+  function getUsedGridTiles(): TileSet {
+    return uniteTiles(
+      repository
+        .getState()
+        .tours.map(({ analysis }) => analysis?.gridTiles ?? NO_TILES),
+    );
+  }
 
   function incrementRevision(id: string): void {
     revisions.setState((state) => ({ [id]: (state[id] ?? 0) + 1 }));
@@ -229,14 +243,15 @@ export function createTrackAnalysisService(
       }
     },
 
+    async measureGridBytes() {
+      await repository.restore();
+      return measureTourGridBytes(context, getUsedGridTiles());
+    },
+
     async removeTerrain(id) {
       await downloads.get(id)?.clear();
       const track = await readTrack(id);
-      const usedTiles = uniteTiles(
-        repository
-          .getState()
-          .tours.map(({ analysis }) => analysis?.gridTiles ?? NO_TILES),
-      );
+      const usedTiles = getUsedGridTiles();
       const unusedTiles = tilesOutside(planTourGrids(track ?? []), usedTiles);
       await tileFiles.remove(listTiles(unusedTiles).map(getTourGridPath));
       await rows.terrain(id).remove();

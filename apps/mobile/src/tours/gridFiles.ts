@@ -55,6 +55,19 @@ export async function readTourGrids(
   };
 }
 
+/** All grid files have the same size, so only one is read. */
+export async function measureTourGridBytes(
+  { tileFiles }: StoreContext,
+  gridTiles: TileSet,
+): Promise<number> {
+  const storedPaths: string[] = [];
+  for (const path of listTiles(gridTiles).map(getTourGridPath))
+    if (await tileFiles.exists(path)) storedPaths.push(path);
+  const [firstPath] = storedPaths;
+  const file = firstPath ? await tileFiles.read(firstPath) : null;
+  return storedPaths.length * (file?.length ?? 0);
+}
+
 /** Skips the grids that are already stored, and starts no further one after a failure. */
 export async function downloadTourGrids(
   context: StoreContext,

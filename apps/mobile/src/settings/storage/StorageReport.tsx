@@ -8,6 +8,7 @@ import { UsageCard } from "./UsageCard";
 
 type StorageReportProps = {
   tileFileBytes: number;
+  tourGrids: { measureGridBytes(): Promise<number> };
   /** Cleared articles come back by themselves, and are then measured again. */
   articlesFetchedAtMs: number | undefined;
   /** The stores whose data the institute can send again. */
@@ -17,6 +18,7 @@ type StorageReportProps = {
 
 export function StorageReport({
   tileFileBytes,
+  tourGrids,
   articlesFetchedAtMs,
   clearable,
   onOpenAreas,
@@ -28,8 +30,13 @@ export function StorageReport({
   const [isConfirming, setConfirming] = useState(false);
 
   const measure = useCallback(
-    () => settings.measureUsage().then(setUsage, () => setUsage("unreadable")),
-    [settings],
+    () =>
+      Promise.all([settings.measureUsage(), tourGrids.measureGridBytes()]).then(
+        ([rowUsage, gridBytes]) =>
+          setUsage({ ...rowUsage, tours: rowUsage.tours + gridBytes }),
+        () => setUsage("unreadable"),
+      ),
+    [settings, tourGrids],
   );
   useEffect(() => void measure(), [measure, articlesFetchedAtMs]);
 
