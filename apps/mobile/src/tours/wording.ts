@@ -3,21 +3,32 @@ import type { Locale } from "../providers";
 
 const NO_FIGURE = "–";
 
+/** A gap or missing elevations make a tour's heights and time lower bounds. */
+export function isTrackIncomplete({ heights, analysis }: Tour): boolean {
+  return Boolean(heights?.isPartial || analysis?.hasGaps);
+}
+
+export function formatTourDistance(
+  { distanceM, analysis }: Tour,
+  { format }: Locale,
+): string {
+  const text = format.distance(distanceM);
+  return analysis?.hasGaps ? `≥${text}` : text;
+}
+
 export function formatHeight(
-  { heights }: Tour,
+  tour: Tour,
   figure: "ascentM" | "descentM" | "maxEleM",
   { format }: Locale,
 ): string {
-  if (!heights) return NO_FIGURE;
-  const text = format.quantity("elevationM", heights[figure]);
-  return heights.isPartial ? `≥${text}` : text;
+  if (!tour.heights) return NO_FIGURE;
+  const text = format.quantity("elevationM", tour.heights[figure]);
+  return isTrackIncomplete(tour) ? `≥${text}` : text;
 }
 
 /** "About 3 h 10 min". Null while the ascent is unknown. */
-export function formatEstimatedTime(
-  { distanceM, heights, analysis }: Tour,
-  { t }: Locale,
-): string | null {
+export function formatEstimatedTime(tour: Tour, { t }: Locale): string | null {
+  const { distanceM, heights } = tour;
   if (!heights) return null;
   const totalMinutes = estimateDurationMinutes(distanceM, heights.ascentM);
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
@@ -27,6 +38,6 @@ export function formatEstimatedTime(
   ]
     .filter(Boolean)
     .join(" ");
-  const isLowerBound = heights.isPartial || analysis?.hasGaps;
+  const isLowerBound = isTrackIncomplete(tour);
   return t(isLowerBound ? "tours.time.atLeast" : "tours.time.about", { time });
 }

@@ -12,7 +12,12 @@ import { ListRow } from "../../components";
 import { useShareText } from "../../hooks";
 import { useLocale, type Locale } from "../../providers";
 import { useCrossing } from "../hooks";
-import { formatEstimatedTime, formatHeight } from "../wording";
+import {
+  formatEstimatedTime,
+  formatHeight,
+  formatTourDistance,
+  isTrackIncomplete,
+} from "../wording";
 
 /** An end this close to the start, or to the highest point, is not listed again. */
 const SAME_POINT_M = 100;
@@ -78,13 +83,14 @@ export function SharePlanRow({ tour }: SharePlanRowProps): ReactNode {
       }),
       ...listWaypointLines(tour, locale),
       [
-        format.distance(tour.distanceM),
+        formatTourDistance(tour, locale),
         tour.heights &&
           `${t("tours.stats.ascent")} ${formatHeight(tour, "ascentM", locale)}`,
         formatEstimatedTime(tour, locale),
       ]
         .filter(Boolean)
         .join(" · "),
+      ...(isTrackIncomplete(tour) ? [t("tours.plan.incomplete")] : []),
       ...listRegionLines(),
       "",
       t("tours.plan.alarm"),

@@ -29,7 +29,7 @@ import type { TourLinks } from "../links";
 import { LostTrack } from "../LostTrack";
 import { MapPreview } from "../map/MapPreview";
 import { TourRegions } from "../TourRegions";
-import { formatHeight } from "../wording";
+import { formatHeight, formatTourDistance } from "../wording";
 import { ActiveTourRows } from "./ActiveTourRows";
 import { GapBanner } from "./GapBanner";
 import { ReadyRow } from "./ReadyRow";
@@ -40,9 +40,9 @@ type TourProps = { tour: Tour };
 
 function TourStats({ tour }: TourProps): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
   const figures = [
-    ["distance", format.distance(tour.distanceM)],
+    ["distance", formatTourDistance(tour, locale)],
     ["ascent", formatHeight(tour, "ascentM", locale)],
     ["descent", formatHeight(tour, "descentM", locale)],
     ["highest", formatHeight(tour, "maxEleM", locale)],

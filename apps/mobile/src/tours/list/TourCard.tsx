@@ -26,7 +26,7 @@ import { useIsActive } from "../activeTour";
 import { useCruxes } from "../cruxes/useCruxes";
 import { formatCruxSummary, hasMatch } from "../cruxes/wording";
 import { useCrossing } from "../hooks";
-import { formatHeight } from "../wording";
+import { formatHeight, formatTourDistance } from "../wording";
 import { TrackShape } from "./TrackShape";
 
 type FigureProps = { icon: IconName; text: string };
@@ -94,7 +94,7 @@ export const TourCard = memo(function TourCard({
   onOpen,
 }: TourCardProps): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
   const { formatLevel, speakLevel } = useForecastFormat();
   const isActive = useIsActive(tour);
   const { regionById } = useBulletin();
@@ -104,7 +104,7 @@ export const TourCard = memo(function TourCard({
   const rating = danger?.highest ? headlineRating(danger.highest) : null;
 
   const activity = t(`tours.activity.${tour.activity}`);
-  const distance = format.distance(tour.distanceM);
+  const distance = formatTourDistance(tour, locale);
   const ascent = formatHeight(tour, "ascentM", locale);
   const descent = formatHeight(tour, "descentM", locale);
   const isDownhill = tour.activity === "freeride" && tour.heights !== null;

@@ -77,6 +77,11 @@ async function importGpxFile() {
   await pressControl(/GPX file/);
 }
 
+async function sharePlan() {
+  for (const name of [/^Planning check/, /^Next/, /^Next/, /Send the plan/])
+    await pressControl(name);
+}
+
 stopTheClock();
 
 it("lists a crux with its angle, aspect, length, elevation and problem", async () => {
@@ -120,8 +125,7 @@ it("resets the check", async () => {
 it("shares the plan as text", async () => {
   const { shareSheet } = await launchApp();
   await importTour();
-  for (const name of [/^Planning check/, /^Next/, /^Next/, /Send the plan/])
-    await pressControl(name);
+  await sharePlan();
   expect(shareSheet.shareText.mock.lastCall[0]).toMatch(
     /^My plan: Shared.*Start: 46\.76000.*Highest point: 46\.77799.*About 2\sh.*level 3, valid until.*1414/s,
   );
@@ -152,6 +156,48 @@ describe("on the way", () => {
     await pressControl(/^Show on map/);
     expect(screen.getByText(expected)).toBeVisible();
   });
+});
+
+it("names both problems of the top level on the map's panel", async () => {
+  const avalancheProblems = ["wind_slab", "persistent_weak_layers"].map(
+    (type) => problem(type, 3, { aspects: ["N"] }),
+  );
+  const { switches } = await launchApp({
+    server: createFakeInstitute({ bulletin: bulletin({ avalancheProblems }) }),
+  });
+  switches.setState({ wasAskedForLocation: true, position: climb()[5] });
+  await importGpxFile();
+  await pressControl(/^Show on map/);
+  expect(screen.getByText(/^Named: Wind slab.*weak layers/)).toBeVisible();
+});
+
+describe("a tour with a gap", () => {
+  const segments = [climb().slice(0, 6), climb().slice(15)];
+
+  it("gives its figures as lower bounds", async () => {
+    await launchApp({ segments });
+    await importGpxFile();
+    for (const label of ["Distance: ≥1.0 km", "Highest: ≥2600 m"])
+      expect(screen.getByLabelText(label)).toBeVisible();
+  });
+
+  it("says in the shared plan that the track is incomplete", async () => {
+    const { shareSheet } = await launchApp({ segments });
+    await importGpxFile();
+    await sharePlan();
+    expect(shareSheet.shareText.mock.lastCall[0]).toMatch(
+      /track is incomplete/,
+    );
+  });
+});
+
+it("counts a tour's two grids in Storage", async () => {
+  await launchApp();
+  await importGpxFile();
+  await pressControl(/^Show on map/);
+  await pressControl("More");
+  await pressControl(/^Storage/);
+  expect(screen.getByLabelText(/^Tours: 10\d\sKB$/)).toBeVisible();
 });
 
 describe("between two cruxes of an out-and-back tour", () => {
