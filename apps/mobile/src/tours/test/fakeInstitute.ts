@@ -57,7 +57,9 @@ export function createFakeInstitute(fields = {}) {
 
 function createResponse(url, { body }, server) {
   if (url.includes("caaml"))
-    return Response.json({ bulletins: [server.bulletin] });
+    return Response.json({
+      bulletins: server.bulletin ? [server.bulletin] : [],
+    });
   if (url.includes("warningregion"))
     return Response.json({ features: server.borders });
   if (url.endsWith("/tours/SKI1234")) {

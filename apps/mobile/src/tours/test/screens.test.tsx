@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { bulletin, problem } from "../../../../../test/support/caaml";
+import {
+  bulletin,
+  morningBulletin,
+  problem,
+} from "../../../../../test/support/caaml";
 import {
   controlAppState,
   dismissSheet,
@@ -21,6 +25,11 @@ import { stopTheClock } from "../../map/test/fixtures";
 import { createFakeInstitute } from "./fakeInstitute";
 
 const NATIVE_NONZERO_CLIP_RULE = 1;
+const AFTER_MORNING_UPDATE = "2027-01-07T07:30:00Z";
+const AFTER_EXPIRY = "2027-01-08T05:00:00Z";
+
+/** Also finds the screens below the one in view. */
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 const advanceTimers = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -58,7 +67,14 @@ async function launchApp({
   const setAppState = controlAppState();
   await mountApp(services);
   await advanceTimers(0);
-  return { ...services, stores: storesFor(services), setAppState };
+
+  async function resumeAt(time) {
+    await setAppState("background");
+    jest.setSystemTime(Date.parse(time));
+    await setAppState("active");
+    await advanceTimers(100);
+  }
+  return { ...services, stores: storesFor(services), resumeAt };
 }
 
 async function enterShareCode(code) {
@@ -80,6 +96,11 @@ async function importGpxFile() {
 async function sharePlan() {
   for (const name of [/^Planning check/, /^Next/, /^Next/, /Send the plan/])
     await pressControl(name);
+}
+
+function getTourCardLabel() {
+  return screen.getByLabelText(/^Testhorn, /, INCLUDE_HIDDEN).props
+    .accessibilityLabel;
 }
 
 stopTheClock();
@@ -262,17 +283,14 @@ it("marks the terrain step as outdated even if no crux is named", async () => {
   const server = createFakeInstitute({
     bulletin: bulletin({ avalancheProblems }),
   });
-  const { setAppState } = await launchApp({ server });
+  const { resumeAt } = await launchApp({ server });
   await importTour();
   await pressControl(/^Planning check/);
   await pressControl("Next: Terrain");
   expect(screen.getByText(/none in named slopes/)).toBeVisible();
   expect(screen.queryByText(/Outdated/)).toBeNull();
 
-  await setAppState("background");
-  jest.setSystemTime(Date.parse("2027-01-08T05:00:00Z"));
-  await setAppState("active");
-  await advanceTimers(100);
+  await resumeAt(AFTER_EXPIRY);
   expect(screen.getByText(/Outdated/)).toBeVisible();
   expect(screen.queryByText(/none in named slopes/)).toBeNull();
 });
@@ -324,4 +342,166 @@ it("asks before the back button discards a typed share code", async () => {
   await dismissSheet();
   await pressControl("Keep editing");
   expect(screen.getByLabelText("Code or link")).toHaveDisplayValue("SKI-12");
+});
+
+it("tells no signal from a wrong share code", async () => {
+  await launchApp({ server: createFakeInstitute({ isOnline: false }) });
+  await importTour();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining("No connection"),
+  );
+});
+
+it("shows a name with markup and placeholders as typed", async () => {
+  await launchApp();
+  await importGpxFile();
+  await pressControl("Rename tour");
+  fireEvent.changeText(
+    screen.getByDisplayValue("Testhorn"),
+    "<b>Mine</b> {{name}} $&",
+  );
+  await pressControl("Save");
+  await pressControl(/Delete tour/);
+  expect(
+    screen.getByText("“<b>Mine</b> {{name}} $&” and its checklist", {
+      exact: false,
+    }),
+  ).toBeVisible();
+});
+
+it("changes a tour's activity", async () => {
+  const { stores } = await launchApp();
+  await importGpxFile();
+  await pressControl("Snowshoe", "radio");
+  expect(stores.tours.repository.getState().tours).toMatchObject([
+    { activity: "snowshoe" },
+  ]);
+});
+
+describe("a tour imported without signal", () => {
+  it("has unknown slope, cruxes and level", async () => {
+    await launchApp({ server: createFakeInstitute({ isOnline: false }) });
+    await importGpxFile();
+    for (const text of [
+      "Slope not yet known",
+      "Cruxes not known",
+      "Danger level not yet known",
+    ])
+      expect(screen.getByText(text)).toBeVisible();
+    expect(screen.queryByText(/over 30°/)).toBeNull();
+  });
+
+  it("gets its slope and elevations once there is signal", async () => {
+    const server = createFakeInstitute({ isOnline: false });
+    const { resumeAt } = await launchApp({
+      server,
+      segments: [climb({ eleM: () => null })],
+    });
+    await importGpxFile();
+    expect(screen.getByLabelText("Highest: –")).toBeVisible();
+    server.isOnline = true;
+    await resumeAt(AFTER_MORNING_UPDATE);
+    expect(screen.getByText(/% over 30°/)).toBeVisible();
+    expect(screen.getByLabelText("Highest: 1500 m")).toBeVisible();
+  });
+});
+
+describe("the bulletin on a tour", () => {
+  async function openTourWithNamedCrux() {
+    const avalancheProblems = [problem("wind_slab", 3, { aspects: ["N"] })];
+    const server = createFakeInstitute({
+      getTerrain: getTwoCruxTerrain,
+      bulletin: bulletin({ avalancheProblems }),
+    });
+    const { resumeAt } = await launchApp({ server });
+    await importGpxFile();
+    expect(screen.getByText("2 cruxes: 1 in named slopes")).toBeVisible();
+    return { server, resumeAt };
+  }
+
+  it("follows a new issue", async () => {
+    const { server, resumeAt } = await openTourWithNamedCrux();
+    server.bulletin = morningBulletin({
+      avalancheProblems: [problem("wind_slab", 3, { aspects: ["N", "S"] })],
+    });
+    await resumeAt(AFTER_MORNING_UPDATE);
+    expect(screen.getByText("2 cruxes: 2 in named slopes")).toBeVisible();
+  });
+
+  it("names no crux once it is outdated", async () => {
+    const { server, resumeAt } = await openTourWithNamedCrux();
+    server.isOnline = false;
+    await resumeAt(AFTER_EXPIRY);
+    expect(screen.getByLabelText(/^Outdated, Hochtal/)).toBeVisible();
+    expect(screen.queryByText(/named slopes|^Named/)).toBeNull();
+    expect(getTourCardLabel()).toMatch(/Outdated, Highest on the way: level 3/);
+  });
+
+  it("is said to be missing on a stretch abroad", async () => {
+    await launchApp({
+      segments: [climb(), climb({ from: { lat: 47, lon: 10.8 } })],
+    });
+    await importGpxFile();
+    expect(screen.getByText("Outside the bulletin’s regions")).toBeVisible();
+    expect(getTourCardLabel()).toMatch(
+      /level 3.*Part of the way has no bulletin/,
+    );
+  });
+
+  it("does not call the off season safe", async () => {
+    await launchApp({ server: createFakeInstitute({ bulletin: null }) });
+    await importGpxFile();
+    expect(screen.getByText(/That does not mean no danger/)).toBeVisible();
+    expect(getTourCardLabel()).toMatch(/No bulletin for this tour/);
+  });
+});
+
+describe("the planning check", () => {
+  it("clears the conditions' ticks when a new bulletin arrives", async () => {
+    const server = createFakeInstitute();
+    const { resumeAt } = await launchApp({ server });
+    await importGpxFile();
+    await pressControl(/^Planning check/);
+    await pressControl(/Weather checked/, "checkbox");
+    server.bulletin = morningBulletin();
+    await resumeAt(AFTER_MORNING_UPDATE);
+    expect(screen.getByText("A new bulletin has arrived")).toBeVisible();
+    expect(screen.queryByRole("checkbox", { checked: true })).toBeNull();
+  });
+
+  it("opens the weather at the highest point", async () => {
+    const server = createFakeInstitute();
+    await launchApp({ server });
+    await importGpxFile();
+    await pressControl(/^Planning check/);
+    await pressControl(/^Weather at the highest point/);
+    expect(server.urls.at(-1)).toMatch(/weather\?lat=46\.778&lon=9\.84/);
+  });
+});
+
+describe("the active tour", () => {
+  it("adds its region to My regions", async () => {
+    await launchApp();
+    await importGpxFile();
+    await pressControl(/^Show on map/);
+    expect(screen.getByText("My regions", INCLUDE_HIDDEN)).toBeOnTheScreen();
+    expect(
+      screen.queryByText(/Keep your regions here/, INCLUDE_HIDDEN),
+    ).toBeNull();
+  });
+
+  it("leaves the map and My regions when it is deactivated", async () => {
+    const MockMap = () => null;
+    await launchApp({ mapView: { Map: MockMap } });
+    await importGpxFile();
+    for (const name of [/^Show on map/, "Tours", /^Testhorn/, /^Deactivate/])
+      await pressControl(name);
+    const tabMap = screen
+      .UNSAFE_getAllByType(MockMap)
+      .find(({ props }) => props.isInteractive);
+    expect(tabMap.props.lines).toEqual([]);
+    expect(
+      screen.getByText(/Keep your regions here/, INCLUDE_HIDDEN),
+    ).toBeOnTheScreen();
+  });
 });
