@@ -193,3 +193,35 @@ describe("cruxes", () => {
     });
   });
 });
+
+describe("a crux in two regions with the same problem", () => {
+  it.each([
+    ["names it once, at the higher level", ["N"], ["named 3"]],
+    [
+      "keeps a higher level that is only borderline",
+      ["NE"],
+      ["named 2", "borderline 3"],
+    ],
+  ])("%s", (_, level3Aspects, expected) => {
+    const regions = [
+      createRegion("A", 9, {
+        ...createForecast({ rating: { level: 2, subdivision: null } }),
+        dangerLevel: 2,
+        ratings: [{ level: 2, subdivision: null, period: "allDay" }],
+      }),
+      createRegion("B", 10, createForecast({ aspects: level3Aspects })),
+    ];
+    const faces = regions.map(({ id }) => ({
+      regionId: id,
+      aspect: "N",
+      elevation: { lowM: 2500, highM: 2600 },
+    }));
+    const [{ matches }] = rateCruxes(
+      [{ faces }],
+      new Map(regions.map((region) => [region.id, region])),
+    );
+    expect(
+      matches.map(({ kind, rating }) => `${kind} ${rating.level}`),
+    ).toEqual(expected);
+  });
+});

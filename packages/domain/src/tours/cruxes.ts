@@ -1,4 +1,4 @@
-import { ASPECTS, type Aspect, type Region } from "../bulletin";
+import { ASPECTS, compareRatings, type Aspect, type Region } from "../bulletin";
 import type { LatLon, Locator } from "../geo";
 import {
   compareMatches,
@@ -130,12 +130,16 @@ export type RatedCrux = Crux & {
   coverage: "all" | "part" | "none";
 };
 
-function isSameProblem(a: SlopeMatch, b: SlopeMatch): boolean {
+/** Neighbouring regions often state one problem at two levels. */
+function isImpliedBy(match: SlopeMatch, stronger: SlopeMatch): boolean {
+  const order = compareRatings(match.rating, stronger.rating);
+  // "3" and "3+" compare as equal, and the first does not imply the second.
+  const isSameRating =
+    order === 0 && match.rating.subdivision === stronger.rating.subdivision;
   return (
-    a.problem?.type === b.problem?.type &&
-    a.period === b.period &&
-    a.rating.level === b.rating.level &&
-    a.rating.subdivision === b.rating.subdivision
+    match.problem?.type === stronger.problem?.type &&
+    match.period === stronger.period &&
+    (order < 0 || isSameRating)
   );
 }
 
@@ -155,7 +159,7 @@ export function rateCruxes(
       .sort(compareMatches)
       .filter(
         (match, matchIndex, all) =>
-          all.findIndex((other) => isSameProblem(match, other)) === matchIndex,
+          all.findIndex((other) => isImpliedBy(match, other)) === matchIndex,
       );
     const partOrNone = matchesByFace.length > 0 ? "part" : "none";
     const coverage =
