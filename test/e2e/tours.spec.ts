@@ -107,7 +107,7 @@ test("a crux opens up close from the planning check, with a way back", async ({
   await expect(app.text("Where could it slide?")).toBeVisible();
 });
 
-test("Show on map brings the tour into view on the Map tab", async ({
+test("Show on map frames the tour between the chip and the scale bar", async ({
   app,
   page,
 }) => {
@@ -117,7 +117,19 @@ test("Show on map brings the tour into view on the Map tab", async ({
   await expect(
     page.getByRole("tab", { name: "Map", selected: true }),
   ).toBeVisible();
-  await expect(mapOn(page).surface.getByTestId("tour-start")).toBeInViewport();
+  const { surface } = mapOn(page);
+  await expect(async () => {
+    const [chip, end, start, scaleBar] = await Promise.all(
+      [
+        surface.getByRole("button", { name: /^Davos, level/ }),
+        surface.getByTestId("tour-end"),
+        surface.getByTestId("tour-start"),
+        surface.getByRole("img", { name: /^Scale/ }),
+      ].map((locator) => locator.boundingBox()),
+    );
+    expect(end.y).toBeGreaterThan(chip.y + chip.height);
+    expect(start.y + start.height).toBeLessThan(scaleBar.y);
+  }).toPass({ timeout: 15_000 });
 });
 
 test("a corridor that was bought for a tour outlives the tour", async ({

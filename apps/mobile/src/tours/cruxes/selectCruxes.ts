@@ -9,13 +9,10 @@ function compareSeverity(a: RatedCrux, b: RatedCrux): number {
   return matchOrder || b.steepestDeg - a.steepestDeg;
 }
 
-/** For a picture with room for `maxCount` numbers: the most severe cruxes, in walking order. */
+/** For a picture with room for `maxCount` numbers: the most severe cruxes, most severe first. */
 export function selectCruxes(
   cruxes: RatedCrux[],
   maxCount: number,
 ): RatedCrux[] {
-  return [...cruxes]
-    .sort(compareSeverity)
-    .slice(0, maxCount)
-    .sort((a, b) => a.number - b.number);
+  return [...cruxes].sort(compareSeverity).slice(0, maxCount);
 }

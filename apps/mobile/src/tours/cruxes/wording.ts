@@ -13,7 +13,7 @@ import type { Locale } from "../../providers";
 /** In the user's units. The samples are no more exact than this. */
 const ROUNDING_STEP = 10;
 
-function appendUnit(figures: string, { format }: Locale): string {
+export function appendUnit(figures: string, { format }: Locale): string {
   return `${figures}\u00A0${format.unit("elevationM")}`;
 }
 

@@ -107,16 +107,16 @@ export function layOutProfile(
       .join("");
   }
 
-  const targets = selectCruxes(cruxes, Math.floor(width / PIN_SPACING_PT)).map(
-    ({ number, fromM, toM }) => {
+  const targets = selectCruxes(cruxes, Math.floor(width / PIN_SPACING_PT))
+    .sort((a, b) => a.number - b.number)
+    .map(({ number, fromM, toM }) => {
       const atM = (fromM + toM) / 2;
       const point = getProfilePoint(profile, atM);
       return {
         number,
         target: point ? project(point) : { x: x(atM), y: height },
       };
-    },
-  );
+    });
   const pinPositions = spreadPins(
     targets.map(({ target }) => target.x),
     width,

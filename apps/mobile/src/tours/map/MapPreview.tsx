@@ -1,12 +1,7 @@
-import type {
-  MapCamera,
-  RatedCrux,
-  SampledTrack,
-  ViewSize,
-} from "@lavina/domain";
+import type { RatedCrux, SampledTrack } from "@lavina/domain";
 import { useMemo, useState, type ReactNode } from "react";
 import { Card, Touchable } from "../../components";
-import { TerrainMap } from "../../map";
+import { TerrainMap, type Viewport } from "../../map";
 import { useLocale } from "../../providers";
 import { groupCruxesByColor } from "../cruxes/cruxColors";
 import { selectCruxes } from "../cruxes/selectCruxes";
@@ -33,7 +28,7 @@ export function MapPreview({
 }: MapPreviewProps): ReactNode {
   const { t } = useLocale();
   const { samples } = sampledTrack;
-  const [view, setView] = useState<{ camera: MapCamera; size: ViewSize }>();
+  const [view, setView] = useState<Viewport>();
   const overlay = useMemo(
     () => createTrackOverlay(sampledTrack),
     [sampledTrack],
@@ -52,9 +47,11 @@ export function MapPreview({
       selectCruxes(cruxes, MAX_MARKER_COUNT).map((crux) =>
         createCruxMarker(samples, crux, (crux.fromM + crux.toM) / 2),
       ),
-      samples.filter((_, index) => index % stride === 0),
-      view.camera,
-      view.size,
+      {
+        trackPoints: samples.filter((_, index) => index % stride === 0),
+        markers: overlay.markers,
+      },
+      view,
     );
     return [...overlay.markers, ...cruxMarkers];
   }, [samples, cruxes, overlay, view]);
@@ -63,6 +60,7 @@ export function MapPreview({
     <Card className="h-[256px]">
       <TerrainMap
         isPlain
+        hasScaleBar={false}
         isInteractive={false}
         frame={overlay.bbox}
         lines={lines}

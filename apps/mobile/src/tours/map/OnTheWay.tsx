@@ -18,7 +18,11 @@ import { useLocale, type Locale } from "../../providers";
 import { CruxNumber } from "../cruxes/CruxNumber";
 import type { TourCruxes } from "../cruxes/useCruxes";
 import { useCruxFormat } from "../cruxes/useCruxFormat";
-import { formatCruxAngle, formatCruxSlope } from "../cruxes/wording";
+import {
+  appendUnit,
+  formatCruxAngle,
+  formatCruxSlope,
+} from "../cruxes/wording";
 import type { LoadedTour } from "../hooks";
 import { useToursStore } from "../store";
 import { useTrackLocation } from "../useTrackLocation";
@@ -33,10 +37,14 @@ function roundToTen(lengthM: number): number {
 function formatProgress(
   { profile }: SampledTrack,
   progress: TrackProgress,
-  { t, format }: Locale,
+  locale: Locale,
 ): string {
+  const { t, format } = locale;
   const formatM = (valueM: number): string =>
-    format.quantity("elevationM", roundToTen(valueM));
+    appendUnit(
+      format.figure(roundToTen(format.convert("elevationM", valueM))),
+      locale,
+    );
   const point = getProfilePoint(profile, progress.atM);
   const ascentM =
     point && measureRemainingAscentM(profile, point, progress.isReversed);

@@ -1,8 +1,6 @@
 import {
   bboxOfPoints,
   getStretchLine,
-  type BBox,
-  type LatLon,
   type RatedCrux,
   type Tour,
 } from "@lavina/domain";
@@ -17,18 +15,12 @@ import { useCruxFormat } from "../cruxes/useCruxFormat";
 import { formatCruxElevation } from "../cruxes/wording";
 import { useLoadedTour } from "../hooks";
 import { LostTrack } from "../LostTrack";
+import { getCruxFrame } from "./frames";
 import { PanelRow } from "./PanelRow";
 import { createCruxMarker, createHalos, findStretch } from "./trackOverlay";
 import { useTourOverlay } from "./useTourOverlay";
 
 const SELECTION_COLOR = `${Palettes.light.ink}4D`;
-
-/** Leaves room for the region's chip above the line, and for the taller panel below it. */
-function getCloseUpFrame(line: LatLon[]): BBox {
-  const [west, south, east, north] = bboxOfPoints(line);
-  const height = north - south;
-  return [west, south - 0.7 * height, east, north + 0.25 * height];
-}
 
 type SelectedCruxProps = {
   crux: RatedCrux;
@@ -103,8 +95,8 @@ export function TourMap({
     return {
       ...overlay,
       name,
-      bbox: getCloseUpFrame(
-        getStretchLine(samples, findStretch(samples, crux)),
+      bbox: getCruxFrame(
+        bboxOfPoints(getStretchLine(samples, findStretch(samples, crux))),
       ),
       lines: [
         ...createHalos(samples, [crux], SELECTION_COLOR),

@@ -2,6 +2,7 @@ import type { RatedCrux, SampledTrack } from "@lavina/domain";
 import { useMemo } from "react";
 import { useLocale } from "../../providers";
 import { selectCruxes } from "../cruxes/selectCruxes";
+import { getTourFrame } from "./frames";
 import {
   createCruxMarker,
   createTrackOverlay,
@@ -31,6 +32,11 @@ export function useTourOverlay(
         },
       }),
     );
-    return { ...overlay, markers: [...overlay.markers, ...cruxMarkers] };
+    return {
+      ...overlay,
+      bbox: getTourFrame(overlay.bbox),
+      // The last marker lies on top, and that should be the most severe crux's.
+      markers: [...overlay.markers, ...cruxMarkers.reverse()],
+    };
   }, [sampledTrack, overlay, cruxes, onOpenCrux, t]);
 }

@@ -179,6 +179,17 @@ describe("on the way", () => {
   });
 });
 
+it("rounds the panel's heights in feet too", async () => {
+  const { switches, stores } = await launchApp();
+  await act(() => stores.settings.change({ units: "imperial" }));
+  switches.setState({ wasAskedForLocation: true, position: climb()[5] });
+  await importGpxFile();
+  await pressControl(/^Show on map/);
+  expect(
+    screen.getByText(/^You are at 70\d0 ft · 14\d0 ft to climb$/),
+  ).toBeVisible();
+});
+
 it("names both problems of the top level on the map's panel", async () => {
   const avalancheProblems = ["wind_slab", "persistent_weak_layers"].map(
     (type) => problem(type, 3, { aspects: ["N"] }),
