@@ -28,10 +28,12 @@ import {
   type Downloader,
   type OrderRefusal,
 } from "./downloader";
+import { FILE_TIMEOUT_MS } from "./downloader/fetchTile";
 import { getEndNotice } from "./endNotice";
 import { keepAwakeDuringDownloads } from "./keepAwake";
 
-const CATALOGUE_TIMEOUT_MS = 10 * SECOND_MS;
+/** A connection that is fast enough for the files must be able to start their download. */
+const CATALOGUE_TIMEOUT_MS = FILE_TIMEOUT_MS;
 const RETRY_FAILED_WRITE_MS = 30 * SECOND_MS;
 
 export type DownloadRefusal =

@@ -17,7 +17,7 @@ import {
 } from "@lavina/institute";
 import type { Logger, TileFiles } from "../../providers";
 
-const FILE_TIMEOUT_MS = 20 * SECOND_MS;
+export const FILE_TIMEOUT_MS = 20 * SECOND_MS;
 const RETRY_DELAYS_MS = [0.5 * SECOND_MS, 2 * SECOND_MS];
 
 export type TileSource = {

@@ -119,7 +119,7 @@ describe("a download", () => {
     async (_, plan, arrange, refusal) => {
       arrange();
       const answer = phone.download(plan);
-      await phone.wait(10);
+      await phone.wait(20);
       expect(await answer).toEqual(refusal);
       expect([deltas(), phone.areas(), phone.requests]).toEqual([
         [500],

@@ -21,9 +21,9 @@ let phone;
 const listDeltas = () => phone.wallet().ledger.map(({ delta }) => delta);
 const cancelDavos = () => phone.offline.cancel(phone.area("Davos").id);
 
-function delayCatalogue() {
+function delayCatalogue(delayMs = 6000) {
   phone.getCatalogue = () =>
-    new Promise((resolve) => setTimeout(resolve, 6000, catalogueOf(2)));
+    new Promise((resolve) => setTimeout(resolve, delayMs, catalogueOf(2)));
 }
 
 beforeEach(async () => {
@@ -62,6 +62,14 @@ it("drops a Resume whose area is deleted before the server answers", async () =>
   await phone.offline.remove(phone.area("Davos").id);
   await phone.wait(7);
   expect([phone.areas(), phone.balance()]).toEqual([[], 500]);
+});
+
+it("accepts an order whose catalogue takes 13 s to arrive", async () => {
+  await cancelDavos();
+  delayCatalogue(13_000);
+  const refusal = phone.download(FLUELA, "Flüela");
+  await phone.wait(13);
+  expect(await refusal).toBeNull();
 });
 
 it("keeps an area's name and outline when the same tiles are ordered again", async () => {
