@@ -32,6 +32,7 @@ import { Legend } from "./Legend";
 import { MapButtons } from "./MapButtons";
 import { MapNotes } from "./MapNotes";
 import { outlineOf } from "./outline";
+import { omitOverlappedMarkers } from "./overlappedMarkers";
 import { ProblemFilter } from "./ProblemFilter";
 import { RegionChip } from "./RegionChip";
 
@@ -128,7 +129,9 @@ export function FullMap({
   );
   const markers: MapMarker[] = [
     ...(bulletin.markers ?? []),
-    ...(shownTour?.markers ?? []),
+    ...(viewport
+      ? omitOverlappedMarkers(shownTour?.markers ?? [], viewport)
+      : []),
     ...position.markers,
   ];
   if (point) markers.push({ id: TestIds.pressedPoint, kind: "pressed", point });
@@ -148,6 +151,7 @@ export function FullMap({
           zoom={viewport.camera.zoom}
           mode={bulletin.mode}
           isPointOpen={point !== null}
+          hasTourRow={Boolean(tourRow)}
           hasUnknownTrackSlope={shownTour?.hasUnknownSlope ?? false}
           onZoom={onZoom}
         />

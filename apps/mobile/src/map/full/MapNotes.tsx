@@ -11,6 +11,7 @@ type MapNotesProps = {
   zoom: number;
   mode: BulletinLayerMode;
   isPointOpen: boolean;
+  hasTourRow: boolean;
   hasUnknownTrackSlope: boolean;
   onZoom: (zoom: number) => void;
 };
@@ -21,6 +22,7 @@ export function MapNotes({
   zoom,
   mode,
   isPointOpen,
+  hasTourRow,
   hasUnknownTrackSlope,
   onZoom,
 }: MapNotesProps): ReactNode {
@@ -33,9 +35,12 @@ export function MapNotes({
   if (isPointOpen) return updateDueNote;
 
   const { downloadedZoom } = gaps;
+  // Below a tour's row, one more would cover the position on a small phone.
+  const hasGreyInKey = mode !== "areas" && gaps.slope === null;
+  const needsGapNote = gaps.map !== null && !(hasTourRow && hasGreyInKey);
   return (
     <>
-      {(gaps.map || downloadedZoom !== null) && (
+      {(needsGapNote || downloadedZoom !== null) && (
         <MapNote
           icon="cloud-offline"
           text={t(`map.mapGap.${gaps.map ?? "zoom"}`)}

@@ -26,8 +26,9 @@ export function RegionChip({
 }: RegionChipProps): ReactNode {
   const locale = useLocale();
   const isCramped = useIsCramped();
-  const { formatSummary, speakRegion } = useForecastFormat();
+  const { formatLevel, formatSummary, speakRegion } = useForecastFormat();
   const { forecast } = region;
+  const rating = forecast && headlineRating(forecast);
   return (
     <Touchable
       aria-label={speakRegion(region)}
@@ -35,13 +36,13 @@ export function RegionChip({
       style={FloatingShadow}
       className="max-w-full flex-row items-center gap-2.5 rounded-2xl border border-line bg-card p-2 pr-2.5"
     >
-      <ForecastBadge rating={forecast && headlineRating(forecast)} size={40} />
+      <ForecastBadge rating={rating} size={40} />
       <View className="shrink">
         <MapText variant="strong" numberOfLines={2}>
           {regionName(region, locale)}
         </MapText>
         <MapText variant="caption" tone="muted" numberOfLines={2}>
-          {formatSummary(region)}
+          {rating && isCramped ? formatLevel(rating) : formatSummary(region)}
         </MapText>
       </View>
       {forecast && hasRose && !isCramped && (

@@ -93,7 +93,10 @@ export function TerrainFigures({ answer }: TerrainFiguresProps): ReactNode {
           {cell?.aspect && (
             <Figure
               label={t("map.point.aspect")}
-              value={t(`bulletin.compass.letters.${cell.aspect}`)}
+              // Without its label, the German "O" for east would read as a zero.
+              value={t(
+                `bulletin.compass.${isCramped ? "words" : "letters"}.${cell.aspect}`,
+              )}
               isLabelHidden={isCramped}
               spokenValue={t(`bulletin.compass.words.${cell.aspect}`)}
             />

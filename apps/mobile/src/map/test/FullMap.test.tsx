@@ -1,6 +1,6 @@
 import { coordinateAt, latToTileY, viewPointOf } from "@lavina/domain";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Text } from "react-native";
 import { after, around, DAVOS, PHONE, stopTheClock } from "./fixtures";
 import { doAndWait, openMap, pass, press } from "./openMap";
 
@@ -334,4 +334,36 @@ it("says that there is no map key, and still opens Emergency", async () => {
   expect(screen.getByText(/without a key for Google Maps/)).toBeVisible();
   await press("Emergency");
   expect(onOpenEmergency).toHaveBeenCalledTimes(1);
+});
+
+describe("with a tour", () => {
+  /** Its two crux markers are 110 m apart. */
+  const tour = {
+    name: "Testhorn",
+    lines: [],
+    markers: [1, 2].map((number) => ({
+      id: `crux-${number}`,
+      kind: "numbered",
+      number,
+      point: { ...DAVOS, lat: DAVOS.lat + number / 1000 },
+    })),
+    panelRow: <Text>Next crux</Text>,
+  };
+
+  it.each([
+    [12, ["crux-2"]],
+    [15, ["crux-1", "crux-2"]],
+  ])("overlaps no crux markers at zoom %i", async (zoom, expected) => {
+    const { shown, drag } = await openMap({ tour });
+    await drag({ ...DAVOS, zoom });
+    expect(shown.markers.map(({ id }) => id)).toEqual(expected);
+  });
+
+  it("explains grey ground only in the key", async () => {
+    const { switches, drag } = await openMap({ tour });
+    await drag({ ...DAVOS, zoom: 14 });
+    await doAndWait(() => switches.setState({ airplaneMode: true }));
+    expect(screen.getByText("Not loaded")).toBeVisible();
+    expect(screen.queryByText(/Grey ground/)).toBeNull();
+  });
 });

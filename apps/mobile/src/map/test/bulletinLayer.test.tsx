@@ -1,9 +1,9 @@
 import { HOUR_MS, shapeContains, tileXToLon, tileYToLat } from "@lavina/domain";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { problem } from "../../../../../test/support/caaml";
 import { MapColors } from "../colors";
 import { around, DAVOS, stopTheClock } from "./fixtures";
-import { openMap, pass, press } from "./openMap";
+import { doAndWait, openMap, pass, press } from "./openMap";
 
 // The test grid faces north, at 2000 m plus its row, and its slope is half its column.
 const NORTH_WIND_SLAB = problem("wind_slab", 3, {
@@ -44,6 +44,17 @@ async function openLayer(options = {}) {
   await press("Show the bulletin on the slopes");
   await finishPainting();
   return opened;
+}
+
+/** The app measures its text scale on a hidden, blank line. */
+function enlargeText() {
+  const line = screen.getByText("\u00A0", {
+    includeHiddenElements: true,
+    normalizer: (text) => text,
+  });
+  return doAndWait(() =>
+    fireEvent(line, "layout", { nativeEvent: { layout: { height: 100 } } }),
+  );
 }
 
 stopTheClock();
@@ -161,6 +172,13 @@ describe("the chip", () => {
     expect(onOpenRegion).toHaveBeenCalledWith("CH-1111");
   });
 
+  it("gives the level in place of a cut-off summary at large text", async () => {
+    await openArea();
+    await enlargeText();
+    expect(screen.getByText("Considerable")).toBeVisible();
+    expect(screen.queryByText(/^Wind slab/)).toBeNull();
+  });
+
   it("goes when the centre leaves the regions", async () => {
     const { drag } = await openArea();
     await drag({ lat: 46.5, lon: 10.01, zoom: 13 });
@@ -178,6 +196,12 @@ describe("the point card", () => {
   it("gives the aspect", async () => {
     await pressCell(70);
     expect(screen.getByLabelText("Aspect: north")).toBeVisible();
+  });
+
+  it("spells out the aspect at large text, where it has no label", async () => {
+    await pressCell(70);
+    await enlargeText();
+    expect(screen.getByLabelText("Aspect: north")).toHaveTextContent("north");
   });
 
   it.each([

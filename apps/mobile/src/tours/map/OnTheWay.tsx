@@ -73,7 +73,7 @@ function formatNextCrux(next: CruxAhead | null, locale: Locale): string {
   });
 }
 
-/** "If heading back: up to 37° in 280 m" */
+/** "Way back: up to 37° in 280 m" */
 function formatConditionalCrux(
   next: CruxAhead | null,
   progress: TrackProgress,

@@ -248,8 +248,8 @@ describe("between two cruxes of an out-and-back tour", () => {
     await openMapAt(climb()[8]);
     const lines = screen.getAllByText(/up to \d+°/);
     expect(lines.map(({ props }) => props.children)).toEqual([
-      expect.stringMatching(/^If heading out: up to 41° in 1\d0\sm$/),
-      expect.stringMatching(/^If heading back: up to 36° in 3\d0\sm$/),
+      expect.stringMatching(/^Way out: up to 41° in 1\d0\sm$/),
+      expect.stringMatching(/^Way back: up to 36° in 3\d0\sm$/),
     ]);
   });
 
