@@ -147,7 +147,7 @@ export function placeLabels(
   }
 
   /** Returns whether the figure was added. */
-  function addFigure(area: MapArea, point: InnerPoint): boolean {
+  function addFigure(area: MapArea, point: LatLon): boolean {
     const { figure, caption } = area;
     const box = { ...locate(point), ...measureFigure(area) };
     if (!isFree(box, area.rating ? LABEL_GAP : SNOW_LABEL_GAP)) return false;
@@ -179,18 +179,22 @@ export function placeLabels(
     if (isFree(box, LABEL_GAP / 2)) labels.names.push({ ...box, name });
   }
 
-  /** The label points of the area's regions near the view. The others' are not worth computing. */
-  function listRegionPoints({ regionIds }: MapArea): [Region, InnerPoint][] {
+  function listRegionsNearView({ regionIds }: MapArea): Region[] {
     return regionIds
       .flatMap((id) => regionById.get(id) ?? [])
       .filter((region) => {
         const { x, y } = toView(getBounds([region]), camera);
         return Math.abs(x) < view.width && Math.abs(y) < view.height;
-      })
-      .flatMap((region): [Region, InnerPoint][] => {
+      });
+  }
+
+  function listRegionPoints(area: MapArea): [Region, InnerPoint][] {
+    return listRegionsNearView(area).flatMap(
+      (region): [Region, InnerPoint][] => {
         const point = region.polygon && getLabelPoints(region.polygon)[0];
         return point ? [[region, point]] : [];
-      });
+      },
+    );
   }
 
   // Every part gets its own figure before any part gets a second one.
@@ -202,8 +206,10 @@ export function placeLabels(
     for (const [, point] of listRegionPoints(area))
       if (hasRoom(point)) addFigure(area, point);
   }
+  // A repeat must lie wholly inside its area, so a region's centre can replace its costly label point.
   for (const area of areas) {
-    for (const [, point] of listRegionPoints(area)) {
+    for (const region of listRegionsNearView(area)) {
+      const point = unproject(getBounds([region]));
       const box = { ...locate(point), ...measureFigure(area) };
       if (containsBox(area, box, camera)) addFigure(area, point);
     }
