@@ -1,6 +1,6 @@
 import type { ProblemType, Region } from "@lavina/domain";
-import { useDeferredValue, useState, type ReactNode } from "react";
-import { Card, EmptyState } from "../../components";
+import { useState, type ReactNode } from "react";
+import { Card, Deferred, EmptyState } from "../../components";
 import { useLocale } from "../../providers";
 import { BulletinGate } from "../status/BulletinGate";
 import { BulletinStatus } from "../status/BulletinStatus";
@@ -30,8 +30,6 @@ export function RegionForecast({
   const { t } = useLocale();
   const [topic, setTopic] = useState<Topic | null>(null);
   const close = (): void => setTopic(null);
-  // The level is painted first, and the long sections in a second render.
-  const isFirstRender = useDeferredValue(false, true);
   const { forecast } = region;
   return (
     <ForecastScrollView>
@@ -51,19 +49,17 @@ export function RegionForecast({
       )}
       <ChangeNote region={region} />
       {actions}
-      {!isFirstRender && (
-        <>
-          {forecast && (
-            <ForecastSections
-              forecast={forecast}
-              onExplain={setTopic}
-              onShowProblem={onShowProblem}
-            />
-          )}
-          <IssueTimes className="text-center" />
-          <SourceCredit />
-        </>
-      )}
+      <Deferred>
+        {forecast && (
+          <ForecastSections
+            forecast={forecast}
+            onExplain={setTopic}
+            onShowProblem={onShowProblem}
+          />
+        )}
+        <IssueTimes className="text-center" />
+        <SourceCredit />
+      </Deferred>
       {topic && (
         <Explanation topic={topic} onClose={close}>
           {renderFurtherReading?.(topic, close)}

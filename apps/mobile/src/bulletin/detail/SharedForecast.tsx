@@ -1,13 +1,23 @@
 import { findForecastArea } from "@lavina/domain";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Card, Flanked, Icon, Sheet, Text, Touchable } from "../../components";
+import {
+  Card,
+  Deferred,
+  Flanked,
+  Icon,
+  Sheet,
+  Text,
+  Touchable,
+} from "../../components";
 import { useLocale } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
+import { COUNTRY_ASPECT_RATIO } from "../map/framing";
 import { LocatorMap } from "../map/LocatorMap";
 import { regionName } from "../wording";
 
-const THUMBNAIL_SIZE = { width: 124, height: 80 };
+const THUMBNAIL_WIDTH_SHARE = 0.28;
+const MAX_THUMBNAIL_WIDTH = 124;
 const SHEET_MAP_INSET = 66;
 
 type SharedForecastProps = { regionId: string };
@@ -18,7 +28,10 @@ export function SharedForecast({ regionId }: SharedForecastProps): ReactNode {
   const { width } = useWindowDimensions();
   const { regions } = useBulletin();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const isFirstRender = useDeferredValue(false, true);
+  const thumbnailWidth = Math.min(
+    width * THUMBNAIL_WIDTH_SHARE,
+    MAX_THUMBNAIL_WIDTH,
+  );
   const areaRegionIds = findForecastArea(regions, regionId)?.regionIds ?? [];
   const otherNames = regions
     .filter(({ id }) => id !== regionId && areaRegionIds.includes(id))
@@ -38,10 +51,15 @@ export function SharedForecast({ regionId }: SharedForecastProps): ReactNode {
       >
         <Flanked
           leading={
-            <View style={THUMBNAIL_SIZE}>
-              {!isFirstRender && (
-                <LocatorMap regionId={regionId} width={THUMBNAIL_SIZE.width} />
-              )}
+            <View
+              style={{
+                width: thumbnailWidth,
+                aspectRatio: COUNTRY_ASPECT_RATIO,
+              }}
+            >
+              <Deferred>
+                <LocatorMap regionId={regionId} width={thumbnailWidth} />
+              </Deferred>
             </View>
           }
           trailing={

@@ -44,7 +44,7 @@ export function OfflineStrip({ query }: OfflineStripProps): ReactNode {
       className="-my-2 flex-row flex-wrap items-center justify-end gap-x-2"
     >
       <Icon name="cloud-offline-outline" size={18} tone="muted" />
-      <Text variant="caption" tone="muted" className="min-w-[40%] flex-1">
+      <Text variant="caption" tone="muted" className="min-w-[40%] flex-1 py-1">
         {text}
       </Text>
       <Button

@@ -56,7 +56,7 @@ function CellContent({
       )}
       <Text
         variant={isHighlighted ? "strong" : "caption"}
-        className="text-center"
+        className="px-1.5 text-center"
       >
         {text}
       </Text>
