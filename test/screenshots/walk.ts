@@ -86,7 +86,8 @@ function walkOn(
           .getByRole("button", { name: words(key) })
           .first()
           .click();
-        if (key === "common.close") await sheet.waitFor({ state: "hidden" });
+        if (key === "common.close" || key === "common.cancel")
+          await sheet.waitFor({ state: "hidden" });
       }
     },
 
