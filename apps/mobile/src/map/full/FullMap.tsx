@@ -36,8 +36,8 @@ import { omitOverlappedMarkers } from "./overlappedMarkers";
 import { ProblemFilter } from "./ProblemFilter";
 import { RegionChip } from "./RegionChip";
 
-/** On a narrower map, the chip's rose would leave its text too little width. */
-const ROSE_MIN_WIDTH_PT = 360;
+/** On a narrower map, the chip has no room for a summary or a rose. */
+const FULL_CHIP_MIN_WIDTH_PT = 360;
 
 type FullMapProps = Pick<CameraOptions, "frame" | "reframeOn"> & {
   /** A region to outline, and a problem to paint alone. Switching the Bulletin layer off clears it. */
@@ -209,9 +209,8 @@ export function FullMap({
             {viewport && centreRegion && (
               <RegionChip
                 region={centreRegion}
-                hasRose={
-                  !filterType && viewport.size.width >= ROSE_MIN_WIDTH_PT
-                }
+                isNarrow={viewport.size.width < FULL_CHIP_MIN_WIDTH_PT}
+                hasRose={!filterType}
                 onPress={() => onOpenRegion(centreRegion.id)}
               />
             )}

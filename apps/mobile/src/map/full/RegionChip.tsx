@@ -14,6 +14,7 @@ import { MapText } from "../surface/MapText";
 
 type RegionChipProps = {
   region: Region;
+  isNarrow: boolean;
   hasRose: boolean;
   onPress: () => void;
 };
@@ -21,11 +22,12 @@ type RegionChipProps = {
 /** The region and its level at the map's centre. */
 export function RegionChip({
   region,
+  isNarrow,
   hasRose,
   onPress,
 }: RegionChipProps): ReactNode {
   const locale = useLocale();
-  const isCramped = useIsCramped();
+  const isCompact = useIsCramped() || isNarrow;
   const { formatLevel, formatSummary, speakRegion } = useForecastFormat();
   const { forecast } = region;
   const rating = forecast && headlineRating(forecast);
@@ -42,10 +44,10 @@ export function RegionChip({
           {regionName(region, locale)}
         </MapText>
         <MapText variant="caption" tone="muted" numberOfLines={2}>
-          {rating && isCramped ? formatLevel(rating) : formatSummary(region)}
+          {rating && isCompact ? formatLevel(rating) : formatSummary(region)}
         </MapText>
       </View>
-      {forecast && hasRose && !isCramped && (
+      {forecast && hasRose && !isCompact && (
         <View>
           <CompassRose
             aspects={summarizeForecast(forecast, "allDay").aspects}

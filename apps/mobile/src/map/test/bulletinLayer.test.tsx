@@ -57,6 +57,14 @@ function enlargeText() {
   );
 }
 
+function narrowMap() {
+  return doAndWait(() =>
+    fireEvent(screen.getByTestId("terrain-map"), "layout", {
+      nativeEvent: { layout: { width: 320, height: 512 } },
+    }),
+  );
+}
+
 stopTheClock();
 
 describe("the Bulletin layer", () => {
@@ -172,9 +180,12 @@ describe("the chip", () => {
     expect(onOpenRegion).toHaveBeenCalledWith("CH-1111");
   });
 
-  it("gives the level in place of a cut-off summary at large text", async () => {
+  it.each([
+    ["large text", enlargeText],
+    ["320 pt", narrowMap],
+  ])("gives the level, not a cut-off summary, at %s", async (_, arrange) => {
     await openArea();
-    await enlargeText();
+    await arrange();
     expect(screen.getByText("Considerable")).toBeVisible();
     expect(screen.queryByText(/^Wind slab/)).toBeNull();
   });
