@@ -10,11 +10,32 @@ import {
   describeFileRequest,
   isWholeGrid,
   runWithTimeout,
+  type InstituteClient,
 } from "@lavina/institute";
 import type { StoreContext } from "../lib";
+import type { TileFiles } from "../providers";
 import type { FileCache } from "./fileCache";
 
 const GRID_TIMEOUT_MS = 60 * SECOND_MS;
+
+type GridRequest = {
+  tile: Tile;
+  files: TileFiles;
+  path: string;
+  signal?: AbortSignal;
+};
+
+export async function downloadGrid(
+  institute: InstituteClient,
+  { tile, files, path, signal }: GridRequest,
+): Promise<void> {
+  const url = institute.gridUrl(tile);
+  await runWithTimeout(
+    (downloadSignal) =>
+      files.download({ url, path, isWhole: isWholeGrid }, downloadSignal),
+    { operation: describeFileRequest(url), timeoutMs: GRID_TIMEOUT_MS, signal },
+  );
+}
 
 /** The elevation grids of areas and tours, and those that the map has fetched for itself. */
 export type Grids = {
@@ -39,15 +60,10 @@ export function createGrids(
     );
   }
 
-  async function downloadGrid(tile: Tile): Promise<void> {
-    const url = institute.gridUrl(tile);
+  async function cacheGrid(tile: Tile): Promise<void> {
     const path = getGridPath(tile);
     if (await cache.getTag(path)) return;
-    await runWithTimeout(
-      (signal) =>
-        cacheFiles.download({ url, path, isWhole: isWholeGrid }, signal),
-      { operation: describeFileRequest(url), timeoutMs: GRID_TIMEOUT_MS },
-    );
+    await downloadGrid(institute, { tile, files: cacheFiles, path });
     await cache.addFile(path);
   }
 
@@ -65,7 +81,7 @@ export function createGrids(
       const path = getGridPath(tile);
       const download =
         downloadsByPath.get(path) ??
-        downloadGrid(tile).finally(() => {
+        cacheGrid(tile).finally(() => {
           downloadsByPath.delete(path);
           if (downloadsByPath.size === 0) void cache.saveIndex();
         });

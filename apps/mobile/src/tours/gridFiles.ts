@@ -2,22 +2,16 @@ import {
   getGridPath,
   getTourGridPath,
   listTiles,
-  SECOND_MS,
   type AnalysisInputs,
   type ElevationGrid,
   type TileSet,
 } from "@lavina/domain";
-import {
-  decodeGrid,
-  describeFileRequest,
-  isWholeGrid,
-  runWithTimeout,
-} from "@lavina/institute";
+import { decodeGrid } from "@lavina/institute";
 import pLimit from "p-limit";
 import type { StoreContext } from "../lib";
+import { downloadGrid } from "../map";
 
 const PARALLEL_DOWNLOAD_COUNT = 3;
-const DOWNLOAD_TIMEOUT_MS = 30 * SECOND_MS;
 
 async function readGridFile(
   { tileFiles, logger }: StoreContext,
@@ -79,20 +73,8 @@ export async function downloadTourGrids(
   await limit.map(listTiles(gridTiles), async (tile) => {
     const path = getTourGridPath(tile);
     if (await readGridFile(context, path)) return;
-    const url = institute.gridUrl(tile);
     try {
-      await runWithTimeout(
-        (downloadSignal) =>
-          tileFiles.download(
-            { url, path, isWhole: isWholeGrid },
-            downloadSignal,
-          ),
-        {
-          operation: describeFileRequest(url),
-          timeoutMs: DOWNLOAD_TIMEOUT_MS,
-          signal,
-        },
-      );
+      await downloadGrid(institute, { tile, files: tileFiles, path, signal });
     } catch (error) {
       limit.clearQueue();
       throw error;
