@@ -18,6 +18,13 @@ export function lonShrink(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
+/** On a flat earth, which is quick and close enough between neighbouring points. */
+export function stepLengthM(from: LatLon, to: LatLon): number {
+  const north = to.lat - from.lat;
+  const east = (to.lon - from.lon) * lonShrink((from.lat + to.lat) / 2);
+  return Math.sqrt(north * north + east * east) * METRES_PER_DEGREE_LAT;
+}
+
 function extendBBox(box: BBox, positions: Position[]): BBox {
   for (const position of positions) {
     const lon = position[0];

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "../memoize";
 import { geodesicM } from "./geodesic";
 import type { TrackPoint } from "./track";
 
@@ -77,15 +78,17 @@ function believableReadings(runs: Run[]): Set<TrackPoint> {
 }
 
 /** The same points, with null in place of each impossible elevation. */
-export function withoutFalseElevations(segment: TrackPoint[]): TrackPoint[] {
-  const runs = splitAtJumps(segment.filter(isOnLand)).filter(
-    (run) => !isStuckAt(0, run),
-  );
-  if (runs[0]?.length === segment.length) return segment;
-  const believable = believableReadings(runs);
-  return segment.map((point) =>
-    point.eleM === null || believable.has(point)
-      ? point
-      : { ...point, eleM: null },
-  );
-}
+export const withoutFalseElevations = memoizeByIdentity(
+  (segment: TrackPoint[]): TrackPoint[] => {
+    const runs = splitAtJumps(segment.filter(isOnLand)).filter(
+      (run) => !isStuckAt(0, run),
+    );
+    if (runs[0]?.length === segment.length) return segment;
+    const believable = believableReadings(runs);
+    return segment.map((point) =>
+      point.eleM === null || believable.has(point)
+        ? point
+        : { ...point, eleM: null },
+    );
+  },
+);

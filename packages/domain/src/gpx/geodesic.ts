@@ -1,5 +1,5 @@
 import { Geodesic } from "geographiclib-geodesic";
-import { lonShrink, METRES_PER_DEGREE_LAT, type LatLon } from "../geo";
+import type { LatLon } from "../geo";
 
 const { a: EQUATOR_RADIUS_M, f: FLATTENING } = Geodesic.WGS84;
 const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
@@ -25,11 +25,4 @@ export function geodesicM(from: LatLon, to: LatLon): number {
     RADIANS_PER_DEGREE *
     Math.sqrt((north * north + east * east) / curvature)
   );
-}
-
-/** On a flat earth, which is quick and close enough between neighbouring points. */
-export function stepLengthM(from: LatLon, to: LatLon): number {
-  const north = to.lat - from.lat;
-  const east = (to.lon - from.lon) * lonShrink((from.lat + to.lat) / 2);
-  return Math.sqrt(north * north + east * east) * METRES_PER_DEGREE_LAT;
 }

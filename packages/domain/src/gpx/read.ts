@@ -1,8 +1,7 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { getEncoding } from "encoding-sniffer/sniffer";
-import { METRES_PER_DEGREE_LAT } from "../geo";
+import { METRES_PER_DEGREE_LAT, stepLengthM } from "../geo";
 import { readContents } from "./contents";
-import { stepLengthM } from "./geodesic";
 import { GpxRefusal } from "./refusal";
 import { removeRepeatedSegments } from "./repeatedSegments";
 import { MIN_STRAY_JUMP_M, removeStrayFixes } from "./strayFixes";

@@ -1,4 +1,4 @@
-import { stepLengthM } from "./geodesic";
+import { stepLengthM } from "../geo";
 import type { TrackPoint } from "./track";
 
 /** A jump is a step of at least this many median steps. Drawn routes have long steps throughout. */

@@ -1,5 +1,5 @@
-import type { LatLon } from "../geo";
-import { findJumps, stepLengthM, type TrackPoint } from "../gpx";
+import { stepLengthM, type LatLon } from "../geo";
+import { findJumps, type TrackPoint } from "../gpx";
 
 /** The terrain along a shorter break lies within the examined radius of its two ends. */
 export const MIN_GAP_M = 50;

@@ -1,6 +1,11 @@
 import simplify from "simplify-js";
-import { lonShrink, METRES_PER_DEGREE_LAT, type LatLon } from "../geo";
-import { stepLengthM, type TrackPoint } from "../gpx";
+import {
+  lonShrink,
+  METRES_PER_DEGREE_LAT,
+  stepLengthM,
+  type LatLon,
+} from "../geo";
+import type { TrackPoint } from "../gpx";
 import { MAX_SAMPLED_TRACK_M, type TrackSample } from "./types";
 
 const SAMPLE_STEP_M = 10;

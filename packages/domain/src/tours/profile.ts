@@ -1,4 +1,5 @@
-import { measureTrack, stepLengthM, type TrackPoint } from "../gpx";
+import { stepLengthM } from "../geo";
+import { measureTrack, type TrackPoint } from "../gpx";
 import type { PositionedSample } from "./types";
 
 // Missing elevations along more track than this come from the samples.

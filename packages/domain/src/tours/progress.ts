@@ -1,7 +1,6 @@
 // Locates a position along a track. An out-and-back track passes each point twice, so the movement
 // since an earlier fix decides which pass is meant.
-import type { LatLon } from "../geo";
-import { stepLengthM } from "../gpx";
+import { stepLengthM, type LatLon } from "../geo";
 import { MINUTE_MS } from "../time";
 import type { PositionedSample, TrackRange } from "./types";
 

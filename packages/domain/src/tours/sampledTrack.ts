@@ -1,4 +1,5 @@
-import { stepLengthM, type TrackPoint } from "../gpx";
+import { stepLengthM } from "../geo";
+import type { TrackPoint } from "../gpx";
 import { findTrackGaps, MIN_GAP_M, type TrackGap } from "./gaps";
 import { blankSamples, sampledLengthM, trackLengthM } from "./line";
 import { createElevationProfile, type ElevationProfile } from "./profile";
