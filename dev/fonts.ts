@@ -3,14 +3,19 @@ import regular from "@lavina/mobile/assets/fonts/Barlow-Regular.ttf";
 import semibold from "@lavina/mobile/assets/fonts/Barlow-SemiBold.ttf";
 import display from "@lavina/mobile/assets/fonts/BarlowSemiCondensed-Bold.ttf";
 import { Fonts } from "@lavina/mobile/src/constants";
-import { loadAsync } from "expo-font";
+
+const URLS_BY_FAMILY = {
+  [Fonts.regular]: regular,
+  [Fonts.medium]: medium,
+  [Fonts.semibold]: semibold,
+  [Fonts.display]: display,
+};
 
 /** Stands in for the fonts that a phone build embeds. */
 export function loadFonts(): void {
-  void loadAsync({
-    [Fonts.regular]: regular,
-    [Fonts.medium]: medium,
-    [Fonts.semibold]: semibold,
-    [Fonts.display]: display,
-  });
+  for (const [family, url] of Object.entries(URLS_BY_FAMILY)) {
+    const face = new FontFace(family, `url("${url}")`);
+    document.fonts.add(face);
+    void face.load();
+  }
 }

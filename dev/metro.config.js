@@ -15,4 +15,7 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
 // The browser has its own console, and React would print five lines here for each page load.
 config.server.forwardClientLogs = false;
 
+// On the web, Expo inlines app.json into a cached module, which would keep the old version number.
+config.cacheVersion = require("./app.json").expo.version;
+
 module.exports = config;
