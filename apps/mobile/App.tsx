@@ -1,6 +1,9 @@
 import { useDeferredValue, useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
 import { ToastHost } from "./src/components";
 import { useLaunch } from "./src/hooks";
 import { Navigation } from "./src/navigation";
@@ -23,7 +26,7 @@ export function App({ services }: AppProps): ReactNode {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider value={services}>
           <StoresProvider stores={stores}>
             <PreferencesProvider>

@@ -59,10 +59,11 @@ export type BulletinStore = {
 };
 
 function indexRegions(regions: Region[]): RegionIndex {
+  let locateRegion: RegionIndex["regionAt"] | undefined;
   return {
     regions,
     regionById: new Map(regions.map((region) => [region.id, region])),
-    regionAt: createLocator(regions),
+    regionAt: (point) => (locateRegion ??= createLocator(regions))(point),
   };
 }
 

@@ -7,7 +7,7 @@ import {
 } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon, ScreenBoundary, Touchable } from "../components";
+import { Deferred, Icon, ScreenBoundary, Touchable } from "../components";
 import { FontSizes } from "../constants";
 import { DownloadProgress } from "../offline";
 import { useLocale, useTheme } from "../providers";
@@ -33,13 +33,13 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
   return (
-    <>
+    <Deferred>
       <DownloadProgress
         showsWaiting={props.state.routes[props.state.index]?.name !== "More"}
         onOpen={() => props.navigation.navigate("OfflineAreas")}
       />
       <BottomTabBar {...props} />
-    </>
+    </Deferred>
   );
 }
 

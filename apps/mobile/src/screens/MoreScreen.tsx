@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import {
+  Deferred,
   ListRow,
   RowGroup,
   ScreenBody,
@@ -66,22 +67,24 @@ export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
             />
           </RowGroup>
         </Section>
-        <Section title={t("more.group.information")}>
-          <RowGroup>
-            <ListRow
-              icon="alert-circle-outline"
-              title={t("more.disclaimer.title")}
-              subtitle={t("more.disclaimer.hint")}
-              onPress={() => navigation.navigate("Disclaimer")}
-            />
-            <ListRow
-              icon="information-circle-outline"
-              title={t("more.about.title")}
-              subtitle={t("more.about.hint")}
-              onPress={() => navigation.navigate("About")}
-            />
-          </RowGroup>
-        </Section>
+        <Deferred>
+          <Section title={t("more.group.information")}>
+            <RowGroup>
+              <ListRow
+                icon="alert-circle-outline"
+                title={t("more.disclaimer.title")}
+                subtitle={t("more.disclaimer.hint")}
+                onPress={() => navigation.navigate("Disclaimer")}
+              />
+              <ListRow
+                icon="information-circle-outline"
+                title={t("more.about.title")}
+                subtitle={t("more.about.hint")}
+                onPress={() => navigation.navigate("About")}
+              />
+            </RowGroup>
+          </Section>
+        </Deferred>
       </ScreenBody>
     </TabScreen>
   );

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Palette } from "../../constants";
 import { useTheme } from "../../providers";
@@ -8,10 +8,14 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 
 type IconProps = { name: IconName; size?: number; tone?: keyof Palette };
 
-export function Icon({ name, size = 22, tone = "ink" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  tone = "ink",
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});
 
 type IconTileProps = { name: IconName } | { children: ReactNode };
 

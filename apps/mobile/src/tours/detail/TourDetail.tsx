@@ -9,6 +9,7 @@ import { useState, type ReactNode } from "react";
 import { BulletinStatus, IssueTimes } from "../../bulletin";
 import {
   Button,
+  Deferred,
   ListRow,
   RowGroup,
   ScreenBody,
@@ -143,32 +144,34 @@ export function TourDetail({
       <TourStats tour={tour} />
       {loaded && <SlopeCard loaded={loaded} cruxes={cruxes} />}
       <BulletinStatus />
-      <TourRegions
-        tour={tour}
-        footer={<IssueTimes className="px-3.5 py-2" />}
-        onOpenRegion={links.onOpenRegion}
-      />
-      <Section title={t("tours.crux.title")}>
-        <CruxList
+      <Deferred>
+        <TourRegions
           tour={tour}
-          tourCruxes={tourCruxes}
-          onOpenCrux={links.onOpenTourMap}
+          footer={<IssueTimes className="px-3.5 py-2" />}
+          onOpenRegion={links.onOpenRegion}
         />
-      </Section>
-      <Section title={t("tours.beforeYouGo")}>
-        {loaded && tour.analysis && !isTooLongToSample(tour) && (
-          <RowGroup>
-            <ReadyRow
-              {...loaded}
-              weatherPoint={tour.analysis.highestPoint}
-              links={links}
-            />
-          </RowGroup>
-        )}
-      </Section>
-      <TourChecklist tour={tour} onOpenCheck={onOpenCheck} />
-      <ActiveTourRows tour={tour} onOpenMapTab={onOpenMapTab} />
-      <TourSettings tour={tour} onDeleted={onDeleted} />
+        <Section title={t("tours.crux.title")}>
+          <CruxList
+            tour={tour}
+            tourCruxes={tourCruxes}
+            onOpenCrux={links.onOpenTourMap}
+          />
+        </Section>
+        <Section title={t("tours.beforeYouGo")}>
+          {loaded && tour.analysis && !isTooLongToSample(tour) && (
+            <RowGroup>
+              <ReadyRow
+                {...loaded}
+                weatherPoint={tour.analysis.highestPoint}
+                links={links}
+              />
+            </RowGroup>
+          )}
+        </Section>
+        <TourChecklist tour={tour} onOpenCheck={onOpenCheck} />
+        <ActiveTourRows tour={tour} onOpenMapTab={onOpenMapTab} />
+        <TourSettings tour={tour} onDeleted={onDeleted} />
+      </Deferred>
     </ScreenBody>
   );
 }
