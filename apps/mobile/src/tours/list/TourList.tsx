@@ -46,7 +46,7 @@ export function TourList({ onOpen }: TourListProps): ReactNode {
         ...tours.filter(({ id }) => id === firstId),
         ...tours.filter(({ id }) => id !== firstId),
       ]}
-      initialNumToRender={4}
+      initialNumToRender={3}
       windowSize={5}
       // The share code's sheet is a child of this list, and its button must work with the keyboard open.
       keyboardShouldPersistTaps="handled"
