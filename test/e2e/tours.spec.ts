@@ -136,7 +136,7 @@ test("a corridor that was bought for a tour outlives the tour", async ({
   app,
   page,
 }) => {
-  await openTours(app, {});
+  await openTours(app, { repeatsOneTile: true });
   await importGpx(app, page, gpx({ segments: [climb({ points: 2 })] }));
   await app.button(/^Get ready for no signal/).click();
   await app.button(/^Download for \d+ tiles/).click();

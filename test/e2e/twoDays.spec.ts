@@ -16,7 +16,7 @@ test("a tour planned online works offline the next morning, and is outdated a da
 
   await test.step("evening", async () => {
     await app.setTime("2027-01-06T19:00:00+01:00");
-    await app.launch();
+    await app.launch({ repeatsOneTile: true });
     await page.getByTestId("region-CH-5085").click();
     await app.button("Add to my regions").click();
     await goBack();
