@@ -44,17 +44,27 @@ export function thinLine<Point extends LatLon>(
   });
 }
 
-/** As much of a track as is worth storing. A lone point makes no line. */
-export function thinTrack(segments: TrackPoint[][]): TrackPoint[][] {
-  const spacingM = Math.max(
-    STORED_SPACING_M,
-    trackLengthM(segments) / MAX_STORED_POINTS,
-  );
+/** A lone point makes no line. */
+function thinSegments(
+  segments: TrackPoint[][],
+  spacingM: number,
+): TrackPoint[][] {
   return segments
     .map((points) => thinLine(points, spacingM))
     .filter(
       (points) => points.length > 2 || trackLengthM([points]) >= MIN_LINE_M,
     );
+}
+
+/** As much of a track as is worth storing. */
+export function thinTrack(segments: TrackPoint[][]): TrackPoint[][] {
+  const thinned = thinSegments(segments, STORED_SPACING_M);
+  return thinned.flat().length <= MAX_STORED_POINTS
+    ? thinned
+    : thinSegments(
+        segments,
+        Math.max(STORED_SPACING_M, trackLengthM(segments) / MAX_STORED_POINTS),
+      );
 }
 
 export function trackOutline(segments: TrackPoint[][]): TrackPoint[][] {

@@ -9,6 +9,7 @@ import { useState, type ReactNode } from "react";
 import { BulletinStatus, IssueTimes } from "../../bulletin";
 import {
   Button,
+  Card,
   Deferred,
   ListRow,
   RowGroup,
@@ -123,7 +124,9 @@ export function TourDetail({
   if (result === "loading") {
     return (
       <ScreenBody>
-        <Skeleton heights={[256, 72, 240, 110]} />
+        <Card className="h-[256px]" />
+        <TourStats tour={tour} />
+        <Skeleton heights={[240, 110]} />
       </ScreenBody>
     );
   }

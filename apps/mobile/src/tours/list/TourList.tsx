@@ -47,6 +47,7 @@ export function TourList({ onOpen }: TourListProps): ReactNode {
         ...tours.filter(({ id }) => id !== firstId),
       ]}
       initialNumToRender={3}
+      maxToRenderPerBatch={3}
       windowSize={5}
       // The share code's sheet is a child of this list, and its button must work with the keyboard open.
       keyboardShouldPersistTaps="handled"
