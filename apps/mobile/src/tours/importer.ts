@@ -97,8 +97,10 @@ export function createImporter(
       await updateTour(tour, track);
     else await addTour(tour, track);
 
-    await analysis.updateAnalysis(id);
-    void analysis.downloadMissingTerrain(id);
+    // The analysis looks for each grid file, which must not delay opening the tour.
+    void analysis
+      .updateAnalysis(id)
+      .then(() => analysis.downloadMissingTerrain(id));
     return { tourId: id };
   }
 
