@@ -117,7 +117,7 @@ export function createBulletinStore(
   async function restore(): Promise<void> {
     isRestoring = true;
     await Promise.all(
-      [clock, issue, shapes, lakes, pinned, names, history].map((part) =>
+      [clock, issue, shapes, pinned, names, history].map((part) =>
         part.restore(),
       ),
     );
@@ -152,8 +152,9 @@ export function createBulletinStore(
     restore,
     refresh: () => issue.refresh().then(refreshShapes),
     retry: () => issue.retry().then(refreshShapes),
-    start: () =>
-      stopAll(
+    start() {
+      void lakes.restore();
+      return stopAll(
         settings.language.subscribe(() => void issue.restart()),
         // Shapes load beside the issue, and once more after it if it names a new region.
         issue.subscribe(({ isRefreshing, failure }, previous) => {
@@ -168,6 +169,7 @@ export function createBulletinStore(
         freshness.start(),
         startAutoRefresh(issue, connectivity, getDueAtMs, MIN_REFRESH_AGE_MS),
         startAutoRefresh({ ...shapes, refresh: refreshShapes }, connectivity),
-      ),
+      );
+    },
   };
 }
