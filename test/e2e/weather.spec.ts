@@ -29,6 +29,8 @@ test("a tap on one chart moves the cursor of all four", async ({
     fetchExpectedWeather(page),
     openDavos(app, page),
   ]);
+  // A chart is drawn, and takes taps, only once it has been measured.
+  await chart(page, "Snowfall").locator("svg").waitFor();
   await chart(page, "Snowfall").click({ position: { x: 119, y: 40 } });
   await expect(app.text("Fri 03:00")).toBeVisible();
   for (const [label, reading] of [
