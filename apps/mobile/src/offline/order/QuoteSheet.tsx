@@ -1,7 +1,6 @@
 import { CORRIDOR_REACH_M } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { Sheet, Text } from "../../components";
-import { useIsInView } from "../../hooks";
 import { useLocale } from "../../providers";
 import { useOrder, useQuote, type OrderOptions } from "./hooks";
 import { OrderButton, QuoteSummary } from "./QuoteSummary";
@@ -22,8 +21,6 @@ export function QuoteSheet({
   const { plan, name } = options;
   const quote = useQuote(plan);
   const order = useOrder({ ...options, onStarted: onClose });
-  // The sheet is hidden while the Shop covers its screen.
-  if (!useIsInView()) return null;
   return (
     <Sheet title={title} onClose={onClose}>
       <Text>
