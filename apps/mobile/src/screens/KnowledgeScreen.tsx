@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Deferred, ScreenBody, TabScreen } from "../components";
+import { ScreenBody, TabScreen } from "../components";
 import {
   Categories,
   LibraryGate,
@@ -25,15 +25,13 @@ export function KnowledgeScreen({
               navigation.navigate("Category", { category })
             }
           />
-          <Deferred>
-            <ProblemsInBulletin
-              alsoIds={tourRegionIds}
-              onOpenArticle={(articleId) =>
-                navigation.navigate("Article", { articleId })
-              }
-              onFindRegion={() => navigation.navigate("RegionSearch")}
-            />
-          </Deferred>
+          <ProblemsInBulletin
+            alsoIds={tourRegionIds}
+            onOpenArticle={(articleId) =>
+              navigation.navigate("Article", { articleId })
+            }
+            onFindRegion={() => navigation.navigate("RegionSearch")}
+          />
         </LibraryGate>
       </ScreenBody>
     </TabScreen>

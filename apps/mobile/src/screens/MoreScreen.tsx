@@ -35,39 +35,39 @@ export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
         <Section title={t("more.group.settings")}>
           <Preferences />
         </Section>
+        <Section title={t("more.group.offline")}>
+          <RowGroup>
+            <ListRow
+              icon="download-outline"
+              title={t("more.areas.title")}
+              subtitle={
+                areaCount === 0
+                  ? t("more.areas.none")
+                  : t("more.areas.count", {
+                      count: areaCount,
+                      size: format.bytes(bytes),
+                    })
+              }
+              onPress={() => navigation.navigate("OfflineAreas")}
+            />
+            <ListRow
+              icon="bag-handle-outline"
+              title={t("more.shop.title")}
+              subtitle={t("more.shop.balance", {
+                count: balance,
+                tiles: format.number(balance),
+              })}
+              onPress={() => navigation.navigate("Shop")}
+            />
+            <ListRow
+              icon="pie-chart-outline"
+              title={t("more.storage.title")}
+              subtitle={t("more.storage.hint")}
+              onPress={() => navigation.navigate("Storage")}
+            />
+          </RowGroup>
+        </Section>
         <Deferred>
-          <Section title={t("more.group.offline")}>
-            <RowGroup>
-              <ListRow
-                icon="download-outline"
-                title={t("more.areas.title")}
-                subtitle={
-                  areaCount === 0
-                    ? t("more.areas.none")
-                    : t("more.areas.count", {
-                        count: areaCount,
-                        size: format.bytes(bytes),
-                      })
-                }
-                onPress={() => navigation.navigate("OfflineAreas")}
-              />
-              <ListRow
-                icon="bag-handle-outline"
-                title={t("more.shop.title")}
-                subtitle={t("more.shop.balance", {
-                  count: balance,
-                  tiles: format.number(balance),
-                })}
-                onPress={() => navigation.navigate("Shop")}
-              />
-              <ListRow
-                icon="pie-chart-outline"
-                title={t("more.storage.title")}
-                subtitle={t("more.storage.hint")}
-                onPress={() => navigation.navigate("Storage")}
-              />
-            </RowGroup>
-          </Section>
           <Section title={t("more.group.information")}>
             <RowGroup>
               <ListRow
