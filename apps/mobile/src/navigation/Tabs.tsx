@@ -81,19 +81,40 @@ export function Tabs(): ReactNode {
     };
   }
 
+  // The navigator calls a `screenOptions` function on each navigation, and its new closures would
+  // render every scene and tab button again. These objects change only when `Tabs` renders.
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
       screenLayout={({ children }) => (
         <ScreenBoundary>{children}</ScreenBoundary>
       )}
-      screenOptions={({ route }) => getOptions(route.name)}
     >
-      <Tab.Screen name="Bulletin" getComponent={() => BulletinScreen} />
-      <Tab.Screen name="Map" getComponent={() => MapScreen} />
-      <Tab.Screen name="Tours" getComponent={() => ToursScreen} />
-      <Tab.Screen name="Knowledge" getComponent={() => KnowledgeScreen} />
-      <Tab.Screen name="More" getComponent={() => MoreScreen} />
+      <Tab.Screen
+        name="Bulletin"
+        getComponent={() => BulletinScreen}
+        options={getOptions("Bulletin")}
+      />
+      <Tab.Screen
+        name="Map"
+        getComponent={() => MapScreen}
+        options={getOptions("Map")}
+      />
+      <Tab.Screen
+        name="Tours"
+        getComponent={() => ToursScreen}
+        options={getOptions("Tours")}
+      />
+      <Tab.Screen
+        name="Knowledge"
+        getComponent={() => KnowledgeScreen}
+        options={getOptions("Knowledge")}
+      />
+      <Tab.Screen
+        name="More"
+        getComponent={() => MoreScreen}
+        options={getOptions("More")}
+      />
     </Tab.Navigator>
   );
 }
