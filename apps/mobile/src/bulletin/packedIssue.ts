@@ -1,13 +1,14 @@
 // A v5 issue repeats most of a forecast for every region. Packed, each distinct part stands once,
 // so that a launch validates about ten assessments instead of 134.
-import type {
-  Assessment,
-  Forecast,
-  Issue,
-  TextBlock,
-  TrendDay,
-  Validity,
-  WeatherPeriod,
+import {
+  memoizeByIdentity,
+  type Assessment,
+  type Forecast,
+  type Issue,
+  type TextBlock,
+  type TrendDay,
+  type Validity,
+  type WeatherPeriod,
 } from "@lavina/domain";
 import type { Tagged } from "@lavina/institute";
 
@@ -29,17 +30,17 @@ export type PackedIssue = Omit<Tagged<Issue>, "regions"> & {
 type Table<Item> = { items: Item[]; addItem(item: Item): number };
 
 /** `addItem` returns the index of the item, or of an equal one that is there already. */
-function createTable<Item>(): Table<Item> {
+function createTable<Item extends object>(): Table<Item> {
   const items: Item[] = [];
   const indexByJson = new Map<string, number>();
   return {
     items,
-    addItem(item) {
+    addItem: memoizeByIdentity((item: Item) => {
       const json = JSON.stringify(item);
       const index = indexByJson.get(json) ?? items.push(item) - 1;
       indexByJson.set(json, index);
       return index;
-    },
+    }),
   };
 }
 

@@ -12,13 +12,14 @@ import {
   type Region,
 } from "@lavina/domain";
 import type { Size } from "../../hooks";
-import type { Camera, Point } from "./camera";
+import { toView, type Camera, type Point } from "./camera";
 
 // Map units are fixed, so a region's path is the same for every view and zoom. One is 28 m.
 const ORIGIN = { lat: 46.8, lon: 8.2 };
 const UNITS_PER_DEGREE_LAT = 4000;
 const UNITS_PER_DEGREE_LON = UNITS_PER_DEGREE_LAT * lonShrink(ORIGIN.lat);
 export const UNITS_PER_METRE = UNITS_PER_DEGREE_LAT / METRES_PER_DEGREE_LAT;
+const STEPS_PER_POINT = 8;
 
 /** A rectangle around its centre. */
 export type Box = Point & Size;
@@ -37,21 +38,34 @@ export function unproject({ x, y }: Point): LatLon {
   };
 }
 
+/** A launch formats thousands of positions, so the loop calls and allocates as little as it can. */
 function formatPath(
   shape: MultiPolygon,
-  formatPoint: (point: Point) => string,
+  camera: Camera,
+  stepsPerUnit: number,
 ): string {
-  const formatPosition = (position: Position): string =>
-    formatPoint(project({ lon: position[0], lat: position[1] }));
-  return shape.coordinates
-    .flat()
-    .map((ring) => `M${ring.map(formatPosition).join("L")}z`)
-    .join("");
+  const origin = toView(project({ lat: 0, lon: 0 }), camera);
+  const xPerDegree = UNITS_PER_DEGREE_LON * camera.zoom;
+  const yPerDegree = -UNITS_PER_DEGREE_LAT * camera.zoom;
+  let path = "";
+  for (const ring of shape.coordinates.flat()) {
+    const values: number[] = [];
+    for (const position of ring) {
+      const x = origin.x + position[0] * xPerDegree;
+      const y = origin.y + position[1] * yPerDegree;
+      values.push(
+        Math.round(x * stepsPerUnit) / stepsPerUnit,
+        Math.round(y * stepsPerUnit) / stepsPerUnit,
+      );
+    }
+    path += `M${values.join(" ")}z`;
+  }
+  return path;
 }
 
-/** An SVG path in map units. */
+/** An SVG path in whole map units. */
 export const getMapPath = memoizeByIdentity((shape: MultiPolygon) =>
-  formatPath(shape, ({ x, y }) => `${Math.round(x)} ${Math.round(y)}`),
+  formatPath(shape, { x: 0, y: 0, zoom: 1 }, 1),
 );
 
 /**
@@ -59,12 +73,7 @@ export const getMapPath = memoizeByIdentity((shape: MultiPolygon) =>
  * pattern unscaled and Android enlarges its few pixels: both give a flat tint.
  */
 export function getViewPath(shape: MultiPolygon, camera: Camera): string {
-  const round = (value: number): number => Math.round(value * 8) / 8;
-  return formatPath(
-    shape,
-    ({ x, y }) =>
-      `${round(x * camera.zoom + camera.x)} ${round(y * camera.zoom + camera.y)}`,
-  );
+  return formatPath(shape, camera, STEPS_PER_POINT);
 }
 
 export function formatTransform({ x, y, zoom }: Camera): string {

@@ -17,14 +17,18 @@ export function Flanked({
   children,
 }: FlankedProps): ReactNode {
   const isStacked = useIsCramped() && Boolean(leading);
+  const row = (
+    <View className="flex-row items-center gap-3">
+      {leading}
+      <View className="flex-1">{!isStacked && children}</View>
+      {trailing}
+    </View>
+  );
+  if (!isStacked) return row;
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-3">
-        {leading}
-        <View className="flex-1">{!isStacked && children}</View>
-        {trailing}
-      </View>
-      {isStacked && <View>{children}</View>}
+      {row}
+      <View>{children}</View>
     </View>
   );
 }
