@@ -54,9 +54,11 @@ export function focusRegions(
     MAX_FOCUS_ZOOM,
   );
   const { x, y } = toView(bounds, fit.camera);
+  // Centring far-apart regions would push the country to the top or the bottom of the view.
+  const showsWholeHeight = fit.extent.height * zoom <= view.height / 2;
   return panBy(
     { zoom, x: 0, y: 0 },
-    { x: -x * zoom, y: -y * zoom },
+    { x: -x * zoom, y: showsWholeHeight ? 0 : -y * zoom },
     fit.extent,
   );
 }
