@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { CHROMIUM_ARGS, findChromium } from "./test/support/chromium";
 
-const PORT = Number(process.env.LAVINA_TEST_PORT ?? 8090);
+export const PORT = Number(process.env.LAVINA_TEST_PORT ?? 8090);
 /** Set LAVINA_URL to test a running `npm run dev` instead of a fresh build. */
 const runningApp = process.env.LAVINA_URL;
 
@@ -29,7 +29,8 @@ export default defineConfig({
   webServer: runningApp
     ? undefined
     : {
-        command: `npx tsx dev/scripts/serveBuild.ts ${PORT}`,
+        // Minifying takes a quarter of a cold build, and makes stack traces unreadable.
+        command: `npx tsx dev/scripts/serveBuild.ts ${PORT} --no-minify`,
         url: `http://127.0.0.1:${PORT}`,
         timeout: 480_000,
       },

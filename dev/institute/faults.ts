@@ -6,7 +6,7 @@ import type { Fault, Switches } from "../switches";
 
 /** Longer than the app waits before it says that it is offline. */
 const SLOW_MS = 13_000;
-const HUGE_BYTES = 40_000_000;
+const HUGE_BYTES = 12_000_000;
 
 function faultFor(
   path: string,

@@ -16,7 +16,7 @@ export async function startProcess(phone, platform) {
   jest.doMock("react-native/Libraries/ReactNative/AppRegistry", () => ({
     AppRegistry: { registerComponent },
   }));
-  const { controlAppState } = await import("./nativeApp");
+  const { controlAppState } = await import("./appState");
   controlAppState();
   await import("../../apps/mobile");
   const [, getRootComponent] = registerComponent.mock.lastCall;

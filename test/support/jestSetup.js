@@ -1,5 +1,10 @@
 Object.assign(globalThis, globalThis.nodeNetworking);
 
+// In development React captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+// The preset's mock would record every call, and React makes several for each component.
+performance.now = () => Date.now();
+
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,

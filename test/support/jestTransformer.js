@@ -11,6 +11,12 @@ const FLOW_PRAGMA = /@(no)?flow\b/;
 const HOISTED_MOCK = /\bjest\s*\.mock\(/;
 const WORKLET_IMPORT =
   /from "react-native-(reanimated|gesture-handler|worklets)"/;
+const FEATURE_INDEX = /[\\/]mobile[\\/]src[\\/]\w+[\\/]index\.ts$/;
+
+/** As in the app's bundle, importing a feature's store does not evaluate its screens. */
+const LAZY_BABEL_CONFIG = {
+  presets: [["babel-preset-expo", { lazyImports: () => true }]],
+};
 
 const CONFIG_FINGERPRINT = JSON.stringify([
   readFileSync(__filename, "utf8"),
@@ -61,18 +67,23 @@ function transformWithEsbuild(source, filename, platform) {
 }
 
 exports.createTransformer = ({ platform }) => {
-  const babel = babelJest.createTransformer({
-    ...appBabelConfig,
-    caller: { name: "metro", bundler: "metro", platform },
+  const caller = { name: "metro", bundler: "metro", platform };
+  const appBabel = babelJest.createTransformer({ ...appBabelConfig, caller });
+  const lazyBabel = babelJest.createTransformer({
+    ...LAZY_BABEL_CONFIG,
+    caller,
   });
   return {
     getCacheKey: (source, filename) =>
       createHash("sha1")
         .update([CONFIG_FINGERPRINT, platform, filename, source].join("\0"))
         .digest("hex"),
-    process: (source, filename, options) =>
-      needsAppPreset(source, filename)
-        ? babel.process(source, filename, options)
-        : transformWithEsbuild(source, filename, platform),
+    process(source, filename, options) {
+      if (needsAppPreset(source, filename))
+        return appBabel.process(source, filename, options);
+      if (FEATURE_INDEX.test(filename))
+        return lazyBabel.process(source, filename, options);
+      return transformWithEsbuild(source, filename, platform);
+    },
   };
 };

@@ -1,5 +1,4 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { App } from "../../apps/mobile/App";
 import { createBilling } from "../../dev/services/billing";
 import { storeContext } from "./phone";
@@ -51,19 +50,4 @@ export function press(name, role = "button") {
 /** Drags the open sheet away, which has the same effect as Android's back button. */
 export function dismissSheet() {
   return act(async () => fireEvent(screen.getByTestId("sheet"), "dragAway"));
-}
-
-/** Call it before each mount. Gives the function that changes the app's state. */
-export function controlAppState() {
-  const listeners = new Set();
-  AppState.currentState = "active";
-  AppState.addEventListener.mockImplementation((_, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return (state) =>
-    act(async () => {
-      AppState.currentState = state;
-      listeners.forEach((listener) => listener(state));
-    });
 }

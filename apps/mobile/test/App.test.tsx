@@ -11,8 +11,8 @@ import {
   problem,
   rating,
 } from "../../../test/support/caaml";
+import { controlAppState } from "../../../test/support/appState";
 import {
-  controlAppState,
   layOut,
   mountApp,
   phoneServices,

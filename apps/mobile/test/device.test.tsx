@@ -64,6 +64,7 @@ beforeAll(async () => {
     execArgv: ["--import", "tsx"],
   });
   [process.env.EXPO_PUBLIC_INSTITUTE_URL] = await once(institute, "message");
+  await configureInstitute({ switches: { repeatsOneTile: true } });
 });
 
 afterAll(() => {

@@ -4,8 +4,8 @@ import { BackgroundTaskResult } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { RefreshControl } from "react-native";
 import { startInstitute } from "../../../dev/institute";
+import { controlAppState } from "../../../test/support/appState";
 import {
-  controlAppState,
   mountApp,
   phoneServices,
   press,

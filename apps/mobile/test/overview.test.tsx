@@ -8,8 +8,8 @@ import {
   square,
   weatherPeriod,
 } from "../../../test/support/caaml";
+import { controlAppState } from "../../../test/support/appState";
 import {
-  controlAppState,
   mountApp,
   phoneServices,
   press,

@@ -1,7 +1,7 @@
 import { balanceOf, describeArea, sampledLengthM } from "@lavina/domain";
 import { act, screen } from "@testing-library/react-native";
+import { controlAppState } from "../../../test/support/appState";
 import {
-  controlAppState,
   mountApp,
   phoneServices,
   press,

@@ -6,8 +6,8 @@ import {
   rating,
   weatherPeriod,
 } from "../../../../../test/support/caaml";
+import { controlAppState } from "../../../../../test/support/appState";
 import {
-  controlAppState,
   mountApp,
   phoneServices,
   press,

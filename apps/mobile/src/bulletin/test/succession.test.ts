@@ -1,31 +1,19 @@
-import { compareWithBaselines, HOUR_MS, isAwaited } from "@lavina/domain";
-import { launchBulletinStore } from "../../../../../test/support/bulletinStore";
+import { HOUR_MS, isAwaited } from "@lavina/domain";
 import {
   bulletin,
-  feature,
   morningBulletin,
   nextEveningBulletin,
   problem,
-  rating,
   tendencyBulletin,
 } from "../../../../../test/support/caaml";
-import { resolveRegion } from "../BulletinProvider";
-
-const atLevel = (level) => ({ dangerRatings: [rating(level)] });
-const NEBENTAL = { regions: [{ regionID: "CH-2222", name: "Nebental" }] };
-const EVENING = bulletin(atLevel(2));
-const MORNING = morningBulletin(atLevel(3));
-
-let app;
-beforeEach(async () => {
-  app = await launchBulletinStore("2027-01-06T18:00+01:00");
-});
-afterEach(() => app.stop());
-
-function receiveAt(swissTime, ...bulletins) {
-  app.setTrueTime(`2027-01-${swissTime}+01:00`);
-  return app.receive(...bulletins);
-}
+import {
+  app,
+  atLevel,
+  EVENING,
+  MORNING,
+  NEBENTAL,
+  receiveAt,
+} from "./eveningStore";
 
 describe("an announced update", () => {
   beforeEach(() => app.receive(EVENING));
@@ -396,83 +384,4 @@ describe("an issue's id", () => {
       expect(app.getIssue().id).not.toBe(id);
     },
   );
-});
-
-describe("a region's change", () => {
-  function getLeadingChange() {
-    const { baselines } = app.store.history.getState();
-    return compareWithBaselines(baselines, "CH-1111", app.getRegion().forecast)
-      ?.changes[0];
-  }
-  beforeEach(async () => {
-    await app.receive(EVENING);
-    await receiveAt("07T08:01", MORNING);
-  });
-
-  it("outlives the next issue and a restart while the region is unseen", async () => {
-    app.store.history.markSeen("CH-2222");
-    await receiveAt("07T17:01", nextEveningBulletin(atLevel(3)));
-    await app.restart();
-    expect(getLeadingChange()).toMatchObject({ from: { level: 2 } });
-  });
-
-  it("stays for the rest of the issue once it is seen", () => {
-    app.store.history.markSeen("CH-1111");
-    expect(getLeadingChange()).toMatchObject({ from: { level: 2 } });
-  });
-
-  it("ends with the next issue once it is seen", async () => {
-    app.store.history.markSeen("CH-1111");
-    await receiveAt("07T17:01", nextEveningBulletin(atLevel(3)));
-    expect(getLeadingChange()).toBeUndefined();
-  });
-
-  it("is a rise from the previous issue, even if that was never seen", async () => {
-    app.store.history.markSeen("CH-1111");
-    await receiveAt("07T09:00", morningBulletin(atLevel(1)));
-    await receiveAt("07T17:01", nextEveningBulletin(atLevel(2)));
-    expect(getLeadingChange()).toMatchObject({
-      direction: "up",
-      from: { level: 1 },
-    });
-  });
-});
-
-describe("a starred region", () => {
-  const PIN = { id: "CH-1110", name: "Hochtal" };
-  async function receiveWithPin(pin) {
-    await app.store.pinned.update(() => [pin]);
-    await app.receive(EVENING);
-    await app.restart();
-    return app.store.pinned.getState();
-  }
-
-  it("follows its name to a new id", async () => {
-    expect(await receiveWithPin(PIN)).toEqual([
-      { id: "CH-1111", name: "Hochtal" },
-    ]);
-  });
-
-  it("does not move to a namesake while both have a shape", async () => {
-    app.server.features.push(feature({ id: PIN.id }));
-    await app.receive(EVENING);
-    expect(await receiveWithPin(PIN)).toEqual([PIN]);
-  });
-
-  it("is reported as removed when nothing has its id or name", async () => {
-    const pins = await receiveWithPin({ ...PIN, name: "Altes Tal" });
-    expect(
-      resolveRegion(PIN.id, app.store.index.getState().regionById, pins),
-    ).toMatchObject({
-      name: "Altes Tal",
-      unratedReason: "removed",
-    });
-  });
-});
-
-it("remembers a region's name for a day on which it is not rated", async () => {
-  await app.receive(EVENING);
-  await receiveAt("07T08:01", morningBulletin(NEBENTAL));
-  await app.restart();
-  expect(app.getRegion()).toMatchObject({ name: "Hochtal", forecast: null });
 });

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { controlAppState } from "../../../../../test/support/appState";
 import {
-  controlAppState,
   mountApp,
   phoneServices,
   press,

@@ -1,6 +1,6 @@
 import { Failure } from "@lavina/domain";
 import { createQuery, startAutoRefresh } from "..";
-import { controlAppState } from "../../../../../test/support/nativeApp";
+import { controlAppState } from "../../../../../test/support/appState";
 import { storeContext } from "../../../../../test/support/phone";
 
 const advanceSeconds = (seconds) =>

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import { bulletin, feature } from "../../../../../test/support/caaml";
+import { controlAppState } from "../../../../../test/support/appState";
 import {
-  controlAppState,
   mountApp,
   phoneServices,
   press,
@@ -64,6 +64,13 @@ it("scrolls to the top on a second tap on the tab", async () => {
     y: 0,
     animated: true,
   });
+});
+
+it("does not render an uninvolved tab's button on a tab switch", async () => {
+  const getButtonProps = () => screen.getByLabelText("Tours").props;
+  const expected = getButtonProps();
+  await press("More");
+  expect(getButtonProps() === expected).toBe(true);
 });
 
 describe("a region link", () => {

@@ -1,28 +1,21 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import {
   bulletin,
   morningBulletin,
   problem,
 } from "../../../../../test/support/caaml";
-import {
-  controlAppState,
-  dismissSheet,
-  layOut,
-  mountApp,
-  phoneServices,
-  press,
-  strayTexts,
-} from "../../../../../test/support/nativeApp";
-import {
-  climb,
-  DAVOS,
-  getTwoCruxTerrain,
-  gpx,
-} from "../../../../../test/support/tours";
-import { storesFor } from "../../stores";
+import { dismissSheet } from "../../../../../test/support/nativeApp";
+import { climb, getTwoCruxTerrain } from "../../../../../test/support/tours";
 import { stopTheClock } from "../../map/test/fixtures";
 import { createFakeInstitute } from "./fakeInstitute";
+import {
+  enterShareCode,
+  importGpxFile,
+  importTour,
+  launchApp,
+  pressControl,
+} from "./launchApp";
 
 const NATIVE_NONZERO_CLIP_RULE = 1;
 const AFTER_MORNING_UPDATE = "2027-01-07T07:30:00Z";
@@ -30,68 +23,6 @@ const AFTER_EXPIRY = "2027-01-08T05:00:00Z";
 
 /** Also finds the screens below the one in view. */
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
-
-const advanceTimers = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-async function pressControl(name, role = "button") {
-  await press(name, role);
-  await advanceTimers(100);
-  await layOut();
-  expect(strayTexts()).toEqual([]);
-}
-
-function createGpxPicker(segments) {
-  const bytes = new TextEncoder().encode(gpx({ segments }));
-  return {
-    pick: async () => ({
-      name: "tour.gpx",
-      sizeBytes: bytes.length,
-      read: async () => bytes,
-      release() {},
-    }),
-  };
-}
-
-/** `segments` is the track of the file that `importGpxFile` picks. */
-async function launchApp({
-  server = createFakeInstitute(),
-  segments = [climb()],
-  ...options
-} = {}) {
-  const services = phoneServices({
-    gpxPicker: createGpxPicker(segments),
-    fetch: server.fetch,
-    tileFiles: server.createTileFiles(),
-    ...options,
-  });
-  const setAppState = controlAppState();
-  await mountApp(services);
-  await advanceTimers(0);
-
-  async function resumeAt(time) {
-    await setAppState("background");
-    jest.setSystemTime(Date.parse(time));
-    await setAppState("active");
-    await advanceTimers(100);
-  }
-  return { ...services, stores: storesFor(services), resumeAt };
-}
-
-async function enterShareCode(code) {
-  await pressControl("Tours");
-  await pressControl(/share code/i);
-  fireEvent.changeText(screen.getByLabelText("Code or link"), code);
-}
-
-async function importTour() {
-  await enterShareCode("ski 1234");
-  await pressControl("Import tour");
-}
-
-async function importGpxFile() {
-  await pressControl("Tours");
-  await pressControl(/GPX file/);
-}
 
 async function sharePlan() {
   for (const name of [/^Planning check/, /^Next/, /^Next/, /Send the plan/])
@@ -152,57 +83,6 @@ it("shares the plan as text", async () => {
   );
 });
 
-describe("on the way", () => {
-  it.each([
-    ["the crux", { position: climb()[5] }, "Here: up to 38°, north"],
-    [
-      "the climb left",
-      { position: climb()[5] },
-      "You are at 2150 m · 450 m to climb",
-    ],
-    [
-      "an old fix",
-      { position: climb()[5], fixAgeMinutes: 12 },
-      /^Last located 12 min ago$/,
-    ],
-    [
-      "a fix off the track",
-      { position: { ...DAVOS, lon: 9.845 } },
-      "380 m off the track",
-    ],
-  ])("the map's panel shows %s", async (_, location, expected) => {
-    const { switches } = await launchApp();
-    switches.setState({ wasAskedForLocation: true, ...location });
-    await importTour();
-    await pressControl(/^Show on map/);
-    expect(screen.getByText(expected)).toBeVisible();
-  });
-});
-
-it("rounds the panel's heights in feet too", async () => {
-  const { switches, stores } = await launchApp();
-  await act(() => stores.settings.change({ units: "imperial" }));
-  switches.setState({ wasAskedForLocation: true, position: climb()[5] });
-  await importGpxFile();
-  await pressControl(/^Show on map/);
-  expect(
-    screen.getByText(/^You are at 70\d0 ft · 14\d0 ft to climb$/),
-  ).toBeVisible();
-});
-
-it("names both problems of the top level on the map's panel", async () => {
-  const avalancheProblems = ["wind_slab", "persistent_weak_layers"].map(
-    (type) => problem(type, 3, { aspects: ["N"] }),
-  );
-  const { switches } = await launchApp({
-    server: createFakeInstitute({ bulletin: bulletin({ avalancheProblems }) }),
-  });
-  switches.setState({ wasAskedForLocation: true, position: climb()[5] });
-  await importGpxFile();
-  await pressControl(/^Show on map/);
-  expect(screen.getByText(/^Named: Wind slab.*weak layers/)).toBeVisible();
-});
-
 describe("a tour with a gap", () => {
   const segments = [climb().slice(0, 6), climb().slice(15)];
 
@@ -230,36 +110,6 @@ it("counts a tour's two grids in Storage", async () => {
   await pressControl("More");
   await pressControl(/^Storage/);
   expect(screen.getByLabelText(/^Tours: 10\d\sKB$/)).toBeVisible();
-});
-
-describe("between two cruxes of an out-and-back tour", () => {
-  async function openMapAt(position) {
-    const { switches } = await launchApp({
-      server: createFakeInstitute({ getTerrain: getTwoCruxTerrain }),
-      segments: [[...climb(), ...climb().reverse()]],
-    });
-    switches.setState({ wasAskedForLocation: true, position });
-    await importGpxFile();
-    await pressControl(/^Show on map/);
-    return switches;
-  }
-
-  it("gives the next crux of each direction at the first fix", async () => {
-    await openMapAt(climb()[8]);
-    const lines = screen.getAllByText(/up to \d+°/);
-    expect(lines.map(({ props }) => props.children)).toEqual([
-      expect.stringMatching(/^Way out: up to 41° in 1\d0\sm$/),
-      expect.stringMatching(/^Way back: up to 36° in 3\d0\sm$/),
-    ]);
-  });
-
-  it("gives one crux once movement shows the direction", async () => {
-    const switches = await openMapAt(climb()[8]);
-    await act(async () => switches.setState({ position: climb()[7] }));
-    expect(screen.getByText(/up to \d+°/)).toHaveTextContent(
-      /^In 2\d0\sm: up to 36°, north$/,
-    );
-  });
 });
 
 it("clips the profile with the nonzero rule, which Android does not cache", async () => {
@@ -323,19 +173,6 @@ it("draws the active tour again after an import repairs its track", async () => 
   await importTour();
   await pressControl(/^Show on map/);
   expect(screen.UNSAFE_getByType(MockMap).props.lines).not.toEqual([]);
-});
-
-it("says on the map that the active tour's slope is unknown", async () => {
-  const server = createFakeInstitute();
-  await launchApp({
-    fetch: (url, init) =>
-      url.endsWith("track-terrain")
-        ? Response.error()
-        : server.fetch(url, init),
-  });
-  await importTour();
-  await pressControl(/^Show on map/);
-  expect(screen.getByText(/its slope is unknown/)).toBeVisible();
 });
 
 it("announces an unknown share code to VoiceOver", async () => {

@@ -3,11 +3,8 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, screen } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import {
-  controlAppState,
-  phoneServices,
-  press,
-} from "../../../../../test/support/nativeApp";
+import { controlAppState } from "../../../../../test/support/appState";
+import { phoneServices, press } from "../../../../../test/support/nativeApp";
 import {
   hourlyWeather,
   WEATHER_START_MS,
