@@ -15,6 +15,7 @@ import {
   TOWN_NAME_OFFSET,
   type Labels,
 } from "./placeLabels";
+import { usePositionBox } from "./PositionDot";
 
 /** From the centre of a line of text to its baseline. */
 const BASELINE_EM = 0.36;
@@ -86,9 +87,10 @@ type MapLabelsProps = { layer: MapLayer; camera: Camera; view: Size };
 /** Drawn in the view's own points, so that labels keep their size at every zoom. */
 export function MapLabels({ layer, camera, view }: MapLabelsProps): ReactNode {
   const { regionById } = useBulletin();
+  const positionBox = usePositionBox(camera);
   const { figures, names, towns } = useMemo(
-    () => placeLabels(layer.areas, regionById, camera, view),
-    [layer, regionById, camera, view],
+    () => placeLabels(layer.areas, regionById, camera, view, positionBox),
+    [layer, regionById, camera, view, positionBox],
   );
   const { colors } = useTheme();
   return (

@@ -1,28 +1,27 @@
 import { mergeRegions, mergeShapes, type Region } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
-import Svg, { Circle, G, Path } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 import { useStore } from "zustand";
 import { Deferred } from "../../components";
 import { Palettes, TestIds } from "../../constants";
 import type { Size } from "../../hooks";
 import { useTheme } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
-import { useRecentFix } from "../myRegions";
 import { OutdatedHatching } from "../symbols/OutdatedHatching";
-import { toView, type Camera } from "./camera";
+import { type Camera } from "./camera";
 import type { MapLayer } from "./layers";
 import { LevelPatterns, PATTERN_SIZE } from "./LevelPatterns";
 import { MapLabels } from "./MapLabels";
+import { PositionDot } from "./PositionDot";
 import {
   formatTransform,
   getMapPath,
   getSvgFrame,
   getViewPath,
-  project,
 } from "./projection";
 import { SelectionOutline } from "./SelectionOutline";
 
-const { ink, accent } = Palettes.light;
+const { ink } = Palettes.light;
 
 type LayerProps = { layer: MapLayer };
 /** `camera` takes map units to the view's points. */
@@ -107,23 +106,6 @@ const AreaOverlay = memo(function AreaOverlay({
     </>
   );
 });
-
-function PositionDot({ camera }: CameraProps): ReactNode {
-  const fix = useRecentFix();
-  if (!fix) return null;
-  const { x, y } = toView(project(fix), camera);
-  return (
-    <Circle
-      testID={TestIds.positionDot}
-      cx={x}
-      cy={y}
-      r={5.5}
-      fill={accent}
-      stroke="white"
-      strokeWidth={2.5}
-    />
-  );
-}
 
 type MapPictureProps = LayerProps &
   CameraProps & { view: Size; outlinedRegions?: Region[] };

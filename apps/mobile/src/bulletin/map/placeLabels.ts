@@ -1,6 +1,7 @@
 import {
   getLabelPoints,
   shapeContains,
+  stepLengthM,
   type InnerPoint,
   type LatLon,
   type Region,
@@ -104,14 +105,15 @@ function containsBox({ polygon }: MapArea, box: Box, camera: Camera): boolean {
 }
 
 /**
- * Chooses the figures, region names and towns that fit the view without touching each other.
- * `areas` are in rank order, so the higher level gets any contested room.
+ * Chooses the figures, region names and towns that fit the view without touching each other or
+ * `positionBox`. `areas` are in rank order, so the higher level gets any contested room.
  */
 export function placeLabels(
   areas: MapArea[],
   regionById: Map<string, Region>,
   camera: Camera,
   view: Size,
+  positionBox: Box | null,
 ): Labels {
   const labels: Labels = { figures: [], names: [], towns: [] };
   const pointsPerMetre = camera.zoom * UNITS_PER_METRE;
@@ -125,6 +127,7 @@ export function placeLabels(
       Math.abs(box.x) * 2 + box.width <= view.width &&
       Math.abs(box.y) * 2 + box.height <= view.height;
     const placed: Box[] = Object.values(labels).flat();
+    if (positionBox) placed.push(positionBox);
     return isInView && !placed.some((other) => areOverlapping(other, box, gap));
   }
 
@@ -197,14 +200,24 @@ export function placeLabels(
     );
   }
 
+  /** Labels the part that contains `blockedPoint` in its nearest region that has room. */
+  function addNearestFigure(area: MapArea, blockedPoint: LatLon): void {
+    const partIndex = getPartIndex(area, blockedPoint);
+    const getDistanceM = (point: LatLon): number =>
+      stepLengthM(point, blockedPoint);
+    const candidates = listRegionPoints(area)
+      .map(([, point]) => point)
+      .filter(
+        (point) => hasRoom(point) && getPartIndex(area, point) === partIndex,
+      )
+      .sort((a, b) => getDistanceM(a) - getDistanceM(b));
+    for (const point of candidates) if (addFigure(area, point)) return;
+  }
+
   // Every part gets its own figure before any part gets a second one.
   for (const area of areas) {
-    const failedPoints = getLabelPoints(area.polygon)
-      .filter(hasRoom)
-      .filter((point) => !addFigure(area, point));
-    if (failedPoints.length === 0) continue;
-    for (const [, point] of listRegionPoints(area))
-      if (hasRoom(point)) addFigure(area, point);
+    for (const point of getLabelPoints(area.polygon).filter(hasRoom))
+      if (!addFigure(area, point)) addNearestFigure(area, point);
   }
   // A repeat must lie wholly inside its area, so a region's centre can replace its costly label point.
   for (const area of areas) {

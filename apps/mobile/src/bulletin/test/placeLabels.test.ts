@@ -11,7 +11,11 @@ function createRegion(id, west, sizeDeg) {
 }
 
 /** `regionsByFigure` is in rank order. */
-function labelAreas(regionsByFigure, camera = OVERVIEW_CAMERA) {
+function labelAreas(
+  regionsByFigure,
+  camera = OVERVIEW_CAMERA,
+  positionBox = null,
+) {
   const areas = Object.entries(regionsByFigure).map(([figure, regions]) => ({
     polygon: mergeRegions(regions),
     regionIds: regions.map(({ id }) => id),
@@ -22,7 +26,7 @@ function labelAreas(regionsByFigure, camera = OVERVIEW_CAMERA) {
   }));
   const regions = Object.values(regionsByFigure).flat();
   const regionById = new Map(regions.map((region) => [region.id, region]));
-  return placeLabels(areas, regionById, camera, VIEW).figures.map(
+  return placeLabels(areas, regionById, camera, VIEW, positionBox).figures.map(
     ({ figure }) => figure,
   );
 }
@@ -59,6 +63,12 @@ it("does not hide a tiny patch of higher danger under a lower label", () => {
       "2+": [createRegion("b", 8.03, 0.125)],
     }),
   ).toEqual([]);
+});
+
+it("puts no label under the position dot, which would hide a part of it", () => {
+  const areas = { "3+": [createRegion("a", 8, 0.25)] };
+  const positionBox = { x: 0, y: -9, width: 11, height: 11 };
+  expect(labelAreas(areas, OVERVIEW_CAMERA, positionBox)).toEqual([]);
 });
 
 it("moves a label that collides to another region of its area", () => {
