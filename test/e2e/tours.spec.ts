@@ -132,6 +132,28 @@ test("Show on map frames the tour between the chip and the scale bar", async ({
   }).toPass({ timeout: 15_000 });
 });
 
+test("on a small phone, Show on map keeps a tour that is under way above its panel", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openTours(app, {
+    ...NO_TILES,
+    wasAskedForLocation: true,
+    position: climb()[1],
+  });
+  await importGpx(app, page);
+  await app.button(/^Show on map/).click();
+  const { surface } = mapOn(page);
+  await expect(async () => {
+    const dot = await surface.getByTestId("position-dot").boundingBox();
+    const tourRow = await surface
+      .getByRole("button", { name: /to climb/ })
+      .boundingBox();
+    expect(dot.y + dot.height / 2).toBeLessThan(tourRow.y);
+  }).toPass({ timeout: 15_000 });
+});
+
 test("a corridor that was bought for a tour outlives the tour", async ({
   app,
   page,

@@ -35,6 +35,7 @@ import { outlineOf } from "./outline";
 import { omitOverlappedMarkers } from "./overlappedMarkers";
 import { ProblemFilter } from "./ProblemFilter";
 import { RegionChip } from "./RegionChip";
+import { useOnTheWayInsets } from "./useOnTheWayInsets";
 
 /** On a narrower map, the chip has no room for a summary or a rose. */
 const FULL_CHIP_MIN_WIDTH_PT = 360;
@@ -121,6 +122,9 @@ export function FullMap({
   const isTourChosen = useStore(store.view, ({ choices }) => choices.tour);
   const shownTour = isTourChosen || isBelowHeader ? tour : null;
   const tourRow = point ? null : shownTour?.panelRow;
+  const onTheWayInsets = useOnTheWayInsets(
+    shownTour !== null && !isBelowHeader && !focus,
+  );
   const polygon = focus?.polygon;
   const tourLines = shownTour?.lines;
   const lines = useMemo(
@@ -179,6 +183,7 @@ export function FullMap({
     <>
       <TerrainMap
         frame={frame}
+        minFrameInsets={onTheWayInsets}
         reframeOn={reframeOn}
         centre={locating.centre}
         showsSlope={bulletin.showsSlope}

@@ -12,21 +12,29 @@ import { CAMERA_ZOOMS, type MapSources } from "../plan/sources";
 import { useMapStore } from "../store";
 
 const MIN_CENTRING_ZOOM = 13;
-/** The rest of the view is margin, where buttons and the panel float. */
-const FRAME_SHARE = { width: 0.85, height: 0.75 };
+/** The share of the view on each side of a frame, where buttons and the panel float. */
+const MARGIN_SHARE = { x: 0.075, y: 0.125 };
 const CREDIT_HEIGHT_PT = 32;
 /** A phone reports level 15 as 15.000001, which must not count as needing level 16. */
 const ZOOM_DECIMALS = 4;
+
+type VerticalInsets = { top: number; bottom: number };
+
+const NO_INSETS: VerticalInsets = { top: 0, bottom: 0 };
 
 function getFramingCamera(
   frame: BBox | MapCamera,
   size: ViewSize,
   sources: MapSources,
+  minInsets: VerticalInsets,
 ): MapCamera {
   if (!Array.isArray(frame)) return { ...frame };
+  const margin = (size.height - CREDIT_HEIGHT_PT) * MARGIN_SHARE.y;
+  const top = Math.max(margin, minInsets.top);
+  const bottom = Math.max(margin + CREDIT_HEIGHT_PT, minInsets.bottom);
   const frameSize = {
-    width: size.width * FRAME_SHARE.width,
-    height: (size.height - CREDIT_HEIGHT_PT) * FRAME_SHARE.height,
+    width: size.width * (1 - 2 * MARGIN_SHARE.x),
+    height: size.height - top - bottom,
   };
   const centred = cameraFraming(frame, frameSize, CAMERA_ZOOMS.maxZoom);
   const offlineZoom =
@@ -37,8 +45,8 @@ function getFramingCamera(
     Math.min(centred.zoom, offlineZoom ?? Infinity),
     CAMERA_ZOOMS.minZoom,
   );
-  // The frame is centred above the credit, so the camera's centre lies below the frame's.
-  const centre = { x: size.width / 2, y: (size.height + CREDIT_HEIGHT_PT) / 2 };
+  // The frame is centred between the insets, so the camera's centre lies below the frame's.
+  const centre = { x: size.width / 2, y: (size.height + bottom - top) / 2 };
   return { ...coordinateAt({ ...centred, zoom }, size, centre), zoom };
 }
 
@@ -46,6 +54,8 @@ function getFramingCamera(
 export type CameraOptions = {
   /** Shown at first and whenever its values change. Without one, the map opens where the Map tab was left. */
   frame?: BBox | MapCamera | null;
+  /** In points. A change of these alone does not move the camera. */
+  minFrameInsets?: VerticalInsets;
   /** A new value shows the same frame again. */
   reframeOn?: unknown;
   /** The map centres on it, at zoom 13 or closer, whenever it is a new object. */
@@ -64,11 +74,19 @@ type CameraControl = {
 export function useCamera(
   sources: MapSources,
   size: ViewSize,
-  { frame, reframeOn, centre, isInteractive = true }: CameraOptions,
+  {
+    frame,
+    minFrameInsets = NO_INSETS,
+    reframeOn,
+    centre,
+    isInteractive = true,
+  }: CameraOptions,
 ): CameraControl {
   const { view } = useMapStore();
   const [target, setTarget] = useState(() =>
-    frame ? getFramingCamera(frame, size, sources) : view.getState().camera,
+    frame
+      ? getFramingCamera(frame, size, sources, minFrameInsets)
+      : view.getState().camera,
   );
   const [camera, setCamera] = useState(target);
 
@@ -78,7 +96,8 @@ export function useCamera(
   }
 
   const showFrame = useEffectEvent(() => {
-    if (frame) moveCamera(getFramingCamera(frame, size, sources));
+    if (frame)
+      moveCamera(getFramingCamera(frame, size, sources, minFrameInsets));
   });
   const frameValues = JSON.stringify(frame);
   const fittedSize = isInteractive ? null : size;
