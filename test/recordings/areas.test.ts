@@ -3,6 +3,7 @@ import {
   getLabelPoints,
   groupForecasts,
   joinRegions,
+  mergeRegions,
   searchRegions,
   shapeContains,
 } from "@lavina/domain";
@@ -58,8 +59,8 @@ describe("27 March", () => {
   it("has ten areas, with every label point in one of the area's regions", () => {
     const areas = getForecastAreas(regions);
     expect(areas).toHaveLength(10);
-    for (const { polygon, regionIds } of areas) {
-      for (const point of getLabelPoints(polygon))
+    for (const { regions: members, regionIds } of areas) {
+      for (const point of getLabelPoints(mergeRegions(members)))
         expect(regionIds).toContain(
           regions.find(({ polygon }) => shapeContains(polygon, point)).id,
         );

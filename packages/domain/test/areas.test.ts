@@ -6,6 +6,7 @@ import {
   getLabelPoints,
   groupForecasts,
   joinRegions,
+  mergeRegions,
   mergeShapes,
   shapeContains,
   summarizeForecast,
@@ -117,8 +118,8 @@ it("gives each separate part of a forecast area a label point inside it", async 
     name: "",
     polygon: createCell(index),
   }));
-  const [{ polygon }] = getForecastAreas(joinRegions(issue, shapes));
-  const labelledIds = getLabelPoints(polygon).map(
+  const [{ regions }] = getForecastAreas(joinRegions(issue, shapes));
+  const labelledIds = getLabelPoints(mergeRegions(regions)).map(
     (point) => shapes.find(({ polygon }) => shapeContains(polygon, point)).id,
   );
   expect(labelledIds.sort()).toEqual(["0", "2"]);

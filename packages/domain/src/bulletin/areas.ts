@@ -19,8 +19,8 @@ export type ForecastGroup = {
 };
 
 export type ForecastArea = ForecastGroup & {
-  /** Its rings are the area's borders. */
-  polygon: MultiPolygon;
+  /** `mergeRegions` turns these into the area's shape. */
+  regions: Region[];
 };
 
 /** For sorting only: a level without a subdivision ranks as its middle. */
@@ -60,9 +60,10 @@ export function groupForecasts(regions: Forecast[]): ForecastGroup[] {
 }
 
 /** The regions as one shape. Those without a shape are omitted. */
-export function mergeRegions(regions: Region[]): MultiPolygon {
-  return mergeShapes(regions.flatMap(({ polygon }) => polygon ?? []));
-}
+export const mergeRegions = memoizeByIdentity(
+  (regions: Region[]): MultiPolygon =>
+    mergeShapes(regions.flatMap(({ polygon }) => polygon ?? [])),
+);
 
 /** One point for each contiguous part of `shape`, the largest clearance first. */
 export const getLabelPoints = memoizeByIdentity(
@@ -80,9 +81,7 @@ export const getForecastAreas = memoizeByIdentity(
     groupForecasts(regions.flatMap(({ forecast }) => forecast ?? [])).map(
       (group) => ({
         ...group,
-        polygon: mergeRegions(
-          regions.filter(({ id }) => group.regionIds.includes(id)),
-        ),
+        regions: regions.filter(({ id }) => group.regionIds.includes(id)),
       }),
     ),
 );

@@ -1,4 +1,4 @@
-import { findForecastArea, headlineRating } from "@lavina/domain";
+import { findForecastArea, headlineRating, mergeRegions } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import { DangerColors, Palettes } from "../../constants";
@@ -8,7 +8,7 @@ import { COUNTRY_ASPECT_RATIO, fitCountry } from "./framing";
 import { LevelPatterns } from "./LevelPatterns";
 import {
   formatTransform,
-  getCountryPath,
+  getMergedPath,
   getSvgFrame,
   getViewPath,
 } from "./projection";
@@ -29,17 +29,14 @@ export const LocatorMap = memo(function LocatorMap({
 }: LocatorMapProps): ReactNode {
   const { colors } = useTheme();
   const { regions, regionById } = useBulletin();
-  const countryPath = getCountryPath(regions);
+  const countryPath = getMergedPath(regions);
   if (countryPath === "") return null;
 
   const view = { width, height: width / COUNTRY_ASPECT_RATIO };
   const { camera } = fitCountry(regions, view);
   const polygon = regionById.get(regionId)?.polygon;
   const area = findForecastArea(regions, regionId);
-  const ratedPath = area && {
-    rating: headlineRating(area.forecast),
-    path: getViewPath(area.polygon, camera),
-  };
+  const ratedArea = area && { ...area, rating: headlineRating(area.forecast) };
   return (
     <Svg aria-hidden {...getSvgFrame(view)}>
       <Path
@@ -48,17 +45,17 @@ export const LocatorMap = memo(function LocatorMap({
         fill={colors.muted}
         fillOpacity={0.25}
       />
-      {ratedPath && (
+      {ratedArea && (
         <>
           <Path
-            d={ratedPath.path}
+            d={getViewPath(mergeRegions(ratedArea.regions), camera)}
             fillRule="evenodd"
-            fill={DangerColors[ratedPath.rating.level]}
+            fill={DangerColors[ratedArea.rating.level]}
             stroke={Palettes.light.ink}
             strokeWidth={0.6}
             strokeLinejoin="round"
           />
-          <LevelPatterns areas={[ratedPath]} />
+          <LevelPatterns areas={[ratedArea]} camera={camera} />
         </>
       )}
       {marksRegion && polygon && (

@@ -5,12 +5,7 @@ import { useTheme } from "../../providers";
 import { useBulletin } from "../BulletinProvider";
 import type { Camera } from "./camera";
 import type { MapLayer } from "./layers";
-import {
-  formatTransform,
-  getCountryPath,
-  getMapPath,
-  getSvgFrame,
-} from "./projection";
+import { formatTransform, getMergedPath, getSvgFrame } from "./projection";
 import { useIsBulletinOutdated } from "../useForecastFormat";
 
 type MapBackdropProps = { layer: MapLayer; camera: Camera; view: Size };
@@ -26,10 +21,11 @@ export const MapBackdrop = memo(function MapBackdrop({
 }: MapBackdropProps): ReactNode {
   const { colors } = useTheme();
   const { regions } = useBulletin();
-  const pathByFill = new Map([[colors.unrated, getCountryPath(regions)]]);
-  for (const { fill, polygon } of useIsBulletinOutdated() ? [] : layer.areas) {
-    if (fill)
-      pathByFill.set(fill, (pathByFill.get(fill) ?? "") + getMapPath(polygon));
+  const pathByFill = new Map([[colors.unrated, getMergedPath(regions)]]);
+  for (const area of useIsBulletinOutdated() ? [] : layer.areas) {
+    if (!area.fill) continue;
+    const path = getMergedPath(area.regions);
+    pathByFill.set(area.fill, (pathByFill.get(area.fill) ?? "") + path);
   }
   return (
     <Svg aria-hidden {...getSvgFrame(view)}>

@@ -3,7 +3,6 @@ import { Circle, G, Rect, Text } from "react-native-svg";
 import { Fonts, Palettes, type Palette } from "../../constants";
 import type { Size } from "../../hooks";
 import { useTheme } from "../../providers";
-import { useBulletin } from "../BulletinProvider";
 import type { Camera } from "./camera";
 import type { MapLayer } from "./layers";
 import {
@@ -86,11 +85,10 @@ type MapLabelsProps = { layer: MapLayer; camera: Camera; view: Size };
 
 /** Drawn in the view's own points, so that labels keep their size at every zoom. */
 export function MapLabels({ layer, camera, view }: MapLabelsProps): ReactNode {
-  const { regionById } = useBulletin();
   const positionBox = usePositionBox(camera);
   const { figures, names, towns } = useMemo(
-    () => placeLabels(layer.areas, regionById, camera, view, positionBox),
-    [layer, regionById, camera, view, positionBox],
+    () => placeLabels(layer.areas, camera, view, positionBox),
+    [layer, camera, view, positionBox],
   );
   const { colors } = useTheme();
   return (

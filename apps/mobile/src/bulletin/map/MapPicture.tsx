@@ -1,4 +1,4 @@
-import { mergeRegions, mergeShapes, type Region } from "@lavina/domain";
+import { mergeRegions, type Region } from "@lavina/domain";
 import { memo, type ReactNode } from "react";
 import Svg, { G, Path } from "react-native-svg";
 import { useStore } from "zustand";
@@ -16,6 +16,7 @@ import { PositionDot } from "./PositionDot";
 import {
   formatTransform,
   getMapPath,
+  getMergedPath,
   getSvgFrame,
   getViewPath,
 } from "./projection";
@@ -33,8 +34,8 @@ const RegionPaths = memo(function RegionPaths({
 }: LayerProps): ReactNode {
   const { colors } = useTheme();
   const fillById = new Map(
-    layer.areas.flatMap(({ regionIds, fill }) =>
-      regionIds.map((id) => [id, fill]),
+    layer.areas.flatMap(({ regions, fill }) =>
+      regions.map(({ id }) => [id, fill]),
     ),
   );
   return useBulletin().regions.map(
@@ -67,6 +68,23 @@ function Lakes({ camera }: CameraProps): ReactNode {
   );
 }
 
+function AreaBorders({ layer, camera }: LayerProps & CameraProps): ReactNode {
+  const unitsPerPoint = 1 / camera.zoom;
+  const dashes = [2 * unitsPerPoint, 4 * unitsPerPoint];
+  return (
+    <Path
+      key={layer.view}
+      d={layer.areas.map(({ regions }) => getMergedPath(regions)).join("")}
+      transform={formatTransform(camera)}
+      fill="none"
+      stroke={ink}
+      strokeWidth={1.3 * unitsPerPoint}
+      strokeDasharray={layer.view === "outlook" ? dashes : undefined}
+      strokeLinejoin="round"
+    />
+  );
+}
+
 /** The patterns and borders over the regions' fills. */
 const AreaOverlay = memo(function AreaOverlay({
   layer,
@@ -74,7 +92,7 @@ const AreaOverlay = memo(function AreaOverlay({
 }: LayerProps & CameraProps): ReactNode {
   // No lakes here: they would read as snow.
   if (layer.view === "newSnow") {
-    const shape = mergeShapes(layer.areas.map(({ polygon }) => polygon));
+    const shape = mergeRegions(layer.areas.flatMap(({ regions }) => regions));
     return (
       <OutdatedHatching
         testID={TestIds.hatching}
@@ -85,24 +103,13 @@ const AreaOverlay = memo(function AreaOverlay({
       />
     );
   }
-  const areas = layer.areas.flatMap(({ rating, polygon }) =>
-    rating ? { rating, path: getViewPath(polygon, camera) } : [],
-  );
   return (
     <>
-      <LevelPatterns areas={areas} />
+      <LevelPatterns areas={layer.areas} camera={camera} />
       <Deferred>
         <Lakes camera={camera} />
+        <AreaBorders layer={layer} camera={camera} />
       </Deferred>
-      <Path
-        key={layer.view}
-        d={areas.map(({ path }) => path).join("")}
-        fill="none"
-        stroke={ink}
-        strokeWidth={1.3}
-        strokeDasharray={layer.view === "outlook" ? "2 4" : undefined}
-        strokeLinejoin="round"
-      />
     </>
   );
 });

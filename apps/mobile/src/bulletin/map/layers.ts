@@ -3,11 +3,9 @@ import {
   getOutlookDay,
   getOutlookRating,
   getRatingRank,
-  mergeRegions,
   ratingDuring,
   ratingLabel,
   sumNewSnow,
-  type MultiPolygon,
   type Period,
   type Rating,
   type Region,
@@ -23,8 +21,7 @@ import { useMapSelection } from "./useMapSelection";
 
 /** Regions that the map fills and labels as one. */
 export type MapArea = {
-  polygon: MultiPolygon;
-  regionIds: string[];
+  regions: Region[];
   /** Null where the value is unknown. */
   fill: string | null;
   /** Null in the new snow view. */
@@ -52,7 +49,9 @@ function describeRating(
 function createDangerAreas(regions: Region[], period: Period): MapArea[] {
   return getForecastAreas(regions).flatMap((area) => {
     const rating = ratingDuring(area.forecast, period);
-    return rating ? { ...area, ...describeRating(rating), caption: "" } : [];
+    return rating
+      ? { regions: area.regions, ...describeRating(rating), caption: "" }
+      : [];
   });
 }
 
@@ -72,9 +71,8 @@ function createOutlookAreas(regions: Region[], { format }: Locale): MapArea[] {
     groups.set(ratingLabel(rating), group);
   }
   return [...groups.values()].map(({ rating, day, members }) => ({
-    polygon: mergeRegions(members),
+    regions: members,
     ...describeRating(rating),
-    regionIds: members.map(({ id }) => id),
     caption: format.weekday(day),
   }));
 }
@@ -91,8 +89,7 @@ function createSnowAreas(
     const snowCm = total?.snowCm ?? null;
     const isKnown = total !== undefined && snowCm !== null;
     return {
-      polygon: region.polygon,
-      regionIds: [region.id],
+      regions: [region],
       fill: isKnown ? getSnowClass(snowCm).color : null,
       rating: null,
       figure: isKnown ? formatSnowAmount(snowCm, locale) : "?",

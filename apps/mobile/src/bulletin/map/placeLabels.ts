@@ -1,5 +1,6 @@
 import {
   getLabelPoints,
+  mergeRegions,
   shapeContains,
   stepLengthM,
   type InnerPoint,
@@ -86,13 +87,15 @@ function areOverlapping(a: Box, b: Box, gap: number): boolean {
   );
 }
 
-function getPartIndex({ polygon }: MapArea, point: LatLon): number {
+function getPartIndex({ regions }: MapArea, point: LatLon): number {
+  const polygon = mergeRegions(regions);
   return polygon.coordinates.findIndex((rings) =>
     shapeContains({ ...polygon, coordinates: [rings] }, point),
   );
 }
 
-function containsBox({ polygon }: MapArea, box: Box, camera: Camera): boolean {
+function containsBox({ regions }: MapArea, box: Box, camera: Camera): boolean {
+  const polygon = mergeRegions(regions);
   const corners = [-0.5, 0.5].flatMap((xSide) =>
     [-0.5, 0.5].map((ySide) => ({
       x: box.x + xSide * box.width,
@@ -110,7 +113,6 @@ function containsBox({ polygon }: MapArea, box: Box, camera: Camera): boolean {
  */
 export function placeLabels(
   areas: MapArea[],
-  regionById: Map<string, Region>,
   camera: Camera,
   view: Size,
   positionBox: Box | null,
@@ -139,7 +141,7 @@ export function placeLabels(
   function hidesHigherLevel({ rating, rank }: MapArea, box: Box): boolean {
     return areas
       .filter((other) => rating && other.rank > rank)
-      .flatMap(({ polygon }) => getLabelPoints(polygon))
+      .flatMap(({ regions }) => getLabelPoints(mergeRegions(regions)))
       .some((point) =>
         areOverlapping(
           box,
@@ -155,7 +157,7 @@ export function placeLabels(
     const box = { ...locate(point), ...measureFigure(area) };
     if (!isFree(box, area.rating ? LABEL_GAP : SNOW_LABEL_GAP)) return false;
     if (hidesHigherLevel(area, box)) return false;
-    const partKey = `${area.regionIds[0]}/${getPartIndex(area, point)}`;
+    const partKey = `${area.regions[0]?.id}/${getPartIndex(area, point)}`;
     const siblings = figuresByPart.get(partKey) ?? [];
     const isRepeat = siblings.some(
       ({ x, y }) => Math.hypot(x - box.x, y - box.y) < repeatDistance,
@@ -182,13 +184,11 @@ export function placeLabels(
     if (isFree(box, LABEL_GAP / 2)) labels.names.push({ ...box, name });
   }
 
-  function listRegionsNearView({ regionIds }: MapArea): Region[] {
-    return regionIds
-      .flatMap((id) => regionById.get(id) ?? [])
-      .filter((region) => {
-        const { x, y } = toView(getBounds([region]), camera);
-        return Math.abs(x) < view.width && Math.abs(y) < view.height;
-      });
+  function listRegionsNearView({ regions }: MapArea): Region[] {
+    return regions.filter((region) => {
+      const { x, y } = toView(getBounds([region]), camera);
+      return Math.abs(x) < view.width && Math.abs(y) < view.height;
+    });
   }
 
   function listRegionPoints(area: MapArea): [Region, InnerPoint][] {
@@ -216,7 +216,9 @@ export function placeLabels(
 
   // Every part gets its own figure before any part gets a second one.
   for (const area of areas) {
-    for (const point of getLabelPoints(area.polygon).filter(hasRoom))
+    for (const point of getLabelPoints(mergeRegions(area.regions)).filter(
+      hasRoom,
+    ))
       if (!addFigure(area, point)) addNearestFigure(area, point);
   }
   // A repeat must lie wholly inside its area, so a region's centre can replace its costly label point.

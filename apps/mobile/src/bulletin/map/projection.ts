@@ -92,9 +92,9 @@ export function getSvgFrame({
   };
 }
 
-export const getCountryPath = memoizeByIdentity((regions: Region[]) =>
-  getMapPath(mergeRegions(regions)),
-);
+export function getMergedPath(regions: Region[]): string {
+  return getMapPath(mergeRegions(regions));
+}
 
 const getBBox = memoizeByIdentity(bboxOfShape);
 

@@ -1,4 +1,3 @@
-import { mergeRegions } from "@lavina/domain";
 import { square } from "../../../../../test/support/caaml";
 import { placeLabels } from "../map/placeLabels";
 
@@ -17,16 +16,13 @@ function labelAreas(
   positionBox = null,
 ) {
   const areas = Object.entries(regionsByFigure).map(([figure, regions]) => ({
-    polygon: mergeRegions(regions),
-    regionIds: regions.map(({ id }) => id),
+    regions,
     rating: { level: parseInt(figure) },
     figure,
     caption: "",
     rank: parseInt(figure),
   }));
-  const regions = Object.values(regionsByFigure).flat();
-  const regionById = new Map(regions.map((region) => [region.id, region]));
-  return placeLabels(areas, regionById, camera, VIEW, positionBox).figures.map(
+  return placeLabels(areas, camera, VIEW, positionBox).figures.map(
     ({ figure }) => figure,
   );
 }

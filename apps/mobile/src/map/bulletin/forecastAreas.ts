@@ -37,9 +37,9 @@ export const getAreaPolygons = memoizeByIdentity(
       color: MapColors.unknownOverlay,
     }));
     const rated = getForecastAreas(regions).map(
-      ({ regionIds, polygon, forecast }) => ({
+      ({ regionIds, regions: members, forecast }) => ({
         id: regionIds.join(),
-        polygon,
+        polygon: mergeRegions(members),
         color: DangerColors[forecast.dangerLevel] + FILL_ALPHA,
         border: BORDER,
       }),

@@ -2,6 +2,7 @@ import {
   coordinateAt,
   getForecastAreas,
   getLabelPoints,
+  mergeRegions,
   headlineRating,
   viewPointOf,
   type LatLon,
@@ -68,9 +69,9 @@ export function planLevelLabels(
 ): MapMarker[] {
   const samples = listSamples(viewport, regionAt);
   return getForecastAreas(regions).flatMap(
-    ({ regionIds, forecast, polygon }): MapMarker[] => {
+    ({ regionIds, forecast, regions: members }): MapMarker[] => {
       const point =
-        getLabelPoints(polygon)
+        getLabelPoints(mergeRegions(members))
           .slice(0, 1)
           .find((each) => isUncovered(each, viewport)) ??
         findMedoid(
