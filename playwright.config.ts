@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { CHROMIUM_ARGS, findChromium } from "./test/support/chromium";
 
-export const PORT = Number(process.env.LAVINA_TEST_PORT ?? 8090);
+const PORT = Number(process.env.LAVINA_TEST_PORT ?? 8090);
 /** Set LAVINA_URL to test a running `npm run dev` instead of a fresh build. */
 const runningApp = process.env.LAVINA_URL;
 
@@ -29,8 +29,7 @@ export default defineConfig({
   webServer: runningApp
     ? undefined
     : {
-        // Minifying takes a quarter of a cold build, and makes stack traces unreadable.
-        command: `npx tsx dev/scripts/serveBuild.ts ${PORT} --no-minify`,
+        command: `npx tsx dev/scripts/serveBuild.ts ${PORT}`,
         url: `http://127.0.0.1:${PORT}`,
         timeout: 480_000,
       },

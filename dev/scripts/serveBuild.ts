@@ -5,19 +5,14 @@ import { Hono } from "hono";
 import path from "node:path";
 import { ROOT, runExpo } from "./expo";
 
-const [port, ...exportOptions] = process.argv.slice(2);
-
-runExpo("dev", ["export", "--platform", "web", ...exportOptions]).on(
-  "exit",
-  (code) => {
-    if (code !== 0) process.exit(1);
-    const app = new Hono().use(
-      serveStatic({ root: path.join(ROOT, "dev/dist") }),
-    );
-    serve({
-      fetch: app.fetch,
-      hostname: "127.0.0.1",
-      port: Number(port),
-    });
-  },
-);
+runExpo("dev", ["export", "--platform", "web"]).on("exit", (code) => {
+  if (code !== 0) process.exit(1);
+  const app = new Hono().use(
+    serveStatic({ root: path.join(ROOT, "dev/dist") }),
+  );
+  serve({
+    fetch: app.fetch,
+    hostname: "127.0.0.1",
+    port: Number(process.argv[2]),
+  });
+});
