@@ -4,7 +4,8 @@ const { transformSync } = require("@babel/core");
 const babelJest = require("babel-jest");
 const esbuild = require("esbuild");
 const { createHash } = require("node:crypto");
-const { readFileSync } = require("node:fs");
+const fs = require("node:fs");
+const path = require("node:path");
 const appBabelConfig = require("../../apps/mobile/babel.config");
 
 const FLOW_PRAGMA = /@(no)?flow\b/;
@@ -19,7 +20,7 @@ const LAZY_BABEL_CONFIG = {
 };
 
 const CONFIG_FINGERPRINT = JSON.stringify([
-  readFileSync(__filename, "utf8"),
+  fs.readFileSync(__filename, "utf8"),
   appBabelConfig,
   esbuild.version,
   require("babel-preset-expo/package.json").version,
@@ -66,6 +67,32 @@ function transformWithEsbuild(source, filename, platform) {
   });
 }
 
+function hashInputs(...inputs) {
+  return createHash("sha1")
+    .update([CONFIG_FINGERPRINT, ...inputs].join("\0"))
+    .digest("hex");
+}
+
+/** Jest's own cache is per project, so each platform would compile all of React Native again. */
+function transformDependency(source, filename, platform, cacheDirectory) {
+  const cacheKey = hashInputs(
+    source.includes("EXPO_OS") && platform,
+    filename,
+    source,
+  );
+  const cachePath = path.join(cacheDirectory, "dependencies", cacheKey);
+  if (fs.existsSync(cachePath))
+    return { code: fs.readFileSync(cachePath, "utf8") };
+
+  const { code } = transformWithEsbuild(source, filename, platform);
+  // Another worker must never read a partly written file.
+  const temporaryPath = `${cachePath}.${process.pid}`;
+  fs.mkdirSync(path.dirname(cachePath), { recursive: true });
+  fs.writeFileSync(temporaryPath, code);
+  fs.renameSync(temporaryPath, cachePath);
+  return { code };
+}
+
 exports.createTransformer = ({ platform }) => {
   const caller = { name: "metro", bundler: "metro", platform };
   const appBabel = babelJest.createTransformer({ ...appBabelConfig, caller });
@@ -74,16 +101,20 @@ exports.createTransformer = ({ platform }) => {
     caller,
   });
   return {
-    getCacheKey: (source, filename) =>
-      createHash("sha1")
-        .update([CONFIG_FINGERPRINT, platform, filename, source].join("\0"))
-        .digest("hex"),
+    getCacheKey: (source, filename) => hashInputs(platform, filename, source),
     process(source, filename, options) {
       if (needsAppPreset(source, filename))
         return appBabel.process(source, filename, options);
       if (FEATURE_INDEX.test(filename))
         return lazyBabel.process(source, filename, options);
-      return transformWithEsbuild(source, filename, platform);
+      return isDependency(filename)
+        ? transformDependency(
+            source,
+            filename,
+            platform,
+            options.config.cacheDirectory,
+          )
+        : transformWithEsbuild(source, filename, platform);
     },
   };
 };
