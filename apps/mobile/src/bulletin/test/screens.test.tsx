@@ -67,10 +67,12 @@ describe("the user's own region", () => {
 
 it("returns from a found region to the search results", async () => {
   await app.launch();
-  await app.searchRegions("zerm");
-  await app.press(/^Zermatt,/, "Back");
-  expect(screen.getByLabelText("Region name")).toHaveDisplayValue("zerm");
-  expect(getButton(/^Zermatt,/)).toBeVisible();
+  await app.searchRegions("Wallis");
+  const [firstResult] = screen.getAllByRole("button", { name: /, level \d/ });
+  const label = firstResult.props.accessibilityLabel;
+  await app.press(label, "Back");
+  expect(screen.getByLabelText("Region name")).toHaveDisplayValue("Wallis");
+  expect(getButton(label)).toBeVisible();
 });
 
 describe("a change since the last issue seen", () => {
