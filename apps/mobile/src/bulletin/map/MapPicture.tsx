@@ -8,7 +8,8 @@ import type { Size } from "../../hooks";
 import { useTheme } from "../../providers";
 import { useBulletin, useBulletinStore } from "../BulletinProvider";
 import { OutdatedHatching } from "../symbols/OutdatedHatching";
-import { type Camera } from "./camera";
+import { useIsBulletinOutdated } from "../useForecastFormat";
+import type { Camera } from "./camera";
 import type { MapLayer } from "./layers";
 import { LevelPatterns, PATTERN_SIZE } from "./LevelPatterns";
 import { MapLabels } from "./MapLabels";
@@ -90,8 +91,10 @@ const AreaOverlay = memo(function AreaOverlay({
   layer,
   camera,
 }: LayerProps & CameraProps): ReactNode {
+  const isOutdated = useIsBulletinOutdated();
   // No lakes here: they would read as snow.
   if (layer.view === "newSnow") {
+    if (!isOutdated) return null;
     const shape = mergeRegions(layer.areas.flatMap(({ regions }) => regions));
     return (
       <OutdatedHatching
