@@ -1,4 +1,5 @@
 import { App } from "@lavina/mobile/App";
+import { storesFor } from "@lavina/mobile/src/stores";
 import { registerRootComponent } from "expo";
 import { DarkModeClass } from "./DarkModeClass";
 import { loadFonts } from "./fonts";
@@ -15,6 +16,8 @@ if (window.top === window && window.innerWidth >= WORKBENCH_FROM_WIDTH) {
 } else {
   clearOtherSourcesCache();
   const services = createBrowserServices();
+  // As on a phone, storage is read before the first render.
+  storesFor(services);
   registerRootComponent(() => (
     <>
       <App services={services} />

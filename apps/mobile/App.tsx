@@ -4,8 +4,9 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { ToastHost } from "./src/components";
-import { useLaunch } from "./src/hooks";
+import { useSplashScreen } from "./src/hooks";
 import { Navigation } from "./src/navigation";
 import { RoomProvider, ServicesProvider, type Services } from "./src/providers";
 import { PreferencesProvider } from "./src/settings";
@@ -15,9 +16,10 @@ type AppProps = { services: Services };
 
 export function App({ services }: AppProps): ReactNode {
   const stores = storesFor(services);
-  const isReady = useLaunch(stores.restored);
+  const isReady = useStore(stores.isRestored);
+  useSplashScreen(isReady);
   // Refreshing and the other tabs' data wait for the first frame.
-  const hasRendered = useDeferredValue(isReady);
+  const hasRendered = useDeferredValue(isReady, false);
   useEffect(
     () => (hasRendered ? startStores(stores) : undefined),
     [stores, hasRendered],

@@ -102,6 +102,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    "@react-native-vector-icons/ionicons",
     "expo-background-task",
     // Without the scene life cycle, iOS 27 ends an app built with Xcode 27 at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -78,8 +78,8 @@ describe("the iOS project", () => {
       assert.equal(new Set(texts).size, 4);
     });
 
-  it("embeds the text fonts", () => {
-    assert.deepEqual(info.UIAppFonts.sort(), FONT_FILES);
+  it("registers the text fonts and the icon font", () => {
+    assert.deepEqual(info.UIAppFonts.sort(), [...FONT_FILES, "Ionicons.ttf"]);
   });
 
   it("opens copies of .gpx files", () => {
@@ -135,6 +135,13 @@ describe("the Android project", () => {
   it("embeds the text fonts", () => {
     const files = readdirSync(resolvePath(`${MAIN_DIRECTORY}/assets/fonts`));
     assert.deepEqual(files.sort(), FONT_FILES);
+  });
+
+  it("sets newArchEnabled, without which the icon library skips its code generation", () => {
+    assert.match(
+      readText("android/gradle.properties"),
+      /^newArchEnabled=true$/m,
+    );
   });
 
   /** Whether one VIEW filter has all the given `<data>` attributes. */

@@ -1,3 +1,4 @@
+import { createStore } from "zustand";
 import {
   createBulletinStore,
   createOverviewStore,
@@ -9,6 +10,7 @@ import {
   createStoreContext,
   type Notices,
   type PositionStore,
+  type ReadonlyStore,
 } from "../lib";
 import type { Services } from "../providers";
 import { createSettingsStore, type SettingsStore } from "../settings";
@@ -33,6 +35,7 @@ export type Stores = {
   tours: ToursStore;
   /** Settles once all that the first screen shows has been read from storage. */
   restored: Promise<unknown>;
+  isRestored: ReadonlyStore<boolean>;
 };
 
 function createStores(services: Services): Stores {
@@ -49,11 +52,12 @@ function createStores(services: Services): Stores {
   const offline = createOfflineStore(context, { settings, map, wallet });
   const tours = createToursStore(context, { bulletin, weather });
 
+  const isRestored = createStore(() => false);
   const restored = Promise.all([
     settings.restore(),
     bulletin.restore(),
     overview.isHintDismissed.restore(),
-  ]);
+  ]).finally(() => isRestored.setState(true));
   return {
     notices: context.notices,
     position,
@@ -67,6 +71,7 @@ function createStores(services: Services): Stores {
     offline,
     tours,
     restored,
+    isRestored,
   };
 }
 

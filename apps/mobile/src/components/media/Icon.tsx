@@ -1,10 +1,13 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from "@react-native-vector-icons/ionicons/static";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Palette } from "../../constants";
 import { useTheme } from "../../providers";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 type IconProps = { name: IconName; size?: number; tone?: keyof Palette };
 
