@@ -1,9 +1,15 @@
-export * from "./about/AppIdentity";
-export * from "./about/Credits";
-export * from "./about/Disclaimer";
-export * from "./about/Licences";
-export * from "./about/ShareDiagnostics";
-export * from "./preferences/Preferences";
-export * from "./PreferencesProvider";
-export * from "./storage/StorageReport";
-export * from "./store";
+export { AppIdentity } from "./about/AppIdentity";
+export { Credits } from "./about/Credits";
+export { Disclaimer } from "./about/Disclaimer";
+export { Licences } from "./about/Licences";
+export { ShareDiagnostics } from "./about/ShareDiagnostics";
+export { Preferences } from "./preferences/Preferences";
+export { PreferencesProvider } from "./PreferencesProvider";
+export { StorageReport } from "./storage/StorageReport";
+export {
+  createSettingsStore,
+  SettingsProvider,
+  useSettings,
+  useSettingsStore,
+  type SettingsStore,
+} from "./store";

@@ -1,8 +1,8 @@
-export * from "./elevations";
-export * from "./geodesic";
-export * from "./measure";
-export * from "./read";
-export * from "./refusal";
+export { withoutFalseElevations } from "./elevations";
+export { geodesicM } from "./geodesic";
+export { measureTrack, type TrackMeasures } from "./measure";
+export { MAX_GPX_BYTES, readGpx, type GpxTrack } from "./read";
+export { GpxRefusal, type GpxCause } from "./refusal";
 export { countElevations } from "./repeatedSegments";
 export { findJumps } from "./strayFixes";
-export * from "./track";
+export type * from "./track";

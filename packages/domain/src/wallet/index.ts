@@ -1,8 +1,81 @@
-export * from "./areas";
-export * from "./downloads";
-export * from "./files";
+export {
+  areaById,
+  areaOfPlan,
+  bytesOnPhone,
+  changeArea,
+  describeArea,
+  filesToFetch,
+  getMissingEssentials,
+  getUnpaidTiles,
+  isUnderWay,
+  isUsable,
+  listMissingLayers,
+  needsAttention,
+  type OfflineArea,
+} from "./areas";
+export {
+  canAutoRepair,
+  cancelDownload,
+  deleteArea,
+  endDownload,
+  endInterrupted,
+  queueDownload,
+  recordFetched,
+  type DownloadEnd,
+  type DownloadOrder,
+} from "./downloads";
+export {
+  addDownloadedFiles,
+  addOrphanedFiles,
+  ANY_EDITION,
+  clearOrphanedFiles,
+  collectTilesOfKind,
+  filesOf,
+  filesOutside,
+  firstBatch,
+  forgetFiles,
+  getDownloadedFiles,
+  getDownloadedLayers,
+  getMapFilePath,
+  getMissingFiles,
+  hasFiles,
+  listDownloadedFiles,
+  recordMissingFiles,
+  uniteFiles,
+} from "./files";
 export { balanceOf, EARLIER_ENTRIES } from "./ledger";
-export * from "./purchases";
-export * from "./quote";
-export * from "./repair";
-export * from "./types";
+export {
+  creditPurchase,
+  dropLapsed,
+  dropRejected,
+  isCredited,
+  noteWaiting,
+  PACK_TILES,
+  type StoreTransaction,
+} from "./purchases";
+export {
+  estimateBytes,
+  getEdition,
+  quoteFor,
+  refusalOf,
+  sizeRefusal,
+  SPARE_BYTES,
+  type Quote,
+  type Refusal,
+} from "./quote";
+export { repairWallet } from "./repair";
+export {
+  AREA_STATUSES,
+  EMPTY_WALLET,
+  LEDGER_REASONS,
+  PRODUCT_IDS,
+  type Area,
+  type AreaStatus,
+  type Edition,
+  type LedgerEntry,
+  type MapFile,
+  type MapFiles,
+  type ProductId,
+  type Purchase,
+  type Wallet,
+} from "./types";

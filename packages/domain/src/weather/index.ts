@@ -1,4 +1,14 @@
-export * from "./nights";
-export * from "./selection";
-export * from "./snapshot";
-export * from "./summary";
+export { nightsBetween } from "./nights";
+export { selectBestWeather } from "./selection";
+export {
+  countPastHours,
+  isWeatherExpired,
+  WEATHER_HOURS,
+  WEATHER_POINT_DECIMALS,
+  weatherPoint,
+  type HourlyValues,
+  type HourlyWeather,
+  type WeatherMeasure,
+  type WeatherSnapshot,
+} from "./snapshot";
+export { summariseHours, type HourRange, type MeasureSummary } from "./summary";
