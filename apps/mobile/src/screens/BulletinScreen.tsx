@@ -40,7 +40,7 @@ export function BulletinScreen({
     <TabScreen
       title={title}
       actions={
-        <>
+        <Deferred>
           <RefreshButton />
           {hasIssue && (
             <IconButton
@@ -50,7 +50,7 @@ export function BulletinScreen({
               onPress={search}
             />
           )}
-        </>
+        </Deferred>
       }
     >
       <BulletinScrollView>

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import { Deferred } from "../../components";
 import { TestIds } from "../../constants";
 import type { Size } from "../../hooks";
 import { useLocale } from "../../providers";
@@ -85,7 +86,7 @@ export function DangerMap({
           </Animated.View>
         </View>
       </GestureDetector>
-      {renderOverlay({ zoom: camera.zoom, zoomBy })}
+      <Deferred>{renderOverlay({ zoom: camera.zoom, zoomBy })}</Deferred>
     </>
   );
 }
