@@ -7,6 +7,7 @@ import { Icon, IconTile, Text, type IconName } from "../media";
 type FlankedProps = {
   leading?: ReactNode;
   trailing?: ReactNode;
+  className?: string;
   children: ReactNode;
 };
 
@@ -14,21 +15,25 @@ type FlankedProps = {
 export function Flanked({
   leading,
   trailing,
+  className = "",
   children,
 }: FlankedProps): ReactNode {
   const isStacked = useIsCramped() && Boolean(leading);
-  const row = (
-    <View className="flex-row items-center gap-3">
-      {leading}
-      <View className="flex-1">{!isStacked && children}</View>
-      {trailing}
-    </View>
-  );
-  if (!isStacked) return row;
+  if (isStacked)
+    return (
+      <View className={`gap-1.5 ${className}`}>
+        <View className="flex-row items-center justify-between gap-3">
+          {leading}
+          {trailing}
+        </View>
+        <View>{children}</View>
+      </View>
+    );
   return (
-    <View className="gap-1.5">
-      {row}
-      <View>{children}</View>
+    <View className={`flex-row items-center gap-3 ${className}`}>
+      {leading}
+      <View className="flex-1">{children}</View>
+      {trailing}
     </View>
   );
 }

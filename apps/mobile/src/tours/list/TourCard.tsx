@@ -12,7 +12,6 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { ForecastBadge, useBulletin, useForecastFormat } from "../../bulletin";
 import {
-  Card,
   Chip,
   Flanked,
   Icon,
@@ -135,43 +134,39 @@ export const TourCard = memo(function TourCard({
     <Touchable
       aria-label={sentence.filter(Boolean).join(", ")}
       onPress={() => onOpen(tour.id)}
-      className="mb-3"
+      className="mb-3 rounded-2xl border border-line bg-card"
     >
-      <Card>
-        <View className="p-3">
-          <Flanked
-            leading={<TrackShape outline={tour.outline} />}
-            trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
-          >
-            <View className="flex-row flex-wrap items-center gap-x-2">
-              <Text variant="note" tone="muted">
-                {activity}
-              </Text>
-              {isActive && (
-                <Chip variant="accent" text={t("tours.active.label")} />
-              )}
-            </View>
-            <Text variant="heading" numberOfLines={3}>
-              {tour.name}
-            </Text>
-            <View className="flex-row flex-wrap gap-x-3 pt-1">
-              <Figure icon="swap-horizontal" text={distance} />
-              <Figure icon="arrow-up" text={ascent} />
-              {isDownhill && <Figure icon="arrow-down" text={descent} />}
-              {steepest && <SteepestClass {...steepest} />}
-            </View>
-          </Flanked>
+      <Flanked
+        className="p-3"
+        leading={<TrackShape outline={tour.outline} />}
+        trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
+      >
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="note" tone="muted">
+            {activity}
+          </Text>
+          {isActive && <Chip variant="accent" text={t("tours.active.label")} />}
         </View>
-        <View className="border-t border-line px-3 py-2.5">
-          <Flanked leading={<ForecastBadge rating={rating} size={36} />}>
-            <Text variant="note">
-              {rating ? formatLevel(rating, highest) : noLevel}
-            </Text>
-            <Text variant="caption">{cruxSummary}</Text>
-            {gap ? <Text variant="caption">{gap}</Text> : null}
-          </Flanked>
+        <Text variant="heading" numberOfLines={3}>
+          {tour.name}
+        </Text>
+        <View className="flex-row flex-wrap gap-x-3 pt-1">
+          <Figure icon="swap-horizontal" text={distance} />
+          <Figure icon="arrow-up" text={ascent} />
+          {isDownhill && <Figure icon="arrow-down" text={descent} />}
+          {steepest && <SteepestClass {...steepest} />}
         </View>
-      </Card>
+      </Flanked>
+      <Flanked
+        className="border-t border-line px-3 py-2.5"
+        leading={<ForecastBadge rating={rating} size={36} />}
+      >
+        <Text variant="note">
+          {rating ? formatLevel(rating, highest) : noLevel}
+        </Text>
+        <Text variant="caption">{cruxSummary}</Text>
+        {gap ? <Text variant="caption">{gap}</Text> : null}
+      </Flanked>
     </Touchable>
   );
 });
