@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScreenBody, TabScreen } from "../components";
+import { Deferred, ScreenBody, TabScreen } from "../components";
 import {
   Categories,
   LibraryGate,
@@ -25,13 +25,15 @@ export function KnowledgeScreen({
               navigation.navigate("Category", { category })
             }
           />
-          <ProblemsInBulletin
-            alsoIds={tourRegionIds}
-            onOpenArticle={(articleId) =>
-              navigation.navigate("Article", { articleId })
-            }
-            onFindRegion={() => navigation.navigate("RegionSearch")}
-          />
+          <Deferred>
+            <ProblemsInBulletin
+              alsoIds={tourRegionIds}
+              onOpenArticle={(articleId) =>
+                navigation.navigate("Article", { articleId })
+              }
+              onFindRegion={() => navigation.navigate("RegionSearch")}
+            />
+          </Deferred>
         </LibraryGate>
       </ScreenBody>
     </TabScreen>

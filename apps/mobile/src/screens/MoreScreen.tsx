@@ -13,10 +13,50 @@ import { useLocale } from "../providers";
 import { Preferences } from "../settings";
 import { useBalance } from "../shop";
 
-export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
+type OfflineSectionProps = Pick<TabProps<"More">, "navigation">;
+
+function OfflineSection({ navigation }: OfflineSectionProps): ReactNode {
   const { t, format } = useLocale();
   const { areaCount, bytes } = useOfflineUsage();
   const balance = useBalance();
+  return (
+    <Section title={t("more.group.offline")}>
+      <RowGroup>
+        <ListRow
+          icon="download-outline"
+          title={t("more.areas.title")}
+          subtitle={
+            areaCount === 0
+              ? t("more.areas.none")
+              : t("more.areas.count", {
+                  count: areaCount,
+                  size: format.bytes(bytes),
+                })
+          }
+          onPress={() => navigation.navigate("OfflineAreas")}
+        />
+        <ListRow
+          icon="bag-handle-outline"
+          title={t("more.shop.title")}
+          subtitle={t("more.shop.balance", {
+            count: balance,
+            tiles: format.number(balance),
+          })}
+          onPress={() => navigation.navigate("Shop")}
+        />
+        <ListRow
+          icon="pie-chart-outline"
+          title={t("more.storage.title")}
+          subtitle={t("more.storage.hint")}
+          onPress={() => navigation.navigate("Storage")}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
+  const { t } = useLocale();
   return (
     <TabScreen title={t("common.tabs.more")}>
       <ScreenBody>
@@ -35,39 +75,8 @@ export function MoreScreen({ navigation }: TabProps<"More">): ReactNode {
         <Section title={t("more.group.settings")}>
           <Preferences />
         </Section>
-        <Section title={t("more.group.offline")}>
-          <RowGroup>
-            <ListRow
-              icon="download-outline"
-              title={t("more.areas.title")}
-              subtitle={
-                areaCount === 0
-                  ? t("more.areas.none")
-                  : t("more.areas.count", {
-                      count: areaCount,
-                      size: format.bytes(bytes),
-                    })
-              }
-              onPress={() => navigation.navigate("OfflineAreas")}
-            />
-            <ListRow
-              icon="bag-handle-outline"
-              title={t("more.shop.title")}
-              subtitle={t("more.shop.balance", {
-                count: balance,
-                tiles: format.number(balance),
-              })}
-              onPress={() => navigation.navigate("Shop")}
-            />
-            <ListRow
-              icon="pie-chart-outline"
-              title={t("more.storage.title")}
-              subtitle={t("more.storage.hint")}
-              onPress={() => navigation.navigate("Storage")}
-            />
-          </RowGroup>
-        </Section>
         <Deferred>
+          <OfflineSection navigation={navigation} />
           <Section title={t("more.group.information")}>
             <RowGroup>
               <ListRow
