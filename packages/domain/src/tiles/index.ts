@@ -18,7 +18,6 @@ export {
   AREA_MIN_ZOOM,
   MAX_AREA_TILES,
   planRectangle,
-  tileIndex,
   tilesOfBBox,
   type AreaPlan,
 } from "./plan";
@@ -33,11 +32,9 @@ export {
   runsOf,
   sizeOf,
   tilesAtZoom,
-  tileSetOf,
   tilesOutside,
   tilesWithin,
   uniteTiles,
   type Tile,
-  type TileRun,
   type TileSet,
 } from "./tileSet";

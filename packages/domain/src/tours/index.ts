@@ -19,41 +19,32 @@ export {
   byDanger,
   dangerOnTheWay,
   regionsAlong,
-  type DangerOnTheWay,
 } from "./crossing";
 export {
-  findCruxes,
   getCruxElevation,
   listCruxAspects,
   rateCruxes,
   type RatedCrux,
 } from "./cruxes";
-export { findTrackGaps, joinSegments, MIN_GAP_M, type TrackGap } from "./gaps";
+export { joinSegments, type TrackGap } from "./gaps";
 export {
   blankSamples,
   sampledLengthM,
   simplifyLine,
-  thinLine,
   thinTrack,
   trackLengthM,
-  trackOutline,
 } from "./line";
 export {
-  fingerprint,
-  packCruxes,
   PACKED_PATTERN,
   packSamples,
   packTrack,
-  trackId,
   unpackCruxes,
   unpackSamples,
   unpackTrack,
 } from "./packing";
 export {
-  createElevationProfile,
   getProfilePoint,
   measureRemainingAscentM,
-  type ElevationProfile,
   type ProfilePoint,
 } from "./profile";
 export {
@@ -82,36 +73,23 @@ export {
   ASCENT_PER_HOUR_M,
   DISTANCE_PER_HOUR_M,
   estimateDurationMinutes,
-  getHeights,
   isFullyExamined,
   isTooLongToSample,
   newTour,
   type TourOrigin,
 } from "./tour";
-export {
-  analyzeTrackTerrain,
-  createSampleAnalyzer,
-  getGridTiles,
-  NEARBY_RADIUS_M,
-  type GetGrid,
-  type SteepCell,
-  type TerrainSample,
-} from "./trackTerrain";
+export { analyzeTrackTerrain, NEARBY_RADIUS_M } from "./trackTerrain";
 export {
   ACTIVITIES,
-  CRUX_PLACEMENTS,
   MAX_SAMPLED_TRACK_M,
   TOUR_SOURCES,
   type Activity,
   type Crossing,
   type Crux,
-  type CruxFace,
   type PositionedSample,
   type SharedTour,
   type SlopeShares,
   type Tour,
-  type TourAnalysis,
-  type TourHeights,
   type TrackRange,
   type TrackSample,
   type TrackTerrain,

@@ -5,10 +5,7 @@ export {
   changeArea,
   describeArea,
   filesToFetch,
-  getMissingEssentials,
-  getUnpaidTiles,
   isUnderWay,
-  isUsable,
   listMissingLayers,
   needsAttention,
   type OfflineArea,
@@ -25,9 +22,6 @@ export {
   type DownloadOrder,
 } from "./downloads";
 export {
-  addDownloadedFiles,
-  addOrphanedFiles,
-  ANY_EDITION,
   clearOrphanedFiles,
   collectTilesOfKind,
   filesOf,
@@ -54,8 +48,6 @@ export {
   type StoreTransaction,
 } from "./purchases";
 export {
-  estimateBytes,
-  getEdition,
   quoteFor,
   refusalOf,
   sizeRefusal,
@@ -76,6 +68,5 @@ export {
   type MapFile,
   type MapFiles,
   type ProductId,
-  type Purchase,
   type Wallet,
 } from "./types";

@@ -11,4 +11,4 @@ export {
   type WeatherMeasure,
   type WeatherSnapshot,
 } from "./snapshot";
-export { summariseHours, type HourRange, type MeasureSummary } from "./summary";
+export { summariseHours, type HourRange } from "./summary";
