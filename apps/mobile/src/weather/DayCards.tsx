@@ -15,19 +15,21 @@ import { formatMeasure, formatSnowTotal } from "./measures";
 const NOON = 12;
 const NO_VALUE = "?";
 
-/** Says so if the day is over, or if the snapshot covers only part of it. */
+function isPastDay(day: HourRange, axis: TimeAxis): boolean {
+  return day.to <= axis.pastHours;
+}
+
+/** Says so if the snapshot covers only part of the day, or else if the day is over. */
 function describeCoverage(
   day: HourRange,
   axis: TimeAxis,
   { t, format }: Locale,
 ): string {
-  if (day.to <= axis.pastHours) return t("weather.past");
   const start = format.clock(axis.startMs + day.from * HOUR_MS);
   const end = format.clock(axis.startMs + day.to * HOUR_MS);
   if (start !== "00:00") return t("weather.day.from", { time: start });
-  return end === "00:00"
-    ? t("weather.day.whole")
-    : t("weather.day.until", { time: end });
+  if (end !== "00:00") return t("weather.day.until", { time: end });
+  return t(isPastDay(day, axis) ? "weather.past" : "weather.day.whole");
 }
 
 /** The day's current hour if it has one, else the hour nearest to noon. */
@@ -58,7 +60,8 @@ const DayCard = memo(function DayCard({
   const isCramped = useIsCramped();
   const weekday = format.weekday(axis.startMs + day.from * HOUR_MS);
   const coverage = describeCoverage(day, axis, locale);
-  const snow = formatSnowTotal(hourly, day, format);
+  const snowfallCm = hourly.snowfallCm.slice(day.from, day.to);
+  const snow = formatSnowTotal(snowfallCm, format);
   const temperatures = summariseHours(hourly, "tempC", day);
   const [low, high] = [temperatures?.lowest, temperatures?.highest].map(
     (reading) =>
@@ -69,10 +72,10 @@ const DayCard = memo(function DayCard({
     maxWindKmh === undefined
       ? null
       : formatMeasure("windKmh", maxWindKmh, format);
-  const snowTone = hourly.snowfallCm.slice(day.from, day.to).some(Boolean)
-    ? "accent"
-    : "muted";
+  const snowTone = snowfallCm.some(Boolean) ? "accent" : "muted";
   const unknown = t("weather.unknown");
+  const isPast = isPastDay(day, axis);
+  const unselectedColors = isPast ? "border-line" : "border-line bg-card";
 
   return (
     <Touchable
@@ -84,9 +87,11 @@ const DayCard = memo(function DayCard({
         wind: wind ?? unknown,
       })}
       onPress={() => onPickHour(getCursorHour(day, axis))}
-      className={`grow items-center rounded-2xl border py-2.5 ${isCramped ? "basis-2/5" : "basis-0"} ${isSelected ? "border-accent bg-tint" : "border-line bg-card"}`}
+      className={`grow items-center rounded-2xl border py-2.5 ${isCramped ? "basis-2/5" : "basis-0"} ${isSelected ? "border-accent bg-tint" : unselectedColors}`}
     >
-      <Text variant="label">{weekday}</Text>
+      <Text variant="label" tone={isPast ? "muted" : "ink"}>
+        {weekday}
+      </Text>
       <Text variant="axis" tone="muted" className="pb-1.5">
         {coverage}
       </Text>

@@ -1,3 +1,4 @@
+import { isBulletinMuchNewer } from "@lavina/domain";
 import { useEffect, useState, type ReactNode } from "react";
 import { BulletinWeather, useForecastFormat } from "../bulletin";
 import { ListRow, RowGroup } from "../components";
@@ -10,43 +11,19 @@ import {
 } from "./store";
 import { usePlaceRegion } from "./usePlaceRegion";
 
-type WeatherFallbackProps = {
-  place: WeatherPlace;
+type NearbyRowProps = {
+  nearby: NearbyWeather;
   onOpen: (place: WeatherPlace) => void;
 };
 
-/**
- * After a failed fetch, offers a cached snapshot nearby if it is more useful than that of `place`.
- * Without any that is still valid, shows the bulletin's weather.
- */
-export function WeatherFallback({
-  place,
-  onOpen,
-}: WeatherFallbackProps): ReactNode {
+function NearbyRow({ nearby, onOpen }: NearbyRowProps): ReactNode {
   const { t, format } = useLocale();
   const nowMs = useNow();
-  const { markText } = useForecastFormat();
-  const forecast = usePlaceRegion(place)?.forecast;
-  const store = useWeatherStore();
-  const [best, setBest] = useState<NearbyWeather | null | "loading">("loading");
-  useEffect(
-    () => void store.findBestCached(place, nowMs).then(setBest),
-    [store, place, nowMs],
-  );
-
-  if (best === "loading" || best?.isSamePlace) return null;
-  if (!best)
-    return (
-      forecast && (
-        <BulletinWeather
-          title={markText(t("weather.fromBulletin"))}
-          forecast={forecast}
-        />
-      )
-    );
-  const { elevationM, fetchedAt } = best.snapshot;
+  const { elevationM, fetchedAt } = nearby.snapshot;
   const facts = [
-    t("weather.nearby.distance", { distance: format.distance(best.distanceM) }),
+    t("weather.nearby.distance", {
+      distance: format.distance(nearby.distanceM),
+    }),
     t("weather.updated", { time: format.since(fetchedAt, nowMs) }),
   ];
   return (
@@ -61,8 +38,48 @@ export function WeatherFallback({
               })
         }
         subtitle={facts.join(" · ")}
-        onPress={() => onOpen(best.place)}
+        onPress={() => onOpen(nearby.place)}
       />
     </RowGroup>
+  );
+}
+
+type WeatherFallbackProps = Pick<NearbyRowProps, "onOpen"> & {
+  place: WeatherPlace;
+};
+
+/**
+ * Offers a cached snapshot nearby if it is more useful than that of `place`. Shows the bulletin's
+ * weather if no snapshot is still valid, or if the best one is much older than the bulletin.
+ */
+export function WeatherFallback({
+  place,
+  onOpen,
+}: WeatherFallbackProps): ReactNode {
+  const { t } = useLocale();
+  const nowMs = useNow();
+  const { markText } = useForecastFormat();
+  const forecast = usePlaceRegion(place)?.forecast;
+  const store = useWeatherStore();
+  const [best, setBest] = useState<NearbyWeather | null | "loading">("loading");
+  useEffect(
+    () => void store.findBestCached(place, nowMs).then(setBest),
+    [store, place, nowMs],
+  );
+
+  if (best === "loading") return null;
+  const showsBulletin =
+    forecast &&
+    (!best || isBulletinMuchNewer(forecast.issuedAt, best.snapshot));
+  return (
+    <>
+      {best && !best.isSamePlace && <NearbyRow nearby={best} onOpen={onOpen} />}
+      {showsBulletin && (
+        <BulletinWeather
+          title={markText(t("weather.fromBulletin"))}
+          forecast={forecast}
+        />
+      )}
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import {
   countPastHours,
   isWeatherExpired,
-  type HourlyWeather,
+  listPastSnowfall,
+  type WeatherSnapshot,
 } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { Banner } from "../components";
@@ -9,12 +10,13 @@ import { useNow } from "../hooks";
 import { useLocale } from "../providers";
 import { formatSnowTotal } from "./measures";
 
-type WeatherNotesProps = { hourly: HourlyWeather };
+type WeatherNotesProps = { snapshot: WeatherSnapshot };
 
-/** Banners for an expired snapshot, snow in its past hours, and gaps in its coming hours. */
-export function WeatherNotes({ hourly }: WeatherNotesProps): ReactNode {
+/** Banners for an expired snapshot, snow in the past hours, and gaps in the coming hours. */
+export function WeatherNotes({ snapshot }: WeatherNotesProps): ReactNode {
   const { t, format } = useLocale();
   const nowMs = useNow();
+  const { hourly } = snapshot;
   if (isWeatherExpired(hourly, nowMs))
     return (
       <Banner
@@ -26,19 +28,19 @@ export function WeatherNotes({ hourly }: WeatherNotesProps): ReactNode {
     );
 
   const pastHours = countPastHours(hourly, nowMs);
-  const hasSnowed = hourly.snowfallCm.slice(0, pastHours).some(Boolean);
-  const pastSnow = formatSnowTotal(hourly, { from: 0, to: pastHours }, format);
+  const pastSnowfallCm = listPastSnowfall(snapshot, nowMs);
+  const pastSnow = formatSnowTotal(pastSnowfallCm, format);
   const hasGaps = [hourly.snowfallCm, hourly.tempC, hourly.windKmh].some(
     (values) => values.includes(null, pastHours),
   );
   return (
     <>
-      {hasSnowed && pastSnow !== null && (
+      {pastSnowfallCm.length > 0 && pastSnow !== null && (
         <Banner
           icon="snow"
           title={t("weather.pastSnow.title", {
             snow: pastSnow,
-            count: pastHours,
+            count: pastSnowfallCm.length,
           })}
           body={t("weather.pastSnow.body")}
         />

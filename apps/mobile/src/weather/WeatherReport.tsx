@@ -1,7 +1,8 @@
-import type { WeatherSnapshot } from "@lavina/domain";
+import { isWeatherExpired, type WeatherSnapshot } from "@lavina/domain";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { OfflineStrip, QueryPlaceholder, ScreenBody } from "../components";
+import { useNow } from "../hooks";
 import type { Query } from "../lib";
 import { useLocale } from "../providers";
 import { WeatherCharts } from "./charts/WeatherCharts";
@@ -25,7 +26,10 @@ export function WeatherReport({
 }: WeatherReportProps): ReactNode {
   const { t } = useLocale();
   const { cached, failure } = useStore(query);
-  const fallback = failure && (
+  const nowMs = useNow();
+  const isExpired =
+    cached !== null && isWeatherExpired(cached.value.hourly, nowMs);
+  const fallback = (failure || isExpired) && (
     <WeatherFallback place={place} onOpen={onOpenNearby} />
   );
   if (!cached)
@@ -48,7 +52,7 @@ export function WeatherReport({
         showsUpdateTime={!failure}
         onPickPoint={onPickPoint}
       />
-      <WeatherNotes hourly={cached.value.hourly} />
+      <WeatherNotes snapshot={cached.value} />
       {fallback}
     </WeatherCharts>
   );

@@ -1,9 +1,4 @@
-import {
-  summariseHours,
-  type HourlyWeather,
-  type HourRange,
-  type WeatherMeasure,
-} from "@lavina/domain";
+import type { HourlyValues, WeatherMeasure } from "@lavina/domain";
 import type { Formatter, Quantity } from "../i18n";
 
 type Presentation = {
@@ -54,13 +49,11 @@ export function formatMeasure(
 
 /** With missing hours the sum is a lower bound, and null if that bound is zero. */
 export function formatSnowTotal(
-  hourly: HourlyWeather,
-  range: HourRange,
+  snowfallCm: HourlyValues,
   format: Formatter,
 ): string | null {
-  const snowfall = summariseHours(hourly, "snowfallCm", range);
-  if (!snowfall) return null;
-  const total = formatMeasure("snowfallCm", snowfall.total, format);
-  if (snowfall.missingHours === 0) return total;
-  return snowfall.total > 0 ? `≥${total}` : null;
+  const totalCm = snowfallCm.reduce<number>((sum, cm) => sum + (cm ?? 0), 0);
+  const total = formatMeasure("snowfallCm", totalCm, format);
+  if (!snowfallCm.includes(null)) return total;
+  return totalCm > 0 ? `≥${total}` : null;
 }

@@ -2,7 +2,8 @@ import {
   Failure,
   geodesicM,
   innerPoint,
-  isWeatherExpired,
+  isWeatherOlder,
+  keepEarlierSnowfall,
   MINUTE_MS,
   selectBestWeather,
   weatherPoint,
@@ -106,9 +107,13 @@ export function createWeatherStore(
         if (!point)
           throw new Failure("notFound", "Weather: the region has no polygon");
         const fetched = await institute.getWeather(point, { signal });
-        if (cached && isWeatherExpired(fetched.hourly, Date.now()))
-          throw new Failure("badReply", "Weather: every hour is in the past");
-        return fetched;
+        if (!cached) return fetched;
+        if (isWeatherOlder(fetched, cached, Date.now()))
+          throw new Failure(
+            "badReply",
+            "Weather: the response is expired, or older than the cached snapshot",
+          );
+        return keepEarlierSnowfall(fetched, cached);
       },
     });
   }

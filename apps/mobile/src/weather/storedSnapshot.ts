@@ -22,6 +22,7 @@ const StoredSnapshot = v.object({
     snowDepthM: Values,
     windKmh: Values,
   }),
+  earlierSnowfallCm: v.optional(v.array(v.nullable(v.number()))),
 });
 
 export const WEATHER_ROW = defineRow<CacheEntry<WeatherSnapshot>>()({

@@ -1,5 +1,10 @@
 export { nightsBetween } from "./nights";
-export { selectBestWeather } from "./selection";
+export { keepEarlierSnowfall, listPastSnowfall } from "./pastSnow";
+export {
+  isWeatherOlder,
+  isBulletinMuchNewer,
+  selectBestWeather,
+} from "./selection";
 export {
   countPastHours,
   isWeatherExpired,

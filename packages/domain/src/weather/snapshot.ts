@@ -21,6 +21,8 @@ export type WeatherSnapshot = LatLon & {
   elevationM: number | null;
   fetchedAt: IsoTime;
   hourly: HourlyWeather;
+  /** For the hours directly before `hourly`, from the snapshots that this one replaced. */
+  earlierSnowfallCm?: HourlyValues;
 };
 
 /** The rounded point that weather is asked and kept for. */

@@ -19,7 +19,7 @@ export function SnowTotal({
     time: `${format.weekday(startMs)} ${format.clock(startMs)}`,
   });
   const total =
-    formatSnowTotal(hourly, { from: 0, to: hour + 1 }, format) ??
+    formatSnowTotal(hourly.snowfallCm.slice(0, hour + 1), format) ??
     t("weather.noData");
   return (
     <View

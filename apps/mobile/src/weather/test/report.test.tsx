@@ -90,6 +90,10 @@ describe("on the morning after a storm", () => {
     ).toBeVisible();
   });
 
+  it("still says that the first day's figures are for a part of it", () => {
+    expect(screen.getByLabelText(/^Thu, from 09:00/)).toBeVisible();
+  });
+
   it("gives the sum up to the cursor", () => {
     expect(screen.getByLabelText("Total since Thu 09:00: 24 cm")).toBeVisible();
   });
