@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 import { DetailScreen, ScreenBody } from "../components";
 import { useKnowledgeStore } from "../knowledge";
 import type { StackProps } from "../navigation/routes";
@@ -15,16 +14,13 @@ export function StorageScreen({
   const { t } = useLocale();
   const { bytes } = useOfflineUsage();
   const { analysis } = useToursStore();
-  const knowledge = useKnowledgeStore();
-  const articles = useStore(knowledge.library, (state) => state.cached);
-  const clearable = [useWeatherStore(), knowledge];
+  const clearable = [useWeatherStore(), useKnowledgeStore()];
   return (
     <DetailScreen title={t("more.storage.title")}>
       <ScreenBody>
         <StorageReport
           tileFileBytes={bytes}
           tourGrids={analysis}
-          articlesFetchedAtMs={articles?.fetchedAtMs}
           clearable={clearable}
           onOpenAreas={() => navigation.navigate("OfflineAreas")}
         />

@@ -17,10 +17,15 @@ import {
   resetInvalidFields,
   type ReadonlyStore,
   type PersistedStore,
+  type Stop,
   type StoreContext,
 } from "../lib";
 import { requiredContext } from "../providers";
-import { measureUsage, type Usage } from "./storage/usage";
+import {
+  measureUsage,
+  onClearableDataChange,
+  type Usage,
+} from "./storage/usage";
 
 const StoredSettings = v.object({
   lang: v.picklist(["system", ...LANGUAGES]),
@@ -45,6 +50,7 @@ export type SettingsStore = PersistedStore<Settings> & {
   followSystemLanguage(): void;
   /** Bytes by kind, without the tile files. Rejects with "unreadable". */
   measureUsage(): Promise<Usage>;
+  onClearableDataChange(listener: () => void): Stop;
 };
 
 function systemLanguage(): Language {
@@ -71,6 +77,8 @@ export function createSettingsStore({ storage }: StoreContext): SettingsStore {
       saved.update((settings) => ({ ...settings, ...changes })),
     followSystemLanguage: resolveLanguage,
     measureUsage: () => measureUsage(storage),
+    onClearableDataChange: (listener) =>
+      onClearableDataChange(storage, listener),
   };
 }
 

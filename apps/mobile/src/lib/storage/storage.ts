@@ -1,6 +1,7 @@
 import { Failure } from "@lavina/domain";
 import type { TranslationKey } from "../../i18n";
 import type { KeyValueStore } from "../../providers";
+import type { Stop } from "../lifecycle";
 import { createChunkedStore } from "./chunkedStore";
 import { parseRow, serializeRow } from "./parseRow";
 import type { RowDefinition } from "./rowDefinition";
@@ -24,6 +25,8 @@ export type Storage = {
   listIds(name: RowName): Promise<string[]>;
   listQuarantinedIds(name: RowName): Promise<string[]>;
   measureBytes(name: RowName): Promise<number>;
+  /** Calls `listener` after each row that was written or removed. */
+  onWrite(listener: (name: RowName) => void): Stop;
 };
 
 /** `notice` is the text for the user, or null if the failure only needs logging. */
@@ -63,6 +66,7 @@ export function createStorage(
 ): Storage {
   const store = createChunkedStore(keyValueStore);
   const newerVersionFailures = new Map<string, Failure>();
+  const writeListeners = new Set<(name: RowName) => void>();
 
   // Messages omit the row's id, which can be a position.
   async function guardRead<Result>(
@@ -129,6 +133,7 @@ export function createStorage(
         onError(failure, notice);
         throw failure;
       }
+      for (const listener of writeListeners) listener(name);
     }
 
     return {
@@ -168,5 +173,9 @@ export function createStorage(
         }
         return byteCount;
       }),
+    onWrite(listener) {
+      writeListeners.add(listener);
+      return () => void writeListeners.delete(listener);
+    },
   };
 }

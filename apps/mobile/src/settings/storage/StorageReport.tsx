@@ -9,8 +9,6 @@ import { UsageCard } from "./UsageCard";
 type StorageReportProps = {
   tileFileBytes: number;
   tourGrids: { measureGridBytes(): Promise<number> };
-  /** Cleared articles come back by themselves, and are then measured again. */
-  articlesFetchedAtMs: number | undefined;
   /** The stores whose data the institute can send again. */
   clearable: { clear(): Promise<void> }[];
   onOpenAreas: () => void;
@@ -19,7 +17,6 @@ type StorageReportProps = {
 export function StorageReport({
   tileFileBytes,
   tourGrids,
-  articlesFetchedAtMs,
   clearable,
   onOpenAreas,
 }: StorageReportProps): ReactNode {
@@ -38,7 +35,12 @@ export function StorageReport({
       ),
     [settings, tourGrids],
   );
-  useEffect(() => void measure(), [measure, articlesFetchedAtMs]);
+  useEffect(() => void measure(), [measure]);
+  // Cleared articles and weather come back by themselves.
+  useEffect(
+    () => settings.onClearableDataChange(() => void measure()),
+    [settings, measure],
+  );
 
   async function clearStores(clearedBytes: number): Promise<void> {
     const outcomes = await Promise.allSettled(

@@ -1,4 +1,6 @@
-import { StorageRows, type RowName, type Storage } from "../../lib";
+import { StorageRows, type RowName, type Stop, type Storage } from "../../lib";
+
+const DEBOUNCE_MS = 300;
 
 const NO_USAGE = {
   maps: 0,
@@ -33,4 +35,22 @@ export async function measureUsage(storage: Storage): Promise<Usage> {
   for (const row of Object.keys(StorageRows) as RowName[])
     usage[KIND_OF_ROW[row] ?? "other"] += await storage.measureBytes(row);
   return usage;
+}
+
+/** Calls `listener` once a series of writes to weather or articles has paused. */
+export function onClearableDataChange(
+  storage: Storage,
+  listener: () => void,
+): Stop {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = storage.onWrite((row) => {
+    const kind = KIND_OF_ROW[row];
+    if (kind !== "weather" && kind !== "articles") return;
+    clearTimeout(timer);
+    timer = setTimeout(listener, DEBOUNCE_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }
