@@ -58,7 +58,7 @@ export function bandText(
   ): string =>
     bound === "treeline"
       ? t("bulletin.zone.treeline")
-      : format.zoneBound(bound, side);
+      : format.bulletinElevation(bound, side);
   if (band?.above && band.below)
     return t("bulletin.zone.between", {
       low: formatBound(band.above, "above"),

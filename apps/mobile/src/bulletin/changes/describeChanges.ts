@@ -136,7 +136,7 @@ function describeBandShift(
   if (typeof fromM !== "number" || typeof toM !== "number")
     return locale.t("changes.row.elevation.up");
   return locale.t(`changes.row.elevation.${toM < fromM ? "lower" : "higher"}`, {
-    distance: locale.format.quantity("elevationM", Math.abs(toM - fromM)),
+    distance: locale.format.bulletinElevation(Math.abs(toM - fromM)),
   });
 }
 

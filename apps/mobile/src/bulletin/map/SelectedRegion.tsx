@@ -54,7 +54,7 @@ function SnowRow({ region, onOpen }: SelectedRegionProps): ReactNode {
         snowCm === null
           ? t("bulletin.snow.unknown")
           : formatSnowAmount(snowCm, locale),
-      elevation: format.quantity("elevationM", elevationM),
+      elevation: format.bulletinElevation(elevationM),
     }),
   );
   return (

@@ -93,9 +93,7 @@ function createSnowAreas(
       fill: isKnown ? getSnowClass(snowCm).color : null,
       rating: null,
       figure: isKnown ? formatSnowAmount(snowCm, locale) : "?",
-      caption: isKnown
-        ? locale.format.quantity("elevationM", total.elevationM)
-        : "",
+      caption: isKnown ? locale.format.bulletinElevation(total.elevationM) : "",
       rank: snowCm ?? -1,
     };
   });

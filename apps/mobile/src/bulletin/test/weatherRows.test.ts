@@ -35,3 +35,9 @@ it("keeps only the snow row when every figure is unknown", () => {
     "New snow 2000\u00A0m",
   ]);
 });
+
+it("rounds a row's elevation to a hundred feet", () => {
+  expect(getRows({ snowCm: 1 }, "imperial")[0].label).toBe(
+    "New snow 6,600\u00A0ft",
+  );
+});

@@ -10,6 +10,11 @@ type Unit = {
 
 const FEET_PER_METRE = 1 / 0.3048;
 const SHORT_DISTANCE_M = 1000;
+const ROUNDING_BY_SIDE = {
+  above: Math.floor,
+  below: Math.ceil,
+  at: Math.round,
+};
 const NO_BREAK_SPACE = "\u00A0";
 
 /** Each quantity is named after the unit that it is passed in. */
@@ -48,8 +53,11 @@ export type QuantityFormatter = {
   /** The bare value in the user's units, for charts. */
   convert(quantity: Quantity, value: number): number;
   unit(quantity: Quantity): string;
-  /** A bulletin's elevation bound. Feet are rounded to the hundred that widens the zone. */
-  zoneBound(elevationM: number, side: "above" | "below"): string;
+  /** A bulletin's elevation. Feet are rounded to a hundred: for a bound, the one that widens its zone. */
+  bulletinElevation(
+    elevationM: number,
+    side?: keyof typeof ROUNDING_BY_SIDE,
+  ): string;
   /** "420 m" or "4.1 km". */
   distance(metres: number): string;
   percent(share: number): string;
@@ -99,10 +107,10 @@ export function createQuantityFormatter(
         decimals,
         formatter.unit(quantity),
       ),
-    zoneBound(elevationM, side) {
+    bulletinElevation(elevationM, side = "at") {
       if (units === "metric")
         return formatter.quantity("elevationM", elevationM);
-      const round = side === "above" ? Math.floor : Math.ceil;
+      const round = ROUNDING_BY_SIDE[side];
       const feet = round((elevationM * FEET_PER_METRE) / 100) * 100;
       return (
         formatter.number(feet) + NO_BREAK_SPACE + formatter.unit("elevationM")

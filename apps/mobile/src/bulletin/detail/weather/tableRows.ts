@@ -34,7 +34,7 @@ function getSnowRows(periods: WeatherPeriod[], locale: Locale): WeatherRow[] {
     .sort((a, b) => b - a)
     .map((elevationM, index) => ({
       label: locale.t("detail.weather.newSnow", {
-        elevation: locale.format.quantity("elevationM", elevationM),
+        elevation: locale.format.bulletinElevation(elevationM),
       }),
       cells: periods.map(({ newSnow }) => {
         const snow = newSnow.find((entry) => entry.elevationM === elevationM);
@@ -72,7 +72,7 @@ function getTemperatureRow(
   const elevationM = temperatures.find(Boolean)?.elevationM ?? 0;
   return {
     label: t("detail.weather.warmest", {
-      elevation: format.quantity("elevationM", elevationM),
+      elevation: format.bulletinElevation(elevationM),
     }),
     cells: temperatures.map(
       (temperature) =>
@@ -94,7 +94,7 @@ function getSnowfallLimitRow(
           limit === "belowRegion"
             ? t("detail.weather.belowRegion")
             : t("detail.weather.upTo", {
-                elevation: format.quantity("elevationM", limit),
+                elevation: format.bulletinElevation(limit, "below"),
               }),
       };
     }),
