@@ -46,6 +46,7 @@ export function WeatherReport({
   return (
     <WeatherCharts snapshot={cached.value}>
       <OfflineStrip query={query} />
+      {fallback}
       <PlaceLine
         place={place}
         snapshot={cached.value}
@@ -53,7 +54,6 @@ export function WeatherReport({
         onPickPoint={onPickPoint}
       />
       <WeatherNotes snapshot={cached.value} />
-      {fallback}
     </WeatherCharts>
   );
 }
