@@ -177,6 +177,15 @@ describe("data that release 1.1.0 added", () => {
     ]);
   });
 
+  it("restores the snowfall before a forecast's first hour", async () => {
+    const { weather } = await launchWithFixture(fixture110);
+    const { snapshot } = await weather.findBestCached(
+      { lat: 47.5, lon: 7 },
+      Date.now(),
+    );
+    expect(snapshot.earlierSnowfallCm).toEqual([5, null, 0]);
+  });
+
   it("shows the tour's crux", async () => {
     await launchWithFixture(fixture110);
     await press("Tours");

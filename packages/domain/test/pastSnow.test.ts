@@ -20,8 +20,18 @@ it("leaves out the current hour", () => {
   expect(listPastSnowfall(STORM, getTimeMs(2.9))).toEqual([]);
 });
 
+it("keeps leading unknown hours, which may have had snow", () => {
+  const snapshot = createSnapshot(0, (hour) => (hour < 2 ? null : 1));
+  expect(listPastSnowfall(snapshot, getTimeMs(3))).toEqual([null, null, 1]);
+});
+
+it("lists nothing before the snapshot starts", () => {
+  expect(listPastSnowfall(STORM, getTimeMs(-5))).toEqual([]);
+});
+
 it("forgets snow after three days", () => {
-  expect(listPastSnowfall(STORM, getTimeMs(76))).toEqual([]);
+  const snapshot = keepEarlierSnowfall(createSnapshot(48), STORM);
+  expect(listPastSnowfall(snapshot, getTimeMs(76))).toEqual([]);
 });
 
 it("takes the newer snapshot's value for an hour that both have", () => {

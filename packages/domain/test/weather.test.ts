@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { hourlyWeather, WEATHER_START_MS } from "../../../test/support/weather";
 import {
+  canReplaceWeather,
   countPastHours,
   DAY_MS,
   HOUR_MS,
@@ -139,4 +140,43 @@ it("finds three nights’ darkness in any 72 Alpine hours, and none outside them
     }),
     { seed: 4 },
   );
+});
+
+describe("canReplaceWeather", () => {
+  /** Has values for its first `valueCount` hours. The present is hour 0. */
+  function createSnapshot(startHour, valueCount = 72) {
+    const getValue = (hour) => (hour < valueCount ? 1 : null);
+    const measures = {
+      tempC: getValue,
+      snowfallCm: getValue,
+      snowDepthM: getValue,
+      windKmh: getValue,
+    };
+    return { hourly: hourlyWeather(measures, after(startHour)) };
+  }
+
+  it.each([
+    ["starts now", true, createSnapshot(0)],
+    ["starts at the next hour", true, createSnapshot(1)],
+    ["starts with the cached one", true, createSnapshot(-2)],
+    ["starts before the cached one", false, createSnapshot(-60)],
+    ["starts next week", false, createSnapshot(168)],
+    ["has values for past hours only", false, createSnapshot(-2, 2)],
+  ])("for a response that %s is %s", (_, expected, fetched) => {
+    expect(canReplaceWeather(fetched, createSnapshot(-2), after(0))).toBe(
+      expected,
+    );
+  });
+
+  it("lets a current response replace a snapshot of next week", () => {
+    expect(
+      canReplaceWeather(createSnapshot(-6), createSnapshot(168), after(0)),
+    ).toBe(true);
+  });
+
+  it("keeps taking responses on a phone whose clock is days behind", () => {
+    expect(
+      canReplaceWeather(createSnapshot(49), createSnapshot(48), after(0)),
+    ).toBe(true);
+  });
 });

@@ -15,11 +15,7 @@ import { formatMeasure, formatSnowTotal } from "./measures";
 const NOON = 12;
 const NO_VALUE = "?";
 
-function isPastDay(day: HourRange, axis: TimeAxis): boolean {
-  return day.to <= axis.pastHours;
-}
-
-/** Says so if the snapshot covers only part of the day, or else if the day is over. */
+/** Says so if the snapshot covers only part of the day. */
 function describeCoverage(
   day: HourRange,
   axis: TimeAxis,
@@ -28,8 +24,9 @@ function describeCoverage(
   const start = format.clock(axis.startMs + day.from * HOUR_MS);
   const end = format.clock(axis.startMs + day.to * HOUR_MS);
   if (start !== "00:00") return t("weather.day.from", { time: start });
-  if (end !== "00:00") return t("weather.day.until", { time: end });
-  return t(isPastDay(day, axis) ? "weather.past" : "weather.day.whole");
+  return end === "00:00"
+    ? t("weather.day.whole")
+    : t("weather.day.until", { time: end });
 }
 
 /** The day's current hour if it has one, else the hour nearest to noon. */
@@ -74,28 +71,31 @@ const DayCard = memo(function DayCard({
       : formatMeasure("windKmh", maxWindKmh, format);
   const snowTone = snowfallCm.some(Boolean) ? "accent" : "muted";
   const unknown = t("weather.unknown");
-  const isPast = isPastDay(day, axis);
-  const unselectedColors = isPast ? "border-line" : "border-line bg-card";
+  const pastLabel = day.to <= axis.pastHours ? t("weather.past") : null;
 
   return (
     <Touchable
       aria-label={t("weather.day.spoken", {
-        day: `${weekday}, ${coverage}`,
+        day: [weekday, coverage, pastLabel].filter(Boolean).join(", "),
         snow: snow ?? unknown,
         temperature:
           low && high ? t("weather.day.range", { low, high }) : unknown,
         wind: wind ?? unknown,
       })}
       onPress={() => onPickHour(getCursorHour(day, axis))}
-      className={`grow items-center rounded-2xl border py-2.5 ${isCramped ? "basis-2/5" : "basis-0"} ${isSelected ? "border-accent bg-tint" : unselectedColors}`}
+      className={`grow items-center rounded-2xl border py-2.5 ${isCramped ? "basis-2/5" : "basis-0"} ${isSelected ? "border-accent bg-tint" : "border-line bg-card"}`}
     >
-      <Text variant="label" tone={isPast ? "muted" : "ink"}>
+      <Text variant="label" tone={pastLabel ? "muted" : "ink"}>
         {weekday}
       </Text>
       <Text variant="axis" tone="muted" className="pb-1.5">
         {coverage}
       </Text>
-      <Icon name="snow" size={16} tone={snowTone} />
+      {pastLabel ? (
+        <Text variant="axis">{pastLabel}</Text>
+      ) : (
+        <Icon name="snow" size={16} tone={snowTone} />
+      )}
       <Text variant="heading" tone={snowTone} className="pb-1">
         {snow ?? NO_VALUE}
       </Text>

@@ -1,6 +1,10 @@
 import { isBulletinMuchNewer } from "@lavina/domain";
 import { useEffect, useState, type ReactNode } from "react";
-import { BulletinWeather, useForecastFormat } from "../bulletin";
+import {
+  BulletinWeather,
+  useForecastFormat,
+  useIsBulletinOutdated,
+} from "../bulletin";
 import { ListRow, RowGroup } from "../components";
 import { useNow } from "../hooks";
 import { useLocale } from "../providers";
@@ -50,7 +54,7 @@ type WeatherFallbackProps = Pick<NearbyRowProps, "onOpen"> & {
 
 /**
  * Offers a cached snapshot nearby if it is more useful than that of `place`. Shows the bulletin's
- * weather if no snapshot is still valid, or if the best one is much older than the bulletin.
+ * weather if no snapshot is still valid, or if the best one is much older than a valid bulletin.
  */
 export function WeatherFallback({
   place,
@@ -59,6 +63,7 @@ export function WeatherFallback({
   const { t } = useLocale();
   const nowMs = useNow();
   const { markText } = useForecastFormat();
+  const isBulletinOutdated = useIsBulletinOutdated();
   const forecast = usePlaceRegion(place)?.forecast;
   const store = useWeatherStore();
   const [best, setBest] = useState<NearbyWeather | null | "loading">("loading");
@@ -70,7 +75,9 @@ export function WeatherFallback({
   if (best === "loading") return null;
   const showsBulletin =
     forecast &&
-    (!best || isBulletinMuchNewer(forecast.issuedAt, best.snapshot));
+    (!best ||
+      (!isBulletinOutdated &&
+        isBulletinMuchNewer(forecast.issuedAt, best.snapshot)));
   return (
     <>
       {best && !best.isSamePlace && <NearbyRow nearby={best} onOpen={onOpen} />}

@@ -45,8 +45,8 @@ export function WeatherReport({
     );
   return (
     <WeatherCharts snapshot={cached.value}>
-      <OfflineStrip query={query} />
       {fallback}
+      <OfflineStrip query={query} />
       <PlaceLine
         place={place}
         snapshot={cached.value}

@@ -1,8 +1,8 @@
 import {
+  canReplaceWeather,
   Failure,
   geodesicM,
   innerPoint,
-  isWeatherOlder,
   keepEarlierSnowfall,
   MINUTE_MS,
   selectBestWeather,
@@ -108,10 +108,10 @@ export function createWeatherStore(
           throw new Failure("notFound", "Weather: the region has no polygon");
         const fetched = await institute.getWeather(point, { signal });
         if (!cached) return fetched;
-        if (isWeatherOlder(fetched, cached, Date.now()))
+        if (!canReplaceWeather(fetched, cached, Date.now()))
           throw new Failure(
             "badReply",
-            "Weather: the response is expired, or older than the cached snapshot",
+            "Weather: the response does not cover the present, or starts before the cached snapshot",
           );
         return keepEarlierSnowfall(fetched, cached);
       },

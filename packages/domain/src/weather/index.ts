@@ -1,7 +1,7 @@
 export { nightsBetween } from "./nights";
 export { keepEarlierSnowfall, listPastSnowfall } from "./pastSnow";
 export {
-  isWeatherOlder,
+  canReplaceWeather,
   isBulletinMuchNewer,
   selectBestWeather,
 } from "./selection";

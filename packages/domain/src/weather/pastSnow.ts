@@ -1,16 +1,16 @@
 import { HOUR_MS } from "../time";
-import type { HourlyValues, WeatherSnapshot } from "./snapshot";
+import {
+  getStartMs,
+  type HourlyValues,
+  type WeatherSnapshot,
+} from "./snapshot";
 
 /** New snow is judged by its sum over three days. */
 const MAX_PAST_HOURS = 72;
 
-function getStartMs({ hourly }: WeatherSnapshot): number {
-  return Math.min(...hourly.time.map(Date.parse));
-}
-
 /**
- * The snowfall of each hour that ended by `timeMs`, from the first snowy one in the three days
- * before. Hours after the snapshot's end are null.
+ * The hourly snowfall of the three days before `timeMs`, as far back as the snapshot reaches and
+ * without leading dry hours. Hours after the snapshot's end are null.
  */
 export function listPastSnowfall(
   snapshot: WeatherSnapshot,
@@ -21,12 +21,13 @@ export function listPastSnowfall(
   const endIndex =
     earlierSnowfallCm.length +
     Math.floor((timeMs - getStartMs(snapshot)) / HOUR_MS);
+  const startIndex = Math.max(endIndex - MAX_PAST_HOURS, 0);
   const pastCm = Array.from(
-    { length: MAX_PAST_HOURS },
-    (_, index) => knownCm[endIndex - MAX_PAST_HOURS + index] ?? null,
+    { length: endIndex - startIndex },
+    (_, offset) => knownCm[startIndex + offset] ?? null,
   );
-  const firstSnowIndex = pastCm.findIndex(Boolean);
-  return firstSnowIndex < 0 ? [] : pastCm.slice(firstSnowIndex);
+  const firstIndex = pastCm.findIndex((snowfallCm) => snowfallCm !== 0);
+  return firstIndex < 0 ? [] : pastCm.slice(firstIndex);
 }
 
 /** A response starts at the current hour, so it lacks the snow that `previous` had before then. */

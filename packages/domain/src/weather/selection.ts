@@ -1,12 +1,15 @@
 import { HOUR_MS, type IsoTime } from "../time";
 import {
   countPastHours,
+  getStartMs,
   isWeatherExpired,
   type WeatherSnapshot,
 } from "./snapshot";
 
 /** Snapshots fetched this close together count as equally recent. */
 const SAME_AGE_MS = 6 * HOUR_MS;
+/** Allows for a response that starts at the next full hour, and for a slow clock. */
+const MAX_START_DELAY_MS = 3 * HOUR_MS;
 const MUCH_NEWER_HOURS = 24;
 
 type Candidate = { snapshot: WeatherSnapshot; distanceM: number };
@@ -28,15 +31,30 @@ export function selectBestWeather<Item extends Candidate>(
   return nearest ?? null;
 }
 
-/** Whether `fetched` has no hours to come, or fewer than `cached`. */
-export function isWeatherOlder(
+function hasValuesToCome({ hourly }: WeatherSnapshot, nowMs: number): boolean {
+  const { time: _time, ...measures } = hourly;
+  const pastHours = countPastHours(hourly, nowMs);
+  return Object.values(measures).some((values) =>
+    values.slice(pastHours).some((value) => value !== null),
+  );
+}
+
+function coversPresent(snapshot: WeatherSnapshot, nowMs: number): boolean {
+  return (
+    getStartMs(snapshot) <= nowMs + MAX_START_DELAY_MS &&
+    hasValuesToCome(snapshot, nowMs)
+  );
+}
+
+/** A snapshot that covers the present gives way only to another that does, and starts no earlier. */
+export function canReplaceWeather(
   fetched: WeatherSnapshot,
   cached: WeatherSnapshot,
   nowMs: number,
 ): boolean {
+  if (!coversPresent(cached, nowMs)) return hasValuesToCome(fetched, nowMs);
   return (
-    isWeatherExpired(fetched.hourly, nowMs) ||
-    countPastHours(fetched.hourly, nowMs) > countPastHours(cached.hourly, nowMs)
+    coversPresent(fetched, nowMs) && getStartMs(fetched) >= getStartMs(cached)
   );
 }
 

@@ -32,6 +32,10 @@ export function weatherPoint(point: LatLon): LatLon & { id: string } {
   return { id: `${lat},${lon}`, lat, lon };
 }
 
+export function getStartMs({ hourly }: WeatherSnapshot): number {
+  return Math.min(...hourly.time.map(Date.parse));
+}
+
 /** How many of the hours are over. The current one is not. */
 export function countPastHours({ time }: HourlyWeather, nowMs: number): number {
   return time.filter((start) => Date.parse(start) + HOUR_MS <= nowMs).length;

@@ -81,6 +81,13 @@ describe("the bulletin's weather", () => {
     expect(screen.queryByText(BULLETIN_WEATHER)).toBeNull();
   });
 
+  it("is not shown beside a valid forecast once it is outdated", async () => {
+    await openSavedForecast(NOW_MS - 2 * DAY_MS);
+    jest.setSystemTime(NOW_MS + 20 * HOUR_MS);
+    await app.setAppState("active");
+    expect(screen.queryByText(new RegExp(BULLETIN_WEATHER))).toBeNull();
+  });
+
   it("is shown when the first response is wholly in the past", async () => {
     delete app.replies["/weather"];
     await openWeather();

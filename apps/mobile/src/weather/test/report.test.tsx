@@ -90,8 +90,10 @@ describe("on the morning after a storm", () => {
     ).toBeVisible();
   });
 
-  it("still says that the first day's figures are for a part of it", () => {
-    expect(screen.getByLabelText(/^Thu, from 09:00/)).toBeVisible();
+  it("marks the first day as past, and still as partial", () => {
+    expect(screen.getByLabelText(/^Thu, from 09:00, Past:/)).toHaveTextContent(
+      /from 09:00Past/,
+    );
   });
 
   it("gives the sum up to the cursor", () => {
