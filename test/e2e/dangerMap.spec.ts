@@ -1,5 +1,6 @@
 import { expect, test } from "../support/browser";
 import { seedPins } from "../support/pins";
+import { performGesture } from "../support/touch";
 
 const ANDERMATT = "region-CH-2032";
 
@@ -17,7 +18,7 @@ async function openFullScreenMap(app, page, pins = []) {
   return page.getByTestId("danger-map").last();
 }
 
-test("the full-screen map opens on the user's region, and a tap leads through a card to the detail", async ({
+test("the full-screen map opens on the user's region", async ({
   app,
   page,
 }) => {
@@ -25,6 +26,13 @@ test("the full-screen map opens on the user's region, and a tap leads through a 
     { id: "CH-2032", name: "Andermatt" },
   ]);
   await expect(map).toContainText("Andermatt");
+});
+
+test("a tap on the full-screen map leads through a card to the detail", async ({
+  app,
+  page,
+}) => {
+  const map = await openFullScreenMap(app, page);
   await map.getByTestId(ANDERMATT).click();
   await app.openRegion("Andermatt");
   await expect(page.getByRole("heading", { name: "Andermatt" })).toBeVisible();
@@ -84,34 +92,29 @@ test("the redraw after a drag leaves the animated transform as it is", async ({
   expect(await getTransform()).toBe(transformAtRelease);
 });
 
-test.describe("by touch", () => {
+test.describe("a pinch", () => {
   test.use({ hasTouch: true });
 
-  test("a pinch zooms, and a swipe up the zoomed map still scrolls the page", async ({
-    app,
-    page,
-  }) => {
+  const getMapCentre = (page) => centreOf(page.getByTestId("danger-map"));
+
+  test.beforeEach(async ({ app, page }) => {
     await app.launch();
-    const map = page.getByTestId("danger-map");
-    const { x, y } = await centreOf(map);
-    const device = await page.context().newCDPSession(page);
-    async function touch(fingersAt) {
-      for (let step = 0; step <= 10; step++) {
-        await device.send("Input.dispatchTouchEvent", {
-          type: step ? "touchMove" : "touchStart",
-          touchPoints: fingersAt(step),
-        });
-      }
-      await device.send("Input.dispatchTouchEvent", {
-        type: "touchEnd",
-        touchPoints: [],
-      });
-    }
-    await touch((step) =>
+    const { x, y } = await getMapCentre(page);
+    await performGesture(page, (step) =>
       [-1, 1].map((side) => ({ x: x + side * (20 + step * 8), y })),
     );
+  });
+
+  test("zooms the map", async ({ app }) => {
     await expect(app.button("Zoom out")).toBeVisible();
-    await touch((step) => [{ x, y: y - step * 12 }]);
-    await expect.poll(async () => (await centreOf(map)).y).toBeLessThan(y - 50);
+  });
+
+  test("leaves a swipe up to scroll the page", async ({ app, page }) => {
+    await app.button("Zoom out").waitFor();
+    const { x, y } = await getMapCentre(page);
+    await performGesture(page, (step) => [{ x, y: y - step * 12 }]);
+    await expect
+      .poll(async () => (await getMapCentre(page)).y)
+      .toBeLessThan(y - 50);
   });
 });

@@ -48,23 +48,34 @@ test("Knowledge works from cache after a restart in airplane mode, without an ea
   ).toBeVisible();
 });
 
-test("an article of an unknown kind can be read, and its markup stays text", async ({
-  app,
-  page,
-}) => {
-  const text = '<img src="/x"> {{count}} [link](tel:1)';
-  const json = article({
-    category: "glaciers",
-    title: "Crevasses",
-    blocks: [{ type: "video", text }],
+test.describe("an unexpected article", () => {
+  async function launchWithArticle(app, page, fields) {
+    const json = article({ title: "Crevasses", ...fields });
+    await page.route("**/articles/en/wind-slab*", (route) =>
+      route.fulfill({ json }),
+    );
+    await app.launch();
+    await app.openTab("Knowledge");
+  }
+
+  test("is listed under More articles if its category is unknown", async ({
+    app,
+    page,
+  }) => {
+    await launchWithArticle(app, page, { category: "glaciers" });
+    await tap(app, "More articles");
+    await expect(app.button(/^Crevasses/)).toBeVisible();
   });
-  await page.route("**/articles/en/wind-slab*", (route) =>
-    route.fulfill({ json }),
-  );
-  await app.launch();
-  await app.openTab("Knowledge");
-  await tap(app, "More articles", "Crevasses");
-  await expect(app.text(text)).toBeVisible();
+
+  test("shows markup as text", async ({ app, page }) => {
+    const text = '<img src="/x"> {{count}} [link](tel:1)';
+    await launchWithArticle(app, page, {
+      category: "rescue",
+      blocks: [{ type: "video", text }],
+    });
+    await tap(app, "Rescue", "Crevasses");
+    await expect(app.text(text)).toBeVisible();
+  });
 });
 
 test.describe("on a small, dark, German phone", () => {
@@ -95,7 +106,9 @@ test.describe("on a small, dark, German phone", () => {
     }
   });
 
-  test("every figure fits and can be spoken", async ({ app, page }) => {
+  /** Opens each of the six figures, and joins what `findFaults` returns for it. */
+  async function collectFigureFaults(app, page, findFaults) {
+    const faults = [];
     await app.launch();
     await app.openTab("Wissen");
     for (const path of [
@@ -108,8 +121,18 @@ test.describe("on a small, dark, German phone", () => {
     ]) {
       await tap(app, ...path);
       await expect(page.getByRole("figure")).toBeVisible();
-      expect(await app.clippedTexts()).toEqual([]);
-      expect(await app.accessibilityFaults()).toEqual([]);
+      faults.push(...(await findFaults()));
     }
+    return faults;
+  }
+
+  test("no figure has clipped text", async ({ app, page }) => {
+    expect(await collectFigureFaults(app, page, app.clippedTexts)).toEqual([]);
+  });
+
+  test("no figure has accessibility faults", async ({ app, page }) => {
+    expect(
+      await collectFigureFaults(app, page, app.accessibilityFaults),
+    ).toEqual([]);
   });
 });

@@ -47,6 +47,7 @@ export function memoryTileFiles(disk, serve) {
       : [...disk.keys()].filter((key) => key.startsWith(`${path}/`));
   return {
     urlOf: (path) => `file:///tiles/${path}`,
+    imageUri: async () => null,
     async download({ url, path, isWhole }, signal) {
       const bytes = await serve(url, signal);
       if (!isWhole(bytes)) throw new Failure("badReply");

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { DAVOS, setUpSampleApp } from "../../../../../test/support/sampleApp";
 
 const GERMAN_BULLETIN_TEXT = /Hinter Kämmen/;
@@ -26,6 +27,61 @@ describe("a new language", () => {
     await app.press(/^Sprache/, "English", "Bulletin", /^Davos,/);
     expect(screen.getByText(/texts are in German for now/)).toBeVisible();
     expect(screen.getByText(GERMAN_BULLETIN_TEXT)).toBeVisible();
+  });
+});
+
+describe("imperial units, after a restart without signal", () => {
+  beforeEach(async () => {
+    await app.launch({ pins: [DAVOS] });
+    await app.press("More", /^Units/, /^Imperial/);
+    await app.launch({ airplaneMode: true });
+    await app.press(/^Davos,/);
+  });
+
+  it("round the bulletin's 2200 m towards the wider zone", () => {
+    expect(screen.getByText("Above 7,200 ft")).toBeVisible();
+  });
+
+  it("apply to each weather measure", async () => {
+    await app.press("Weather here");
+    for (const label of [
+      /^Temperature: .*°F$/,
+      /^Snowfall: .*\sin\/h$/,
+      /^Snow depth: .*\sin$/,
+      /^Wind: .*\smph$/,
+    ])
+      expect(screen.getByLabelText(label)).toBeVisible();
+  });
+});
+
+describe("More, without signal", () => {
+  beforeEach(async () => {
+    await app.launch({ airplaneMode: true });
+    await app.press("More");
+  });
+
+  it("shows the disclaimer", async () => {
+    await app.press(/^Disclaimer/);
+    expect(screen.getByText("Routes are not for navigation")).toBeVisible();
+  });
+
+  it.each([
+    [
+      /^WSL Institute for Snow and Avalanche Research SLF/,
+      "https://www.slf.ch",
+    ],
+    [/^CC BY 4.0/, "https://creativecommons.org/licenses/by/4.0/"],
+  ])("links the credit %s to %s", async (name, expectedUrl) => {
+    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await app.press(/^About Lavina/, name);
+    expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+  });
+
+  it("shows a licence with its packages' notices", async () => {
+    await app.press(/^About Lavina/, /^ISC/);
+    expect(screen.getByTestId("sheet")).toHaveTextContent(
+      /Permission to use.*d3-shapeCopyright/s,
+    );
   });
 });
 
