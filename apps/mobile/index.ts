@@ -9,8 +9,5 @@ const services = createDeviceServices();
 // Starts reading the stored bulletin while React Native is still creating its root view.
 const stores = storesFor(services);
 
-registerBackgroundRefresh(
-  () => refreshForOffline(stores),
-  services.logger,
-);
+registerBackgroundRefresh(() => refreshForOffline(stores), services.logger);
 registerRootComponent(() => createElement(App, { services }));
