@@ -1,6 +1,7 @@
 import { isBulletinMuchNewer } from "@lavina/domain";
 import { useEffect, useState, type ReactNode } from "react";
 import {
+  BulletinStatus,
   BulletinWeather,
   useForecastFormat,
   useIsBulletinOutdated,
@@ -81,6 +82,7 @@ export function WeatherFallback({
   return (
     <>
       {best && !best.isSamePlace && <NearbyRow nearby={best} onOpen={onOpen} />}
+      {showsBulletin && isBulletinOutdated && <BulletinStatus />}
       {showsBulletin && (
         <BulletinWeather
           title={markText(t("weather.fromBulletin"))}

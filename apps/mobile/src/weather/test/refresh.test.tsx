@@ -88,6 +88,14 @@ describe("the bulletin's weather", () => {
     expect(screen.queryByText(new RegExp(BULLETIN_WEATHER))).toBeNull();
   });
 
+  it("comes with the outdated warning if nothing else is left", async () => {
+    await openSavedForecast(NOW_MS);
+    jest.setSystemTime(NOW_MS + 7 * DAY_MS);
+    await app.setAppState("active");
+    expect(screen.getByText(`Outdated · ${BULLETIN_WEATHER}`)).toBeVisible();
+    expect(screen.getByText("Outdated bulletin")).toBeVisible();
+  });
+
   it("is shown when the first response is wholly in the past", async () => {
     delete app.replies["/weather"];
     await openWeather();
