@@ -6,6 +6,9 @@ import { expect, test } from "../support/browser";
 import { downloadsOn, SMALL_AREA } from "../support/downloads";
 import { mapOn } from "../support/map";
 
+// No test here looks at what a tile shows, and drawing tiles is the stand-in's slowest work.
+test.beforeEach(({ app }) => app.set({ repeatsOneTile: true }));
+
 test("Acceptance 8: ski routes stay hidden until the warning is accepted", async ({
   app,
   page,
@@ -63,7 +66,7 @@ test.describe("a long-press", () => {
   let requestedPoint;
 
   test.beforeEach(async ({ app, page }) => {
-    await app.launch({ repeatsOneTile: true });
+    await app.launch();
     await app.openTab("Map");
     const request = page.waitForRequest("**/elevation?*");
     await mapOn(page).longPress(PRESSED.x, PRESSED.y);
@@ -123,7 +126,7 @@ test.describe("zoomed out past the slope layer", () => {
   test.beforeEach(async ({ app, page }) => {
     const map = mapOn(page);
     await map.startAt({ zoom: 10 });
-    await app.launch({ repeatsOneTile: true });
+    await app.launch();
     await app.openTab("Map");
     await expect(getSlopeKey(page)).toHaveText(
       "<30°30–35°35–40°>40°Not loaded",
