@@ -138,6 +138,7 @@ test("Acceptance 7: a re-download brings the route layers and leaves the balance
     app.institute.requests.filter((path) => path.includes("/skiRoutes/")),
   ).toHaveLength(-ledger[1].delta);
   expect((await downloads.wallet()).ledger).toEqual(ledger);
+  expect(await app.accessibilityFaults()).toEqual([]);
 });
 
 test("a download cut off by a restart is charged once after it is resumed", async ({

@@ -35,6 +35,7 @@ export type Stores = {
   tours: ToursStore;
   /** Settles once all that the first screen shows has been read from storage. */
   restored: Promise<unknown>;
+  /** Whether `restored` has settled, which the first render must read synchronously. */
   isRestored: ReadonlyStore<boolean>;
 };
 

@@ -7,6 +7,7 @@ export {
 } from "./selection";
 export {
   countPastHours,
+  getWeatherStartMs,
   isWeatherExpired,
   WEATHER_HOURS,
   WEATHER_POINT_DECIMALS,

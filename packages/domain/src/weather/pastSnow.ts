@@ -1,6 +1,6 @@
 import { HOUR_MS } from "../time";
 import {
-  getStartMs,
+  getWeatherStartMs,
   type HourlyValues,
   type WeatherSnapshot,
 } from "./snapshot";
@@ -20,7 +20,7 @@ export function listPastSnowfall(
   const knownCm = [...earlierSnowfallCm, ...hourly.snowfallCm];
   const endIndex =
     earlierSnowfallCm.length +
-    Math.floor((timeMs - getStartMs(snapshot)) / HOUR_MS);
+    Math.floor((timeMs - getWeatherStartMs(snapshot)) / HOUR_MS);
   const startIndex = Math.max(endIndex - MAX_PAST_HOURS, 0);
   const pastCm = Array.from(
     { length: endIndex - startIndex },
@@ -37,6 +37,6 @@ export function keepEarlierSnowfall(
 ): WeatherSnapshot {
   return {
     ...fetched,
-    earlierSnowfallCm: listPastSnowfall(previous, getStartMs(fetched)),
+    earlierSnowfallCm: listPastSnowfall(previous, getWeatherStartMs(fetched)),
   };
 }

@@ -1,7 +1,7 @@
 import { HOUR_MS, type IsoTime } from "../time";
 import {
   countPastHours,
-  getStartMs,
+  getWeatherStartMs,
   isWeatherExpired,
   type WeatherSnapshot,
 } from "./snapshot";
@@ -31,7 +31,7 @@ export function selectBestWeather<Item extends Candidate>(
   return nearest ?? null;
 }
 
-function hasValuesToCome({ hourly }: WeatherSnapshot, nowMs: number): boolean {
+function hasFutureValues({ hourly }: WeatherSnapshot, nowMs: number): boolean {
   const { time: _time, ...measures } = hourly;
   const pastHours = countPastHours(hourly, nowMs);
   return Object.values(measures).some((values) =>
@@ -41,20 +41,21 @@ function hasValuesToCome({ hourly }: WeatherSnapshot, nowMs: number): boolean {
 
 function coversPresent(snapshot: WeatherSnapshot, nowMs: number): boolean {
   return (
-    getStartMs(snapshot) <= nowMs + MAX_START_DELAY_MS &&
-    hasValuesToCome(snapshot, nowMs)
+    getWeatherStartMs(snapshot) <= nowMs + MAX_START_DELAY_MS &&
+    hasFutureValues(snapshot, nowMs)
   );
 }
 
-/** A snapshot that covers the present gives way only to another that does, and starts no earlier. */
+/** A snapshot that covers the present is replaced only by another that does, and starts no earlier. */
 export function canReplaceWeather(
   fetched: WeatherSnapshot,
   cached: WeatherSnapshot,
   nowMs: number,
 ): boolean {
-  if (!coversPresent(cached, nowMs)) return hasValuesToCome(fetched, nowMs);
+  if (!coversPresent(cached, nowMs)) return hasFutureValues(fetched, nowMs);
   return (
-    coversPresent(fetched, nowMs) && getStartMs(fetched) >= getStartMs(cached)
+    coversPresent(fetched, nowMs) &&
+    getWeatherStartMs(fetched) >= getWeatherStartMs(cached)
   );
 }
 

@@ -32,7 +32,7 @@ export function weatherPoint(point: LatLon): LatLon & { id: string } {
   return { id: `${lat},${lon}`, lat, lon };
 }
 
-export function getStartMs({ hourly }: WeatherSnapshot): number {
+export function getWeatherStartMs({ hourly }: WeatherSnapshot): number {
   return Math.min(...hourly.time.map(Date.parse));
 }
 

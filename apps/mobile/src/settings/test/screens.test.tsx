@@ -42,6 +42,11 @@ describe("imperial units, after a restart without signal", () => {
     expect(screen.getByText("Above 7,200 ft")).toBeVisible();
   });
 
+  it("apply to the forecast's elevation", async () => {
+    await app.press("Weather here");
+    expect(screen.getByText(/^Forecast for \d+\sft$/)).toBeVisible();
+  });
+
   it("apply to each weather measure", async () => {
     await app.press("Weather here");
     for (const label of [

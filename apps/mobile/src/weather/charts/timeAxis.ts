@@ -1,5 +1,6 @@
 import {
   countPastHours,
+  getWeatherStartMs,
   HOUR_MS,
   nightsBetween,
   swissDay,
@@ -34,7 +35,7 @@ export function spansOf<Value>(values: Value[]): (Span & { value: Value })[] {
 
 export function timeAxisOf(snapshot: WeatherSnapshot, nowMs: number): TimeAxis {
   const timesMs = snapshot.hourly.time.map(Date.parse);
-  const startMs = Math.min(...timesMs);
+  const startMs = getWeatherStartMs(snapshot);
   const endMs = startMs + WEATHER_HOURS * HOUR_MS;
   const hourOf = (timeMs: number): number => (timeMs - startMs) / HOUR_MS;
   return {
