@@ -16,6 +16,8 @@ export function startStores({
   return stopAll(
     onForeground(() => settings.followSystemLanguage()),
     bulletin.issue.checkedAtMs.subscribe(() => void weather.prefetch()),
+    // A region's weather needs its shape, which can arrive after the issue.
+    bulletin.index.subscribe(() => void weather.prefetch()),
     bulletin.pinned.subscribe(() => void weather.prefetch()),
     ...[bulletin, overview, knowledge, map, shop, offline, tours].map((store) =>
       store.start(),

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { bulletin, weatherPeriod } from "../../../../../test/support/caaml";
 import { setUpOneRegionApp } from "../../../../../test/support/oneRegionApp";
 import { hourlyWeather } from "../../../../../test/support/weather";
+import { after } from "../../map/test/fixtures";
 
 /** The hour in which each test runs. */
 const NOW_MS = Date.parse("2027-01-07T06:00:00Z");
@@ -53,6 +54,17 @@ describe("the night's snow", () => {
     await openWeather({ keyValueStore });
     expect(screen.getByText(EXPECTED_BANNER)).toBeVisible();
   });
+});
+
+it("saves a starred region's forecast when its shape arrives after the bulletin", async () => {
+  app.replies["/warningregion/"] = after(2000, app.replies["/warningregion/"]);
+  serveForecast(NOW_MS);
+  await app.launch();
+  await app.advanceTime(2000);
+  app.replies = {};
+  await app.press(/^Hochtal/);
+  await app.press("Weather here");
+  expect(screen.getByText("Forecast for 2000 m")).toBeVisible();
 });
 
 it("keeps the forecast when the server sends an older one", async () => {
